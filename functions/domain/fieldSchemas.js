@@ -1,0 +1,144 @@
+// Each input's rules, declared once for the forms and the callables. `meta.errorCode` names the rejection.
+import { array, number, object, string } from 'yup';
+
+import { parseInviteCode } from './invites.js';
+import {
+  DEFAULT_DURATION_MIN,
+  MAX_CAPACITY,
+  MAX_DURATION_MIN,
+  MAX_WEEK_COUNT,
+  MIN_CAPACITY,
+  MIN_DURATION_MIN,
+  SIGN_IN_CODE_LENGTH,
+  TEXT_LIMITS,
+} from './limits.js';
+import { isValidLocalDateTime } from './localDateTime.js';
+import { SPORT_IDS } from './sports.js';
+import {
+  countCharacters,
+  normalizeAsciiText,
+  normalizeEmail,
+  normalizeMultilineText,
+  normalizeSingleLineText,
+  removeCodeSeparators,
+} from './text.js';
+
+const MAX_EMAIL_LENGTH = 254;
+
+/** Normalizes a string and leaves any other type uncast, so that it fails the type check. */
+function createStringSchema(normalizeText) {
+  return string().transform((castValue, input) => (typeof input === 'string' ? normalizeText(input) : input));
+}
+
+function createTextSchema({ min, max }, errorCode, normalizeText = normalizeSingleLineText) {
+  return createStringSchema(normalizeText)
+    .meta({ errorCode })
+    .test({
+      name: 'length',
+      message: ({ path }) => `${path} must have ${min}-${max} characters`,
+      skipAbsent: true,
+      test: text => countCharacters(text) >= min && countCharacters(text) <= max,
+    });
+}
+
+/** Text fields and pickers yield digits as strings. Any other input stays uncast and fails the type check. */
+function parseDigits(input) {
+  const text = typeof input === 'string' ? normalizeAsciiText(input) : '';
+  return /^\d+$/.test(text) ? Number(text) : input;
+}
+
+export function createIntegerSchema(errorCode) {
+  return number()
+    .transform((castValue, input) => parseDigits(input))
+    .integer()
+    .meta({ errorCode });
+}
+
+export const documentIdSchema = string()
+  .strict()
+  .required()
+  .matches(/^[A-Za-z0-9][\w-]{0,127}$/);
+
+export const emailSchema = createStringSchema(normalizeEmail)
+  .required()
+  .max(MAX_EMAIL_LENGTH)
+  .email()
+  .matches(/\.[a-z][a-z0-9-]+$/, 'email must end in a top-level domain')
+  .meta({ errorCode: 'invalid-email' });
+
+export const signInCodeSchema = createStringSchema(removeCodeSeparators)
+  .required()
+  .length(SIGN_IN_CODE_LENGTH)
+  .matches(/^\d+$/)
+  .meta({ errorCode: 'invalid-sign-in-code' });
+
+export const inviteCodeSchema = createStringSchema(text => parseInviteCode(text) ?? '')
+  .required('code must contain an invite code')
+  .meta({ errorCode: 'invalid-invite-code' });
+
+export const cancelReasonSchema = createTextSchema(TEXT_LIMITS.cancelReason, 'invalid-cancel-reason');
+
+const sportSchema = string().strict().oneOf(SPORT_IDS).meta({ errorCode: 'invalid-sport' });
+
+export const profileSchema = object({
+  displayName: createTextSchema(TEXT_LIMITS.displayName, 'invalid-display-name').required(),
+  sports: array(sportSchema.required()).required(),
+});
+
+// The `…Fields` objects are optional and have no defaults, so an update can send only what changed.
+
+export const groupFields = {
+  name: createTextSchema(TEXT_LIMITS.groupName, 'invalid-group-name'),
+  sport: sportSchema,
+  description: createTextSchema(
+    TEXT_LIMITS.groupDescription,
+    'invalid-group-description',
+    normalizeMultilineText,
+  ),
+  // Only the server can tell whether the zone exists.
+  timeZone: string()
+    .strict()
+    .matches(/^[A-Za-z][\w/+-]{0,63}$/)
+    .meta({ errorCode: 'invalid-time-zone' }),
+};
+
+export const groupSchema = object({
+  name: groupFields.name.required(),
+  sport: groupFields.sport.required(),
+  description: groupFields.description.default(''),
+  timeZone: groupFields.timeZone.required(),
+});
+
+export const venueFields = {
+  name: createTextSchema(TEXT_LIMITS.venueName, 'invalid-venue-name'),
+  address: createTextSchema(TEXT_LIMITS.venueAddress, 'invalid-venue-address'),
+  notes: createTextSchema(TEXT_LIMITS.venueNotes, 'invalid-venue-notes', normalizeMultilineText),
+};
+
+export const venueSchema = object({
+  name: venueFields.name.required(),
+  address: venueFields.address.default(''),
+  notes: venueFields.notes.default(''),
+});
+
+export const sessionFields = {
+  venueId: documentIdSchema.optional().meta({ errorCode: 'invalid-venue' }),
+  localStartDateTime: string().strict().meta({ errorCode: 'invalid-start' }).test({
+    name: 'format',
+    message: 'localStartDateTime must be a calendar time formatted as YYYY-MM-DDTHH:mm',
+    skipAbsent: true,
+    test: isValidLocalDateTime,
+  }),
+  durationMin: createIntegerSchema('invalid-duration').min(MIN_DURATION_MIN).max(MAX_DURATION_MIN),
+  capacity: createIntegerSchema('invalid-capacity').min(MIN_CAPACITY).max(MAX_CAPACITY).nullable(),
+  note: createTextSchema(TEXT_LIMITS.sessionNote, 'invalid-session-note', normalizeMultilineText),
+};
+
+export const sessionSchema = object({
+  venueId: sessionFields.venueId.required(),
+  localStartDateTime: sessionFields.localStartDateTime.required(),
+  durationMin: sessionFields.durationMin.default(DEFAULT_DURATION_MIN),
+  capacity: sessionFields.capacity.default(null),
+  note: sessionFields.note.default(''),
+  weekCount: createIntegerSchema('invalid-week-count').min(1).max(MAX_WEEK_COUNT).default(1),
+});

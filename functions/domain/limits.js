@@ -1,0 +1,35 @@
+import { MINUTE_MS, SECOND_MS } from './timeUnits.js';
+
+/** Text lengths in Unicode code points. firestore.rules repeats `displayName`. */
+export const TEXT_LIMITS = {
+  displayName: { min: 1, max: 40 },
+  groupName: { min: 2, max: 60 },
+  groupDescription: { min: 0, max: 300 },
+  venueName: { min: 1, max: 60 },
+  venueAddress: { min: 0, max: 200 },
+  venueNotes: { min: 0, max: 200 },
+  sessionNote: { min: 0, max: 500 },
+  cancelReason: { min: 0, max: 200 },
+};
+
+export const MIN_DURATION_MIN = 30;
+export const MAX_DURATION_MIN = 360;
+export const DEFAULT_DURATION_MIN = 90;
+export const MIN_CAPACITY = 2;
+export const MAX_CAPACITY = 64;
+export const MAX_WEEK_COUNT = 26;
+
+export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_LIFETIME_MS = 10 * MINUTE_MS;
+export const SIGN_IN_CODE_COOLDOWN_MS = 30 * SECOND_MS;
+export const MAX_SIGN_IN_ATTEMPTS = 5;
+export const MAX_SIGN_IN_CODES_PER_EMAIL_PER_HOUR = 5;
+export const DEFAULT_MAX_SIGN_IN_CODES_PER_HOUR = 2000;
+
+export const MAX_FAILED_INVITE_CODES_PER_HOUR = 10;
+export const MAX_GROUPS_PER_USER = 30;
+export const MAX_MEMBERS_PER_GROUP = 1000;
+export const MAX_APPROVALS_PER_REQUEST = 200;
+export const MAX_ACTIVE_INVITES_PER_GROUP = 20;
+export const MAX_VENUES_PER_GROUP = 100;
+export const MAX_UPCOMING_SESSIONS_PER_GROUP = 200;

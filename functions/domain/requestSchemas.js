@@ -1,0 +1,80 @@
+import { array, number, object, string } from 'yup';
+
+import {
+  cancelReasonSchema,
+  createIntegerSchema,
+  documentIdSchema,
+  emailSchema,
+  groupFields,
+  groupSchema,
+  inviteCodeSchema,
+  sessionFields,
+  sessionSchema,
+  signInCodeSchema,
+  venueFields,
+  venueSchema,
+} from './fieldSchemas.js';
+import { MAX_APPROVALS_PER_REQUEST } from './limits.js';
+import { LATE_MINUTES_OPTIONS } from './onMyWay.js';
+import { RSVP_STATUSES } from './rsvps.js';
+
+const requestIdSchema = string().strict().required().max(128);
+const seriesScopeSchema = string().oneOf(['single', 'following']).default('single');
+
+const groupRequestSchema = object({ groupId: documentIdSchema });
+const memberRequestSchema = groupRequestSchema.shape({ userId: documentIdSchema });
+const inviteRequestSchema = object({ code: inviteCodeSchema });
+const venueRequestSchema = object({ venueId: documentIdSchema });
+const sessionRequestSchema = object({ sessionId: documentIdSchema });
+
+/** The request schema of every callable, by callable name. */
+export const REQUEST_SCHEMAS = {
+  requestSignInCode: object({ email: emailSchema }),
+  verifySignInCode: object({ email: emailSchema, code: signInCodeSchema }),
+  deleteAccount: object({}),
+
+  createGroup: groupSchema.shape({ requestId: requestIdSchema }),
+  updateGroup: groupRequestSchema.shape(groupFields),
+  deleteGroup: groupRequestSchema,
+  leaveGroup: groupRequestSchema,
+
+  createInvite: groupRequestSchema,
+  revokeInvite: inviteRequestSchema,
+  redeemInvite: inviteRequestSchema,
+
+  approveMember: memberRequestSchema,
+  approveMembers: groupRequestSchema.shape({
+    userIds: array(documentIdSchema).strict().required().min(1).max(MAX_APPROVALS_PER_REQUEST),
+  }),
+  declineMember: memberRequestSchema,
+  removeMember: memberRequestSchema,
+  setMemberRole: memberRequestSchema.shape({ role: string().strict().required().oneOf(['admin', 'member']) }),
+
+  createVenue: venueSchema.shape({ requestId: requestIdSchema, groupId: documentIdSchema }),
+  updateVenue: venueRequestSchema.shape(venueFields),
+  deleteVenue: venueRequestSchema,
+
+  createSession: sessionSchema.shape({ requestId: requestIdSchema, groupId: documentIdSchema }),
+  updateSession: sessionRequestSchema.shape({ ...sessionFields, scope: seriesScopeSchema }),
+  cancelSession: sessionRequestSchema.shape({
+    cancelReason: cancelReasonSchema.default(''),
+    scope: seriesScopeSchema,
+  }),
+  sendRsvpReminder: sessionRequestSchema,
+  exportSessionCalendar: sessionRequestSchema,
+
+  setRsvp: sessionRequestSchema
+    .shape({
+      status: string().strict().required().oneOf(RSVP_STATUSES),
+      deviceId: documentIdSchema.optional(),
+      sequenceNumber: number().strict().integer().min(0).max(Number.MAX_SAFE_INTEGER),
+    })
+    .test({
+      name: 'device-sequence',
+      message: 'deviceId and sequenceNumber must be sent together',
+      test: request => (request.deviceId === undefined) === (request.sequenceNumber === undefined),
+    }),
+  sendOnMyWay: sessionRequestSchema.shape({
+    lateMinutes: createIntegerSchema('invalid-request').required().oneOf(LATE_MINUTES_OPTIONS),
+  }),
+};
