@@ -1,0 +1,18 @@
+import { createStylesHook } from '../theme/createStylesHook';
+import { RADII, SPACING } from '../theme/metrics';
+import { Stack } from './Stack';
+
+export function Card({ gap = 'sm', style, ...stackProps }) {
+  const styles = useStyles();
+  return <Stack gap={gap} style={[styles.card, style]} {...stackProps} />;
+}
+
+const useStyles = createStylesHook(colors => ({
+  card: {
+    padding: SPACING.md,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,30 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../theme/metrics';
+import { Button } from './Button';
+import { Heading } from './Heading';
+import { IconTile } from './IconTile';
+import { Stack } from './Stack';
+
+/** Shows `art` or an `icon`, a title, one sentence, and an optional `action` (Button props). */
+export function EmptyState({ art, icon, tone, title, message, action }) {
+  return (
+    <Stack gap="md" style={styles.container}>
+      {art ?? <IconTile icon={icon} tone={tone} size={72} />}
+      <Heading variant="title" align="center" title={title} subtitle={message} style={styles.heading} />
+      {action && <Button variant="secondary" style={styles.action} {...action} />}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xxl,
+  },
+  heading: { alignSelf: 'stretch' },
+  action: { paddingHorizontal: SPACING.xl },
+});

@@ -1,0 +1,56 @@
+import { ActivityIndicator, View } from 'react-native';
+
+import { createStylesHook } from '../theme/createStylesHook';
+import { RADII, SIZES } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeProvider';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+const ICON_COLOR_BY_VARIANT = { outlined: 'text', plain: 'textMuted', onSport: 'onSport' };
+
+/** A round button. `label` is its accessible name. */
+export function IconButton({ icon, label, variant = 'outlined', hasBadge, isLoading = false, onPress }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const iconColor = ICON_COLOR_BY_VARIANT[variant];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={isLoading}
+      onPress={onPress}
+      style={[styles.button, styles[variant]]}
+    >
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={colors[iconColor]} />
+      ) : (
+        <Icon name={icon} size={24} color={iconColor} />
+      )}
+      {hasBadge && <View style={styles.badge} />}
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  button: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    borderRadius: RADII.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  outlined: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
+  plain: { backgroundColor: colors.transparent },
+  onSport: { backgroundColor: colors.sportOverlay },
+  badge: {
+    position: 'absolute',
+    top: 7,
+    right: 8,
+    width: 13,
+    height: 13,
+    borderRadius: RADII.round,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.error,
+  },
+}));

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStylesHook } from '../theme/createStylesHook';
+import { SPACING } from '../theme/metrics';
+import { Stack } from './Stack';
+
+// Keeps a focused field's error message visible above the footer.
+const FOCUSED_FIELD_MARGIN = 56;
+
+/** Scrolling content that avoids the keyboard, and an optional `footer` that stays above it. */
+export function ScreenBody({ gap = 'md', footer, contentStyle, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const footerInset = Math.max(insets.bottom - SPACING.sm, 0);
+  const spacingStyle = { gap: SPACING[gap], paddingBottom: SPACING.md + (footer ? 0 : insets.bottom) };
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, spacingStyle, contentStyle]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: footerInset }} style={{ paddingBottom: footerInset }}>
+          <Stack
+            gap="xs"
+            style={styles.footer}
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </Stack>
+        </KeyboardStickyView>
+      )}
+    </>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  content: { flexGrow: 1, paddingHorizontal: SPACING.md, paddingTop: SPACING.xxs },
+  footer: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm, backgroundColor: colors.background },
+}));

@@ -1,0 +1,57 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '../theme/metrics';
+import { CardSegment } from './CardList';
+
+// A prepended row, such as a new join request, must push the list down instead of arriving off-screen.
+const VISIBLE_CONTENT_POSITION = { disabled: true };
+
+function flattenSection(section) {
+  const { key, header, items = [] } = section;
+  const itemRows = items.map((item, index) => ({ key: `${key}/${item.id}`, type: key, section, index }));
+  return header ? [{ key, type: `${key}/header`, header }, ...itemRows] : itemRows;
+}
+
+function renderRow({ item: { header, section, index } }) {
+  if (header) {
+    return header;
+  }
+  const content = section.renderItem(section.items[index], index);
+  return section.hasSeparateCards ? (
+    <View style={styles.separateCard}>{content}</View>
+  ) : (
+    <CardSegment isFirst={index === 0} isLast={index === section.items.length - 1}>
+      {content}
+    </CardSegment>
+  );
+}
+
+/**
+ * A virtualized list of `{ key, header, items, renderItem, hasSeparateCards }` sections. Each item has an
+ * `id`. A section's items share one card unless `hasSeparateCards` is set. Falsy sections are skipped.
+ */
+export function SectionList({ sections, bottomPadding, ...listProps }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <FlashList
+      data={sections.filter(Boolean).flatMap(flattenSection)}
+      renderItem={renderRow}
+      keyExtractor={row => row.key}
+      getItemType={row => row.type}
+      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
+      contentContainerStyle={{
+        paddingHorizontal: SPACING.md,
+        paddingBottom: bottomPadding ?? insets.bottom + SPACING.md,
+      }}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  separateCard: { paddingBottom: SPACING.sm },
+});

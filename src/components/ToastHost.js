@@ -1,0 +1,66 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import { createStylesHook } from '../theme/createStylesHook';
+import { SPACING } from '../theme/metrics';
+import { Banner } from './Banner';
+import { Card } from './Card';
+import { IconTile } from './IconTile';
+import { ListRow } from './ListRow';
+import { hideToast } from './toasts';
+
+// Clears a tab bar with a floating button, and a footer with two buttons.
+const BOTTOM_OFFSET = 136;
+
+function hideAndRun(callback) {
+  hideToast();
+  callback();
+}
+
+function MessageToast({ icon, message, onRetry }) {
+  const styles = useStyles();
+  const action = onRetry && { label: 'Retry', onPress: () => hideAndRun(onRetry) };
+  return (
+    <Banner role="alert" tone="inverse" icon={icon} message={message} action={action} style={styles.toast} />
+  );
+}
+
+function CardToast({ icon, tone, title, subtitle, onPress }) {
+  const styles = useStyles();
+  return (
+    <Card role="alert" style={[styles.toast, styles.card]}>
+      <ListRow
+        leading={<IconTile icon={icon} tone={tone} />}
+        title={title}
+        subtitle={subtitle}
+        hasChevron
+        onPress={() => hideAndRun(onPress)}
+      />
+    </Card>
+  );
+}
+
+// The library only moves a hidden toast off-screen, where a screen reader would still reach it.
+const TOAST_RENDERERS = {
+  message: ({ isVisible, props }) => isVisible && <MessageToast {...props} />,
+  card: ({ isVisible, props }) => isVisible && <CardToast {...props} />,
+};
+
+/** Displays what the functions in toasts.js show. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      type="message"
+      position="bottom"
+      config={TOAST_RENDERERS}
+      topOffset={insets.top + SPACING.xs}
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  toast: { alignSelf: 'stretch', marginHorizontal: SPACING.md, boxShadow: `0 6px 16px ${colors.shadow}` },
+  card: { paddingVertical: 0 },
+}));

@@ -1,0 +1,44 @@
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+
+import { MINUTE_MS, parseLocalDateTime } from '@courtfolk/functions/domain';
+
+function createFormatter(options) {
+  // parseLocalDateTime puts the wall-clock time in the UTC fields.
+  return new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
+}
+
+const FORMATTERS = {
+  time: createFormatter({ hour: 'numeric', minute: '2-digit' }),
+  weekday: createFormatter({ weekday: 'short' }),
+  longWeekday: createFormatter({ weekday: 'long' }),
+  month: createFormatter({ month: 'short' }),
+  longMonth: createFormatter({ month: 'long' }),
+  monthDay: createFormatter({ month: 'short', day: 'numeric' }),
+  monthYear: createFormatter({ month: 'long', year: 'numeric' }),
+  date: createFormatter({ weekday: 'short', month: 'short', day: 'numeric' }),
+  longDate: createFormatter({ month: 'long', day: 'numeric', year: 'numeric' }),
+};
+
+/** Formats a local date-time in the phone's locale. `formatName` is a key of FORMATTERS. */
+export function formatLocalDateTime(localDateTime, formatName) {
+  return FORMATTERS[formatName].format(parseLocalDateTime(localDateTime));
+}
+
+export function formatDayOfMonth(localDateTime) {
+  return String(parseLocalDateTime(localDateTime).getUTCDate());
+}
+
+/** Returns "90 min", "2 hr" or "2 hr 30 min". */
+export function formatDuration(durationMin) {
+  if (durationMin < 120) {
+    return `${durationMin} min`;
+  }
+  const hoursText = `${Math.floor(durationMin / 60)} hr`;
+  return durationMin % 60 === 0 ? hoursText : `${hoursText} ${durationMin % 60} min`;
+}
+
+export function formatTimeAgo(time, currentTime) {
+  return currentTime - time < MINUTE_MS
+    ? 'just now'
+    : formatDistanceStrict(time, currentTime, { addSuffix: true, roundingMethod: 'floor' });
+}
