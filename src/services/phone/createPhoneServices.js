@@ -1,0 +1,27 @@
+import { Platform } from 'react-native';
+import { createApi } from '../../api/createApi';
+import { createPushService } from '../createPushService';
+import { createLinkService } from './createLinkService';
+import { DateTimeDialog } from './DateTimeDialog';
+import { DateTimeSheet } from './DateTimeSheet';
+import { hapticService } from './hapticService';
+import { notificationService } from './notificationService';
+import { shareService } from './shareService';
+import { splashScreen } from './splashScreen';
+import { storage } from './storage';
+
+/** Returns the `services` prop of App on a phone. An entry point calls it once, at module scope. */
+export function createPhoneServices({ firebaseClients, inviteBaseUrl }) {
+  return {
+    api: createApi(firebaseClients),
+    storage,
+    inviteBaseUrl,
+    pushService: createPushService({ firebaseClients, storage }),
+    notificationService,
+    linkService: createLinkService(),
+    shareService,
+    DateTimePicker: Platform.select({ ios: DateTimeSheet, android: DateTimeDialog }),
+    hapticService,
+    splashScreen,
+  };
+}
