@@ -1,0 +1,36 @@
+import firebaseDevConfig from '../firebase.dev.json' with { type: 'json' };
+
+const { emulators } = firebaseDevConfig;
+
+/** The `demo-` prefix stops the Firebase CLI and SDKs from reaching a real project. */
+export const DEV_PROJECT_ID = 'demo-courtfolk';
+export const LOOPBACK_HOST = '127.0.0.1';
+
+export const EMULATOR_PORTS = {
+  auth: emulators.auth.port,
+  firestore: emulators.firestore.port,
+  firestoreWebSocket: emulators.firestore.websocketPort,
+  functions: emulators.functions.port,
+  functionsInspector: 9339,
+  eventarc: emulators.eventarc.port,
+  tasks: emulators.tasks.port,
+  hub: emulators.hub.port,
+  logging: emulators.logging.port,
+};
+
+export const SMTP_PORT = 2525;
+export const DEV_API_PORT = 5174;
+export const PREVIEW_PORT = 5173;
+export const METRO_PORT = 8081;
+
+export const DEV_API_PATH = '/dev-api';
+export const DEV_API_URL = `http://${LOOPBACK_HOST}:${DEV_API_PORT}${DEV_API_PATH}`;
+export const PREVIEW_URL = `http://${LOOPBACK_HOST}:${PREVIEW_PORT}`;
+
+/** Points the Admin SDK at the emulators and disables its probe of the cloud metadata address. */
+export const EMULATOR_ENVIRONMENT = {
+  FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${EMULATOR_PORTS.auth}`,
+  FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${EMULATOR_PORTS.firestore}`,
+  GCLOUD_PROJECT: DEV_PROJECT_ID,
+  METADATA_SERVER_DETECTION: 'none',
+};

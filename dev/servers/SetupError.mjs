@@ -1,0 +1,2 @@
+/** A failure that the developer fixes outside the code. `runScript` prints its message without a stack. */
+export class SetupError extends Error {}

@@ -1,0 +1,63 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { DEV_PROJECT_ID, EMULATOR_PORTS } from '../devConfig.mjs';
+import { createTemporaryDirectory } from './createTemporaryDirectory.mjs';
+import { requireCommand, requireFreePorts } from './prerequisites.mjs';
+import { startServerProcess } from './startServerProcess.mjs';
+
+/** Matches the CLI's errors, and what the functions log apart from per-request debug records. */
+const RELEVANT_LINE_PATTERN = /^>(?!.*("severity":"DEBUG"|Debugger |nodejs\.org))|Error|Failed/;
+
+/** Returns variables that disable the CLI's update check, analytics, message of the day and metadata probe. */
+async function createOfflineEnvironment(scope) {
+  const configDirectory = await createTemporaryDirectory(scope);
+  const storeDirectory = path.join(configDirectory, 'configstore');
+  await mkdir(storeDirectory);
+  await writeFile(
+    path.join(storeDirectory, 'firebase-tools.json'),
+    JSON.stringify({ usage: false, motd: { fetched: Date.now() } }),
+  );
+  return {
+    CI: 'true',
+    FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
+    METADATA_SERVER_DETECTION: 'none',
+    NO_UPDATE_NOTIFIER: '1',
+    XDG_CONFIG_HOME: configDirectory,
+    npm_config_offline: 'true',
+  };
+}
+
+/**
+ * Starts the Firebase emulators for the lifetime of `scope`. With `dataDirectory`, data is imported from it and
+ * exported to it on exit. Without it, the emulators start empty and save nothing.
+ */
+export async function startEmulators(
+  scope,
+  { emulatorNames = ['auth', 'firestore', 'functions'], dataDirectory } = {},
+) {
+  requireCommand('java', 'Install Java 17 or later for the Firestore emulator.');
+  const firebasePath = requireCommand('firebase', 'Install it with "npm install -g firebase-tools@14.27".');
+  await requireFreePorts(Object.values(EMULATOR_PORTS));
+
+  await startServerProcess(scope, {
+    name: 'The Firebase CLI',
+    command: firebasePath,
+    args: [
+      'emulators:start',
+      '--config=firebase.dev.json',
+      `--project=${DEV_PROJECT_ID}`,
+      `--only=${emulatorNames.join(',')}`,
+      // Runs all functions in one process. The default starts a process for each concurrent request.
+      `--inspect-functions=${EMULATOR_PORTS.functionsInspector}`,
+      ...(dataDirectory ? [`--import=${dataDirectory}`, '--export-on-exit'] : []),
+    ],
+    environment: await createOfflineEnvironment(scope),
+    readyPattern: /All emulators ready/,
+    onLine(line) {
+      if (RELEVANT_LINE_PATTERN.test(line)) {
+        console.log(`[emulators] ${line}`);
+      }
+    },
+  });
+}

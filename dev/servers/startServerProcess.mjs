@@ -1,0 +1,45 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { stripVTControlCharacters } from 'node:util';
+
+import { SetupError } from './SetupError.mjs';
+
+const RETAINED_LINE_COUNT = 15;
+
+/**
+ * Spawns a server and resolves when its output matches `readyPattern`. Each output line goes to `onLine`.
+ * The server stops with `scope`, and aborts `scope` if it exits first.
+ */
+export function startServerProcess(scope, { name, command, args, environment, readyPattern, onLine }) {
+  const child = spawn(command, args, {
+    env: { ...process.env, ...environment },
+    stdio: ['ignore', 'pipe', 'pipe'],
+    // Outside the terminal's process group the child gets one SIGINT. A second makes Firebase skip its export.
+    detached: true,
+  });
+  const recentLines = [];
+
+  const exitPromise = once(child, 'exit');
+  exitPromise.then(([exitCode, signal]) => {
+    scope.abort(new SetupError([...recentLines, `${name} exited with ${exitCode ?? signal}.`].join('\n')));
+  }, scope.abort);
+  scope.addCleanup(async () => {
+    child.kill('SIGINT');
+    await exitPromise;
+  });
+
+  return new Promise(resolve => {
+    function handleLine(rawLine) {
+      const line = stripVTControlCharacters(rawLine);
+      recentLines.push(line);
+      recentLines.splice(0, recentLines.length - RETAINED_LINE_COUNT);
+      onLine(line);
+      if (readyPattern.test(line)) {
+        resolve();
+      }
+    }
+    createInterface({ input: child.stdout }).on('line', handleLine);
+    createInterface({ input: child.stderr }).on('line', handleLine);
+  });
+}

@@ -1,0 +1,60 @@
+const TEST_TIMEOUT_MS = 60_000;
+
+/** Packages that publish JSX, Flow, TypeScript or ES modules. */
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@gorhom',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+];
+
+const EMULATOR_SETUP_FILE = '<rootDir>/test/support/jest/setUpEmulatorEnvironment.js';
+
+function createNodeProject(displayName, testPattern) {
+  return {
+    displayName,
+    testMatch: [`<rootDir>/${testPattern}`],
+    transform: {
+      '\\.m?js$': [
+        'babel-jest',
+        { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] },
+      ],
+    },
+    setupFiles: [EMULATOR_SETUP_FILE],
+  };
+}
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    testMatch: ['<rootDir>/src/**/*.test.js'],
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    resolver: '<rootDir>/test/support/jest/resolveModule.js',
+    // The published build has no worklet transform, which Babel applies to the source.
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+    transform: { '\\.(mjs|jsx)$': 'babel-jest' },
+    transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    setupFiles: [
+      EMULATOR_SETUP_FILE,
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/flash-list/jestSetup',
+      '<rootDir>/test/support/jest/mockNativeLibraries.js',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/support/jest/failOnConsoleOutput.js'],
+  };
+}
+
+module.exports = {
+  testTimeout: TEST_TIMEOUT_MS,
+  projects: [
+    createNodeProject('domain', 'functions/**/*.test.js'),
+    createNodeProject('functions', 'test/functions/**/*.test.js'),
+    createNodeProject('rules', 'test/rules/**/*.test.js'),
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};
