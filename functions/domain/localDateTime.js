@@ -8,7 +8,7 @@ export function parseLocalDateTime(localDateTime) {
   return new Date(`${localDateTime}:00Z`);
 }
 
-function serializeLocalDateTime(wallClockMs) {
+export function serializeLocalDateTime(wallClockMs) {
   return new Date(wallClockMs).toISOString().slice(0, 'YYYY-MM-DDTHH:mm'.length);
 }
 

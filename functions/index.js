@@ -1,0 +1,84 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { defineInt, defineSecret, defineString } from 'firebase-functions/params';
+
+import { DEFAULT_MAX_SIGN_IN_CODES_PER_HOUR } from './domain/index.js';
+import { createFunctions } from './src/createFunctions.js';
+import { createSmtpMailer } from './src/email/createSmtpMailer.js';
+import { createPushSender } from './src/push/createPushSender.js';
+
+const smtpUrl = defineSecret('SMTP_URL');
+const signInCodeSecret = defineSecret('SIGN_IN_CODE_SECRET');
+const emailFromAddress = defineString('EMAIL_FROM_ADDRESS', {
+  description: 'Sender of every email, for example: Courtfolk <hello@example.com>',
+});
+const maxSignInCodesPerHour = defineInt('MAX_SIGN_IN_CODES_PER_HOUR', {
+  description: 'Sign-in emails per hour, over all addresses',
+  default: DEFAULT_MAX_SIGN_IN_CODES_PER_HOUR,
+});
+const rsvpMinInstances = defineInt('RSVP_MIN_INSTANCES', {
+  description: 'Instances of setRsvp kept warm. 1 avoids cold starts and is billed while idle.',
+  default: 0,
+});
+
+function requireSetting(parameter) {
+  const value = parameter.value();
+  if (!value) {
+    throw new Error(`setting ${parameter.name} is missing; see docs/deployment.md`);
+  }
+  return value;
+}
+
+const app = initializeApp();
+const firestore = getFirestore(app);
+
+export const {
+  requestSignInCode,
+  verifySignInCode,
+  deleteAccount,
+  createGroup,
+  updateGroup,
+  deleteGroup,
+  leaveGroup,
+  createInvite,
+  revokeInvite,
+  redeemInvite,
+  invite,
+  approveMember,
+  approveMembers,
+  declineMember,
+  removeMember,
+  setMemberRole,
+  syncDisplayName,
+  createVenue,
+  updateVenue,
+  deleteVenue,
+  createSession,
+  updateSession,
+  cancelSession,
+  exportSessionCalendar,
+  setRsvp,
+  sendRsvpReminder,
+  sendOnMyWay,
+  sendDueReminders,
+  completeEndedSessions,
+  processOutboxEvent,
+} = createFunctions({
+  firestore,
+  auth: getAuth(app),
+  mailer: createSmtpMailer({
+    getSmtpUrl: () => requireSetting(smtpUrl),
+    getFromAddress: () => requireSetting(emailFromAddress),
+  }),
+  pushSender: createPushSender({ firestore, getCurrentTime: Date.now }),
+  getCurrentTime: Date.now,
+  getSignInCodeSecret: () => requireSetting(signInCodeSecret),
+  getMaxSignInCodesPerHour: () => requireSetting(maxSignInCodesPerHour),
+  deployOptions: {
+    requestSignInCode: { secrets: [smtpUrl, signInCodeSecret] },
+    verifySignInCode: { secrets: [signInCodeSecret] },
+    processOutboxEvent: { secrets: [smtpUrl] },
+    setRsvp: { minInstances: rsvpMinInstances },
+  },
+});

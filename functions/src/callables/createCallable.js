@@ -1,0 +1,39 @@
+import { onCall } from 'firebase-functions/https';
+
+import { validateInput } from '../../domain/index.js';
+import { createRejection } from './createRejection.js';
+
+// A type error's message quotes the rejected value, which can be megabytes long.
+const MAX_VALIDATION_MESSAGE_LENGTH = 300;
+
+/** Only verifySignInCode issues custom tokens, so no other provider proves ownership of an account. */
+function authenticateCaller(auth) {
+  if (auth?.token.firebase?.sign_in_provider !== 'custom') {
+    throw createRejection(
+      'unauthenticated',
+      'request must carry an ID token whose sign_in_provider is custom',
+    );
+  }
+  return auth.uid;
+}
+
+function parseRequest(schema, data) {
+  const { values, errors } = validateInput(schema, data);
+  if (errors.length > 0) {
+    throw createRejection(errors[0].errorCode, errors[0].message.slice(0, MAX_VALIDATION_MESSAGE_LENGTH));
+  }
+  return values;
+}
+
+/** Returns a callable that authenticates (unless `isPublic`), validates, then calls `handler(context, request)`. */
+export function createCallable({ services, options, schema, handler, isPublic }) {
+  return onCall(options, async ({ auth, data }) => {
+    const callerId = isPublic ? null : authenticateCaller(auth);
+    const request = parseRequest(schema, data);
+    const response = await handler(
+      { ...services, callerId, currentTime: services.getCurrentTime() },
+      request,
+    );
+    return response ?? {};
+  });
+}

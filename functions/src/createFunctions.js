@@ -1,0 +1,129 @@
+import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firestore';
+import { onRequest } from 'firebase-functions/https';
+import * as functionsLogger from 'firebase-functions/logger';
+import { onSchedule } from 'firebase-functions/scheduler';
+
+import { FUNCTIONS_REGION, REQUEST_SCHEMAS } from '../domain/index.js';
+import { deleteAccount } from './account/deleteAccount.js';
+import { syncDisplayName } from './account/syncDisplayName.js';
+import { requestSignInCode } from './auth/requestSignInCode.js';
+import { verifySignInCode } from './auth/verifySignInCode.js';
+import { createCallable } from './callables/createCallable.js';
+import { wrapInTransaction } from './callables/wrapInTransaction.js';
+import { createGroup } from './groups/createGroup.js';
+import { deleteGroup } from './groups/deleteGroup.js';
+import { updateGroup } from './groups/updateGroup.js';
+import { createInvite } from './invites/createInvite.js';
+import { redeemInvite } from './invites/redeemInvite.js';
+import { revokeInvite } from './invites/revokeInvite.js';
+import { serveInvitePage } from './invites/serveInvitePage.js';
+import { approveMember } from './members/approveMember.js';
+import { approveMembers } from './members/approveMembers.js';
+import { declineMember } from './members/declineMember.js';
+import { leaveGroup } from './members/leaveGroup.js';
+import { removeMember } from './members/removeMember.js';
+import { setMemberRole } from './members/setMemberRole.js';
+import { OUTBOX_TIMEOUT_SECONDS, processOutboxEvent } from './outbox/processOutboxEvent.js';
+import { createSetRsvpHandler } from './rsvps/createSetRsvpHandler.js';
+import { sendRsvpReminder } from './rsvps/sendRsvpReminder.js';
+import { cancelSession } from './sessions/cancelSession.js';
+import { completeEndedSessions } from './sessions/completeEndedSessions.js';
+import { createSession } from './sessions/createSession.js';
+import { exportSessionCalendar } from './sessions/exportSessionCalendar.js';
+import { sendDueReminders } from './sessions/sendDueReminders.js';
+import { sendOnMyWay } from './sessions/sendOnMyWay.js';
+import { updateSession } from './sessions/updateSession.js';
+import { createVenue } from './venues/createVenue.js';
+import { deleteVenue } from './venues/deleteVenue.js';
+import { updateVenue } from './venues/updateVenue.js';
+
+/** Callables that need no signed-in user. */
+const PUBLIC_HANDLERS = { requestSignInCode, verifySignInCode };
+
+/** Callables that run in one transaction per request. */
+const TRANSACTION_HANDLERS = {
+  deleteAccount,
+  createGroup,
+  updateGroup,
+  deleteGroup,
+  leaveGroup,
+  createInvite,
+  revokeInvite,
+  redeemInvite,
+  approveMember,
+  approveMembers,
+  declineMember,
+  removeMember,
+  setMemberRole,
+  createVenue,
+  updateVenue,
+  deleteVenue,
+  createSession,
+  updateSession,
+  cancelSession,
+  sendRsvpReminder,
+  exportSessionCalendar,
+  sendOnMyWay,
+};
+
+const SCHEDULE_OPTIONS = { schedule: 'every 1 minutes', timeoutSeconds: 300 };
+
+function createCallables(services, getOptions) {
+  const definitions = [
+    ...Object.entries(PUBLIC_HANDLERS).map(([name, handler]) => ({ name, handler, isPublic: true })),
+    ...Object.entries(TRANSACTION_HANDLERS).map(([name, handler]) => ({
+      name,
+      handler: wrapInTransaction(handler),
+    })),
+    // High concurrency keeps a burst of RSVPs on one instance, where they share transactions.
+    { name: 'setRsvp', handler: createSetRsvpHandler(services), options: { concurrency: 250 } },
+  ];
+  return Object.fromEntries(
+    definitions.map(({ name, handler, isPublic, options }) => [
+      name,
+      createCallable({
+        services,
+        handler,
+        isPublic,
+        schema: REQUEST_SCHEMAS[name],
+        options: getOptions(name, options),
+      }),
+    ]),
+  );
+}
+
+/**
+ * Returns every deployed function by name. The entry point supplies `firestore`, `auth`, `mailer`,
+ * `pushSender`, `getCurrentTime`, `getSignInCodeSecret` and `getMaxSignInCodesPerHour`.
+ * `deployOptions` maps a function name to further options, such as its secrets.
+ */
+export function createFunctions({ deployOptions = {}, logger = functionsLogger, ...dependencies }) {
+  const services = { ...dependencies, logger };
+
+  function getOptions(name, options) {
+    return { region: FUNCTIONS_REGION, memory: '512MiB', ...options, ...deployOptions[name] };
+  }
+
+  return {
+    ...createCallables(services, getOptions),
+    invite: onRequest(getOptions('invite', { invoker: 'public' }), serveInvitePage),
+    processOutboxEvent: onDocumentCreated(
+      getOptions('processOutboxEvent', {
+        document: 'outbox/{eventId}',
+        retry: true,
+        timeoutSeconds: OUTBOX_TIMEOUT_SECONDS,
+      }),
+      event => processOutboxEvent(services, event.params.eventId),
+    ),
+    syncDisplayName: onDocumentUpdated(
+      getOptions('syncDisplayName', { document: 'users/{userId}', retry: true }),
+      event => syncDisplayName(services, event),
+    ),
+    sendDueReminders: onSchedule(getOptions('sendDueReminders', SCHEDULE_OPTIONS), () =>
+      sendDueReminders(services),
+    ),
+    completeEndedSessions: onSchedule(getOptions('completeEndedSessions', SCHEDULE_OPTIONS), () =>
+      completeEndedSessions(services),
+    ),
+  };
+}

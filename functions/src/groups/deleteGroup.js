@@ -1,0 +1,19 @@
+import { readActiveMemberIds } from '../members/memberIds.js';
+import { enqueueEvent } from '../outbox/enqueueEvent.js';
+import { requireGroupAdmin } from './groupAccess.js';
+
+/** Revokes access at once. cleanUpDeletedGroup deletes the documents. */
+export async function deleteGroup(context, { groupId }) {
+  const { transaction, callerId, currentTime } = context;
+  const { group } = await requireGroupAdmin(context, groupId);
+  const recipientIds = await readActiveMemberIds(context, groupId);
+
+  transaction.update(group.ref, { deletedAt: new Date(currentTime) });
+  enqueueEvent(context, {
+    type: 'groupDeleted',
+    groupId,
+    deletedGroupName: group.name,
+    actorId: callerId,
+    recipientIds,
+  });
+}

@@ -1,0 +1,24 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
+import { isPushEnabled } from '../../domain/index.js';
+import { splitIntoChunks } from '../utils/splitIntoChunks.js';
+
+// The most values that Firestore accepts in an `in` filter.
+const USERS_PER_SEND = 30;
+
+/** Pushes `content` to the devices of the `users` who have its type enabled and were not yet served. */
+export async function sendPushes({ firestore, pushSender }, { event, users, content }) {
+  const pushedUserIds = new Set(event.pushedUserIds);
+  const pendingUserIds = users
+    .filter(user => !pushedUserIds.has(user.id) && isPushEnabled(content.type, user.notificationSettings))
+    .map(({ id }) => id);
+
+  for (const userIds of splitIntoChunks(pendingUserIds, USERS_PER_SEND)) {
+    const devices = await firestore.collection('devices').where('userId', 'in', userIds).select().get();
+    if (!devices.empty) {
+      const deviceIds = devices.docs.map(({ id }) => id);
+      await pushSender.send(deviceIds, { notificationId: event.id, ...content });
+      await event.ref.update({ pushedUserIds: FieldValue.arrayUnion(...userIds) });
+    }
+  }
+}

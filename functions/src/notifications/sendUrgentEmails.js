@@ -1,0 +1,46 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
+import { splitIntoChunks } from '../utils/splitIntoChunks.js';
+import { throwIfAnyRejected } from '../utils/throwIfAnyRejected.js';
+
+const MAX_CONCURRENT_EMAILS = 5;
+const MIN_PERMANENT_SMTP_CODE = 500;
+
+/** A 5xx reply to any other command, such as a failed login, is a fault of the sender and is retried. */
+function isAddressRefused(error) {
+  return error.command === 'RCPT TO' && error.responseCode >= MIN_PERMANENT_SMTP_CODE;
+}
+
+/** Resolves to the user's id once no further attempt is needed. */
+async function sendEmail({ mailer, logger }, user, message) {
+  try {
+    await mailer.send({ to: user.email, ...message });
+  } catch (error) {
+    if (!isAddressRefused(error)) {
+      throw error;
+    }
+    logger.warn(`SMTP server refused the address of user ${user.id} with code ${error.responseCode}`);
+  }
+  return user.id;
+}
+
+/** Sends `message` separately to each of the `users` who has urgent emails enabled and was not yet served. */
+export async function sendUrgentEmails(context, { event, users, message }) {
+  const emailedUserIds = new Set(event.emailedUserIds);
+  const pendingUsers = users.filter(
+    user => !emailedUserIds.has(user.id) && user.notificationSettings.urgentEmail,
+  );
+
+  const results = [];
+  for (const chunk of splitIntoChunks(pendingUsers, MAX_CONCURRENT_EMAILS)) {
+    const chunkResults = await Promise.allSettled(chunk.map(user => sendEmail(context, user, message)));
+    const servedUserIds = chunkResults
+      .filter(({ status }) => status === 'fulfilled')
+      .map(({ value }) => value);
+    if (servedUserIds.length > 0) {
+      await event.ref.update({ emailedUserIds: FieldValue.arrayUnion(...servedUserIds) });
+    }
+    results.push(...chunkResults);
+  }
+  throwIfAnyRejected(results);
+}

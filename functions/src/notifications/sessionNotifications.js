@@ -1,0 +1,145 @@
+import { buildSessionDeepLink, formatOnMyWayMessage, isSessionOpen } from '../../domain/index.js';
+import { readDocument, readDocuments } from '../database/reads.js';
+import { getOnMyWayRef, getSessionRef } from '../database/references.js';
+import { filterActiveMemberIds, readActiveMemberIds } from '../members/memberIds.js';
+import { readNonRespondentIds } from '../rsvps/readNonRespondentIds.js';
+import { getScheduleKey } from '../sessions/getScheduleKey.js';
+import { formatCourtDateTime, formatCourtTime, formatSessionDates } from '../sessions/sessionFormatting.js';
+
+async function readUnendedSessions(context, sessionIds) {
+  const refs = sessionIds.map(sessionId => getSessionRef(context, sessionId));
+  const sessions = await readDocuments(context, refs);
+  return sessions
+    .filter(session => session !== null && context.currentTime < session.endAt)
+    .sort((first, second) => first.startAt - second.startAt);
+}
+
+async function readOpenSessions(context, sessionIds) {
+  const sessions = await readUnendedSessions(context, sessionIds);
+  return sessions.filter(session => isSessionOpen(session, context.currentTime));
+}
+
+function getInOrMaybeUserIds(sessions) {
+  return sessions.flatMap(session => [
+    ...session.confirmedUserIds,
+    ...session.waitlistedUserIds,
+    ...session.maybeUserIds,
+  ]);
+}
+
+function formatDatesAndVenue(sessions) {
+  return `${formatSessionDates(sessions)} at ${sessions[0].venue.name}`;
+}
+
+function describeChange(session, { previousStart, previousDurationMin, previousVenueName }) {
+  const descriptions = [
+    session.localStartDateTime !== previousStart && `Was ${formatCourtDateTime(previousStart)}`,
+    session.venue.name !== previousVenueName && `Moved from ${previousVenueName}`,
+    session.durationMin !== previousDurationMin && `Now ends at ${formatCourtTime(session.localEndDateTime)}`,
+  ];
+  return descriptions.filter(Boolean).join(' · ');
+}
+
+export async function composeSessionCreated(context, { groupId, sessionIds }) {
+  const sessions = await readOpenSessions(context, sessionIds);
+  if (sessions.length === 0) {
+    return null;
+  }
+  return {
+    recipientIds: await readActiveMemberIds(context, groupId),
+    title: `New session: ${formatDatesAndVenue([sessions[0]])}`,
+    detail: sessions.length > 1 ? `Weekly for ${sessions.length} weeks` : '',
+    deepLinkUrl: buildSessionDeepLink(groupId, sessions[0].id),
+  };
+}
+
+export async function composeSessionChanged(context, { groupId, changesBySessionId }) {
+  const openSessions = await readOpenSessions(context, Object.keys(changesBySessionId));
+  // A session with another schedule key was edited again, and that edit has its own event.
+  const sessions = openSessions.filter(
+    session => getScheduleKey(session) === changesBySessionId[session.id].scheduleKey,
+  );
+  if (sessions.length === 0) {
+    return null;
+  }
+  const recipientIds = await filterActiveMemberIds(context, groupId, getInOrMaybeUserIds(sessions));
+  return {
+    recipientIds,
+    title: `Changed: ${formatDatesAndVenue(sessions)}`,
+    detail: describeChange(sessions[0], changesBySessionId[sessions[0].id]),
+    deepLinkUrl: buildSessionDeepLink(groupId, sessions[0].id),
+    email: { recipientIds, sessions },
+  };
+}
+
+export async function composeSessionCancelled(context, { groupId, sessionIds }) {
+  const sessions = await readUnendedSessions(context, sessionIds);
+  if (sessions.length === 0) {
+    return null;
+  }
+  return {
+    recipientIds: await readActiveMemberIds(context, groupId),
+    title: `Cancelled: ${formatSessionDates(sessions)}`,
+    detail: sessions[0].cancelReason,
+    deepLinkUrl: buildSessionDeepLink(groupId, sessions[0].id),
+    email: { recipientIds: getInOrMaybeUserIds(sessions), sessions },
+  };
+}
+
+export async function composeWaitlistPromoted(context, { groupId, sessionIds, userId }) {
+  const openSessions = await readOpenSessions(context, sessionIds);
+  const sessions = openSessions.filter(session => session.confirmedUserIds.includes(userId));
+  if (sessions.length === 0) {
+    return null;
+  }
+  const recipientIds = await filterActiveMemberIds(context, groupId, [userId]);
+  return {
+    recipientIds,
+    title: `A spot opened up. You're in for ${formatSessionDates(sessions)}`,
+    deepLinkUrl: buildSessionDeepLink(groupId, sessions[0].id),
+    email: { recipientIds, sessions },
+  };
+}
+
+export async function composeSessionReminder(context, { groupId, sessionId, startAt, isForWaitlist }) {
+  const [session] = await readOpenSessions(context, [sessionId]);
+  if (session?.startAt !== startAt || context.currentTime >= startAt) {
+    return null;
+  }
+  const userIds = isForWaitlist
+    ? session.waitlistedUserIds
+    : [...session.confirmedUserIds, ...session.maybeUserIds];
+  const titlePrefix = isForWaitlist ? "Reminder: you're on the waitlist for" : 'Reminder:';
+  return {
+    recipientIds: await filterActiveMemberIds(context, groupId, userIds),
+    title: `${titlePrefix} ${formatDatesAndVenue([session])}`,
+    deepLinkUrl: buildSessionDeepLink(groupId, sessionId),
+  };
+}
+
+export async function composeRsvpReminder(context, { groupId, sessionId }) {
+  const [session] = await readOpenSessions(context, [sessionId]);
+  if (!session) {
+    return null;
+  }
+  return {
+    recipientIds: await readNonRespondentIds(context, session),
+    title: `Are you in? ${formatDatesAndVenue([session])}`,
+    deepLinkUrl: buildSessionDeepLink(groupId, sessionId),
+  };
+}
+
+export async function composeOnMyWay(context, { groupId, sessionId, actorId, displayName, createdAt }) {
+  const [[session], record] = await Promise.all([
+    readOpenSessions(context, [sessionId]),
+    readDocument(context, getOnMyWayRef(context, sessionId, actorId)),
+  ]);
+  if (!session || record?.sentAt !== createdAt) {
+    return null;
+  }
+  return {
+    recipientIds: await readActiveMemberIds(context, groupId),
+    title: formatOnMyWayMessage(displayName, record.lateMinutes),
+    deepLinkUrl: buildSessionDeepLink(groupId, sessionId),
+  };
+}

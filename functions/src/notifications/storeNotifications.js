@@ -1,0 +1,43 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
+import { NOTIFICATION_LIFETIME_MS } from '../../domain/index.js';
+import { readDocuments } from '../database/reads.js';
+import { getNotificationRef, getUserRef } from '../database/references.js';
+import { runTransaction } from '../database/runTransaction.js';
+import { splitIntoChunks } from '../utils/splitIntoChunks.js';
+
+const USERS_PER_TRANSACTION = 250;
+
+/** Reads the users in the transaction, so nothing is written under an account that is being deleted. */
+async function storeChunk(context, { event, userIds, content }) {
+  const { transaction } = context;
+  const userRefs = userIds.map(userId => getUserRef(context, userId));
+  const users = (await readDocuments(context, userRefs)).filter(Boolean);
+
+  const storedUserIds = new Set(event.storedUserIds);
+  const pendingUserIds = users.map(({ id }) => id).filter(userId => !storedUserIds.has(userId));
+  for (const userId of pendingUserIds) {
+    transaction.set(getNotificationRef(context, userId, event.id), {
+      ...content,
+      createdAt: new Date(event.createdAt),
+      readAt: null,
+      expiresAt: new Date(event.createdAt + NOTIFICATION_LIFETIME_MS),
+    });
+  }
+  if (pendingUserIds.length > 0) {
+    transaction.update(event.ref, { storedUserIds: FieldValue.arrayUnion(...pendingUserIds) });
+  }
+  return users;
+}
+
+/** Adds `content` to each user's in-app list under the event's id. Returns the users that still exist. */
+export async function storeNotifications(services, { event, userIds, content }) {
+  const users = [];
+  for (const chunk of splitIntoChunks(userIds, USERS_PER_TRANSACTION)) {
+    const chunkUsers = await runTransaction(services, context =>
+      storeChunk(context, { event, userIds: chunk, content }),
+    );
+    users.push(...chunkUsers);
+  }
+  return users;
+}

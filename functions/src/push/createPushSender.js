@@ -1,0 +1,22 @@
+import { MINUTE_MS } from '../../domain/index.js';
+import { readDocuments } from '../database/reads.js';
+import { getDeviceRef } from '../database/references.js';
+
+const MESSAGE_LIFETIME_MS = 5 * MINUTE_MS;
+
+/** A PushSender without a vendor: it writes to `devices/{deviceId}/messages`, where a running app listens. */
+export function createPushSender(services) {
+  async function send(deviceIds, payload) {
+    const deviceRefs = deviceIds.map(deviceId => getDeviceRef(services, deviceId));
+    const devices = await readDocuments(services, deviceRefs);
+    const expiresAt = new Date(services.getCurrentTime() + MESSAGE_LIFETIME_MS);
+
+    const batch = services.firestore.batch();
+    for (const { ref, userId } of devices.filter(Boolean)) {
+      batch.set(ref.collection('messages').doc(payload.notificationId), { ...payload, userId, expiresAt });
+    }
+    await batch.commit();
+  }
+
+  return { send };
+}

@@ -1,0 +1,37 @@
+import { applyCapacity, isCapacityAllowed } from '../../domain/index.js';
+import { createRejection } from '../callables/createRejection.js';
+import { pickChangedFields } from '../utils/pickChangedFields.js';
+import { buildVenueSummary } from '../venues/buildVenueSummary.js';
+import { buildEndFields, buildStartFields, resolveStartTime } from './sessionSchedule.js';
+
+function deriveScheduleChanges(session, changes, currentTime) {
+  const { localStartDateTime, durationMin, timeZone } = { ...session, ...changes };
+  if ('localStartDateTime' in changes) {
+    const startAt = resolveStartTime(localStartDateTime, timeZone, currentTime);
+    return { ...buildStartFields(startAt, currentTime), ...buildEndFields(startAt, durationMin, timeZone) };
+  }
+  return 'durationMin' in changes ? buildEndFields(session.startAt, durationMin, timeZone) : {};
+}
+
+function deriveAttendance(session, capacity) {
+  if (!isCapacityAllowed(session, capacity)) {
+    const confirmedCount = session.confirmedUserIds.length;
+    const message = `capacity must be at least the confirmed count ${confirmedCount}, received ${capacity}`;
+    throw createRejection('capacity-below-confirmed', message, { confirmedCount });
+  }
+  return applyCapacity(session, capacity);
+}
+
+/**
+ * Returns the `fields` that differ from `session`, with the fields derived from them.
+ * `venue` is the document of `fields.venueId`.
+ */
+export function buildSessionChanges(session, { fields, venue, currentTime }) {
+  const changes = pickChangedFields(session, fields);
+  return {
+    ...changes,
+    ...deriveScheduleChanges(session, changes, currentTime),
+    ...('venueId' in changes && { venue: buildVenueSummary(venue) }),
+    ...('capacity' in changes && deriveAttendance(session, changes.capacity)),
+  };
+}

@@ -1,0 +1,75 @@
+import { addLocalDays, createEmptyAttendance, MAX_UPCOMING_SESSIONS_PER_GROUP } from '../../domain/index.js';
+import { createRejection } from '../callables/createRejection.js';
+import { deriveDocumentId } from '../database/deriveDocumentId.js';
+import { queryOpenSessions } from '../database/queries.js';
+import { countDocuments, readDocument } from '../database/reads.js';
+import { getSessionRef } from '../database/references.js';
+import { requireGroupMember } from '../groups/groupAccess.js';
+import { enqueueEvent } from '../outbox/enqueueEvent.js';
+import { buildVenueSummary } from '../venues/buildVenueSummary.js';
+import { requireGroupVenue } from '../venues/venueAccess.js';
+import { buildEndFields, buildStartFields, resolveStartTime } from './sessionSchedule.js';
+import { readSeries } from './sessionSeries.js';
+
+const DAYS_PER_WEEK = 7;
+
+async function enforceSessionLimit(context, groupId, addedSessionCount) {
+  const sessionCount =
+    addedSessionCount + (await countDocuments(context, queryOpenSessions(context, groupId)));
+  if (sessionCount > MAX_UPCOMING_SESSIONS_PER_GROUP) {
+    const message = `a group can have ${MAX_UPCOMING_SESSIONS_PER_GROUP} open sessions, would have ${sessionCount}`;
+    throw createRejection('session-limit', message);
+  }
+}
+
+function buildSession({ callerId, currentTime }, { request, group, venue, seriesId, weekIndex }) {
+  const localStartDateTime = addLocalDays(request.localStartDateTime, weekIndex * DAYS_PER_WEEK);
+  const startAt = resolveStartTime(localStartDateTime, group.timeZone, currentTime);
+  return {
+    groupId: group.id,
+    seriesId,
+    proposerId: callerId,
+    venueId: venue.id,
+    venue: buildVenueSummary(venue),
+    timeZone: group.timeZone,
+    localStartDateTime,
+    durationMin: request.durationMin,
+    ...buildStartFields(startAt, currentTime),
+    ...buildEndFields(startAt, request.durationMin, group.timeZone),
+    ...createEmptyAttendance(request.capacity),
+    note: request.note,
+    status: 'scheduled',
+    cancelReason: '',
+    lastRsvpReminderAt: null,
+    calendarSequence: 0,
+    revision: 1,
+    updatedAt: new Date(currentTime),
+  };
+}
+
+/** Creates one session per week. It reads no other member: the outbox trigger finds the recipients. */
+export async function createSession(context, request) {
+  const { transaction, callerId } = context;
+  const { requestId, groupId, venueId, weekCount } = request;
+  const { group } = await requireGroupMember(context, groupId);
+
+  const sessionIds = Array.from({ length: weekCount }, (value, weekIndex) =>
+    deriveDocumentId(callerId, requestId, groupId, weekIndex),
+  );
+  const existingSession = await readDocument(context, getSessionRef(context, sessionIds[0]));
+  if (existingSession) {
+    const series = await readSeries(context, existingSession);
+    return { sessionId: existingSession.id, sessionIds: series.map(({ id }) => id) };
+  }
+
+  const venue = await requireGroupVenue(context, groupId, venueId);
+  await enforceSessionLimit(context, groupId, weekCount);
+
+  const seriesId = weekCount > 1 ? sessionIds[0] : null;
+  sessionIds.forEach((sessionId, weekIndex) => {
+    const session = buildSession(context, { request, group, venue, seriesId, weekIndex });
+    transaction.create(getSessionRef(context, sessionId), session);
+  });
+  enqueueEvent(context, { type: 'sessionCreated', groupId, sessionIds, actorId: callerId });
+  return { sessionId: sessionIds[0], sessionIds };
+}

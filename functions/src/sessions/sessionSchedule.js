@@ -1,0 +1,27 @@
+import { getReminderTime, getStartErrorCode, MINUTE_MS } from '../../domain/index.js';
+import { createRejection } from '../callables/createRejection.js';
+import { convertToInstant, convertToLocalDateTime } from './timeZoneConversion.js';
+
+/** Returns the instant of `localStartDateTime`, or rejects if a session cannot start then. */
+export function resolveStartTime(localStartDateTime, timeZone, currentTime) {
+  const description = `localStartDateTime ${localStartDateTime} in ${timeZone}`;
+  const startAt = convertToInstant(localStartDateTime, timeZone);
+  if (startAt === null) {
+    throw createRejection('start-nonexistent', `${description} is skipped by daylight saving`);
+  }
+  const errorCode = getStartErrorCode(startAt, currentTime);
+  if (errorCode !== null) {
+    throw createRejection(errorCode, `${description} must be in the future and at most 1 year ahead`);
+  }
+  return startAt;
+}
+
+export function buildStartFields(startAt, currentTime) {
+  const remindAt = getReminderTime(startAt, currentTime);
+  return { startAt: new Date(startAt), remindAt: remindAt === null ? null : new Date(remindAt) };
+}
+
+export function buildEndFields(startAt, durationMin, timeZone) {
+  const endAt = startAt + durationMin * MINUTE_MS;
+  return { endAt: new Date(endAt), localEndDateTime: convertToLocalDateTime(endAt, timeZone) };
+}
