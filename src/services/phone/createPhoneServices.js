@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import { createApi } from '../../api/createApi';
 import { createPushService } from '../createPushService';
+import { appearanceService } from './appearanceService';
 import { createLinkService } from './createLinkService';
 import { DateTimeDialog } from './DateTimeDialog';
 import { DateTimeSheet } from './DateTimeSheet';
@@ -21,6 +22,7 @@ export function createPhoneServices({ firebaseClients, inviteBaseUrl }) {
     linkService: createLinkService(),
     shareService,
     DateTimePicker: Platform.select({ ios: DateTimeSheet, android: DateTimeDialog }),
+    appearanceService,
     hapticService,
     splashScreen,
   };
