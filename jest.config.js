@@ -31,7 +31,7 @@ function createPhoneProject(platform) {
   return {
     displayName: platform,
     preset: '@react-native/jest-preset',
-    testMatch: ['<rootDir>/src/**/*.test.js'],
+    testMatch: ['<rootDir>/src/**/*.test.js', '<rootDir>/dev/phone/*.test.js'],
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
     resolver: '<rootDir>/test/support/jest/resolveModule.js',
     // The published build has no worklet transform, which Babel applies to the source.

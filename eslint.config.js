@@ -1,0 +1,136 @@
+const reactNativeConfig = require('@react-native/eslint-config/flat');
+const importPlugin = require('eslint-plugin-import');
+const jestPlugin = require('eslint-plugin-jest');
+const globals = require('globals');
+
+const JEST_FILES = ['**/*.test.js', 'test/**/*.js'];
+
+/** A module imports only from its own path and from later layers. */
+const LAYERS = [
+  ['benchmarks', 'scripts'],
+  ['test'],
+  ['dev'],
+  ['index.js'],
+  ['App.js'],
+  ['src/navigation', 'src/store'],
+  ['src/features'],
+  ['src/services'],
+  ['src/api', 'src/components'],
+  ['src/theme', 'src/utils'],
+  ['functions'],
+];
+
+const layerZones = LAYERS.flatMap((layer, layerIndex) =>
+  layer.map(target => ({
+    target,
+    from: LAYERS.slice(0, layerIndex + 1)
+      .flat()
+      .filter(source => source !== target),
+    message: 'Imports follow the order of LAYERS in eslint.config.js.',
+  })),
+);
+
+const serverZone = {
+  target: ['App.js', 'index.js', 'src', 'functions/domain'],
+  from: ['functions/src', 'functions/index.js'],
+  message: 'Only functions/domain is shared with the app.',
+};
+
+const DATE_FNS_INDEX = { name: 'date-fns', message: 'Import by subpath: Metro does not tree-shake.' };
+const HERMES_MESSAGE = 'Hermes does not implement it.';
+
+module.exports = [
+  {
+    ignores: [
+      'android/',
+      'ios/',
+      'build/',
+      'coverage/',
+      'test-results/',
+      'vendor/',
+      'dev/functions/watchedSource/',
+    ],
+  },
+  ...reactNativeConfig,
+  {
+    plugins: { import: importPlugin },
+    settings: { 'import/ignore': ['node_modules'], 'import/extensions': ['.js', '.mjs'] },
+    rules: {
+      curly: 'error',
+      'no-empty': 'error',
+      'no-nested-ternary': 'error',
+      'no-var': 'error',
+      'prefer-const': 'error',
+      'import/named': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-duplicates': 'error',
+      // The resolver does not read package `exports`, so only relative paths are checked.
+      'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+    },
+  },
+  {
+    ignores: ['**/*.test.js'],
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: [...layerZones, serverZone] }],
+    },
+  },
+  {
+    files: ['App.js', 'index.js', 'src/**/*.js', 'functions/domain/**/*.js', 'dev/phone/**/*.js'],
+    ignores: ['**/*.test.js'],
+    languageOptions: { globals: { TextEncoder: 'readonly' } },
+    rules: {
+      'no-console': ['error', { allow: ['error', 'warn'] }],
+      'no-restricted-globals': [
+        'error',
+        ...['structuredClone', 'crypto', 'TextDecoder'].map(name => ({ name, message: HERMES_MESSAGE })),
+        ...['window', 'document'].map(name => ({ name, message: 'A phone has no DOM.' })),
+        { name: 'URL', message: "React Native's URL misparses custom schemes." },
+      ],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: HERMES_MESSAGE },
+        { object: 'Object', property: 'groupBy', message: HERMES_MESSAGE },
+        { object: 'Map', property: 'groupBy', message: HERMES_MESSAGE },
+        {
+          object: 'Intl',
+          allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+          message: HERMES_MESSAGE,
+        },
+      ],
+      'no-restricted-imports': [
+        'error',
+        DATE_FNS_INDEX,
+        { name: '@date-fns/tz', message: 'Hermes needs polyfills for it. Convert time zones on the server.' },
+        { name: '@courtfolk/functions', message: serverZone.message },
+      ],
+    },
+  },
+  {
+    files: [
+      '*.config.js',
+      '**/*.mjs',
+      'functions/index.js',
+      'functions/src/**',
+      'dev/functions/**',
+      ...JEST_FILES,
+    ],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['**/*.mjs'],
+    languageOptions: { parserOptions: { ecmaVersion: 'latest' } },
+  },
+  {
+    // Playwright serializes some callbacks and runs them in the page.
+    files: ['dev/preview/**', 'test/e2e/**', 'test/support/e2e/**'],
+    languageOptions: { globals: globals.browser },
+  },
+  {
+    files: JEST_FILES,
+    languageOptions: { globals: globals.jest },
+    rules: {
+      ...jestPlugin.configs['flat/recommended'].rules,
+      'jest/expect-expect': ['error', { assertFunctionNames: ['expect*', 'assert*', 'fc.assert'] }],
+    },
+  },
+];
