@@ -23,9 +23,10 @@ export const DEV_API_PORT = 5174;
 export const PREVIEW_PORT = 5173;
 export const METRO_PORT = 8081;
 
-export const DEV_API_PATH = '/dev-api';
-export const DEV_API_URL = `http://${LOOPBACK_HOST}:${DEV_API_PORT}${DEV_API_PATH}`;
+export const DEV_API_URL = `http://${LOOPBACK_HOST}:${DEV_API_PORT}`;
 export const PREVIEW_URL = `http://${LOOPBACK_HOST}:${PREVIEW_PORT}`;
+/** The same server under another origin, whose separate storage makes it a second phone. */
+export const SECOND_PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
 
 /** Points the Admin SDK at the emulators and disables its probe of the cloud metadata address. */
 export const EMULATOR_ENVIRONMENT = {

@@ -32,32 +32,26 @@ async function createOfflineEnvironment(scope) {
  * Starts the Firebase emulators for the lifetime of `scope`. With `dataDirectory`, data is imported from it and
  * exported to it on exit. Without it, the emulators start empty and save nothing.
  */
-export async function startEmulators(
-  scope,
-  { emulatorNames = ['auth', 'firestore', 'functions'], dataDirectory } = {},
-) {
+export async function startEmulators(scope, { dataDirectory }) {
   requireCommand('java', 'Install Java 17 or later for the Firestore emulator.');
   const firebasePath = requireCommand('firebase', 'Install it with "npm install -g firebase-tools@14.27".');
   await requireFreePorts(Object.values(EMULATOR_PORTS));
 
+  console.log('Starting the Firebase emulators...');
   await startServerProcess(scope, {
-    name: 'The Firebase CLI',
+    name: 'firebase',
     command: firebasePath,
     args: [
       'emulators:start',
       '--config=firebase.dev.json',
       `--project=${DEV_PROJECT_ID}`,
-      `--only=${emulatorNames.join(',')}`,
+      '--only=auth,firestore,functions',
       // Runs all functions in one process. The default starts a process for each concurrent request.
       `--inspect-functions=${EMULATOR_PORTS.functionsInspector}`,
       ...(dataDirectory ? [`--import=${dataDirectory}`, '--export-on-exit'] : []),
     ],
     environment: await createOfflineEnvironment(scope),
     readyPattern: /All emulators ready/,
-    onLine(line) {
-      if (RELEVANT_LINE_PATTERN.test(line)) {
-        console.log(`[emulators] ${line}`);
-      }
-    },
+    logPattern: RELEVANT_LINE_PATTERN,
   });
 }

@@ -8,10 +8,10 @@ import { SetupError } from './SetupError.mjs';
 const RETAINED_LINE_COUNT = 15;
 
 /**
- * Spawns a server and resolves when its output matches `readyPattern`. Each output line goes to `onLine`.
- * The server stops with `scope`, and aborts `scope` if it exits first.
+ * Spawns a server and resolves when its output matches `readyPattern`. Lines that match `logPattern` are
+ * printed. The server stops with `scope`, and aborts `scope` if it exits first.
  */
-export function startServerProcess(scope, { name, command, args, environment, readyPattern, onLine }) {
+export function startServerProcess(scope, { name, command, args, environment, readyPattern, logPattern }) {
   const child = spawn(command, args, {
     env: { ...process.env, ...environment },
     stdio: ['ignore', 'pipe', 'pipe'],
@@ -34,7 +34,9 @@ export function startServerProcess(scope, { name, command, args, environment, re
       const line = stripVTControlCharacters(rawLine);
       recentLines.push(line);
       recentLines.splice(0, recentLines.length - RETAINED_LINE_COUNT);
-      onLine(line);
+      if (logPattern.test(line)) {
+        console.log(`[${name}] ${line}`);
+      }
       if (readyPattern.test(line)) {
         resolve();
       }

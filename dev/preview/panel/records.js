@@ -1,0 +1,53 @@
+import { formatCount } from '@courtfolk/functions/domain';
+
+function Record({ title, subtitle, isOpen = false, children }) {
+  return (
+    <details open={isOpen}>
+      <summary>
+        <strong>{title}</strong>
+        <small>{subtitle}</small>
+      </summary>
+      <pre>{children}</pre>
+    </details>
+  );
+}
+
+export function EmailRecord({ record }) {
+  return (
+    <Record title={record.subject} subtitle={`To ${record.recipients.join(', ')}`}>
+      {record.text}
+    </Record>
+  );
+}
+
+export function PushRecord({ record: { deviceIds, payload } }) {
+  return (
+    <Record title={payload.title} subtitle={`${payload.body} · ${formatCount(deviceIds.length, 'phone')}`}>
+      {payload.deepLinkUrl}
+    </Record>
+  );
+}
+
+const DESCRIBERS_BY_REQUEST_TYPE = {
+  shareText: ({ message }) => ({ title: 'Text', content: message }),
+  shareFile: ({ fileName, mimeType, base64Content }) => ({
+    title: 'File',
+    content: (
+      <a download={fileName} href={`data:${mimeType};base64,${base64Content}`}>
+        {fileName}
+      </a>
+    ),
+  }),
+  openMaps: ({ address }) => ({ title: 'Directions', content: address }),
+  openSettings: () => ({ title: 'System settings', content: 'Change the permission under Phone.' }),
+  displayNotification: ({ payload }) => ({ title: 'System notification', content: payload.title }),
+};
+
+export function SystemRequestRecord({ record }) {
+  const { title, content } = DESCRIBERS_BY_REQUEST_TYPE[record.type](record);
+  return (
+    <Record title={title} isOpen>
+      {content}
+    </Record>
+  );
+}

@@ -1,0 +1,46 @@
+import './phone.css';
+
+import storage from '@react-native-async-storage/async-storage';
+import { browserLocalPersistence, signInWithCustomToken } from 'firebase/auth';
+import { createRoot } from 'react-dom/client';
+
+import { App } from '../../../App';
+import { createApi } from '../../../src/api/createApi';
+import { createPushService } from '../../../src/services/createPushService';
+import { createEmulatorServices } from '../../connectEmulators';
+import { LOOPBACK_HOST } from '../../devConfig.mjs';
+import { createFakePhone } from './createFakePhone';
+import { PhoneSafeAreaProvider } from './PhoneSafeAreaProvider';
+
+/** The query parameter `link` is the launch link, and `signInToken` starts a fresh install as that user. */
+async function launchApp() {
+  const launchParameters = new URLSearchParams(window.location.search);
+  // A reload is then a plain cold start.
+  window.history.replaceState(null, '', window.location.pathname);
+
+  const phone = createFakePhone({ initialUrl: launchParameters.get('link') });
+  const { firebaseClients, inviteBaseUrl } = createEmulatorServices({
+    host: LOOPBACK_HOST,
+    authPersistence: browserLocalPersistence,
+  });
+  if (launchParameters.has('signInToken')) {
+    await storage.clear();
+    await signInWithCustomToken(firebaseClients.auth, launchParameters.get('signInToken'));
+  }
+
+  const services = {
+    ...phone.services,
+    api: createApi(firebaseClients),
+    storage,
+    inviteBaseUrl,
+    pushService: createPushService({ firebaseClients, storage }),
+  };
+  window.phoneControls = phone.controls;
+  createRoot(document.getElementById('root')).render(
+    <PhoneSafeAreaProvider>
+      <App services={services} />
+    </PhoneSafeAreaProvider>,
+  );
+}
+
+launchApp();

@@ -1,0 +1,147 @@
+import { addDays } from 'date-fns/addDays';
+import { nextFriday } from 'date-fns/nextFriday';
+import { nextSaturday } from 'date-fns/nextSaturday';
+import { nextSunday } from 'date-fns/nextSunday';
+import { nextTuesday } from 'date-fns/nextTuesday';
+import { parse } from 'date-fns/parse';
+import { previousFriday } from 'date-fns/previousFriday';
+import { previousSaturday } from 'date-fns/previousSaturday';
+import { previousSunday } from 'date-fns/previousSunday';
+import { previousTuesday } from 'date-fns/previousTuesday';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
+
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../functions/domain/index.js';
+
+const setTimeOfDay = (day, timeOfDay) => parse(timeOfDay, 'HH:mm', day);
+const roundToQuarterHour = time => roundToNearestMinutes(time, { nearestTo: 15 });
+
+/**
+ * Returns the sessions of each key of SAMPLE_GROUPS. `start` is a Date in this computer's time zone.
+ * `laterCalls` are callable requests made after the `rsvps`, in order.
+ */
+export function buildSampleSessions(currentTime) {
+  return {
+    dinkDynasty: [
+      {
+        start: roundToQuarterHour(currentTime + 30 * MINUTE_MS),
+        proposer: 'omar',
+        venue: 'riverside',
+        details: { capacity: 8, note: 'Bring outdoor balls.' },
+        rsvps: {
+          in: ['maya', 'omar', 'lena', 'ben', 'tomas', 'hannah'],
+          maybe: ['sofia', 'daniel'],
+          out: ['kenji'],
+        },
+        laterCalls: [
+          { time: currentTime - 9 * MINUTE_MS, name: 'sendOnMyWay', caller: 'lena', lateMinutes: 0 },
+          { time: currentTime - 2 * MINUTE_MS, name: 'sendOnMyWay', caller: 'omar', lateMinutes: 10 },
+        ],
+      },
+      {
+        start: setTimeOfDay(nextSaturday(currentTime), '09:00'),
+        proposer: 'priya',
+        venue: 'oakPark',
+        details: { durationMin: 120, note: 'Open play. Beginners welcome.' },
+        rsvps: { in: ['priya', 'ben', 'lena'], maybe: ['amara'] },
+      },
+      {
+        start: setTimeOfDay(addDays(currentTime, 8), '18:30'),
+        proposer: 'ben',
+        venue: 'riverside',
+        details: { capacity: 8, note: 'Ladder night. Games to 11, win by 2.' },
+        rsvps: {
+          in: ['ben', 'omar', 'lena', 'jack', 'zoe', 'ravi', 'grace', 'tomas', 'priya', 'maya'],
+          out: ['sam', 'ellie', 'theo'],
+        },
+      },
+      {
+        start: setTimeOfDay(previousSaturday(currentTime), '09:00'),
+        proposer: 'priya',
+        venue: 'oakPark',
+        details: { durationMin: 120 },
+        rsvps: { in: ['priya', 'maya', 'amara', 'mei', 'carlos', 'marcus'], out: ['ben'] },
+      },
+      {
+        start: setTimeOfDay(addDays(currentTime, -10), '18:30'),
+        proposer: 'maya',
+        venue: 'riverside',
+        details: { capacity: 8 },
+        rsvps: { in: ['maya', 'ben', 'omar', 'lena', 'sofia', 'jack', 'ingrid', 'ravi'] },
+      },
+    ],
+    tuesdaySmash: [
+      {
+        start: setTimeOfDay(nextTuesday(currentTime), '19:00'),
+        proposedAt: currentTime - DAY_MS,
+        proposer: 'lena',
+        venue: 'harbourClub',
+        details: { durationMin: 60, capacity: 4, weekCount: 4, note: 'Non-marking shoes, please.' },
+        rsvps: { in: ['lena', 'jack'], maybe: ['ingrid'] },
+      },
+      {
+        start: setTimeOfDay(previousTuesday(currentTime), '19:00'),
+        proposer: 'lena',
+        venue: 'harbourClub',
+        details: { durationMin: 60, capacity: 4 },
+        rsvps: { in: ['lena', 'maya', 'kenji', 'omar'] },
+      },
+    ],
+    sundayDoubles: [
+      {
+        start: setTimeOfDay(nextSunday(currentTime), '10:00'),
+        proposer: 'ben',
+        venue: 'victoriaPark',
+        details: { capacity: 4 },
+        rsvps: { in: ['ben', 'maya', 'grace'] },
+        laterCalls: [
+          {
+            time: currentTime - 2 * DAY_MS,
+            name: 'cancelSession',
+            caller: 'ben',
+            cancelReason: 'The courts are being resurfaced',
+          },
+        ],
+      },
+      {
+        start: setTimeOfDay(addDays(nextSunday(currentTime), 7), '10:00'),
+        proposer: 'ben',
+        venue: 'victoriaPark',
+        details: { durationMin: 120, capacity: 4, note: "I'll bring new balls." },
+        rsvps: { in: ['ben', 'priya', 'theo', 'sofia', 'maya', 'daniel'], out: ['grace'] },
+        laterCalls: [{ time: currentTime - HOUR_MS, name: 'setRsvp', caller: 'theo', status: 'out' }],
+      },
+      {
+        start: setTimeOfDay(previousSunday(currentTime), '10:00'),
+        proposer: 'ben',
+        venue: 'victoriaPark',
+        details: { capacity: 4 },
+        rsvps: { in: ['ben', 'hannah', 'marcus', 'ellie'], out: ['maya'] },
+      },
+    ],
+    northsideShuttlers: [
+      {
+        start: setTimeOfDay(nextFriday(currentTime), '19:30'),
+        proposer: 'priya',
+        venue: 'northsideHall',
+        details: { durationMin: 120, capacity: 12, note: 'Feather shuttles provided.' },
+        rsvps: { in: ['priya', 'ravi', 'mei', 'fatima', 'lukas'], maybe: ['zoe'] },
+      },
+      {
+        start: setTimeOfDay(previousFriday(currentTime), '19:30'),
+        proposer: 'priya',
+        venue: 'northsideHall',
+        details: { durationMin: 120, capacity: 12 },
+        rsvps: { in: ['priya', 'ravi', 'daniel', 'amara', 'sam', 'zoe'] },
+      },
+    ],
+    spinDoctors: [
+      {
+        start: roundToQuarterHour(currentTime - 25 * MINUTE_MS),
+        proposer: 'kenji',
+        venue: 'oldLibrary',
+        details: { capacity: 8, note: 'Spare bats available.' },
+        rsvps: { in: ['kenji', 'mei', 'lukas', 'sam'], out: ['maya'] },
+      },
+    ],
+  };
+}
