@@ -1,0 +1,39 @@
+/**
+ * Runs in the page, so it cannot refer to module scope. Logs a console error for each control that is ever
+ * laid out without an accessible name or smaller than a touch target.
+ */
+export function auditControls() {
+  const MIN_TARGET_SIZE = 44;
+  const CONTROL_ROLES = ['button', 'checkbox', 'link', 'menuitem', 'radio', 'switch', 'tab'];
+  const CONTROL_SELECTOR = ['a[href]', 'button', 'input', 'select', 'textarea']
+    .concat(CONTROL_ROLES.map(role => `[role="${role}"]`))
+    .join(',');
+  const ICON_GLYPH_PATTERN = /\p{Private_Use}/gu;
+
+  function auditControl(control) {
+    // The offset size ignores transforms, such as the scale of a pressed button.
+    const { offsetWidth: width, offsetHeight: height } = control;
+    if (width === 0 || height === 0 || control.closest('[aria-hidden="true"]')) {
+      return;
+    }
+    const name = (control.ariaLabel ?? control.innerText).replace(ICON_GLYPH_PATTERN, '').trim();
+    if (name === '') {
+      console.error(`Control has no accessible name: ${control.outerHTML.slice(0, 200)}`);
+    }
+    if (Math.min(width, height) < MIN_TARGET_SIZE) {
+      console.error(`Control "${name}" is ${width} x ${height}, under ${MIN_TARGET_SIZE} points`);
+    }
+  }
+
+  const observedControls = new WeakSet();
+  const resizeObserver = new ResizeObserver(entries => entries.forEach(({ target }) => auditControl(target)));
+  const mutationObserver = new MutationObserver(() => {
+    for (const control of document.querySelectorAll(CONTROL_SELECTOR)) {
+      if (!observedControls.has(control)) {
+        observedControls.add(control);
+        resizeObserver.observe(control);
+      }
+    }
+  });
+  mutationObserver.observe(document, { childList: true, subtree: true });
+}

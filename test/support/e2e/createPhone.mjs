@@ -1,0 +1,77 @@
+import { createSignInToken } from '../../../dev/devApiClient.mjs';
+import { LOOPBACK_HOST } from '../../../dev/devConfig.mjs';
+
+/** Warnings from react-native-web about props that libraries pass and that phones support. */
+const PREVIEW_WARNING_PATTERNS = [/props\.pointerEvents is deprecated/];
+
+const OFFLINE_MESSAGE_PATTERN =
+  /ERR_INTERNET_DISCONNECTED|WebChannelConnection|Could not reach Cloud Firestore|cleardot\.gif/;
+const PREVIEW_FILE_PATTERN = /\/(app\.html|assets\/)/;
+
+function collectProblems(page) {
+  const problems = new Set();
+  page.on('pageerror', error => problems.add(error.stack));
+  page.on('console', message => {
+    if (['error', 'warning'].includes(message.type())) {
+      problems.add(message.text());
+    }
+  });
+  page.on('request', request => {
+    if (new URL(request.url()).hostname !== LOOPBACK_HOST) {
+      problems.add(`Blocked a request to ${request.url()}`);
+    }
+  });
+  return problems;
+}
+
+/** Wraps a browser `context`, created with PHONE_CONTEXT_OPTIONS, as one phone with the app installed. */
+export async function createPhone(context) {
+  const page = await context.newPage();
+  const problems = collectProblems(page);
+  const allowedPatterns = [...PREVIEW_WARNING_PATTERNS];
+
+  return {
+    page,
+
+    /** Cold-starts the app. With `user`, it is a fresh install that is signed in as that user. */
+    async launchApp({ user, link } = {}) {
+      const launchParameters = new URLSearchParams({
+        ...(user && { signInToken: await createSignInToken(user.email) }),
+        ...(link && { link }),
+      });
+      await page.goto(`/app.html?${launchParameters}`);
+      await page.waitForFunction(() => window.phoneControls);
+    },
+
+    /** Opens a link in the running app, as a tap on a link or a system notification does. */
+    openLink: link => page.evaluate(url => window.phoneControls.openLink(url), link),
+
+    setNotificationPermission: status =>
+      page.evaluate(value => window.phoneControls.setNotificationPermission(value), status),
+
+    /** Returns the app's requests of one `type`: shareText, shareFile, openMaps, openSettings or displayNotification. */
+    async getSystemRequests(type) {
+      const requests = await page.evaluate(() => window.phoneControls.getSystemRequests());
+      return requests.filter(request => request.type === type);
+    },
+
+    async disconnectNetwork() {
+      allowedPatterns.push(OFFLINE_MESSAGE_PATTERN);
+      // An installed app loads its own code without a network.
+      await context.route(PREVIEW_FILE_PATTERN, async route =>
+        route.fulfill({ response: await route.fetch() }),
+      );
+      await context.setOffline(true);
+    },
+
+    reconnectNetwork: () => context.setOffline(false),
+
+    allowConsoleMessage(pattern) {
+      allowedPatterns.push(pattern);
+    },
+
+    /** Returns the page errors, console errors and warnings, and blocked requests that were not allowed. */
+    getProblems: () =>
+      [...problems].filter(problem => !allowedPatterns.some(pattern => pattern.test(problem))),
+  };
+}

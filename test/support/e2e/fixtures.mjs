@@ -1,0 +1,29 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { auditControls } from './auditControls.mjs';
+import { createPhone } from './createPhone.mjs';
+
+export { expect };
+
+export const test = baseTest.extend({
+  /** `openPhone({ user, link })` launches the app on a new phone. A problem on any phone fails the test. */
+  async openPhone({ browser }, provideFixture) {
+    const phones = [];
+
+    await provideFixture(async ({ hasFakeClock = false, ...launchOptions } = {}) => {
+      const context = await browser.newContext();
+      await context.addInitScript(auditControls);
+      if (hasFakeClock) {
+        await context.clock.install();
+      }
+      const phone = await createPhone(context);
+      phones.push(phone);
+      await phone.launchApp(launchOptions);
+      return phone;
+    });
+
+    const problems = phones.flatMap(phone => phone.getProblems());
+    await Promise.all(phones.map(({ page }) => page.context().close()));
+    expect(problems, 'unexpected console output').toEqual([]);
+  },
+});
