@@ -34,8 +34,6 @@ function createPhoneProject(platform) {
     testMatch: ['<rootDir>/src/**/*.test.js', '<rootDir>/dev/phone/*.test.js'],
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
     resolver: '<rootDir>/test/support/jest/resolveModule.js',
-    // The published build has no worklet transform, which Babel applies to the source.
-    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     transform: { '\\.(mjs|jsx)$': 'babel-jest' },
     transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     setupFiles: [
