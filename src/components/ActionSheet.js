@@ -2,15 +2,18 @@ import { CardList } from './CardList';
 import { MenuRow } from './MenuRow';
 import { Sheet } from './Sheet';
 
-/** A Sheet of `{ label, icon, isDestructive, onPress }` actions. Falsy actions are skipped. */
-export function ActionSheet({ actions, onClose, ...sheetProps }) {
+/**
+ * A Sheet of `{ label, icon, isDestructive, onPress }` actions. Falsy actions are skipped.
+ * `onSelect` is called before any action's `onPress`.
+ */
+export function ActionSheet({ actions, onSelect, ...sheetProps }) {
   function runAction(action) {
-    onClose();
+    onSelect?.();
     action.onPress();
   }
 
   return (
-    <Sheet onClose={onClose} {...sheetProps}>
+    <Sheet {...sheetProps}>
       <CardList>
         {actions.filter(Boolean).map(action => (
           <MenuRow key={action.label} {...action} onPress={() => runAction(action)} />

@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
   large: { minHeight: SIZES.control, paddingHorizontal: SPACING.md },
   medium: { minHeight: SIZES.compactControl, paddingHorizontal: SPACING.xxs },
   small: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.sm, borderRadius: RADII.chip },
-  flexible: { flexGrow: 1 },
+  flexible: { flexGrow: 1, minWidth: '47%', paddingHorizontal: SPACING.xxs },
   label: { flexShrink: 1 },
   hidden: { opacity: 0 },
 });

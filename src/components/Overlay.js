@@ -53,7 +53,13 @@ export function Overlay({ label, onClose, children }) {
 
   return (
     <Portal>
-      <View role="dialog" aria-modal aria-label={label} style={StyleSheet.absoluteFill}>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={label}
+        onAccessibilityEscape={onClose}
+        style={StyleSheet.absoluteFill}
+      >
         {children}
       </View>
     </Portal>

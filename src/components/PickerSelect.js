@@ -31,7 +31,11 @@ function DialogSelect({ valueText, leading, ...pickerProps }) {
   return (
     <View>
       <SelectBox aria-hidden valueText={valueText} leading={leading} />
-      <OptionPicker {...pickerProps} style={[StyleSheet.absoluteFill, styles.transparentPicker]} />
+      <OptionPicker
+        key={pickerProps.value}
+        {...pickerProps}
+        style={[StyleSheet.absoluteFill, styles.transparentPicker]}
+      />
     </View>
   );
 }

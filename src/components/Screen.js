@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,9 +10,11 @@ export function Screen({ hasArtHeader = false, children }) {
   const styles = useStyles();
   const { isDark } = useTheme();
   const insets = useSafeAreaInsets();
+  // The last mounted StatusBar wins, so a covered screen must not render one.
+  const isFocused = useIsFocused();
   return (
     <View style={[styles.screen, !hasArtHeader && { paddingTop: insets.top }]}>
-      <StatusBar barStyle={isDark || hasArtHeader ? 'light-content' : 'dark-content'} />
+      {isFocused && <StatusBar barStyle={isDark || hasArtHeader ? 'light-content' : 'dark-content'} />}
       {children}
     </View>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../theme/metrics';
+import { useKeyboardHeight } from '../utils/useKeyboardHeight';
 import { CardSegment } from './CardList';
 
 // A prepended row, such as a new join request, must push the list down instead of arriving off-screen.
@@ -34,6 +35,7 @@ function renderRow({ item: { header, section, index } }) {
  */
 export function SectionList({ sections, bottomPadding, ...listProps }) {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   return (
     <FlashList
       data={sections.filter(Boolean).flatMap(flattenSection)}
@@ -42,10 +44,10 @@ export function SectionList({ sections, bottomPadding, ...listProps }) {
       getItemType={row => row.type}
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="on-drag"
       contentContainerStyle={{
         paddingHorizontal: SPACING.md,
-        paddingBottom: bottomPadding ?? insets.bottom + SPACING.md,
+        paddingBottom: keyboardHeight + (bottomPadding ?? insets.bottom + SPACING.md),
       }}
       {...listProps}
     />

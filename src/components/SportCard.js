@@ -1,17 +1,13 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPORT_COLORS } from '../theme/colors';
 import { RADII, SPACING } from '../theme/metrics';
 import { CourtArt } from './art/CourtArt';
 import { Stack } from './Stack';
 
-/** The share of the card's width that text beside the court can use. */
-export const SPORT_CARD_TEXT_WIDTH = '62%';
-
-/** A card in the sport's colour with its court in the top right corner. */
-export function SportCard({ sport, style, children }) {
-  const courtWidth = useWindowDimensions().width * 0.5;
-  const courtPosition = { top: -courtWidth * 0.1, right: -courtWidth * 0.36 };
+/** A card in the sport's colour. `courtOverflow` is the fraction of its court beyond the right edge. */
+export function SportCard({ sport, courtWidth, courtOverflow, style, children }) {
+  const courtPosition = { top: -courtWidth * 0.08, right: -courtWidth * courtOverflow };
   return (
     <Stack gap="md" style={[styles.card, { backgroundColor: SPORT_COLORS[sport].background }, style]}>
       <CourtArt sport={sport} width={courtWidth} style={[styles.court, courtPosition]} />

@@ -6,11 +6,9 @@ import {
   normalizeSingleLineText,
 } from '@courtfolk/functions/domain';
 
-import { useIsSettled } from '../utils/useIsSettled';
 import { Field } from './Field';
 import { TextInput } from './TextInput';
-
-const ERROR_DELAY_MS = 1000;
+import { useFieldErrorMessage } from './useFieldErrorMessage';
 
 /**
  * A labelled TextInput bound to the field `name` of a react-hook-form `control`. `characterLimit` shows a
@@ -18,16 +16,10 @@ const ERROR_DELAY_MS = 1000;
  */
 export function TextField({ control, name, label, characterLimit, ...inputProps }) {
   const { field, fieldState } = useController({ control, name });
-  const isTypingPaused = useIsSettled(field.value, ERROR_DELAY_MS);
+  const delayedErrorMessage = useFieldErrorMessage({ field, fieldState });
   const normalizeText = inputProps.multiline ? normalizeMultilineText : normalizeSingleLineText;
   const characterCount = countCharacters(normalizeText(field.value));
-  // Incomplete input is not an error while the user is still typing it.
-  const isErrorVisible =
-    isTypingPaused ||
-    fieldState.isTouched ||
-    characterCount > characterLimit ||
-    fieldState.error?.type === 'server';
-  const errorMessage = isErrorVisible ? fieldState.error?.message : undefined;
+  const errorMessage = characterCount > characterLimit ? fieldState.error?.message : delayedErrorMessage;
 
   return (
     <Field

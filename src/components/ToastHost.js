@@ -1,8 +1,10 @@
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { createStylesHook } from '../theme/createStylesHook';
-import { SPACING } from '../theme/metrics';
+import { ANIMATION_DURATION_MS, SPACING } from '../theme/metrics';
+import { useKeyboardHeight } from '../utils/useKeyboardHeight';
 import { Banner } from './Banner';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
@@ -11,6 +13,8 @@ import { hideToast } from './toasts';
 
 // Clears a tab bar with a floating button, and a footer with two buttons.
 const BOTTOM_OFFSET = 136;
+const SLIDE_ANIMATION = { type: 'timing', duration: ANIMATION_DURATION_MS };
+const NO_ANIMATION = { type: 'timing', duration: 0 };
 
 function hideAndRun(callback) {
   hideToast();
@@ -49,13 +53,18 @@ const TOAST_RENDERERS = {
 /** Displays what the functions in toasts.js show. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const isMotionReduced = useReducedMotion();
   return (
     <Toast
       type="message"
       position="bottom"
       config={TOAST_RENDERERS}
+      animationConfig={isMotionReduced ? NO_ANIMATION : SLIDE_ANIMATION}
       topOffset={insets.top + SPACING.xs}
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      // The library's own keyboard avoidance works only on iOS.
+      avoidKeyboard={false}
+      bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET}
     />
   );
 }

@@ -14,6 +14,7 @@ export const TEXT_STYLES = {
   body: { fontSize: 16, lineHeight: 22, fontFamily: FONT_FAMILIES.regular },
   bodyStrong: { fontSize: 16, lineHeight: 22, fontFamily: FONT_FAMILIES.semiBold },
   button: { fontSize: 16, lineHeight: 22, fontFamily: FONT_FAMILIES.bold },
+  code: { fontSize: 16, lineHeight: 22, letterSpacing: 1.2, fontFamily: FONT_FAMILIES.bold },
   // No line height: iOS draws a single-line input off-centre when it has one.
   input: { fontSize: 16, fontFamily: FONT_FAMILIES.medium },
   caption: { fontSize: 14, lineHeight: 19, fontFamily: FONT_FAMILIES.regular },

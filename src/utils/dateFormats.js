@@ -4,7 +4,7 @@ import { MINUTE_MS, parseLocalDateTime } from '@courtfolk/functions/domain';
 
 function createFormatter(options) {
   // parseLocalDateTime puts the wall-clock time in the UTC fields.
-  return new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
+  return new Intl.DateTimeFormat(undefined, { ...options, calendar: 'gregory', timeZone: 'UTC' });
 }
 
 const FORMATTERS = {

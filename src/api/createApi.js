@@ -1,0 +1,27 @@
+import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
+
+import { createCallables } from './createCallables';
+import { createDocumentWrites } from './createDocumentWrites';
+import { createFetches } from './createFetches';
+import { createSubscriptions } from './createSubscriptions';
+
+/** Returns every server operation that the app uses. Values in and out are plain JSON. */
+export function createApi({ auth, firestore, functions }) {
+  return {
+    ...createCallables(functions),
+    ...createSubscriptions(firestore),
+    ...createFetches(firestore),
+    ...createDocumentWrites(firestore),
+
+    subscribeToUserId: onUserId => onAuthStateChanged(auth, user => onUserId(user?.uid ?? null)),
+    signInWithToken: token => signInWithCustomToken(auth, token),
+    signOut: () => signOut(auth),
+
+    /** Firestore gets no connectivity events on React Native, and would back off for up to 60 s. */
+    async restartConnection() {
+      await disableNetwork(firestore);
+      await enableNetwork(firestore);
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import { doc, serverTimestamp, updateDoc, writeBatch } from 'firebase/firestore';
+
+import { applyTimeout } from '../utils/applyTimeout';
+import { REQUEST_TIMEOUT_MS } from './requestTimeout';
+
+/** Writes to the user's own documents. Each has a timeout, because offline it would stay pending. */
+export function createDocumentWrites(firestore) {
+  function updateUser(userId, fields) {
+    return applyTimeout(updateDoc(doc(firestore, 'users', userId), fields), REQUEST_TIMEOUT_MS);
+  }
+
+  return {
+    acceptTerms: ({ userId, version }) => updateUser(userId, { termsVersionAccepted: version }),
+
+    updateProfile: ({ userId, displayName, sports }) => updateUser(userId, { displayName, sports }),
+
+    updateNotificationSetting: ({ userId, settingName, isEnabled }) =>
+      updateUser(userId, { [`notificationSettings.${settingName}`]: isEnabled }),
+
+    markNotificationsRead({ userId, notificationIds }) {
+      const batch = writeBatch(firestore);
+      for (const notificationId of notificationIds) {
+        batch.update(doc(firestore, 'users', userId, 'notifications', notificationId), {
+          readAt: serverTimestamp(),
+        });
+      }
+      return applyTimeout(batch.commit(), REQUEST_TIMEOUT_MS);
+    },
+  };
+}

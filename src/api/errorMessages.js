@@ -1,0 +1,113 @@
+import {
+  formatCount,
+  MAX_ACTIVE_INVITES_PER_GROUP,
+  MAX_CAPACITY,
+  MAX_FAILED_INVITE_CODES_PER_HOUR,
+  MAX_GROUPS_PER_USER,
+  MAX_MEMBERS_PER_GROUP,
+  MAX_SIGN_IN_ATTEMPTS,
+  MAX_SIGN_IN_CODES_PER_EMAIL_PER_HOUR,
+  MAX_UPCOMING_SESSIONS_PER_GROUP,
+  MAX_VENUES_PER_GROUP,
+  MAX_WEEK_COUNT,
+  MIN_CAPACITY,
+  TEXT_LIMITS,
+} from '@courtfolk/functions/domain';
+
+export const OFFLINE_MESSAGE = "You're offline. This needs a connection.";
+const UNREACHABLE_MESSAGE = "Couldn't reach Courtfolk. Check your connection.";
+
+const formatLengthMessage = ({ max }) => `Keep it to ${max} characters.`;
+const formatNameMessage = ({ min, max }) => `Enter a name of ${min} to ${max} characters.`;
+
+/** What users read for each `errorCode`: a string, or a function of the rejection's details. */
+const MESSAGES_BY_ERROR_CODE = {
+  'invalid-request': "That didn't work. Update Courtfolk and try again.",
+  unauthenticated: UNREACHABLE_MESSAGE,
+  'account-deleted': 'This account has been deleted.',
+
+  'invalid-email': 'Enter an email address, like maya@example.com.',
+  'invalid-sign-in-code': 'Enter the 6 digits from the email.',
+  'invalid-display-name': formatNameMessage(TEXT_LIMITS.displayName),
+  'email-send-failed': "We couldn't send the email. Check the address and try again.",
+  'sign-in-code-cooldown': 'We just sent you a code. You can ask for another after 30 seconds.',
+  'sign-in-code-email-limit': `You can get ${MAX_SIGN_IN_CODES_PER_EMAIL_PER_HOUR} codes an hour. Try again later.`,
+  'sign-in-code-total-limit': "We've reached our hourly limit for sign-in emails. Try again later.",
+  'sign-in-code-incorrect': "That code isn't right. Check it and try again.",
+  'sign-in-code-expired': 'That code has expired. Send a new one.',
+  'sign-in-code-attempt-limit': `That code had ${MAX_SIGN_IN_ATTEMPTS} wrong tries. Send a new one.`,
+
+  'invalid-group-name': formatNameMessage(TEXT_LIMITS.groupName),
+  'invalid-group-description': formatLengthMessage(TEXT_LIMITS.groupDescription),
+  'invalid-sport': 'Choose one of the five sports.',
+  'invalid-time-zone': "We don't recognise that time zone. Check your phone's date and time settings.",
+  'group-not-found': 'This group no longer exists.',
+  'not-group-member': "You're no longer in this group.",
+  'not-group-admin': 'Only an admin can do that.',
+  'last-admin': 'A group needs an admin. Make someone else an admin first.',
+  'group-limit': `You can be in ${MAX_GROUPS_PER_USER} groups, counting requests. Leave one first.`,
+  'member-limit': `A group can have up to ${formatCount(MAX_MEMBERS_PER_GROUP, 'member')}.`,
+  'member-not-found': "They're no longer in this group.",
+  'join-request-not-found': 'That request was withdrawn or already answered.',
+
+  'invalid-invite-code': 'Enter the link or its 8-character code. Codes never use 0, O, 1, I or L.',
+  'invite-not-found': "We can't find that code. Check it and try again.",
+  'invite-expired': 'That code has expired. Ask an admin for a new one.',
+  'invite-revoked': 'That code was revoked. Ask an admin for a new one.',
+  'invite-limit': `A group can have ${MAX_ACTIVE_INVITES_PER_GROUP} active codes. Revoke one first.`,
+  'invite-attempt-limit': `You've tried ${MAX_FAILED_INVITE_CODES_PER_HOUR} codes that didn't work. Try again in an hour.`,
+
+  'invalid-venue': 'Choose a venue.',
+  'invalid-venue-name': formatNameMessage(TEXT_LIMITS.venueName),
+  'invalid-venue-address': formatLengthMessage(TEXT_LIMITS.venueAddress),
+  'invalid-venue-notes': formatLengthMessage(TEXT_LIMITS.venueNotes),
+  'venue-not-found': 'That venue was deleted.',
+  'venue-limit': `A group can have ${MAX_VENUES_PER_GROUP} venues. Ask an admin to delete one.`,
+  'venue-in-use': ({ sessionCount }) =>
+    `This venue has ${formatCount(sessionCount, 'upcoming session')}. You can delete it once nothing is planned there.`,
+  'not-venue-editor': 'Only an admin or the person who added this venue can edit it.',
+
+  'invalid-start': 'Choose a date and a start time.',
+  'invalid-duration': 'Sessions last between 30 minutes and 6 hours. Enter 30 to 360.',
+  'invalid-capacity': `Enter a number of players from ${MIN_CAPACITY} to ${MAX_CAPACITY}.`,
+  'invalid-week-count': `Repeat for 2 to ${MAX_WEEK_COUNT} weeks.`,
+  'invalid-session-note': formatLengthMessage(TEXT_LIMITS.sessionNote),
+  'invalid-cancel-reason': formatLengthMessage(TEXT_LIMITS.cancelReason),
+  'start-in-past': 'That time has passed. Choose a later one.',
+  'start-too-far': 'Sessions can start up to 1 year ahead.',
+  'start-nonexistent': "The clocks go forward then, so that time doesn't exist. Choose another.",
+  'capacity-below-confirmed': ({ confirmedCount }) =>
+    `${confirmedCount} players are already in, so the capacity can't be lower.`,
+  'session-not-found': 'This session is no longer available.',
+  'session-limit': `A group can have up to ${MAX_UPCOMING_SESSIONS_PER_GROUP} upcoming sessions.`,
+  'session-cancelled': 'The session was cancelled.',
+  'session-ended': 'The session has ended.',
+  'not-session-manager': 'Only an admin or the person who proposed this session can do that.',
+
+  'on-my-way-not-confirmed': "Only players who are in can say they're on their way.",
+  'on-my-way-too-early': 'You can send this from 60 minutes before the start.',
+  'on-my-way-cooldown': 'You can send an update every 5 minutes.',
+  'rsvp-reminder-cooldown': 'They can be reminded once every 12 hours.',
+  'rsvp-reminder-no-recipients': 'Everyone else has answered.',
+};
+
+export function getErrorCodeMessage(errorCode, details) {
+  // A newer server can send a code that this release does not know.
+  const message = MESSAGES_BY_ERROR_CODE[errorCode] ?? MESSAGES_BY_ERROR_CODE['invalid-request'];
+  return typeof message === 'function' ? message(details) : message;
+}
+
+/** Returns the server's reason for a rejection, or undefined for a network failure or timeout. */
+export function getErrorCode(error) {
+  return error.details?.errorCode;
+}
+
+export function getErrorMessage(error) {
+  const errorCode = getErrorCode(error);
+  return errorCode ? getErrorCodeMessage(errorCode, error.details) : UNREACHABLE_MESSAGE;
+}
+
+/** 'unauthenticated' is retryable because a failed token refresh causes it. */
+export function isRetryableError(error) {
+  return [undefined, 'unauthenticated', 'email-send-failed'].includes(getErrorCode(error));
+}
