@@ -1,0 +1,73 @@
+import { StyleSheet } from 'react-native';
+
+import { normalizeEmail, REQUEST_SCHEMAS } from '@courtfolk/functions/domain';
+
+import { CourtMosaic } from '../../../components/art/CourtMosaic';
+import { Logo } from '../../../components/art/Logo';
+import { Heading } from '../../../components/Heading';
+import { Row } from '../../../components/Row';
+import { Screen } from '../../../components/Screen';
+import { ScreenBody } from '../../../components/ScreenBody';
+import { Text } from '../../../components/Text';
+import { TextField } from '../../../components/TextField';
+import { showErrorToast } from '../../../components/toasts';
+import { useServices } from '../../../services/ServicesContext';
+import { SPACING } from '../../../theme/metrics';
+import { useApiMutation } from '../../connection/hooks/useApiMutation';
+import { SubmitButton } from '../../forms/SubmitButton';
+import { useValidatedForm } from '../../forms/useValidatedForm';
+
+export function SignInScreen({ navigation }) {
+  const { api } = useServices();
+  const form = useValidatedForm(REQUEST_SCHEMAS.requestSignInCode, { email: '' });
+  const codeRequest = useApiMutation(api.requestSignInCode, {
+    onSuccess: (response, { email }) => navigation.navigate('SignInCode', { email }),
+    errorHandlers: {
+      // The code that started the cooldown can still be entered.
+      'sign-in-code-cooldown': message => {
+        showErrorToast(message);
+        navigation.navigate('SignInCode', { email: normalizeEmail(form.getValues('email')) });
+      },
+    },
+  });
+
+  const footer = (
+    <>
+      <SubmitButton label="Email me a code" form={form} mutation={codeRequest} />
+      <Text variant="caption" color="textMuted" align="center">
+        No password needed.
+      </Text>
+    </>
+  );
+
+  return (
+    <Screen hasArtHeader>
+      <ScreenBody footer={footer} contentStyle={styles.content}>
+        <CourtMosaic style={styles.mosaic} />
+        <Row>
+          <Logo size={32} />
+          <Text variant="heading">Courtfolk</Text>
+        </Row>
+        <Heading title="Know who's in." subtitle="Private scheduling for your racquet crew." />
+        <TextField
+          control={form.control}
+          name="email"
+          label="Email"
+          icon="email-outline"
+          placeholder="you@example.com"
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="send"
+          onSubmitEditing={form.handleSubmit(codeRequest.submit)}
+        />
+      </ScreenBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 0, paddingBottom: SPACING.xxs },
+  mosaic: { flexGrow: 1, minHeight: 160, marginHorizontal: -SPACING.md, marginBottom: SPACING.xs },
+});

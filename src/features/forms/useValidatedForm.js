@@ -1,0 +1,33 @@
+import { useForm } from 'react-hook-form';
+
+import { validateInput } from '@courtfolk/functions/domain';
+
+import { getErrorCodeMessage } from '../../api/errorMessages';
+
+/**
+ * A react-hook-form validated on each change by a domain `schema`. `findExtraErrors(values)` can return more
+ * `{ field, errorCode, details }` for rules that need context, such as the current time.
+ */
+export function useValidatedForm(schema, defaultValues, findExtraErrors = () => []) {
+  function resolveForm(input) {
+    const { values, errors: schemaErrors } = validateInput(schema, input);
+    const errors = values ? findExtraErrors(values) : schemaErrors;
+    const errorEntries = errors.map(({ field, errorCode, details }) => [
+      field,
+      { type: errorCode, message: getErrorCodeMessage(errorCode, details) },
+    ]);
+    return { values: errors.length === 0 ? values : {}, errors: Object.fromEntries(errorEntries) };
+  }
+
+  return useForm({ defaultValues, resolver: resolveForm, mode: 'onChange' });
+}
+
+/** Returns `errorHandlers` for useApiMutation that show each error code beside its field of `form`. */
+export function createFieldErrorHandlers(form, fieldsByErrorCode) {
+  return Object.fromEntries(
+    Object.entries(fieldsByErrorCode).map(([errorCode, field]) => [
+      errorCode,
+      message => form.setError(field, { type: 'server', message }),
+    ]),
+  );
+}

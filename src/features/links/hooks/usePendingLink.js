@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useSelector, useStore } from 'react-redux';
+
+import { selectAccountStage } from '../../auth/selectAccountStage';
+import { useTermsQuery } from '../../terms/hooks/useTermsQuery';
+import { linkHandled, selectPendingUrl } from '../linksSlice';
+import { openLink } from '../openLink';
+
+/** Opens the recorded link. Call it from a screen that is mounted only after sign-in, terms and profile. */
+export function usePendingLink() {
+  const navigation = useNavigation();
+  const store = useStore();
+  const pendingUrl = useSelector(selectPendingUrl);
+  const termsQuery = useTermsQuery();
+
+  const openPendingLink = useEffectEvent(async url => {
+    openLink(navigation, url);
+    // Newly published terms would replace the opened screen, so the link stays pending until they are checked.
+    await termsQuery.refetch({ cancelRefetch: false });
+    if (selectAccountStage(store.getState()) === 'ready') {
+      store.dispatch(linkHandled(url));
+    }
+  });
+
+  useEffect(() => {
+    if (pendingUrl) {
+      openPendingLink(pendingUrl);
+    }
+  }, [pendingUrl]);
+}

@@ -1,0 +1,49 @@
+import { useSelector } from 'react-redux';
+
+import { Button } from '../../../components/Button';
+import { Heading } from '../../../components/Heading';
+import { IconTile } from '../../../components/IconTile';
+import { OnboardingScreen } from '../../../components/OnboardingScreen';
+import { Row } from '../../../components/Row';
+import { TextButton } from '../../../components/TextButton';
+import { useServices } from '../../../services/ServicesContext';
+import { useSignOutPrompt } from '../../auth/hooks/useSignOutPrompt';
+import { useApiMutation } from '../../connection/hooks/useApiMutation';
+import { selectProfile } from '../../profile/profileSlice';
+import { TermsDocument } from '../components/TermsDocument';
+import { selectTerms } from '../termsSlice';
+
+export function AcceptTermsScreen({ navigation }) {
+  const { api } = useServices();
+  const profile = useSelector(selectProfile);
+  const terms = useSelector(selectTerms);
+  const acceptance = useApiMutation(api.acceptTerms);
+  const signOutPrompt = useSignOutPrompt();
+
+  const footer = (
+    <>
+      <Button
+        label="I agree"
+        isLoading={acceptance.isPending}
+        onPress={() => acceptance.submit({ userId: profile.id, version: terms.version })}
+      />
+      <Row gap="xl" justify="center" isWrapping>
+        <TextButton
+          label="Sign out"
+          isLoading={signOutPrompt.isPending}
+          onPress={signOutPrompt.requestSignOut}
+        />
+        <TextButton label="Delete account" onPress={() => navigation.navigate('DeleteAccount')} />
+      </Row>
+    </>
+  );
+
+  return (
+    <OnboardingScreen footer={footer}>
+      <IconTile icon="file-document-outline" />
+      <Heading title={profile.termsVersionAccepted > 0 ? "We've updated our terms" : 'Terms of use'} />
+      <TermsDocument terms={terms} />
+      {signOutPrompt.dialog}
+    </OnboardingScreen>
+  );
+}

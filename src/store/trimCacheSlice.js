@@ -1,0 +1,58 @@
+import { NOTIFICATION_PAGE_SIZE } from '../api/querySizes';
+
+// Together with the small slices, these keep the stored cache under 2 MB at the product's limits.
+const SESSIONS_BUDGET_BYTES = 700000;
+const MEMBERS_BUDGET_BYTES = 500000;
+const VENUES_BUDGET_BYTES = 200000;
+const ON_MY_WAY_BUDGET_BYTES = 50000;
+
+const textEncoder = new TextEncoder();
+
+/** Copies the `keys` of `source` in order, and stops at the first one that exceeds `budgetBytes`. */
+function pickWithinBudget(source, keys, budgetBytes) {
+  const picked = {};
+  let byteCount = 0;
+  for (const key of new Set(keys.filter(candidateKey => candidateKey in source))) {
+    byteCount += textEncoder.encode(JSON.stringify(source[key])).length;
+    if (byteCount > budgetBytes) {
+      break;
+    }
+    picked[key] = source[key];
+  }
+  return picked;
+}
+
+function trimSessions(sessions, recentGroupIds) {
+  const { sessionsById, nextIdsByGroupId, onMyWayBySessionId, recentSessionIds } = sessions;
+  const upcomingIdsByGroupId = pickWithinBudget(sessions.upcomingIdsByGroupId, recentGroupIds, Infinity);
+  const idsByPriority = [
+    ...Object.values(nextIdsByGroupId).flatMap(ids => ids.slice(0, 1)),
+    ...recentSessionIds,
+    ...Object.values(nextIdsByGroupId).flat(),
+    ...Object.values(upcomingIdsByGroupId).flat(),
+  ];
+  return {
+    sessionsById: pickWithinBudget(sessionsById, idsByPriority, SESSIONS_BUDGET_BYTES),
+    onMyWayBySessionId: pickWithinBudget(onMyWayBySessionId, recentSessionIds, ON_MY_WAY_BUDGET_BYTES),
+    nextIdsByGroupId,
+    upcomingIdsByGroupId,
+    recentSessionIds,
+  };
+}
+
+/** Returns the part of the slice `sliceName` that is stored for offline use. */
+export function trimCacheSlice(slice, sliceName, cache) {
+  const { recentGroupIds } = cache.groups;
+  switch (sliceName) {
+    case 'sessions':
+      return trimSessions(slice, recentGroupIds);
+    case 'members':
+      return pickWithinBudget(slice, recentGroupIds, MEMBERS_BUDGET_BYTES);
+    case 'venues':
+      return pickWithinBudget(slice, recentGroupIds, VENUES_BUDGET_BYTES);
+    case 'notifications':
+      return slice && slice.slice(0, NOTIFICATION_PAGE_SIZE);
+    default:
+      return slice;
+  }
+}
