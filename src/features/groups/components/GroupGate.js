@@ -1,0 +1,63 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { PlaceholderScreen } from '../../../components/PlaceholderScreen';
+import { UnavailableState } from '../../../components/UnavailableState';
+import { useServices } from '../../../services/ServicesContext';
+import { selectUserId } from '../../auth/authSlice';
+import { LoadingState } from '../../connection/components/LoadingState';
+import { useSubscription } from '../../connection/hooks/useSubscription';
+import { GroupContext } from '../GroupContext';
+import { groupOpened, selectGroup, selectMembership } from '../groupsSlice';
+import { useCloseGroupScreens } from '../hooks/useCloseGroupScreens';
+import { PendingGroupScreen } from '../screens/PendingGroupScreen';
+
+/** Renders a group's screen for an active member, and otherwise the reason why not. */
+export function GroupGate({ groupId, children }) {
+  const { api } = useServices();
+  const dispatch = useDispatch();
+  const userId = useSelector(selectUserId);
+  const group = useSelector(state => selectGroup(state, groupId));
+  const membership = useSelector(state => selectMembership(state, groupId));
+  const context = useMemo(
+    () => ({ group, membership, isAdmin: membership?.role === 'admin' }),
+    [group, membership],
+  );
+  const isActive = membership?.status === 'active';
+
+  const [hadMembership, setHadMembership] = useState(false);
+  if (membership && !hadMembership) {
+    setHadMembership(true);
+  }
+  useCloseGroupScreens(groupId, hadMembership && !membership);
+
+  // Without a cached membership, only the server can tell a group just created from one that is gone.
+  const [isUnavailable, setIsUnavailable] = useState(false);
+  const subscription = useSubscription(
+    api.subscribeToMembership,
+    { groupId, userId, isEnabled: !membership },
+    latestMembership => setIsUnavailable(!latestMembership || latestMembership.status === 'removed'),
+  );
+
+  useEffect(() => {
+    if (isActive) {
+      dispatch(groupOpened(groupId));
+    }
+  }, [isActive, groupId, dispatch]);
+
+  if (isActive && group) {
+    return <GroupContext value={context}>{children}</GroupContext>;
+  }
+  if (membership?.status === 'pending') {
+    return <PendingGroupScreen membership={membership} />;
+  }
+  return (
+    <PlaceholderScreen>
+      {isUnavailable && !membership ? (
+        <UnavailableState message="This group was deleted, or you're not a member of it." />
+      ) : (
+        <LoadingState subject="this group" subscription={subscription} />
+      )}
+    </PlaceholderScreen>
+  );
+}

@@ -1,0 +1,49 @@
+import { useDispatch } from 'react-redux';
+
+import { useServices } from '../../../services/ServicesContext';
+import { useSubscription } from '../../connection/hooks/useSubscription';
+import { joinRequestsReceived } from '../../members/joinRequestsSlice';
+import { receiveNextSessions } from '../../sessions/receiveNextSessions';
+import { groupReceived, membershipEnded, membershipsReceived } from '../groupsSlice';
+
+/** Keeps one group's summary current, and purges the group when the `membership` ends. */
+export function MembershipSync({ membership }) {
+  const { api } = useServices();
+  const dispatch = useDispatch();
+  const { groupId, userId, groupName } = membership;
+  const isActive = membership.status === 'active';
+  const isAdmin = isActive && membership.role === 'admin';
+
+  function endMembership(reason) {
+    dispatch(membershipEnded({ groupId, groupName, reason: isActive ? reason : 'requestClosed' }));
+  }
+
+  // The query on the user's memberships can miss a removal. A document listener does not.
+  useSubscription(api.subscribeToMembership, { groupId, userId }, latestMembership => {
+    if (!latestMembership) {
+      endMembership('groupDeleted');
+    } else if (latestMembership.status === 'removed') {
+      endMembership(latestMembership.removalReason);
+    } else {
+      dispatch(membershipsReceived([latestMembership]));
+    }
+  });
+
+  useSubscription(api.subscribeToGroup, { groupId, isEnabled: isActive }, group => {
+    if (group && !group.deletedAt) {
+      dispatch(groupReceived(group));
+    } else {
+      endMembership('groupDeleted');
+    }
+  });
+
+  useSubscription(api.subscribeToNextSessions, { groupId, isEnabled: isActive }, sessions =>
+    dispatch(receiveNextSessions(groupId, sessions)),
+  );
+
+  useSubscription(api.subscribeToJoinRequests, { groupId, isEnabled: isAdmin }, items =>
+    dispatch(joinRequestsReceived({ groupId, items })),
+  );
+
+  return null;
+}

@@ -1,0 +1,36 @@
+import { useSelector } from 'react-redux';
+
+import { groupSchema, SPORT_IDS } from '@courtfolk/functions/domain';
+
+import { useServices } from '../../../services/ServicesContext';
+import { getPhoneTimeZone } from '../../../utils/phoneTime';
+import { FormScreen } from '../../forms/FormScreen';
+import { useRequestId } from '../../forms/useRequestId';
+import { useValidatedForm } from '../../forms/useValidatedForm';
+import { selectProfile } from '../../profile/profileSlice';
+import { GroupFields } from '../components/GroupFields';
+
+const FORM_SCHEMA = groupSchema.omit(['timeZone']);
+
+export function CreateGroupScreen({ navigation }) {
+  const { api } = useServices();
+  const requestId = useRequestId();
+  const preferredSports = useSelector(selectProfile).sports;
+  const form = useValidatedForm(FORM_SCHEMA, {
+    name: '',
+    sport: preferredSports[0] ?? SPORT_IDS[0],
+    description: '',
+  });
+
+  return (
+    <FormScreen
+      title="Create group"
+      submitLabel="Create group"
+      form={form}
+      sendRequest={values => api.createGroup({ ...values, requestId, timeZone: getPhoneTimeZone() })}
+      onSuccess={({ groupId }) => navigation.replace('Group', { groupId })}
+    >
+      <GroupFields form={form} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,41 @@
+import { formatTimeZoneName, groupSchema } from '@courtfolk/functions/domain';
+
+import { Field } from '../../../components/Field';
+import { Icon } from '../../../components/Icon';
+import { SelectButton } from '../../../components/SelectButton';
+import { useServices } from '../../../services/ServicesContext';
+import { FormScreen } from '../../forms/FormScreen';
+import { getChangedFields } from '../../forms/getChangedFields';
+import { useRouteResultField } from '../../forms/useRouteResultField';
+import { useValidatedForm } from '../../forms/useValidatedForm';
+import { GroupFields } from '../components/GroupFields';
+import { useGroup } from '../GroupContext';
+
+export function EditGroupScreen({ navigation }) {
+  const { api } = useServices();
+  const { id: groupId, name, sport, description, timeZone } = useGroup().group;
+  const form = useValidatedForm(groupSchema, { name, sport, description, timeZone });
+  const selectedTimeZone = useRouteResultField(form.control, 'timeZone').field.value;
+
+  return (
+    <FormScreen
+      title="Edit group"
+      submitLabel="Save changes"
+      form={form}
+      sendRequest={values => api.updateGroup({ groupId, ...getChangedFields(form, values) })}
+      successMessage="Group saved."
+      onSuccess={() => navigation.goBack()}
+    >
+      <GroupFields form={form}>
+        <Field label="Time zone" hint="For new sessions">
+          <SelectButton
+            label="Time zone"
+            valueText={formatTimeZoneName(selectedTimeZone)}
+            leading={<Icon name="earth" color="textMuted" />}
+            onPress={() => navigation.navigate('TimeZone', { groupId, selectedTimeZone })}
+          />
+        </Field>
+      </GroupFields>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,21 @@
+import { formatCount, formatInviteCode } from '@courtfolk/functions/domain';
+
+import { Icon } from '../../../components/Icon';
+import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/ListRow';
+import { formatInviteExpiry } from '../formatInviteExpiry';
+
+export function InviteRow({ invite, currentTime, onPress }) {
+  const usesText = invite.uses === 0 ? 'not used yet' : `used ${formatCount(invite.uses, 'time')}`;
+  return (
+    <ListRow
+      accessibilityHint="Opens the code to share or revoke it"
+      leading={<IconTile icon="qrcode" />}
+      title={formatInviteCode(invite.code)}
+      titleVariant="code"
+      subtitle={`${formatInviteExpiry(invite, currentTime)} · ${usesText}`}
+      trailing={<Icon name="share-variant-outline" size={24} />}
+      onPress={onPress}
+    />
+  );
+}

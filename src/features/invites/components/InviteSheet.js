@@ -1,0 +1,104 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import { useState } from 'react';
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { formatInviteCode, formatInviteMessage } from '@courtfolk/functions/domain';
+
+import { Button } from '../../../components/Button';
+import { Row } from '../../../components/Row';
+import { Sheet } from '../../../components/Sheet';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { TextButton } from '../../../components/TextButton';
+import { showErrorToast, showToast } from '../../../components/toasts';
+import { useServices } from '../../../services/ServicesContext';
+import { createStylesHook } from '../../../theme/createStylesHook';
+import { RADII, SPACING } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/ThemeProvider';
+import { useCurrentTime } from '../../../utils/useCurrentTime';
+import { RequestDialog } from '../../connection/components/RequestDialog';
+import { useGroup } from '../../groups/GroupContext';
+import { formatInviteExpiry } from '../formatInviteExpiry';
+
+export function InviteSheet({ invite, onClose }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { api, inviteBaseUrl, shareService } = useServices();
+  const { group } = useGroup();
+  const currentTime = useCurrentTime();
+  const [isRevoking, setIsRevoking] = useState(false);
+  const { code } = invite;
+  const inviteUrl = `${inviteBaseUrl}/${code}`;
+
+  function copyCode() {
+    Clipboard.setString(code);
+    showToast('Code copied.');
+  }
+
+  function shareInvite() {
+    shareService
+      .shareText(formatInviteMessage({ groupName: group.name, code, inviteUrl }))
+      .catch(() => showErrorToast("Couldn't share the invite.", shareInvite));
+  }
+
+  if (isRevoking) {
+    return (
+      <RequestDialog
+        icon="link-variant-off"
+        title="Revoke this code?"
+        message={`${formatInviteCode(code)} and its link will stop working. Requests already made will stay.`}
+        confirmLabel="Revoke code"
+        cancelLabel="Keep it"
+        sendRequest={() => api.revokeInvite({ code })}
+        successMessage="Code revoked."
+        onClose={onClose}
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      title={`Invite to ${group.name}`}
+      subtitle="You approve everyone who asks to join."
+      onClose={onClose}
+    >
+      <Stack gap="xxs" style={styles.invite}>
+        <View accessible role="img" aria-label="QR code of the invite link" style={styles.qrCode}>
+          <QRCode
+            value={inviteUrl}
+            size={172}
+            color={colors.qrForeground}
+            backgroundColor={colors.qrBackground}
+          />
+        </View>
+        <Text variant="display" align="center" selectable style={styles.code}>
+          {formatInviteCode(code)}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {formatInviteExpiry(invite, currentTime)}
+        </Text>
+      </Stack>
+      <Stack gap="xxs">
+        <Row isWrapping>
+          <Button label="Copy code" icon="content-copy" variant="secondary" isFlexible onPress={copyCode} />
+          <Button label="Share" icon="share-variant-outline" isFlexible onPress={shareInvite} />
+        </Row>
+        <TextButton label="Revoke" isDestructive onPress={() => setIsRevoking(true)} />
+      </Stack>
+    </Sheet>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  invite: { alignItems: 'center' },
+  qrCode: {
+    marginBottom: SPACING.xs,
+    padding: SPACING.lg,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.qrBackground,
+  },
+  code: { letterSpacing: 3 },
+}));

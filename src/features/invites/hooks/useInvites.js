@@ -1,0 +1,49 @@
+import { useState } from 'react';
+
+import { DAY_MS } from '@courtfolk/functions/domain';
+
+import { useServices } from '../../../services/ServicesContext';
+import { useCurrentTime } from '../../../utils/useCurrentTime';
+import { useApiMutation } from '../../connection/hooks/useApiMutation';
+import { useSubscription } from '../../connection/hooks/useSubscription';
+import { useGroup } from '../../groups/GroupContext';
+
+// A code is shared again only if its recipients still have this long to use it.
+const MIN_REMAINING_LIFETIME_MS = 2 * DAY_MS;
+
+/** An admin's `activeInvites` (newest first, undefined until loaded), and the one that the invite sheet shows. */
+export function useInvites() {
+  const { api } = useServices();
+  const { group, isAdmin } = useGroup();
+  const currentTime = useCurrentTime();
+  const [unrevokedInvites, setUnrevokedInvites] = useState();
+  const [openedInvite, setOpenedInvite] = useState(null);
+  useSubscription(api.subscribeToInvites, { groupId: group.id, isEnabled: isAdmin }, setUnrevokedInvites);
+  const creation = useApiMutation(api.createInvite, { onSuccess: invite => setOpenedInvite(invite) });
+  const activeInvites = unrevokedInvites?.filter(invite => invite.expiresAt > currentTime);
+
+  function createInvite() {
+    creation.submit({ groupId: group.id });
+  }
+
+  function openLatestInvite() {
+    const latestInvite = activeInvites?.find(
+      invite => invite.expiresAt - currentTime > MIN_REMAINING_LIFETIME_MS,
+    );
+    if (latestInvite) {
+      setOpenedInvite(latestInvite);
+    } else {
+      createInvite();
+    }
+  }
+
+  return {
+    activeInvites,
+    openedInvite: isAdmin ? openedInvite : null,
+    isCreating: creation.isPending,
+    createInvite,
+    openInvite: setOpenedInvite,
+    openLatestInvite,
+    closeInvite: () => setOpenedInvite(null),
+  };
+}

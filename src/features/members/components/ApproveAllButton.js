@@ -1,0 +1,33 @@
+import { useState } from 'react';
+
+import { formatCount } from '@courtfolk/functions/domain';
+
+import { TextButton } from '../../../components/TextButton';
+import { useServices } from '../../../services/ServicesContext';
+import { RequestDialog } from '../../connection/components/RequestDialog';
+import { useGroup } from '../../groups/GroupContext';
+
+export function ApproveAllButton({ requests }) {
+  const { api } = useServices();
+  const { group } = useGroup();
+  // Fixed at the tap, so that a request arriving behind the dialog is not approved unseen.
+  const [userIds, setUserIds] = useState(null);
+
+  return (
+    <>
+      <TextButton label="Approve all" onPress={() => setUserIds(requests.map(request => request.userId))} />
+      {userIds && (
+        <RequestDialog
+          icon="account-multiple-check-outline"
+          tone="primary"
+          title={`Approve ${formatCount(userIds.length, 'request')}?`}
+          message={`They'll see the sessions, members and venues of ${group.name}.`}
+          confirmLabel="Approve all"
+          sendRequest={() => api.approveMembers({ groupId: group.id, userIds })}
+          successMessage="Requests approved."
+          onClose={() => setUserIds(null)}
+        />
+      )}
+    </>
+  );
+}

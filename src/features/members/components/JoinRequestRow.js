@@ -1,0 +1,59 @@
+import { StyleSheet } from 'react-native';
+
+import { Avatar } from '../../../components/Avatar';
+import { Button } from '../../../components/Button';
+import { Row } from '../../../components/Row';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { useServices } from '../../../services/ServicesContext';
+import { SPACING } from '../../../theme/metrics';
+import { formatTimeAgo } from '../../../utils/dateFormats';
+import { useApiMutation } from '../../connection/hooks/useApiMutation';
+
+export function JoinRequestRow({ request: { groupId, userId, displayName, requestedAt }, currentTime }) {
+  const { api } = useServices();
+  const approval = useApiMutation(api.approveMember, {
+    getSuccessMessage: () => `${displayName} is in the group.`,
+  });
+  const refusal = useApiMutation(api.declineMember, { getSuccessMessage: () => 'Request declined.' });
+
+  return (
+    <Row justify="flex-end" isWrapping style={styles.row}>
+      <Row gap="sm" style={styles.requester}>
+        <Avatar userId={userId} name={displayName} />
+        <Stack style={styles.texts}>
+          <Text variant="bodyStrong">{displayName}</Text>
+          <Text variant="caption" color="textMuted">
+            {formatTimeAgo(requestedAt, currentTime)}
+          </Text>
+        </Stack>
+      </Row>
+      <Row>
+        <Button
+          label="Decline"
+          aria-label={`Decline ${displayName}`}
+          variant="secondary"
+          size="small"
+          isLoading={refusal.isPending}
+          isDisabled={approval.isPending}
+          onPress={() => refusal.submit({ groupId, userId })}
+        />
+        <Button
+          label="Approve"
+          aria-label={`Approve ${displayName}`}
+          size="small"
+          isLoading={approval.isPending}
+          isDisabled={refusal.isPending}
+          onPress={() => approval.submit({ groupId, userId })}
+        />
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.sm },
+  // A name too long to share the line pushes the buttons onto their own.
+  requester: { flexGrow: 1, maxWidth: '100%' },
+  texts: { flexShrink: 1 },
+});

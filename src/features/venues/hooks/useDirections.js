@@ -1,0 +1,11 @@
+import { showErrorToast } from '../../../components/toasts';
+import { useServices } from '../../../services/ServicesContext';
+
+/** Returns a function that opens the phone's maps app at the address of `venue`. */
+export function useDirections(venue) {
+  const { linkService } = useServices();
+  return () =>
+    linkService
+      .openMaps(venue.address)
+      .catch(() => showErrorToast("Couldn't open a maps app on this phone."));
+}
