@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { formatOnMyWayMessage, LATE_MINUTES_OPTIONS } from '@courtfolk/functions/domain';
+
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
+import { OptionPicker } from '../../../components/OptionPicker';
+import { PickerSelect } from '../../../components/PickerSelect';
+import { Sheet } from '../../../components/Sheet';
+import { useServices } from '../../../services/ServicesContext';
+import { useApiMutation } from '../../connection/hooks/useApiMutation';
+import { selectProfile } from '../../profile/profileSlice';
+import { SafetyNotice } from './SafetyNotice';
+
+const LATENESS_OPTIONS = LATE_MINUTES_OPTIONS.map(value => ({
+  value,
+  label: value === 0 ? 'On time' : `${value} minutes late`,
+}));
+
+export function OnMyWaySheet({ sessionId, initialLateMinutes, onClose }) {
+  const { api } = useServices();
+  const { displayName } = useSelector(selectProfile);
+  const [lateMinutes, setLateMinutes] = useState(initialLateMinutes);
+  const notice = useApiMutation(api.sendOnMyWay, {
+    getSuccessMessage: () => "The group knows you're on your way.",
+    onSuccess: onClose,
+  });
+  const pickerProps = {
+    label: 'Lateness',
+    options: LATENESS_OPTIONS,
+    value: lateMinutes,
+    onChange: setLateMinutes,
+  };
+
+  return (
+    <Sheet title="On my way" subtitle="How late will you be?" onClose={onClose}>
+      {Platform.OS === 'ios' ? (
+        <OptionPicker {...pickerProps} />
+      ) : (
+        <PickerSelect leading={<Icon name="clock-outline" color="textMuted" />} {...pickerProps} />
+      )}
+      <Banner
+        tone="primary"
+        icon="bell-ring-outline"
+        message={`The group will see: “${formatOnMyWayMessage(displayName, lateMinutes)}”`}
+      />
+      <Button
+        label="Let the group know"
+        isLoading={notice.isPending}
+        onPress={() => notice.submit({ sessionId, lateMinutes })}
+      />
+      <SafetyNotice />
+    </Sheet>
+  );
+}

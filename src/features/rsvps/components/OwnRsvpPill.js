@@ -1,0 +1,18 @@
+import { Pill } from '../../../components/Pill';
+
+const PILL_PROPS_BY_STATUS = {
+  in: { tone: 'success', icon: 'check', label: "You're in" },
+  maybe: { tone: 'warning', icon: 'help', label: 'Maybe' },
+  out: { tone: 'neutral', icon: 'close', label: "You're out" },
+};
+
+/** Summarises the result of useOwnRsvp. */
+export function OwnRsvpPill({ ownRsvp: { status, isPending, waitlistPosition } }) {
+  if (isPending) {
+    return <Pill tone="warning" icon="sync" label="pending" />;
+  }
+  if (waitlistPosition) {
+    return <Pill tone="info" label={`Waitlist #${waitlistPosition}`} />;
+  }
+  return status && <Pill {...PILL_PROPS_BY_STATUS[status]} />;
+}

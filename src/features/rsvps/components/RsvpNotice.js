@@ -1,0 +1,51 @@
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { countFreeSpots } from '@courtfolk/functions/domain';
+
+import { Note } from '../../../components/Note';
+import { Row } from '../../../components/Row';
+import { Text } from '../../../components/Text';
+import { useIsSettled } from '../../../utils/useIsSettled';
+import { selectIsOffline } from '../../connection/connectionSlice';
+import { OwnRsvpPill } from './OwnRsvpPill';
+
+// An answer that the server confirms within this time never shows as pending.
+const PENDING_DELAY_MS = 1000;
+
+/** The line under the RSVP buttons: pending, the waitlist position, or that the session is full. */
+export function RsvpNotice({ session, ownRsvp, color }) {
+  const isOffline = useSelector(selectIsOffline);
+  const isSlow = useIsSettled(ownRsvp.isPending, PENDING_DELAY_MS);
+
+  function renderPillNotice(message) {
+    return (
+      <Row>
+        <OwnRsvpPill ownRsvp={ownRsvp} />
+        <Text variant="caption" color={color} style={styles.message}>
+          {message}
+        </Text>
+      </Row>
+    );
+  }
+
+  if (ownRsvp.isPending && isOffline) {
+    return renderPillNotice("We'll send this when you're back online.");
+  }
+  if (ownRsvp.isPending && isSlow) {
+    return renderPillNotice("Still sending. We'll keep trying.");
+  }
+  if (ownRsvp.waitlistPosition) {
+    return renderPillNotice("We'll tell you if a spot opens up.");
+  }
+  if (countFreeSpots(session) === 0 && !ownRsvp.hasSpot) {
+    return (
+      <Note icon="information-outline" color={color} message="It's full. “I'm In” joins the waitlist." />
+    );
+  }
+  return null;
+}
+
+const styles = StyleSheet.create({
+  message: { flex: 1 },
+});

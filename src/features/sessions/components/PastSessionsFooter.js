@@ -1,0 +1,36 @@
+import { useSelector } from 'react-redux';
+
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { Note } from '../../../components/Note';
+import { selectIsOffline } from '../../connection/connectionSlice';
+
+/** Loads the next page of the past sessions `query`, or says why it cannot. */
+export function PastSessionsFooter({ query }) {
+  const isOffline = useSelector(selectIsOffline);
+  if (query.isSuccess && !query.hasNextPage) {
+    return null;
+  }
+  if (isOffline) {
+    return <Note justify="center" icon="cloud-off-outline" message="Earlier sessions need a connection." />;
+  }
+  if (query.isError && !query.isFetching) {
+    const retryFetch = () => (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch());
+    return (
+      <Banner
+        tone="error"
+        icon="alert-circle-outline"
+        message="Couldn't load past sessions."
+        action={{ label: 'Retry', onPress: retryFetch }}
+      />
+    );
+  }
+  return (
+    <Button
+      label="Show earlier sessions"
+      variant="secondary"
+      isLoading={query.isFetching}
+      onPress={() => query.fetchNextPage()}
+    />
+  );
+}

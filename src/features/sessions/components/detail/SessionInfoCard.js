@@ -1,0 +1,39 @@
+import { useSelector } from 'react-redux';
+
+import { Avatar } from '../../../../components/Avatar';
+import { CardList } from '../../../../components/CardList';
+import { IconButton } from '../../../../components/IconButton';
+import { ListRow } from '../../../../components/ListRow';
+import { FORMER_MEMBER_NAME, selectMemberNames } from '../../../members/membersSlice';
+import { VenueRow } from '../../../venues/components/VenueRow';
+import { useDirections } from '../../../venues/hooks/useDirections';
+import { joinDetails } from '../../sessionFormats';
+
+/** The venue, the note and the proposer. */
+export function SessionInfoCard({ session }) {
+  const { venue, note, proposerId } = session;
+  const openDirections = useDirections(venue);
+  const memberNames = useSelector(state => selectMemberNames(state, session.groupId));
+  const proposerName = memberNames?.[proposerId];
+  const proposerText = memberNames && `Proposed by ${proposerName ?? FORMER_MEMBER_NAME}`;
+
+  return (
+    <CardList>
+      <VenueRow
+        venue={venue}
+        subtitle={joinDetails(venue.address, venue.notes)}
+        trailing={
+          venue.address !== '' && <IconButton icon="directions" label="Directions" onPress={openDirections} />
+        }
+      />
+      {(note || proposerText) && (
+        <ListRow
+          leading={<Avatar userId={proposerId} name={proposerName} />}
+          title={note || proposerText}
+          titleVariant="body"
+          subtitle={note && proposerText}
+        />
+      )}
+    </CardList>
+  );
+}

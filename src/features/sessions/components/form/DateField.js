@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { addLocalDays, getLatestStartTime, getLocalDate, getLocalTime } from '@courtfolk/functions/domain';
+
+import { Row } from '../../../../components/Row';
+import { Stack } from '../../../../components/Stack';
+import { Text } from '../../../../components/Text';
+import { TextButton } from '../../../../components/TextButton';
+import { useServices } from '../../../../services/ServicesContext';
+import { SPACING } from '../../../../theme/metrics';
+import { formatLocalDateTime } from '../../../../utils/dateFormats';
+import { convertToPhoneDateTime, parsePhoneDateTime } from '../../../../utils/phoneTime';
+import { useCurrentTime } from '../../../../utils/useCurrentTime';
+import { DateStrip } from './DateStrip';
+
+/** Changes the date of the local date-time `value`, from a strip of days or the platform's calendar. */
+export function DateField({ value, isPhoneOnCourtTime, onChange }) {
+  const { DateTimePicker } = useServices();
+  const currentTime = useCurrentTime();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  // Remounting the strip moves it to a date picked from the calendar.
+  const [pickCount, setPickCount] = useState(0);
+  const phoneDateTime = convertToPhoneDateTime(currentTime);
+  // At a court in another zone it can still be yesterday.
+  const earliestDateTime = isPhoneOnCourtTime ? phoneDateTime : addLocalDays(phoneDateTime, -1);
+
+  function confirmDate(date) {
+    setIsPickerOpen(false);
+    onChange(`${getLocalDate(convertToPhoneDateTime(date))}T${getLocalTime(value)}`);
+    setPickCount(pickCount + 1);
+  }
+
+  return (
+    <Stack style={styles.field}>
+      <Row justify="space-between">
+        <Text variant="label" color="textMuted">
+          Date
+        </Text>
+        <TextButton
+          label={formatLocalDateTime(value, 'longMonth')}
+          aria-label={`${formatLocalDateTime(value, 'longMonth')}, open calendar`}
+          icon="calendar-month-outline"
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </Row>
+      <DateStrip
+        key={pickCount}
+        value={value}
+        earliestDateTime={earliestDateTime}
+        todayDateTime={isPhoneOnCourtTime ? phoneDateTime : null}
+        onChange={onChange}
+      />
+      {isPickerOpen && (
+        <DateTimePicker
+          mode="date"
+          title="Date"
+          value={parsePhoneDateTime(getLocalDate(value))}
+          minimumDate={parsePhoneDateTime(getLocalDate(earliestDateTime))}
+          maximumDate={new Date(getLatestStartTime(currentTime))}
+          onConfirm={confirmDate}
+          onDismiss={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Offsets the calendar button's touch target, which makes this label row taller than the others.
+  field: { marginTop: -SPACING.sm },
+});

@@ -1,0 +1,50 @@
+import { sessionFields, SPORTS, TEXT_LIMITS } from '@courtfolk/functions/domain';
+
+import { TextField } from '../../../../components/TextField';
+import { formatDuration } from '../../../../utils/dateFormats';
+import { useValidValue } from '../../../forms/useValidValue';
+import { useGroup } from '../../../groups/GroupContext';
+import { formatCourtUse } from '../../sessionFormats';
+import { NumberChoiceField } from './NumberChoiceField';
+import { StartFields } from './StartFields';
+import { VenueField } from './VenueField';
+
+const NO_LIMIT_OPTION = { value: null, label: 'No limit' };
+
+/** The fields that Propose and Edit share, with the sport's shortcuts. `children` are extra fields. */
+export function SessionFields({ control, venues, timeZone, children }) {
+  const { sport } = useGroup().group;
+  const { durationShortcuts, capacityShortcuts, exampleNote } = SPORTS[sport];
+  const capacity = useValidValue(control, 'capacity', sessionFields.capacity);
+
+  return (
+    <>
+      <VenueField control={control} venues={venues} />
+      <StartFields control={control} timeZone={timeZone} />
+      <NumberChoiceField
+        control={control}
+        name="durationMin"
+        label="Duration"
+        options={durationShortcuts.map(value => ({ value, label: formatDuration(value) }))}
+        unit="minutes"
+      />
+      <NumberChoiceField
+        control={control}
+        name="capacity"
+        label="Capacity (optional)"
+        hint={formatCourtUse(sport, capacity)}
+        options={[NO_LIMIT_OPTION, ...capacityShortcuts.map(value => ({ value, label: String(value) }))]}
+        unit="players"
+      />
+      {children}
+      <TextField
+        control={control}
+        name="note"
+        label="Note (optional)"
+        placeholder={`e.g. ${exampleNote}`}
+        characterLimit={TEXT_LIMITS.sessionNote.max}
+        multiline
+      />
+    </>
+  );
+}

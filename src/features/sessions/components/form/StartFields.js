@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+
+import {
+  addLocalMinutes,
+  formatTimeZoneName,
+  getLocalDate,
+  getLocalTime,
+  sessionFields,
+} from '@courtfolk/functions/domain';
+
+import { Field } from '../../../../components/Field';
+import { Icon } from '../../../../components/Icon';
+import { SelectButton } from '../../../../components/SelectButton';
+import { useServices } from '../../../../services/ServicesContext';
+import { formatLocalDateTime } from '../../../../utils/dateFormats';
+import { convertToPhoneDateTime, isPhoneInTimeZone, parsePhoneDateTime } from '../../../../utils/phoneTime';
+import { useValidValue } from '../../../forms/useValidValue';
+import { DateField } from './DateField';
+
+// The time picker works on a day without a clock change, so that the phone's zone cannot skip a court time.
+const TIME_PICKER_DATE = '2001-01-01';
+
+/** The date and the start time, which together are `localStartDateTime` in `timeZone`. */
+export function StartFields({ control, timeZone }) {
+  const { DateTimePicker } = useServices();
+  const { field, fieldState } = useController({ control, name: 'localStartDateTime' });
+  const durationMin = useValidValue(control, 'durationMin', sessionFields.durationMin);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isPhoneOnCourtTime = isPhoneInTimeZone(timeZone);
+
+  function confirmTime(date) {
+    setIsPickerOpen(false);
+    field.onChange(`${getLocalDate(field.value)}T${getLocalTime(convertToPhoneDateTime(date))}`);
+  }
+
+  return (
+    <>
+      <DateField value={field.value} isPhoneOnCourtTime={isPhoneOnCourtTime} onChange={field.onChange} />
+      <Field
+        label="Start time"
+        hint={!isPhoneOnCourtTime && formatTimeZoneName(timeZone)}
+        errorMessage={fieldState.error?.message}
+      >
+        <SelectButton
+          label="Start time"
+          valueText={formatLocalDateTime(field.value, 'time')}
+          detailText={
+            durationMin && `ends ${formatLocalDateTime(addLocalMinutes(field.value, durationMin), 'time')}`
+          }
+          leading={<Icon name="clock-outline" color="textMuted" />}
+          hasError={fieldState.invalid}
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </Field>
+      {isPickerOpen && (
+        <DateTimePicker
+          mode="time"
+          title="Start time"
+          value={parsePhoneDateTime(`${TIME_PICKER_DATE}T${getLocalTime(field.value)}`)}
+          onConfirm={confirmTime}
+          onDismiss={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { StyleSheet } from 'react-native';
+
+import { Banner } from '../../../components/Banner';
+import { PlaceholderScreen } from '../../../components/PlaceholderScreen';
+import { Screen } from '../../../components/Screen';
+import { SectionList } from '../../../components/SectionList';
+import { Stack } from '../../../components/Stack';
+import { UnavailableState } from '../../../components/UnavailableState';
+import { SPACING } from '../../../theme/metrics';
+import { useCurrentTime } from '../../../utils/useCurrentTime';
+import { LoadingState } from '../../connection/components/LoadingState';
+import { OfflineBanner } from '../../connection/components/OfflineBanner';
+import { HeadcountCard } from '../components/detail/HeadcountCard';
+import { SessionHeader } from '../components/detail/SessionHeader';
+import { SessionInfoCard } from '../components/detail/SessionInfoCard';
+import { useAttendeeSections } from '../hooks/useAttendeeSections';
+import { useLiveSession } from '../hooks/useLiveSession';
+
+function SessionDetail({ session }) {
+  const currentTime = useCurrentTime();
+  const attendeeSections = useAttendeeSections(session, currentTime);
+
+  const summary = (
+    <Stack gap="sm" style={styles.summary}>
+      <OfflineBanner />
+      {session.status === 'cancelled' && (
+        <Banner
+          tone="error"
+          icon="calendar-remove-outline"
+          message={
+            session.cancelReason ? `Cancelled: ${session.cancelReason}` : 'This session was cancelled.'
+          }
+        />
+      )}
+      <SessionInfoCard session={session} />
+      <HeadcountCard session={session} currentTime={currentTime} />
+    </Stack>
+  );
+
+  return (
+    <Screen hasArtHeader>
+      <SessionHeader session={session} currentTime={currentTime} />
+      <SectionList ListHeaderComponent={summary} sections={attendeeSections} />
+    </Screen>
+  );
+}
+
+export function SessionScreen({ route }) {
+  const { session, isUnavailable, subscription } = useLiveSession(
+    route.params.groupId,
+    route.params.sessionId,
+  );
+  if (session && !isUnavailable) {
+    return <SessionDetail session={session} />;
+  }
+  return (
+    <PlaceholderScreen>
+      {isUnavailable ? (
+        <UnavailableState message="We can't find this session." />
+      ) : (
+        <LoadingState subject="this session" subscription={subscription} />
+      )}
+    </PlaceholderScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingTop: SPACING.sm },
+});

@@ -1,0 +1,61 @@
+import {
+  addLocalDays,
+  countLocalDaysBetween,
+  getLocalDate,
+  getStartErrorCode,
+  HOUR_MS,
+  isCapacityAllowed,
+} from '@courtfolk/functions/domain';
+
+import { convertToPhoneDateTime, isPhoneInTimeZone, parsePhoneDateTime } from '../../utils/phoneTime';
+
+const DAYS_PER_WEEK = 7;
+const DEFAULT_START_TIME = '18:00';
+
+/** The field that shows each of the server's rejections of a session form. */
+export const SESSION_FIELDS_BY_ERROR_CODE = {
+  'venue-not-found': 'venueId',
+  'start-in-past': 'localStartDateTime',
+  'start-too-far': 'localStartDateTime',
+  'start-nonexistent': 'localStartDateTime',
+  'capacity-below-confirmed': 'capacity',
+};
+
+/** Returns the next DEFAULT_START_TIME that is more than an hour away on the phone's clock. */
+export function getDefaultStart(currentTime) {
+  const earliestStart = convertToPhoneDateTime(currentTime + HOUR_MS);
+  const sameDayStart = `${getLocalDate(earliestStart)}T${DEFAULT_START_TIME}`;
+  return sameDayStart > earliestStart ? sameDayStart : addLocalDays(sameDayStart, 1);
+}
+
+export function addLocalWeeks(localDateTime, weekCount) {
+  return addLocalDays(localDateTime, weekCount * DAYS_PER_WEEK);
+}
+
+/** Returns the first later week's occurrence of `localStartDateTime` that is in the future. */
+export function getNextWeeklyStart(localStartDateTime, currentTime) {
+  const currentDateTime = convertToPhoneDateTime(currentTime);
+  const elapsedWeekCount = Math.floor(
+    countLocalDaysBetween(localStartDateTime, currentDateTime) / DAYS_PER_WEEK,
+  );
+  const candidate = addLocalWeeks(localStartDateTime, Math.max(elapsedWeekCount, 1));
+  return candidate > currentDateTime ? candidate : addLocalWeeks(candidate, 1);
+}
+
+/** A phone in another zone cannot convert court time, so it leaves this check to the server. */
+export function findStartErrors(localStartDateTime, timeZone) {
+  if (!isPhoneInTimeZone(timeZone)) {
+    return [];
+  }
+  const startAt = parsePhoneDateTime(localStartDateTime).getTime();
+  const isNonexistent = convertToPhoneDateTime(startAt) !== localStartDateTime;
+  const errorCode = isNonexistent ? 'start-nonexistent' : getStartErrorCode(startAt, Date.now());
+  return errorCode ? [{ field: 'localStartDateTime', errorCode }] : [];
+}
+
+export function findCapacityErrors(capacity, session) {
+  const details = { confirmedCount: session.counts.in };
+  return isCapacityAllowed(session, capacity)
+    ? []
+    : [{ field: 'capacity', errorCode: 'capacity-below-confirmed', details }];
+}

@@ -1,0 +1,61 @@
+import { countLocalDaysBetween, formatCount, formatTimeZoneName, SPORTS } from '@courtfolk/functions/domain';
+
+import { formatLocalDateTime } from '../../utils/dateFormats';
+import { convertToPhoneDateTime } from '../../utils/phoneTime';
+
+const DAY_NAME_BY_OFFSET = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+const SINGLES_PLAYER_COUNT = 2;
+const DOUBLES_PLAYER_COUNT = 4;
+
+function isPhoneOnCourtTime(session) {
+  return convertToPhoneDateTime(session.startAt) === session.localStartDateTime;
+}
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Returns "New York time", or null if the phone's clock agrees with the court's. */
+export function formatForeignTimeZone(session) {
+  return isPhoneOnCourtTime(session) ? null : formatTimeZoneName(session.timeZone);
+}
+
+/** Returns "Tue, Jan 19, 7:00 PM", or "Tue, 7:00 PM" when `dateFormat` is 'weekday'. */
+export function formatAbsoluteStart({ localStartDateTime }, dateFormat = 'date') {
+  return `${formatLocalDateTime(localStartDateTime, dateFormat)}, ${formatLocalDateTime(localStartDateTime, 'time')}`;
+}
+
+/** Like formatAbsoluteStart, but says "Today, 6:30 PM" where the phone and the court share a clock. */
+export function formatSessionStart(session, currentTime, dateFormat) {
+  const dayOffset = countLocalDaysBetween(convertToPhoneDateTime(currentTime), session.localStartDateTime);
+  const dayName = isPhoneOnCourtTime(session) && DAY_NAME_BY_OFFSET[dayOffset];
+  return dayName
+    ? `${dayName}, ${formatLocalDateTime(session.localStartDateTime, 'time')}`
+    : formatAbsoluteStart(session, dateFormat);
+}
+
+/** Returns "6 in / 8", or "6 in" without a capacity. */
+export function formatConfirmedCount({ counts, capacity }) {
+  return capacity === null ? `${counts.in} in` : `${counts.in} in / ${capacity}`;
+}
+
+/** Returns "2 maybe · 1 out". */
+export function formatOtherCounts({ counts }) {
+  return joinDetails(`${counts.maybe} maybe`, `${counts.out} out`);
+}
+
+export function formatHeadcount(session) {
+  return joinDetails(formatConfirmedCount(session), formatOtherCounts(session));
+}
+
+/** Returns "Doubles on 2 courts", or null if `capacity` does not fill whole courts. */
+export function formatCourtUse(sport, capacity) {
+  const { courtNoun, supportsDoubles } = SPORTS[sport];
+  const isDoubles = supportsDoubles && capacity > SINGLES_PLAYER_COUNT;
+  const courtCount = capacity / (isDoubles ? DOUBLES_PLAYER_COUNT : SINGLES_PLAYER_COUNT);
+  if (!Number.isInteger(courtCount) || courtCount < 1) {
+    return null;
+  }
+  return `${isDoubles ? 'Doubles' : 'Singles'} on ${formatCount(courtCount, courtNoun)}`;
+}
