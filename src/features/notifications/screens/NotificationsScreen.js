@@ -1,0 +1,99 @@
+import { useSelector } from 'react-redux';
+
+import { EmptyState } from '../../../components/EmptyState';
+import { IconButton } from '../../../components/IconButton';
+import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/ListRow';
+import { Screen } from '../../../components/Screen';
+import { ScreenBody } from '../../../components/ScreenBody';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { SectionList } from '../../../components/SectionList';
+import { useServices } from '../../../services/ServicesContext';
+import { formatTimeAgo } from '../../../utils/dateFormats';
+import { useCurrentTime } from '../../../utils/useCurrentTime';
+import { selectUserId } from '../../auth/authSlice';
+import { LoadingState } from '../../connection/components/LoadingState';
+import { OfflineBanner } from '../../connection/components/OfflineBanner';
+import { useApiMutation } from '../../connection/hooks/useApiMutation';
+import { getNotificationIcon } from '../getNotificationIcon';
+import { useNotificationList } from '../hooks/useNotificationList';
+import { useOpenNotification } from '../hooks/useOpenNotification';
+
+function MarkAllReadButton({ notifications }) {
+  const { api } = useServices();
+  const userId = useSelector(selectUserId);
+  const markRead = useApiMutation(api.markNotificationsRead);
+  return (
+    <IconButton
+      icon="check-all"
+      label="Mark all as read"
+      isLoading={markRead.isPending}
+      onPress={() => markRead.submit({ userId, notificationIds: notifications.map(({ id }) => id) })}
+    />
+  );
+}
+
+export function NotificationsScreen({ navigation }) {
+  const currentTime = useCurrentTime();
+  const openNotification = useOpenNotification();
+  const { notifications, subscription, loadNextPage } = useNotificationList(currentTime);
+
+  if (!notifications?.length) {
+    return (
+      <Screen>
+        <ScreenHeader title="Notifications" />
+        <ScreenBody>
+          {notifications ? (
+            <EmptyState
+              icon="bell-outline"
+              title="You're all caught up"
+              message="New sessions, changes and reminders stay here for 30 days."
+              action={{ label: 'Choose what you get', onPress: () => navigation.navigate('Settings') }}
+            />
+          ) : (
+            <LoadingState subject="your notifications" shape="rows" subscription={subscription} />
+          )}
+        </ScreenBody>
+      </Screen>
+    );
+  }
+
+  function renderNotification(notification) {
+    return (
+      <ListRow
+        leading={<IconTile {...getNotificationIcon(notification.type)} />}
+        title={notification.title}
+        subtitle={`${notification.body} · ${formatTimeAgo(notification.createdAt, currentTime)}`}
+        onPress={() => openNotification(notification)}
+      />
+    );
+  }
+
+  function buildSection(title, items) {
+    return (
+      items.length > 0 && {
+        key: title,
+        header: <SectionHeader title={title} />,
+        items,
+        renderItem: renderNotification,
+      }
+    );
+  }
+
+  const unreadNotifications = notifications.filter(({ readAt }) => readAt === null);
+  const readNotifications = notifications.filter(({ readAt }) => readAt !== null);
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Notifications"
+        action={unreadNotifications.length > 0 && <MarkAllReadButton notifications={unreadNotifications} />}
+      />
+      <SectionList
+        ListHeaderComponent={OfflineBanner}
+        sections={[buildSection('New', unreadNotifications), buildSection('Earlier', readNotifications)]}
+        onEndReached={loadNextPage}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import { useDispatch, useSelector } from 'react-redux';
+
+import { version } from '../../../../package.json';
+import { Logo } from '../../../components/art/Logo';
+import { Avatar } from '../../../components/Avatar';
+import { CardList } from '../../../components/CardList';
+import { ChipGroup } from '../../../components/ChipGroup';
+import { ListRow } from '../../../components/ListRow';
+import { MenuRow } from '../../../components/MenuRow';
+import { Row } from '../../../components/Row';
+import { Screen } from '../../../components/Screen';
+import { ScreenBody } from '../../../components/ScreenBody';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { useSignOutPrompt } from '../../auth/hooks/useSignOutPrompt';
+import { OfflineBanner } from '../../connection/components/OfflineBanner';
+import { selectProfile } from '../../profile/profileSlice';
+import { NotificationSettings } from '../components/NotificationSettings';
+import { appearanceChanged, APPEARANCE_OPTIONS, selectAppearance } from '../settingsSlice';
+
+export function SettingsScreen({ navigation }) {
+  const dispatch = useDispatch();
+  const profile = useSelector(selectProfile);
+  const appearance = useSelector(selectAppearance);
+  const signOutPrompt = useSignOutPrompt();
+
+  return (
+    <Screen>
+      <ScreenHeader title="Settings" />
+      <ScreenBody gap="lg">
+        <OfflineBanner />
+        <Stack>
+          <CardList>
+            <ListRow
+              aria-label={`Edit profile, ${profile.displayName}, ${profile.email}`}
+              leading={<Avatar userId={profile.id} name={profile.displayName} size={52} />}
+              title={profile.displayName}
+              subtitle={profile.email}
+              trailing={
+                <Text variant="label" color="primaryText">
+                  Edit
+                </Text>
+              }
+              onPress={() => navigation.navigate('EditProfile')}
+            />
+          </CardList>
+          <SectionHeader title="Notifications" />
+          <NotificationSettings />
+          <SectionHeader title="Appearance" />
+          <ChipGroup
+            label="Appearance"
+            options={APPEARANCE_OPTIONS}
+            value={appearance}
+            onChange={value => dispatch(appearanceChanged(value))}
+          />
+        </Stack>
+        <CardList>
+          <MenuRow
+            label="View terms"
+            icon="file-document-outline"
+            hasChevron
+            onPress={() => navigation.navigate('ViewTerms')}
+          />
+          <MenuRow
+            label={signOutPrompt.isPending ? 'Signing out…' : 'Sign out'}
+            icon="logout"
+            disabled={signOutPrompt.isPending}
+            onPress={signOutPrompt.requestSignOut}
+          />
+          <MenuRow
+            label="Delete account"
+            icon="trash-can-outline"
+            isDestructive
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </CardList>
+        <Row justify="center">
+          <Logo size={20} />
+          <Text variant="caption" color="textMuted">
+            Courtfolk {version}
+          </Text>
+        </Row>
+      </ScreenBody>
+      {signOutPrompt.dialog}
+    </Screen>
+  );
+}

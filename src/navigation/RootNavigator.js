@@ -1,0 +1,103 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSelector } from 'react-redux';
+
+import { selectUserId } from '../features/auth/authSlice';
+import { AccountLoadingScreen } from '../features/auth/screens/AccountLoadingScreen';
+import { SignInCodeScreen } from '../features/auth/screens/SignInCodeScreen';
+import { SignInScreen } from '../features/auth/screens/SignInScreen';
+import { selectAccountStage } from '../features/auth/selectAccountStage';
+import { GroupGate } from '../features/groups/components/GroupGate';
+import { CreateGroupScreen } from '../features/groups/screens/CreateGroupScreen';
+import { EditGroupScreen } from '../features/groups/screens/EditGroupScreen';
+import { GroupsScreen } from '../features/groups/screens/GroupsScreen';
+import { TimeZoneScreen } from '../features/groups/screens/TimeZoneScreen';
+import { JoinGroupScreen } from '../features/invites/screens/JoinGroupScreen';
+import { ChooseAdminScreen } from '../features/members/screens/ChooseAdminScreen';
+import { NotificationsScreen } from '../features/notifications/screens/NotificationsScreen';
+import { EditProfileScreen } from '../features/profile/screens/EditProfileScreen';
+import { ProfileSetupScreen } from '../features/profile/screens/ProfileSetupScreen';
+import { EditSessionScreen } from '../features/sessions/screens/EditSessionScreen';
+import { ProposeSessionScreen } from '../features/sessions/screens/ProposeSessionScreen';
+import { SessionScreen } from '../features/sessions/screens/SessionScreen';
+import { DeleteAccountScreen } from '../features/settings/screens/DeleteAccountScreen';
+import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
+import { AcceptTermsScreen } from '../features/terms/screens/AcceptTermsScreen';
+import { ViewTermsScreen } from '../features/terms/screens/ViewTermsScreen';
+import { AddVenueScreen } from '../features/venues/screens/AddVenueScreen';
+import { EditVenueScreen } from '../features/venues/screens/EditVenueScreen';
+import { useTheme } from '../theme/ThemeProvider';
+import { AccountSync } from './AccountSync';
+import { GroupNavigator } from './GroupNavigator';
+
+const RootStack = createNativeStackNavigator();
+
+/** A link can change the params of the current screen, so its state is keyed by what it shows. */
+function renderGroupLayout({ route, children }) {
+  const { groupId, sessionId } = route.params;
+  return (
+    <GroupGate key={sessionId ?? groupId} groupId={groupId}>
+      {children}
+    </GroupGate>
+  );
+}
+
+function useNavigationTheme() {
+  const { colors, isDark } = useTheme();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+}
+
+/** Only the screens of the user's account stage exist, so no link or back gesture can skip a step. */
+export function RootNavigator() {
+  const userId = useSelector(selectUserId);
+  const stage = useSelector(selectAccountStage);
+  const navigationTheme = useNavigationTheme();
+  const isMotionReduced = useReducedMotion();
+  const screenOptions = { headerShown: false, animation: isMotionReduced ? 'none' : 'default' };
+
+  return (
+    <NavigationContainer key={userId} theme={navigationTheme}>
+      <RootStack.Navigator screenOptions={screenOptions}>
+        {stage === 'signIn' && (
+          <>
+            <RootStack.Screen name="SignIn" component={SignInScreen} />
+            <RootStack.Screen name="SignInCode" component={SignInCodeScreen} />
+          </>
+        )}
+        {stage === 'loading' && <RootStack.Screen name="AccountLoading" component={AccountLoadingScreen} />}
+        {stage === 'terms' && <RootStack.Screen name="AcceptTerms" component={AcceptTermsScreen} />}
+        {stage === 'profile' && <RootStack.Screen name="ProfileSetup" component={ProfileSetupScreen} />}
+        {stage === 'ready' && (
+          <>
+            <RootStack.Screen name="Groups" component={GroupsScreen} />
+            <RootStack.Screen name="CreateGroup" component={CreateGroupScreen} />
+            <RootStack.Screen name="JoinGroup" component={JoinGroupScreen} />
+            <RootStack.Screen name="Notifications" component={NotificationsScreen} />
+            <RootStack.Screen name="Settings" component={SettingsScreen} />
+            <RootStack.Screen name="EditProfile" component={EditProfileScreen} />
+            <RootStack.Screen name="ViewTerms" component={ViewTermsScreen} />
+            <RootStack.Group screenLayout={renderGroupLayout}>
+              <RootStack.Screen name="Group" component={GroupNavigator} />
+              <RootStack.Screen name="EditGroup" component={EditGroupScreen} />
+              <RootStack.Screen name="TimeZone" component={TimeZoneScreen} />
+              <RootStack.Screen name="AddVenue" component={AddVenueScreen} />
+              <RootStack.Screen name="EditVenue" component={EditVenueScreen} />
+              <RootStack.Screen name="Session" component={SessionScreen} />
+              <RootStack.Screen name="ProposeSession" component={ProposeSessionScreen} />
+              <RootStack.Screen name="EditSession" component={EditSessionScreen} />
+            </RootStack.Group>
+          </>
+        )}
+        {(stage === 'terms' || stage === 'ready') && (
+          <RootStack.Group navigationKey={stage}>
+            <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+            <RootStack.Screen name="ChooseAdmin" component={ChooseAdminScreen} layout={renderGroupLayout} />
+          </RootStack.Group>
+        )}
+      </RootStack.Navigator>
+      {userId && <AccountSync userId={userId} />}
+    </NavigationContainer>
+  );
+}
