@@ -1,5 +1,7 @@
 import { createAction, createReducer, createSlice } from '@reduxjs/toolkit';
 
+import { accountChanged } from '../auth/authSlice';
+
 const connectionSlice = createSlice({
   name: 'connection',
   initialState: { hasNetwork: true, isServerReachable: true, isAuthenticated: false },
@@ -18,6 +20,12 @@ const connectionSlice = createSlice({
     authenticationChanged(state, { payload: isAuthenticated }) {
       state.isAuthenticated = isAuthenticated;
     },
+  },
+  extraReducers: builder => {
+    // Nothing measures reachability while signed out.
+    builder.addCase(accountChanged, state => {
+      state.isServerReachable = true;
+    });
   },
 });
 

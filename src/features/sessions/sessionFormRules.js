@@ -1,10 +1,12 @@
 import {
   addLocalDays,
+  addLocalMinutes,
   countLocalDaysBetween,
   getLocalDate,
   getStartErrorCode,
   HOUR_MS,
   isCapacityAllowed,
+  MINUTE_MS,
 } from '@courtfolk/functions/domain';
 
 import { convertToPhoneDateTime, isPhoneInTimeZone, parsePhoneDateTime } from '../../utils/phoneTime';
@@ -40,6 +42,13 @@ export function getNextWeeklyStart(localStartDateTime, currentTime) {
   );
   const candidate = addLocalWeeks(localStartDateTime, Math.max(elapsedWeekCount, 1));
   return candidate > currentDateTime ? candidate : addLocalWeeks(candidate, 1);
+}
+
+/** Exact on a phone in `timeZone`. Elsewhere it misses a clock change during the session. */
+export function estimateLocalEnd(localStartDateTime, durationMin, timeZone) {
+  return isPhoneInTimeZone(timeZone)
+    ? convertToPhoneDateTime(parsePhoneDateTime(localStartDateTime).getTime() + durationMin * MINUTE_MS)
+    : addLocalMinutes(localStartDateTime, durationMin);
 }
 
 /** A phone in another zone cannot convert court time, so it leaves this check to the server. */

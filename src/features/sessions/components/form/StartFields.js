@@ -1,13 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
-import {
-  addLocalMinutes,
-  formatTimeZoneName,
-  getLocalDate,
-  getLocalTime,
-  sessionFields,
-} from '@courtfolk/functions/domain';
+import { formatTimeZoneName, getLocalDate, getLocalTime, sessionFields } from '@courtfolk/functions/domain';
 
 import { Field } from '../../../../components/Field';
 import { Icon } from '../../../../components/Icon';
@@ -16,6 +10,7 @@ import { useServices } from '../../../../services/ServicesContext';
 import { formatLocalDateTime } from '../../../../utils/dateFormats';
 import { convertToPhoneDateTime, isPhoneInTimeZone, parsePhoneDateTime } from '../../../../utils/phoneTime';
 import { useValidValue } from '../../../forms/useValidValue';
+import { estimateLocalEnd } from '../../sessionFormRules';
 import { DateField } from './DateField';
 
 // The time picker works on a day without a clock change, so that the phone's zone cannot skip a court time.
@@ -46,7 +41,8 @@ export function StartFields({ control, timeZone }) {
           label="Start time"
           valueText={formatLocalDateTime(field.value, 'time')}
           detailText={
-            durationMin && `ends ${formatLocalDateTime(addLocalMinutes(field.value, durationMin), 'time')}`
+            durationMin &&
+            `ends ${formatLocalDateTime(estimateLocalEnd(field.value, durationMin, timeZone), 'time')}`
           }
           leading={<Icon name="clock-outline" color="textMuted" />}
           hasError={fieldState.invalid}
