@@ -1,3 +1,7 @@
+// Screen tests assert literal dates and daylight saving. Workers inherit these variables.
+process.env.TZ = 'America/New_York';
+process.env.LC_ALL = 'en_US.UTF-8';
+
 const TEST_TIMEOUT_MS = 60_000;
 
 /** Packages that publish JSX, Flow, TypeScript or ES modules. */

@@ -47,6 +47,8 @@ async function runJest(scope, pathFilters) {
   const report = await runTestProcess(scope, {
     command: JEST_PATH,
     args: [...pathFilters, '--maxWorkers=100%', '--json', `--outputFile=${reportPath}`],
+    // Node reads the locale at start-up, so jest.config.js is too late for a run without workers.
+    environment: { LC_ALL: 'en_US.UTF-8' },
     reportPath,
   });
   return {
