@@ -9,7 +9,7 @@
     <link rel="icon" href="data:," />
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root"><p class="loading">Loading the app…</p></div>
     <script type="module" src="./phone/index.js"></script>
   </body>
 </html>

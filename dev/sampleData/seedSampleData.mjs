@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '../../functions/domain/index.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../functions/domain/index.js';
 import { convertToLocalDateTime } from '../../functions/src/sessions/timeZoneConversion.js';
 import { firestore } from '../functions/adminClients.mjs';
 import { buildSampleSessions } from './buildSampleSessions.mjs';
@@ -13,6 +13,7 @@ const MEMBER_BATCH_INTERVAL_MS = 30 * DAY_MS;
 const JOIN_REQUEST_AGE_MS = 2 * HOUR_MS;
 const PROPOSAL_LEAD_MS = 5 * DAY_MS;
 const UNREAD_AGE_MS = 12 * HOUR_MS;
+const REMINDER_AGE_MS = 80 * MINUTE_MS;
 
 function getPreferredSports(userKey) {
   return Object.values(SAMPLE_GROUPS)
@@ -115,7 +116,7 @@ export function seedSampleData({ currentTime = Date.now() } = {}) {
       groups[groupKey] = { ...seededGroup, sessionIds };
     }
 
-    await runAtTime(currentTime, async ({ functions }) => {
+    await runAtTime(currentTime - REMINDER_AGE_MS, async ({ functions }) => {
       await functions.completeEndedSessions.run();
       await functions.sendDueReminders.run();
     });

@@ -13,6 +13,11 @@ body,
   flex-direction: column;
 }
 
+.loading {
+  margin: auto;
+  font: 16px Outfit-Regular;
+}
+
 /* A phone's scroll indicators take no space. */
 * {
   scrollbar-width: none;
