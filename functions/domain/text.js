@@ -3,6 +3,8 @@
 const NON_PRINTING_PATTERN =
   // eslint-disable-next-line no-control-regex
   /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u00ad\u200b\u202a-\u202e\u2060-\u2069\ufeff]/g;
+// Captures a complete pair. Half of one, left by a truncated emoji, cannot be stored as UTF-8.
+const SURROGATE_PATTERN = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
 const BLANK_PATTERN = /^[\s\u200c-\u200f\u2800\u3164]*$/;
 const DIRECTION_MARK_PATTERN = /[\u200e\u200f]/g;
 const CODE_SEPARATOR_PATTERN = /[\s\u2010-\u2015\u2212-]/g;
@@ -17,7 +19,10 @@ export function countCharacters(text) {
 }
 
 export function normalizeMultilineText(text) {
-  const printableText = text.replace(NON_PRINTING_PATTERN, '').normalize('NFC');
+  const printableText = text
+    .replace(NON_PRINTING_PATTERN, '')
+    .replace(SURROGATE_PATTERN, '$1')
+    .normalize('NFC');
   return BLANK_PATTERN.test(printableText) ? '' : printableText.replace(/\r\n?/g, '\n').trim();
 }
 
