@@ -36,7 +36,7 @@ main { width: 100%; max-width: 420px; overflow: hidden; border: 1px solid var(--
 header { position: relative; height: 168px; overflow: hidden; background: #124D30; }
 .court { position: absolute; top: 50%; left: 50%; width: 320px; transform: translate(-50%, -50%) rotate(-24deg); }
 section { display: grid; gap: 16px; padding: 24px; }
-h1 { font-size: 2rem; font-weight: 800; line-height: 1.12; letter-spacing: -0.02em; }
+h1 { font-size: 2rem; font-weight: 800; line-height: 1.12; letter-spacing: -0.02em; text-wrap: balance; }
 p { color: var(--textMuted); }
 .brand { display: flex; align-items: center; gap: 12px; font-size: 1.25rem; font-weight: 700; }
 .invite { padding: 16px 8px; border-radius: 20px; background: var(--primaryTint); text-align: center; }

@@ -2,9 +2,9 @@ import { formatTimeZoneName } from '../../domain/index.js';
 import { renderEmail } from '../email/renderEmail.js';
 import { formatCourtDateTime, formatCourtTime, formatVenue } from '../sessions/sessionFormatting.js';
 
-function describeSession({ localStartDateTime, localEndDateTime, timeZone, venue }) {
+function describeSession({ localStartDateTime, localEndDateTime, venue }) {
   const timeRange = `${formatCourtDateTime(localStartDateTime)} to ${formatCourtTime(localEndDateTime)}`;
-  return `${timeRange} (${formatTimeZoneName(timeZone)})\n${formatVenue(venue)}`;
+  return `${timeRange}\n${formatVenue(venue)}`;
 }
 
 export function renderUrgentEmail({ title, body, groupName, sessions }) {
@@ -15,7 +15,11 @@ export function renderUrgentEmail({ title, body, groupName, sessions }) {
   return renderEmail({
     subject: `${title} · ${groupName}`,
     heading: title,
-    paragraphs: [body, ...sessions.map(describeSession), nextStep],
+    paragraphs: [
+      body,
+      ...sessions.map(describeSession),
+      `Times are ${formatTimeZoneName(sessions[0].timeZone)}. ${nextStep}`,
+    ],
     footer:
       "You're getting this because you answered I'm In or Maybe. You can turn these emails off in Settings in Courtfolk.",
   });
