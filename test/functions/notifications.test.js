@@ -1,0 +1,260 @@
+import { DEFAULT_NOTIFICATION_SETTINGS } from '@courtfolk/functions/domain';
+
+import {
+  listEmailedUserIds,
+  listNotifications,
+  listNotifiedUserIds,
+  listPushedUserIds,
+} from '../support/server/deliveries.js';
+import { INVITE_CODE, seedDocuments, seedGroups } from '../support/server/seedData.js';
+import { buildSessionRequest, createTestSession } from '../support/server/sessionFixtures.js';
+import { INITIAL_TIME, setUpTestServer } from '../support/server/setUpTestServer.js';
+
+const server = setUpTestServer();
+let sessionId;
+
+beforeEach(async () => {
+  await seedGroups(server);
+  // member3 is waitlisted, and admin1 has not answered.
+  const rsvps = { member1: 'in', member2: 'in', member3: 'in', member4: 'maybe' };
+  sessionId = await createTestSession(server, { capacity: 2, rsvps });
+});
+
+function callOnSession(name, userId, fields) {
+  return server.call(name, userId, { sessionId, ...fields });
+}
+
+function callAsAdmin(name, fields) {
+  return server.call(name, 'admin1', { groupId: 'group1', ...fields });
+}
+
+// `settingName` is the toggle that stops the push. Without one, the event is always pushed.
+const EVENTS = [
+  {
+    type: 'sessionCreated',
+    causeEvent: () => server.call('createSession', 'member1', buildSessionRequest()),
+    title: 'New session: Tue, Mar 2, 7:00 PM at Harbour Club',
+    recipientIds: ['admin1', 'member2', 'member3', 'member4'],
+    settingName: 'newSession',
+  },
+  {
+    type: 'sessionChanged',
+    causeEvent: () => callOnSession('updateSession', 'member1', { localStartDateTime: '2027-03-02T18:00' }),
+    title: 'Changed: Tue, Mar 2, 6:00 PM at Harbour Club',
+    recipientIds: ['member2', 'member3', 'member4'],
+    emailedIds: ['member2', 'member3', 'member4'],
+    settingName: 'sessionChanges',
+  },
+  {
+    type: 'sessionCancelled',
+    causeEvent: () => callOnSession('cancelSession', 'member1'),
+    title: 'Cancelled: Tue, Mar 2, 7:00 PM',
+    recipientIds: ['admin1', 'member2', 'member3', 'member4'],
+    emailedIds: ['member2', 'member3', 'member4'],
+    settingName: 'sessionChanges',
+  },
+  {
+    type: 'waitlistPromoted',
+    causeEvent: () => callOnSession('setRsvp', 'member2', { status: 'out' }),
+    title: "A spot opened up. You're in for Tue, Mar 2, 7:00 PM",
+    recipientIds: ['member3'],
+    emailedIds: ['member3'],
+  },
+  {
+    type: 'sessionReminder',
+    causeEvent: () => {
+      server.setTime('2027-03-02T22:00:00Z');
+      return server.functions.sendDueReminders.run();
+    },
+    title: 'Reminder: Tue, Mar 2, 7:00 PM at Harbour Club',
+    recipientIds: ['member1', 'member2', 'member3', 'member4'],
+    settingName: 'reminders',
+  },
+  {
+    type: 'rsvpReminder',
+    causeEvent: () => callOnSession('sendRsvpReminder', 'member1'),
+    title: 'Are you in? Tue, Mar 2, 7:00 PM at Harbour Club',
+    recipientIds: ['admin1'],
+    settingName: 'reminders',
+  },
+  {
+    type: 'onMyWay',
+    causeEvent: () => {
+      server.setTime('2027-03-02T23:30:00Z');
+      return callOnSession('sendOnMyWay', 'member2', { lateMinutes: 10 });
+    },
+    title: 'Name of member2 is running 10 min late',
+    recipientIds: ['admin1', 'member1', 'member3', 'member4'],
+    settingName: 'onMyWay',
+  },
+  {
+    type: 'joinRequested',
+    causeEvent: () => server.call('redeemInvite', 'nonMember', { code: INVITE_CODE }),
+    title: 'Name of nonMember asked to join',
+    recipientIds: ['admin1'],
+  },
+  {
+    type: 'joinApproved',
+    causeEvent: () => callAsAdmin('approveMember', { userId: 'pending1' }),
+    title: 'Your request to join was approved',
+    recipientIds: ['pending1'],
+  },
+  {
+    type: 'joinDeclined',
+    causeEvent: () => callAsAdmin('declineMember', { userId: 'pending1' }),
+    title: 'Your request to join was declined',
+    recipientIds: ['pending1'],
+  },
+  {
+    type: 'memberRemoved',
+    causeEvent: () => callAsAdmin('removeMember', { userId: 'member4' }),
+    title: 'An admin removed you from the group',
+    recipientIds: ['member4'],
+  },
+  {
+    type: 'adminPromoted',
+    causeEvent: () => callAsAdmin('setMemberRole', { userId: 'member4', role: 'admin' }),
+    title: "You're now an admin",
+    recipientIds: ['member4'],
+  },
+  {
+    type: 'groupDeleted',
+    causeEvent: () => callAsAdmin('deleteGroup'),
+    title: 'An admin deleted the group',
+    recipientIds: ['member1', 'member2', 'member3', 'member4'],
+  },
+];
+
+async function deliverEvent(causeEvent) {
+  await causeEvent();
+  await server.drainOutbox();
+}
+
+function disableSettings(userId, settingNames) {
+  const notificationSettings = Object.fromEntries(settingNames.map(name => [name, false]));
+  return seedDocuments(server, { [`users/${userId}`]: { notificationSettings } });
+}
+
+describe.each(EVENTS)('$type', ({ type, causeEvent, title, recipientIds, emailedIds = [], settingName }) => {
+  const [recipientId] = recipientIds;
+
+  test(`reaches only ${recipientIds.join(', ')}`, async () => {
+    await deliverEvent(causeEvent);
+
+    expect(await listNotifications(server, recipientId)).toMatchObject([{ type, title }]);
+    expect(await listNotifiedUserIds(server)).toEqual(recipientIds);
+    expect(listPushedUserIds(server)).toEqual(recipientIds);
+    expect(listEmailedUserIds(server)).toEqual(emailedIds);
+  });
+
+  test('is pushed with every unrelated toggle off', async () => {
+    const unrelatedNames = Object.keys(DEFAULT_NOTIFICATION_SETTINGS).filter(name => name !== settingName);
+    await disableSettings(recipientId, unrelatedNames);
+
+    await deliverEvent(causeEvent);
+
+    expect(listPushedUserIds(server)).toContain(recipientId);
+  });
+});
+
+test.each(EVENTS.filter(({ settingName }) => settingName))(
+  '$type is listed but not pushed with $settingName off',
+  async ({ causeEvent, recipientIds, settingName }) => {
+    await disableSettings(recipientIds[0], [settingName]);
+
+    await deliverEvent(causeEvent);
+
+    expect(await listNotifiedUserIds(server)).toEqual(recipientIds);
+    expect(listPushedUserIds(server)).toEqual(recipientIds.slice(1));
+  },
+);
+
+test.each(EVENTS.filter(({ emailedIds }) => emailedIds))(
+  '$type is not emailed with urgentEmail off',
+  async ({ causeEvent, emailedIds }) => {
+    await disableSettings(emailedIds[0], ['urgentEmail']);
+
+    await deliverEvent(causeEvent);
+
+    expect(listEmailedUserIds(server)).toEqual(emailedIds.slice(1));
+  },
+);
+
+test('the push and the 30-day list entry have the same id, text and link', async () => {
+  await deliverEvent(() => callOnSession('cancelSession', 'member1', { cancelReason: 'Courts are wet' }));
+
+  const content = {
+    type: 'sessionCancelled',
+    groupId: 'group1',
+    title: 'Cancelled: Tue, Mar 2, 7:00 PM',
+    body: 'Tuesday Smash · Courts are wet',
+    deepLinkUrl: `courtfolk://groups/group1/sessions/${sessionId}`,
+  };
+  const [{ id, ...notification }] = await listNotifications(server, 'member2');
+  expect(notification).toEqual({
+    ...content,
+    createdAt: INITIAL_TIME,
+    readAt: null,
+    expiresAt: Date.parse('2027-03-31T12:00:00Z'),
+  });
+  expect(server.pushSender.sends[0].payload).toEqual({ ...content, notificationId: id });
+});
+
+test.each([
+  [{ localStartDateTime: '2027-03-03T19:00' }, 'Tuesday Smash · Was Tue, Mar 2, 7:00 PM'],
+  [{ venueId: 'venue2' }, 'Tuesday Smash · Moved from Harbour Club'],
+  [{ durationMin: 120 }, 'Tuesday Smash · Now ends at 9:00 PM'],
+])('the edit %j is described as "%s"', async (fields, body) => {
+  await deliverEvent(() => callOnSession('updateSession', 'member1', fields));
+
+  expect(await listNotifications(server, 'member2')).toMatchObject([{ body }]);
+});
+
+test('a player who answered Out is not told of a change', async () => {
+  await callOnSession('setRsvp', 'member4', { status: 'out' });
+
+  await deliverEvent(() => callOnSession('updateSession', 'member1', { venueId: 'venue2' }));
+
+  expect(await listNotifiedUserIds(server)).toEqual(['member2', 'member3']);
+});
+
+test.each([
+  ['an edit of the note', () => callOnSession('updateSession', 'member1', { note: 'Bring balls' })],
+  ['an RSVP that frees no spot', () => callOnSession('setRsvp', 'member4', { status: 'out' })],
+  ['leaving the group', () => server.call('leaveGroup', 'member4', { groupId: 'group1' })],
+  ['promoting an admin again', () => callAsAdmin('setMemberRole', { userId: 'admin1', role: 'admin' })],
+])('%s notifies nobody', async (description, causeEvent) => {
+  await deliverEvent(causeEvent);
+
+  expect(await listNotifiedUserIds(server)).toEqual([]);
+});
+
+test('an admin who raises the capacity is not told of their own promotion', async () => {
+  await callOnSession('setRsvp', 'admin1', { status: 'in' });
+
+  await deliverEvent(() => callOnSession('updateSession', 'admin1', { capacity: 4 }));
+
+  expect(await listNotifiedUserIds(server)).toEqual(['member3']);
+});
+
+describe('an urgent email', () => {
+  let email;
+
+  beforeEach(async () => {
+    await deliverEvent(() =>
+      callOnSession('cancelSession', 'member1', { cancelReason: '<b>Rain</b> & wind' }),
+    );
+    [email] = server.mailer.emails;
+  });
+
+  test('gives the time, the venue and the way to turn these emails off', () => {
+    expect(email.subject).toBe('Cancelled: Tue, Mar 2, 7:00 PM · Tuesday Smash');
+    expect(email.text).toContain('Tue, Mar 2, 7:00 PM to 8:30 PM\nHarbour Club, 18 Mill Lane');
+    expect(email.text).toContain('turn these emails off in Settings');
+  });
+
+  test("keeps a user's text as text", () => {
+    expect(email.html).toContain('&lt;b&gt;Rain&lt;/b&gt; &amp; wind');
+    expect(email.text).toContain('<b>Rain</b> & wind');
+  });
+});

@@ -1,0 +1,48 @@
+import { INVITE_CODE } from './seedData.js';
+import { buildSessionRequest } from './sessionFixtures.js';
+
+/** Returns a request with every field of each callable, by name, for the seeded group1 and its `sessionId`. */
+export function buildValidRequests(sessionId) {
+  const groupId = 'group1';
+  const groupFields = {
+    name: 'Sunday Doubles',
+    sport: 'tennis',
+    description: 'Weekly',
+    timeZone: 'Europe/London',
+  };
+  const venueFields = { name: 'North Hall', address: '1 High Street', notes: 'Court 2' };
+  const sessionFields = {
+    venueId: 'venue1',
+    localStartDateTime: '2027-03-09T19:00',
+    durationMin: 60,
+    capacity: 8,
+    note: 'Bring balls',
+  };
+  return {
+    requestSignInCode: { email: 'maya@example.com' },
+    verifySignInCode: { email: 'maya@example.com', code: '123456' },
+    deleteAccount: {},
+    createGroup: { requestId: 'request1', ...groupFields },
+    updateGroup: { groupId, ...groupFields },
+    deleteGroup: { groupId },
+    leaveGroup: { groupId },
+    createInvite: { groupId },
+    revokeInvite: { code: INVITE_CODE },
+    redeemInvite: { code: INVITE_CODE },
+    approveMember: { groupId, userId: 'pending1' },
+    approveMembers: { groupId, userIds: ['pending1'] },
+    declineMember: { groupId, userId: 'pending1' },
+    removeMember: { groupId, userId: 'member4' },
+    setMemberRole: { groupId, userId: 'member4', role: 'admin' },
+    createVenue: { requestId: 'request1', groupId, ...venueFields },
+    updateVenue: { venueId: 'venue2', ...venueFields },
+    deleteVenue: { venueId: 'venue2' },
+    createSession: buildSessionRequest({ ...sessionFields, weekCount: 2 }),
+    updateSession: { sessionId, ...sessionFields, scope: 'single' },
+    cancelSession: { sessionId, cancelReason: 'Rain', scope: 'single' },
+    sendRsvpReminder: { sessionId },
+    exportSessionCalendar: { sessionId },
+    setRsvp: { sessionId, status: 'maybe', deviceId: 'device1', sequenceNumber: 1 },
+    sendOnMyWay: { sessionId, lateMinutes: 10 },
+  };
+}
