@@ -18,10 +18,10 @@ export function createApi({ auth, firestore, functions }) {
     signInWithToken: token => signInWithCustomToken(auth, token),
     signOut: () => signOut(auth),
 
-    /** Firestore gets no connectivity events on React Native, and would back off for up to 60 s. */
-    async restartConnection() {
-      await disableNetwork(firestore);
-      await enableNetwork(firestore);
-    },
+    /**
+     * Firestore gets no connectivity events on React Native, and would back off for up to 60 s. It runs the
+     * two calls in order; awaiting the first would let a read run between them and fail.
+     */
+    restartConnection: () => Promise.all([disableNetwork(firestore), enableNetwork(firestore)]),
   };
 }

@@ -14,6 +14,9 @@ export function ScreenBody({ gap = 'md', footer, contentStyle, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = contentHeight > viewportHeight + SPACING.md;
   const footerInset = Math.max(insets.bottom - SPACING.sm, 0);
   const spacingStyle = { gap: SPACING[gap], paddingBottom: SPACING.md + (footer ? 0 : insets.bottom) };
   return (
@@ -21,6 +24,8 @@ export function ScreenBody({ gap = 'md', footer, contentStyle, children }) {
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
+        onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(width, height) => setContentHeight(height)}
         contentContainerStyle={[styles.content, spacingStyle, contentStyle]}
       >
         {children}
@@ -29,7 +34,7 @@ export function ScreenBody({ gap = 'md', footer, contentStyle, children }) {
         <KeyboardStickyView offset={{ opened: footerInset }} style={{ paddingBottom: footerInset }}>
           <Stack
             gap="xs"
-            style={styles.footer}
+            style={[styles.footer, isOverflowing && styles.dividedFooter]}
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
           >
             {footer}
@@ -42,5 +47,12 @@ export function ScreenBody({ gap = 'md', footer, contentStyle, children }) {
 
 const useStyles = createStylesHook(colors => ({
   content: { flexGrow: 1, paddingHorizontal: SPACING.md, paddingTop: SPACING.xxs },
-  footer: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm, backgroundColor: colors.background },
+  footer: {
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: 1,
+    borderColor: colors.transparent,
+    backgroundColor: colors.background,
+  },
+  dividedFooter: { borderColor: colors.border },
 }));

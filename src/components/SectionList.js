@@ -1,13 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../theme/metrics';
-import { useKeyboardHeight } from '../utils/useKeyboardHeight';
 import { CardSegment } from './CardList';
 
 // A prepended row, such as a new join request, must push the list down instead of arriving off-screen.
 const VISIBLE_CONTENT_POSITION = { disabled: true };
+// The space that stays visible between a focused search field and the keyboard.
+const SEARCH_RESULTS_HEIGHT = 96;
 
 function flattenSection(section) {
   const { key, header, items = [] } = section;
@@ -35,7 +37,6 @@ function renderRow({ item: { header, section, index } }) {
  */
 export function SectionList({ sections, bottomPadding, ...listProps }) {
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardHeight();
   return (
     <FlashList
       data={sections.filter(Boolean).flatMap(flattenSection)}
@@ -43,11 +44,13 @@ export function SectionList({ sections, bottomPadding, ...listProps }) {
       keyExtractor={row => row.key}
       getItemType={row => row.type}
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+      renderScrollComponent={KeyboardAwareScrollView}
+      bottomOffset={SEARCH_RESULTS_HEIGHT}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{
         paddingHorizontal: SPACING.md,
-        paddingBottom: keyboardHeight + (bottomPadding ?? insets.bottom + SPACING.md),
+        paddingBottom: bottomPadding ?? insets.bottom + SPACING.md,
       }}
       {...listProps}
     />

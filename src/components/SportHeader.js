@@ -10,6 +10,9 @@ import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Stack } from './Stack';
 
+/** The header does not scroll, so at larger text sizes it would leave no room for the content. */
+export const HEADER_MAX_FONT_SCALE = 1.3;
+
 /** A header in the sport's colour, with a back button, `actions` (IconButtons) and `children` below them. */
 export function SportHeader({ sport, actions, children }) {
   const navigation = useNavigation();

@@ -52,6 +52,7 @@ export function CodeInput({ code, onChange, hasError }) {
         onBlur={() => setIsFocused(false)}
         autoFocus
         caretHidden
+        selection={{ start: code.length, end: code.length }}
         inputMode="numeric"
         autoComplete="one-time-code"
         selectionColor={colors.transparent}

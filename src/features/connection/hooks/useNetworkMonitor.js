@@ -16,10 +16,14 @@ export function useNetworkMonitor() {
   useEffect(() => {
     // The default reachability check polls a third-party URL.
     NetInfo.configure({ reachabilityShouldRun: () => false });
-    return NetInfo.addEventListener(({ isConnected }) => {
+    let previousType;
+    return NetInfo.addEventListener(({ isConnected, type }) => {
       // `isConnected` is null while unknown.
       const hasNetwork = isConnected !== false;
-      if (hasNetwork && !selectHasNetwork(store.getState())) {
+      // After a switch from Wi-Fi to mobile data, the old connection hangs until its own timeout.
+      const hasSwitchedNetwork = previousType !== undefined && type !== previousType;
+      previousType = type;
+      if (hasNetwork && (hasSwitchedNetwork || !selectHasNetwork(store.getState()))) {
         api.restartConnection();
       }
       store.dispatch(networkChanged(hasNetwork));

@@ -1,7 +1,7 @@
 import { countCharacters } from '@courtfolk/functions/domain';
 
 import { IconButton } from '../../../components/IconButton';
-import { SportHeader } from '../../../components/SportHeader';
+import { HEADER_MAX_FONT_SCALE, SportHeader } from '../../../components/SportHeader';
 import { Text } from '../../../components/Text';
 import { formatGroupSummary } from '../formatGroupSummary';
 import { useGroup } from '../GroupContext';
@@ -35,10 +35,15 @@ export function GroupHeader({ invites }) {
 
   return (
     <SportHeader sport={group.sport} actions={actions}>
-      <Text role="heading" variant={getNameVariant(group.name)} color="onSport">
+      <Text
+        role="heading"
+        variant={getNameVariant(group.name)}
+        color="onSport"
+        maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+      >
         {group.name}
       </Text>
-      <Text variant="caption" color="onSportMuted">
+      <Text variant="caption" color="onSportMuted" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
         {formatGroupSummary(group)}
         {isAdmin && " · You're an admin"}
       </Text>

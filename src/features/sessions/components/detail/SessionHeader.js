@@ -2,7 +2,7 @@ import { SPORTS } from '@courtfolk/functions/domain';
 
 import { Pill } from '../../../../components/Pill';
 import { Row } from '../../../../components/Row';
-import { SportHeader } from '../../../../components/SportHeader';
+import { HEADER_MAX_FONT_SCALE, SportHeader } from '../../../../components/SportHeader';
 import { Text } from '../../../../components/Text';
 import { formatDuration, formatLocalDateTime } from '../../../../utils/dateFormats';
 import { useGroup } from '../../../groups/GroupContext';
@@ -23,7 +23,7 @@ export function SessionHeader({ session, currentTime }) {
       <Text role="heading" variant="display" color="onSport">
         {formatSessionStart(session, currentTime, 'weekday')}
       </Text>
-      <Text variant="caption" color="onSportMuted">
+      <Text variant="caption" color="onSportMuted" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
         {joinDetails(
           formatForeignTimeZone(session),
           formatLocalDateTime(session.localStartDateTime, 'monthDay'),

@@ -14,7 +14,8 @@ import { estimateLocalEnd } from '../../sessionFormRules';
 import { DateField } from './DateField';
 
 // The time picker works on a day without a clock change, so that the phone's zone cannot skip a court time.
-const TIME_PICKER_DATE = '2001-01-01';
+// It is in the future, because Hermes and the native pickers disagree about past UTC offsets.
+const TIME_PICKER_DATE = `${new Date().getFullYear() + 1}-01-15`;
 
 /** The date and the start time, which together are `localStartDateTime` in `timeZone`. */
 export function StartFields({ control, timeZone }) {
