@@ -1,14 +1,17 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../theme/metrics';
 import { useAnnouncement } from '../utils/useAnnouncement';
 import { Note } from './Note';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
-/** Wraps a control with its `label`, a `hint` beside the label, and its `errorMessage` below. */
-export function Field({ label, hint, errorMessage, children }) {
+/** Wraps a control with its `label`, a `hint` or an `action` (a TextButton) beside it, and its `errorMessage` below. */
+export function Field({ label, hint, action, errorMessage, children }) {
   useAnnouncement(errorMessage);
   return (
-    <Stack gap="xs">
+    <Stack gap="xs" style={action && styles.withAction}>
       {label && (
         <Row justify="space-between" isWrapping>
           <Text variant="label" color="textMuted">
@@ -19,6 +22,7 @@ export function Field({ label, hint, errorMessage, children }) {
               {hint}
             </Text>
           )}
+          {action}
         </Row>
       )}
       {children}
@@ -26,3 +30,8 @@ export function Field({ label, hint, errorMessage, children }) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  // Offsets the action's touch target, which makes the label row taller.
+  withAction: { gap: 0, marginTop: -SPACING.sm },
+});

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -5,7 +7,12 @@ import { Text } from './Text';
 export function Heading({ title, subtitle, variant = 'display', align, ...stackProps }) {
   return (
     <Stack gap={variant === 'display' ? 'xs' : 'xxs'} {...stackProps}>
-      <Text role="heading" variant={variant} align={align}>
+      <Text
+        role="heading"
+        variant={variant}
+        align={align}
+        style={variant === 'display' && styles.displayTitle}
+      >
         {title}
       </Text>
       {Boolean(subtitle) && (
@@ -16,3 +23,8 @@ export function Heading({ title, subtitle, variant = 'display', align, ...stackP
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  // Balances a title that takes two lines.
+  displayTitle: { maxWidth: 280 },
+});

@@ -46,7 +46,7 @@ export function ScreenBody({ gap = 'md', footer, contentStyle, children }) {
 }
 
 const useStyles = createStylesHook(colors => ({
-  content: { flexGrow: 1, paddingHorizontal: SPACING.md, paddingTop: SPACING.xxs },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
   footer: {
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,

@@ -11,7 +11,7 @@ import { Text } from './Text';
 export function ScreenHeader({ title, isModal = false, action }) {
   const navigation = useNavigation();
   return (
-    <Row style={styles.header}>
+    <Row style={[styles.header, !title && styles.untitled]}>
       <IconButton
         icon={isModal ? 'close' : 'chevron-left'}
         label={isModal ? 'Close' : 'Back'}
@@ -30,6 +30,7 @@ export function ScreenHeader({ title, isModal = false, action }) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
+  header: { paddingHorizontal: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.xxs },
+  untitled: { paddingBottom: SPACING.sm },
   action: { width: SIZES.touchTarget },
 });

@@ -28,5 +28,5 @@ export function SearchScreen({ title, searchLabel, items, getSearchText, renderI
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+  search: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
 });

@@ -38,7 +38,7 @@ const useStyles = createStylesHook(colors => ({
     width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
     padding: TRACK_PADDING,
     borderRadius: RADII.round,
-    backgroundColor: colors.switchTrack,
+    backgroundColor: colors.inactiveControl,
   },
   trackOn: { backgroundColor: colors.success },
   thumb: {

@@ -15,7 +15,7 @@ const FIXED_COLORS = {
 
 export const LIGHT_COLORS = {
   ...FIXED_COLORS,
-  switchTrack: '#8C9384',
+  inactiveControl: '#8C9384',
   background: '#F6F7F3',
   surface: '#FFFFFF',
   surfaceMuted: '#EDEFE8',
@@ -38,7 +38,7 @@ export const LIGHT_COLORS = {
 
 export const DARK_COLORS = {
   ...FIXED_COLORS,
-  switchTrack: '#666D5E',
+  inactiveControl: '#666D5E',
   background: '#090A08',
   surface: '#161814',
   surfaceMuted: '#23261F',

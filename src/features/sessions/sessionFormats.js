@@ -26,10 +26,15 @@ export function formatAbsoluteStart({ localStartDateTime }, dateFormat = 'date')
   return `${formatLocalDateTime(localStartDateTime, dateFormat)}, ${formatLocalDateTime(localStartDateTime, 'time')}`;
 }
 
-/** Like formatAbsoluteStart, but says "Today, 6:30 PM" where the phone and the court share a clock. */
-export function formatSessionStart(session, currentTime, dateFormat) {
+/** Returns "Today", "Tomorrow" or "Yesterday" where the phone and the court share a clock, or undefined. */
+export function getDayName(session, currentTime) {
   const dayOffset = countLocalDaysBetween(convertToPhoneDateTime(currentTime), session.localStartDateTime);
-  const dayName = isPhoneOnCourtTime(session) && DAY_NAME_BY_OFFSET[dayOffset];
+  return isPhoneOnCourtTime(session) ? DAY_NAME_BY_OFFSET[dayOffset] : undefined;
+}
+
+/** Like formatAbsoluteStart, but returns "Today, 6:30 PM" for a day that has a name. */
+export function formatSessionStart(session, currentTime, dateFormat) {
+  const dayName = getDayName(session, currentTime);
   return dayName
     ? `${dayName}, ${formatLocalDateTime(session.localStartDateTime, 'time')}`
     : formatAbsoluteStart(session, dateFormat);

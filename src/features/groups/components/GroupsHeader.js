@@ -41,5 +41,5 @@ export function GroupsHeader({ currentTime }) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
+  header: { paddingHorizontal: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.xxs },
 });

@@ -17,7 +17,7 @@ const CARD_GAP = SPACING.sm;
 
 function PreviewCard({ sport, groupName, width }) {
   const styles = useStyles();
-  const { label, icon, exampleGroupName } = SPORTS[sport];
+  const { label, icon } = SPORTS[sport];
   return (
     <SportCard sport={sport} courtWidth={width * 0.56} courtOverflow={0.14} style={[styles.card, { width }]}>
       <View style={[styles.cardTop, { minHeight: width * 0.31 }]}>
@@ -25,7 +25,7 @@ function PreviewCard({ sport, groupName, width }) {
       </View>
       <Stack>
         <Text variant="title" color={groupName ? 'onSport' : 'onSportMuted'}>
-          {groupName || exampleGroupName}
+          {groupName || "Your group's name"}
         </Text>
         <Note gap="xxs" icon="lock-outline" color="onSportMuted" message="Private group" />
       </Stack>
@@ -93,6 +93,6 @@ const useStyles = createStylesHook(colors => ({
   cards: { gap: CARD_GAP, paddingHorizontal: SIDE_INSET },
   card: { justifyContent: 'space-between' },
   cardTop: { alignItems: 'flex-start' },
-  dot: { width: 6, height: 6, borderRadius: RADII.round, backgroundColor: colors.border },
+  dot: { width: 6, height: 6, borderRadius: RADII.round, backgroundColor: colors.inactiveControl },
   selectedDot: { width: 20, backgroundColor: colors.text },
 }));

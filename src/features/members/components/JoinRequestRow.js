@@ -53,7 +53,7 @@ export function JoinRequestRow({ request: { groupId, userId, displayName, reques
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.sm },
-  // A name too long to share the line pushes the buttons onto their own.
-  requester: { flexGrow: 1, maxWidth: '100%' },
+  // On a narrow phone the buttons wrap onto their own line.
+  requester: { flexGrow: 1, flexBasis: 140 },
   texts: { flexShrink: 1 },
 });

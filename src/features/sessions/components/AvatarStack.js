@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Avatar } from '../../../components/Avatar';
+import { Text } from '../../../components/Text';
 import { createStylesHook } from '../../../theme/createStylesHook';
 import { selectMemberNames } from '../../members/membersSlice';
 
@@ -11,15 +12,18 @@ export function AvatarStack({ groupId, userIds }) {
   const styles = useStyles();
   const memberNames = useSelector(state => selectMemberNames(state, groupId));
   return (
-    <View style={styles.stack}>
+    <View aria-hidden style={styles.stack}>
       {userIds.slice(0, MAX_AVATAR_COUNT).map(userId => (
         <Avatar key={userId} userId={userId} name={memberNames?.[userId]} size={30} style={styles.avatar} />
       ))}
+      {userIds.length > MAX_AVATAR_COUNT && (
+        <Text variant="pill" color="textMuted">{` +${userIds.length - MAX_AVATAR_COUNT}`}</Text>
+      )}
     </View>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
-  stack: { flexDirection: 'row', minHeight: 30 },
+  stack: { flexDirection: 'row', alignItems: 'center', minHeight: 30 },
   avatar: { marginLeft: -8, borderWidth: 2, borderColor: colors.surface },
 }));

@@ -1,3 +1,5 @@
+import { useWatch } from 'react-hook-form';
+
 import { REQUEST_SCHEMAS, TEXT_LIMITS } from '@courtfolk/functions/domain';
 
 import { Button } from '../../../../components/Button';
@@ -18,6 +20,7 @@ function CancelSessionForm({ session, onClose }) {
     cancelReason: '',
     scope: 'single',
   });
+  const isSeries = useWatch({ control: form.control, name: 'scope' }) === 'following';
   const cancellation = useApiMutation(api.cancelSession, {
     getSuccessMessage: () => 'Cancelled. The group is being told.',
     onSuccess: onClose,
@@ -34,8 +37,13 @@ function CancelSessionForm({ session, onClose }) {
         characterLimit={TEXT_LIMITS.cancelReason.max}
         enterKeyHint="done"
       />
-      <SubmitButton label="Cancel session" variant="destructive" form={form} mutation={cancellation} />
-      <Button label="Keep it" variant="secondary" onPress={onClose} />
+      <SubmitButton
+        label={isSeries ? 'Cancel sessions' : 'Cancel session'}
+        variant="destructive"
+        form={form}
+        mutation={cancellation}
+      />
+      <Button label={isSeries ? 'Keep them' : 'Keep it'} variant="secondary" onPress={onClose} />
     </>
   );
 }

@@ -6,7 +6,7 @@ import { HEADER_MAX_FONT_SCALE, SportHeader } from '../../../../components/Sport
 import { Text } from '../../../../components/Text';
 import { formatDuration, formatLocalDateTime } from '../../../../utils/dateFormats';
 import { useGroup } from '../../../groups/GroupContext';
-import { formatForeignTimeZone, formatSessionStart, joinDetails } from '../../sessionFormats';
+import { formatForeignTimeZone, formatSessionStart, getDayName, joinDetails } from '../../sessionFormats';
 import { PhasePill } from '../PhasePill';
 import { SessionActions } from './SessionActions';
 
@@ -26,7 +26,7 @@ export function SessionHeader({ session, currentTime }) {
       <Text variant="caption" color="onSportMuted" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
         {joinDetails(
           formatForeignTimeZone(session),
-          formatLocalDateTime(session.localStartDateTime, 'monthDay'),
+          !getDayName(session, currentTime) && formatLocalDateTime(session.localStartDateTime, 'monthDay'),
           formatDuration(session.durationMin),
           `ends ${formatLocalDateTime(session.localEndDateTime, 'time')}`,
           group.name,

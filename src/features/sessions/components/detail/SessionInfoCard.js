@@ -4,10 +4,10 @@ import { Avatar } from '../../../../components/Avatar';
 import { CardList } from '../../../../components/CardList';
 import { IconButton } from '../../../../components/IconButton';
 import { ListRow } from '../../../../components/ListRow';
+import { Text } from '../../../../components/Text';
 import { FORMER_MEMBER_NAME, selectMemberNames } from '../../../members/membersSlice';
 import { VenueRow } from '../../../venues/components/VenueRow';
 import { useDirections } from '../../../venues/hooks/useDirections';
-import { joinDetails } from '../../sessionFormats';
 
 /** The venue, the note and the proposer. */
 export function SessionInfoCard({ session }) {
@@ -21,11 +21,16 @@ export function SessionInfoCard({ session }) {
     <CardList>
       <VenueRow
         venue={venue}
-        subtitle={joinDetails(venue.address, venue.notes)}
         trailing={
           venue.address !== '' && <IconButton icon="directions" label="Directions" onPress={openDirections} />
         }
-      />
+      >
+        {venue.notes !== '' && (
+          <Text variant="caption" color="textMuted">
+            {venue.notes}
+          </Text>
+        )}
+      </VenueRow>
       {(note || proposerText) && (
         <ListRow
           leading={<Avatar userId={proposerId} name={proposerName} />}

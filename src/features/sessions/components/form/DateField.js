@@ -1,14 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { addLocalDays, getLatestStartTime, getLocalDate, getLocalTime } from '@courtfolk/functions/domain';
 
-import { Row } from '../../../../components/Row';
-import { Stack } from '../../../../components/Stack';
-import { Text } from '../../../../components/Text';
+import { Field } from '../../../../components/Field';
 import { TextButton } from '../../../../components/TextButton';
 import { useServices } from '../../../../services/ServicesContext';
-import { SPACING } from '../../../../theme/metrics';
 import { formatLocalDateTime } from '../../../../utils/dateFormats';
 import { convertToPhoneDateTime, parsePhoneDateTime } from '../../../../utils/phoneTime';
 import { useCurrentTime } from '../../../../utils/useCurrentTime';
@@ -31,19 +27,17 @@ export function DateField({ value, isPhoneOnCourtTime, onChange }) {
     setPickCount(pickCount + 1);
   }
 
+  const calendarButton = (
+    <TextButton
+      label={formatLocalDateTime(value, 'longMonth')}
+      aria-label={`${formatLocalDateTime(value, 'longMonth')}, open calendar`}
+      icon="calendar-month-outline"
+      onPress={() => setIsPickerOpen(true)}
+    />
+  );
+
   return (
-    <Stack style={styles.field}>
-      <Row justify="space-between">
-        <Text variant="label" color="textMuted">
-          Date
-        </Text>
-        <TextButton
-          label={formatLocalDateTime(value, 'longMonth')}
-          aria-label={`${formatLocalDateTime(value, 'longMonth')}, open calendar`}
-          icon="calendar-month-outline"
-          onPress={() => setIsPickerOpen(true)}
-        />
-      </Row>
+    <Field label="Date" action={calendarButton}>
       <DateStrip
         key={pickCount}
         value={value}
@@ -62,11 +56,6 @@ export function DateField({ value, isPhoneOnCourtTime, onChange }) {
           onDismiss={() => setIsPickerOpen(false)}
         />
       )}
-    </Stack>
+    </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  // Offsets the calendar button's touch target, which makes this label row taller than the others.
-  field: { marginTop: -SPACING.sm },
-});

@@ -1,56 +1,62 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 
+import { Button } from '../../../../components/Button';
 import { Chip } from '../../../../components/Chip';
 import { Field } from '../../../../components/Field';
 import { Icon } from '../../../../components/Icon';
 import { PickerSelect } from '../../../../components/PickerSelect';
 import { Row } from '../../../../components/Row';
+import { TextButton } from '../../../../components/TextButton';
 import { useRouteResultField } from '../../../forms/useRouteResultField';
 
 const MAX_VENUE_CHIP_COUNT = 6;
+
+/** Chips for a few venues, and a picker for many. `venueId` can be a venue that was just deleted. */
+function VenueChoice({ venues, venueId, onChange }) {
+  if (venues.length <= MAX_VENUE_CHIP_COUNT) {
+    return (
+      <Row role="radiogroup" aria-label="Venue" isWrapping>
+        {venues.map(({ id, name }) => (
+          <Chip key={id} label={name} isSelected={id === venueId} onPress={() => onChange(id)} />
+        ))}
+      </Row>
+    );
+  }
+
+  const options = venues.map(venue => ({ value: venue.id, label: venue.name }));
+  const hasSelection = venues.some(venue => venue.id === venueId);
+  return (
+    <PickerSelect
+      label="Venue"
+      options={hasSelection ? options : [{ value: venueId, label: 'Choose a venue' }, ...options]}
+      value={venueId}
+      onChange={onChange}
+      leading={<Icon name="map-marker-outline" color="textMuted" />}
+    />
+  );
+}
 
 export function VenueField({ control, venues }) {
   const navigation = useNavigation();
   const route = useRoute();
   const { field, fieldState } = useRouteResultField(control, 'venueId');
-  const options = venues.map(venue => ({ value: venue.id, label: venue.name }));
-  const hasSelection = options.some(option => option.value === field.value);
-  const hasPicker = options.length > MAX_VENUE_CHIP_COUNT;
+  const addProps = {
+    label: 'Add venue',
+    icon: 'plus',
+    onPress: () =>
+      navigation.navigate('AddVenue', { groupId: route.params.groupId, resultRouteName: route.name }),
+  };
 
+  if (venues.length === 0) {
+    return (
+      <Field label="Venue" hint="Add one to continue">
+        <Button variant="inverse" {...addProps} />
+      </Field>
+    );
+  }
   return (
-    <Field
-      label="Venue"
-      hint={options.length === 0 && 'Add one to continue'}
-      errorMessage={fieldState.error?.message}
-    >
-      {hasPicker && (
-        <PickerSelect
-          label="Venue"
-          options={hasSelection ? options : [{ value: field.value, label: 'Choose a venue' }, ...options]}
-          value={field.value}
-          onChange={field.onChange}
-          leading={<Icon name="map-marker-outline" color="textMuted" />}
-        />
-      )}
-      <Row isWrapping>
-        {!hasPicker &&
-          options.map(({ value, label }) => (
-            <Chip
-              key={value}
-              label={label}
-              isSelected={value === field.value}
-              onPress={() => field.onChange(value)}
-            />
-          ))}
-        <Chip
-          role="button"
-          label="Add venue"
-          icon="plus"
-          onPress={() =>
-            navigation.navigate('AddVenue', { groupId: route.params.groupId, resultRouteName: route.name })
-          }
-        />
-      </Row>
+    <Field label="Venue" action={<TextButton {...addProps} />} errorMessage={fieldState.error?.message}>
+      <VenueChoice venues={venues} venueId={field.value} onChange={field.onChange} />
     </Field>
   );
 }
