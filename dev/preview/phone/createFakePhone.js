@@ -7,10 +7,21 @@ function getNotificationPermission() {
   return sessionStorage.getItem(PERMISSION_STORAGE_KEY) ?? 'undetermined';
 }
 
+/** react-native-web derives AppState from the document's visibility. */
+function setAppInForeground(isInForeground) {
+  if (isInForeground) {
+    delete document.visibilityState;
+  } else {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true });
+  }
+  document.dispatchEvent(new Event('visibilitychange'));
+}
+
 /** Simulates changing the permission in system settings and returning to the app. */
 function setNotificationPermission(status) {
+  setAppInForeground(false);
   sessionStorage.setItem(PERMISSION_STORAGE_KEY, status);
-  document.dispatchEvent(new Event('visibilitychange'));
+  setAppInForeground(true);
 }
 
 async function requestPermission() {
@@ -71,6 +82,7 @@ export function createFakePhone({ initialUrl }) {
       getSystemRequests: () => [...systemRequests],
       getNotificationPermission,
       setNotificationPermission,
+      setAppInForeground,
     },
   };
 }

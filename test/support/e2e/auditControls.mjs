@@ -1,9 +1,11 @@
 /**
- * Runs in the page, so it cannot refer to module scope. Logs a console error for each control that is ever
- * laid out without an accessible name or smaller than a touch target.
+ * Runs in the page, so it cannot refer to module scope. Logs a console error for each control that, once
+ * its layout is stable, has no accessible name or is smaller than a touch target.
  */
 export function auditControls() {
   const MIN_TARGET_SIZE = 44;
+  // FlashList lays its rows out at zero width until it has measured itself.
+  const STABLE_FRAME_COUNT = 10;
   const CONTROL_ROLES = ['button', 'checkbox', 'link', 'menuitem', 'radio', 'switch', 'tab'];
   const CONTROL_SELECTOR = ['a[href]', 'button', 'input', 'select', 'textarea']
     .concat(CONTROL_ROLES.map(role => `[role="${role}"]`))
@@ -25,8 +27,21 @@ export function auditControls() {
     }
   }
 
+  const frameRequestIds = new WeakMap();
+  function scheduleAudit(control, remainingFrameCount) {
+    cancelAnimationFrame(frameRequestIds.get(control));
+    if (remainingFrameCount === 0) {
+      auditControl(control);
+      return;
+    }
+    const requestId = requestAnimationFrame(() => scheduleAudit(control, remainingFrameCount - 1));
+    frameRequestIds.set(control, requestId);
+  }
+
   const observedControls = new WeakSet();
-  const resizeObserver = new ResizeObserver(entries => entries.forEach(({ target }) => auditControl(target)));
+  const resizeObserver = new ResizeObserver(entries =>
+    entries.forEach(({ target }) => scheduleAudit(target, STABLE_FRAME_COUNT)),
+  );
   const mutationObserver = new MutationObserver(() => {
     for (const control of document.querySelectorAll(CONTROL_SELECTOR)) {
       if (!observedControls.has(control)) {

@@ -1,5 +1,6 @@
 import { createSignInToken } from '../../../dev/devApiClient.mjs';
 import { LOOPBACK_HOST } from '../../../dev/devConfig.mjs';
+import { createScreenQueries } from './createScreenQueries.mjs';
 
 /** Warnings from react-native-web about props that libraries pass and that phones support. */
 const PREVIEW_WARNING_PATTERNS = [/props\.pointerEvents is deprecated/];
@@ -32,6 +33,7 @@ export async function createPhone(context) {
 
   return {
     page,
+    ...createScreenQueries(page),
 
     /** Cold-starts the app. With `user`, it is a fresh install that is signed in as that user. */
     async launchApp({ user, link } = {}) {
@@ -46,10 +48,13 @@ export async function createPhone(context) {
     /** Opens a link in the running app, as a tap on a link or a system notification does. */
     openLink: link => page.evaluate(url => window.phoneControls.openLink(url), link),
 
+    setAppInForeground: isInForeground =>
+      page.evaluate(value => window.phoneControls.setAppInForeground(value), isInForeground),
+
     setNotificationPermission: status =>
       page.evaluate(value => window.phoneControls.setNotificationPermission(value), status),
 
-    /** Returns the app's requests of one `type`: shareText, shareFile, openMaps, openSettings or displayNotification. */
+    /** Returns the app's calls of the fake phone's method named `type`, such as 'shareText'. */
     async getSystemRequests(type) {
       const requests = await page.evaluate(() => window.phoneControls.getSystemRequests());
       return requests.filter(request => request.type === type);
@@ -61,6 +66,8 @@ export async function createPhone(context) {
       await context.route(PREVIEW_FILE_PATTERN, async route =>
         route.fulfill({ response: await route.fetch() }),
       );
+      // Chromium does not count an intercepted page as loopback, so it needs this to reach the emulators.
+      await context.grantPermissions(['local-network-access']);
       await context.setOffline(true);
     },
 

@@ -1,13 +1,33 @@
 import { randomUUID } from 'node:crypto';
 
+import { expect } from '@playwright/test';
+
 import { createInProcessBackend } from '../../../dev/createInProcessBackend.mjs';
-import { buildGroupDeepLink, buildSessionDeepLink, DAY_MS } from '../../../functions/domain/index.js';
+import { firestore } from '../../../dev/functions/adminClients.mjs';
+import {
+  buildGroupDeepLink,
+  buildSessionDeepLink,
+  DAY_MS,
+  getLocalDate,
+  HOUR_MS,
+  MINUTE_MS,
+} from '../../../functions/domain/index.js';
 import { convertToLocalDateTime } from '../../../functions/src/sessions/timeZoneConversion.js';
 import { TEST_TIME_ZONE } from './browserOptions.mjs';
 
-export { firestore } from '../../../dev/functions/adminClients.mjs';
+export { firestore };
 
 export const backend = createInProcessBackend();
+
+export async function countDocuments(collectionName, fieldName, value) {
+  const { size } = await firestore.collection(collectionName).where(fieldName, '==', value).get();
+  return size;
+}
+
+/** Waits until the group's events are delivered. After set-up, this keeps their pushes out of the test. */
+export async function waitForEmptyOutbox(groupId) {
+  await expect.poll(() => countDocuments('outbox', 'groupId', groupId), { timeout: MINUTE_MS }).toBe(0);
+}
 
 /** Returns `{ id, email }` of a new user who has a profile and, by default, has accepted the current terms. */
 export async function createTestUser(displayName, profile = {}) {
@@ -35,6 +55,7 @@ export async function createTestGroup({ memberNames = [], ...details } = {}) {
   if (members.length > 0) {
     await backend.addMembers({ groupId, adminId: admin.id, userIds: members.map(({ id }) => id) });
   }
+  await waitForEmptyOutbox(groupId);
   return { id: groupId, link: buildGroupDeepLink(groupId), admin, members };
 }
 
@@ -53,19 +74,32 @@ export async function createTestVenue(group, details = {}) {
   return venueId;
 }
 
-/** Creates a session at a new venue, "Riverside Courts". `rsvps` maps a status to the users who answer it. */
+function getLocalStart(startsInMs) {
+  const getLocalDateTime = offsetMs => convertToLocalDateTime(Date.now() + offsetMs, TEST_TIME_ZONE);
+  return startsInMs === undefined
+    ? `${getLocalDate(getLocalDateTime(3 * DAY_MS))}T19:00`
+    : getLocalDateTime(startsInMs);
+}
+
+/**
+ * Creates a session, by default at a new venue "Riverside Courts" at 19:00 in three days. A negative
+ * `startsInMs` creates a past session. `rsvps` maps a status to the users who answer it.
+ */
 export async function createTestSession(
   group,
-  { proposer = group.admin, startsInMs = 3 * DAY_MS, rsvps = {}, ...details } = {},
+  { proposer = group.admin, startsInMs, rsvps = {}, ...details } = {},
 ) {
-  const { sessionId, sessionIds } = await backend.callCreateFunction('createSession', proposer.id, {
+  const proposalBackend =
+    startsInMs < 0 ? createInProcessBackend({ currentTime: Date.now() + startsInMs - HOUR_MS }) : backend;
+  const { sessionId } = await proposalBackend.callCreateFunction('createSession', proposer.id, {
     groupId: group.id,
     venueId: details.venueId ?? (await createTestVenue(group)),
-    localStartDateTime: convertToLocalDateTime(Date.now() + startsInMs, TEST_TIME_ZONE),
+    localStartDateTime: getLocalStart(startsInMs),
     ...details,
   });
   for (const [status, users] of Object.entries(rsvps)) {
-    await backend.setRsvps({ sessionId, status, userIds: users.map(({ id }) => id) });
+    await proposalBackend.setRsvps({ sessionId, status, userIds: users.map(({ id }) => id) });
   }
-  return { id: sessionId, link: buildSessionDeepLink(group.id, sessionId), seriesSessionIds: sessionIds };
+  await waitForEmptyOutbox(group.id);
+  return { id: sessionId, link: buildSessionDeepLink(group.id, sessionId) };
 }

@@ -1,0 +1,112 @@
+import { buildMembersDeepLink, formatInviteCode } from '../../functions/domain/index.js';
+import { expect, test } from '../support/e2e/fixtures.mjs';
+import {
+  backend,
+  countDocuments,
+  createTestGroup,
+  createTestInvite,
+  createTestSession,
+  createTestUser,
+} from '../support/e2e/testData.mjs';
+import { chooseGroupOption, fillGroupForm, waitForSystemRequest } from '../support/e2e/userFlows.mjs';
+
+test('a double tap on Create group creates one group', async ({ openPhone }) => {
+  const user = await createTestUser('Maya Chen');
+  const phone = await openPhone({ user });
+  await fillGroupForm(phone, 'Tuesday Smash');
+
+  await phone.getButton('Create group').dblclick();
+
+  await expect(phone.getHeading('Get your first game on')).toBeVisible();
+  expect(await countDocuments('groups', 'createdBy', user.id)).toBe(1);
+});
+
+test("the shared link's page opens Join with the code in a running app", async ({ openPhone, page }) => {
+  const group = await createTestGroup();
+  const code = await createTestInvite(group);
+  const phone = await openPhone({ user: group.admin, link: buildMembersDeepLink(group.id) });
+  await phone.tapButton(new RegExp(formatInviteCode(code)));
+  await phone.tapButton('Share');
+  const { message } = await waitForSystemRequest(phone, 'shareText');
+
+  await page.goto(message.match(/http\S+/)[0]);
+  await phone.openLink(await page.getByRole('link', { name: 'Open in Courtfolk' }).getAttribute('href'));
+
+  await expect(phone.getField('Invite code or link')).toHaveValue(formatInviteCode(code));
+});
+
+test('a member removed while viewing a session returns to Groups and is told why', async ({ openPhone }) => {
+  const group = await createTestGroup({ memberNames: ['Ben Okafor'] });
+  const session = await createTestSession(group, { rsvps: { in: group.members } });
+  const memberPhone = await openPhone({ user: group.members[0], link: session.link });
+  const adminPhone = await openPhone({ user: group.admin, link: buildMembersDeepLink(group.id) });
+  await expect(memberPhone.getText('Ben Okafor (you)')).toBeVisible();
+
+  await adminPhone.tapButton(/Ben Okafor/);
+  await adminPhone.tapButton('Remove from group');
+  await adminPhone.tapButton('Remove member');
+
+  await expect(memberPhone.getText('An admin removed you from Dink Dynasty.')).toBeVisible();
+  await expect(memberPhone.getText('No groups yet')).toBeVisible();
+});
+
+test('the last admin leaves only after choosing another admin', async ({ openPhone }) => {
+  const { admin, link } = await createTestGroup({ memberNames: ['Ben Okafor'] });
+  const phone = await openPhone({ user: admin, link });
+
+  await chooseGroupOption(phone, 'Leave group');
+  await phone.tapDialogButton("You're the only admin", 'Choose an admin');
+  await phone.tapButton(/Ben Okafor/);
+  await phone.tapButton('Make admin');
+  await chooseGroupOption(phone, 'Leave group');
+  await phone.tapDialogButton('Leave this group?', 'Leave group');
+
+  await expect(phone.getText('You left Dink Dynasty.')).toBeVisible();
+});
+
+test('deleting a group closes it for its members and deletes its sessions', async ({ openPhone }) => {
+  const group = await createTestGroup({ memberNames: ['Ben Okafor'] });
+  await createTestSession(group);
+  const adminPhone = await openPhone({ user: group.admin, link: group.link });
+  const memberPhone = await openPhone({ user: group.members[0], link: group.link });
+  await expect(memberPhone.getText('Riverside Courts · 90 min')).toBeVisible();
+
+  await chooseGroupOption(adminPhone, 'Delete group');
+  await adminPhone.tapDialogButton('Delete this group?', 'Delete group');
+
+  await expect(adminPhone.getText('No groups yet')).toBeVisible();
+  await expect(memberPhone.getText('Dink Dynasty was deleted.')).toBeVisible();
+  await expect.poll(() => countDocuments('sessions', 'groupId', group.id)).toBe(0);
+});
+
+test.describe('deleting a venue', () => {
+  async function requestVenueDeletion(phone) {
+    await phone.tapTab('Venues');
+    await phone.tapButton('Options for Riverside Courts');
+    await phone.tapButton('Delete venue');
+  }
+
+  test('is refused with the reason while a session uses it', async ({ openPhone }) => {
+    const group = await createTestGroup();
+    await createTestSession(group);
+    const phone = await openPhone({ user: group.admin, link: group.link });
+
+    await requestVenueDeletion(phone);
+
+    await expect(phone.getText(/This venue has 1 upcoming session/)).toBeVisible();
+    await expect(phone.getButton('Delete venue')).toBeHidden();
+  });
+
+  test('succeeds once its session is cancelled', async ({ openPhone }) => {
+    const group = await createTestGroup();
+    const session = await createTestSession(group);
+    await backend.callFunction('cancelSession', group.admin.id, { sessionId: session.id });
+    const phone = await openPhone({ user: group.admin, link: group.link });
+
+    await requestVenueDeletion(phone);
+    await phone.tapDialogButton('Delete this venue?', 'Delete venue');
+
+    await expect(phone.getToast('Venue deleted.')).toBeVisible();
+    await expect(phone.getText('Riverside Courts')).toBeHidden();
+  });
+});

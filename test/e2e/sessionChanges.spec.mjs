@@ -1,0 +1,85 @@
+import { readEmails, waitForDeviceRegistration, waitForEmail } from '../support/e2e/deliveries.mjs';
+import { expect, test } from '../support/e2e/fixtures.mjs';
+import {
+  backend,
+  createTestGroup,
+  createTestSession,
+  firestore,
+  waitForEmptyOutbox,
+} from '../support/e2e/testData.mjs';
+import { chooseSessionOption } from '../support/e2e/userFlows.mjs';
+
+let group;
+let ben;
+let session;
+
+test.beforeEach(async () => {
+  group = await createTestGroup({ memberNames: ['Ben Okafor'] });
+  [ben] = group.members;
+  session = await createTestSession(group, { rsvps: { in: [ben] } });
+});
+
+test('an edited start time reaches a player who is in', async ({ openPhone }) => {
+  const adminPhone = await openPhone({ user: group.admin, link: session.link });
+  const playerPhone = await openPhone({ user: ben, link: session.link });
+  await waitForDeviceRegistration(ben);
+
+  await adminPhone.tapButton('Edit session');
+  await adminPhone.tapButton(/^Start time/);
+  await adminPhone.fillField('Start time', '20:15');
+  await adminPhone.tapButton('Done');
+  await adminPhone.tapButton('Save changes');
+
+  await expect(playerPhone.getToast(/Changed: .+ 8:15\sPM at Riverside Courts/)).toBeVisible();
+  await expect(playerPhone.getHeading(/8:15\sPM/)).toBeVisible();
+});
+
+test('a cancellation shows its reason to members and closes RSVPs', async ({ openPhone }) => {
+  const playerPhone = await openPhone({ user: ben, link: session.link });
+  const adminPhone = await openPhone({ user: group.admin, link: session.link });
+
+  await chooseSessionOption(adminPhone, 'Cancel session');
+  await adminPhone.fillField('Reason (optional)', 'Courts are wet');
+  await adminPhone.tapButton('Cancel session');
+
+  await expect(playerPhone.getText('Cancelled: Courts are wet')).toBeVisible();
+  await expect(playerPhone.getButton("I'm In")).toBeHidden();
+});
+
+test('a member who did not propose the session cannot edit or cancel it', async ({ openPhone }) => {
+  const phone = await openPhone({ user: ben, link: session.link });
+
+  await phone.tapButton('Session options');
+
+  await expect(phone.getButton('Add to calendar')).toBeVisible();
+  await expect(phone.getButton(/(Edit|Cancel) session/)).toHaveCount(0);
+});
+
+test.describe('urgent changes by email', () => {
+  test('a cancellation is emailed to a player whose app is closed', async ({ openPhone }) => {
+    const phone = await openPhone({ user: group.admin, link: session.link });
+
+    await chooseSessionOption(phone, 'Cancel session');
+    await phone.tapDialogButton('Cancel this session?', 'Cancel session');
+
+    expect(await waitForEmail(ben)).toMatchObject({
+      recipients: [ben.email],
+      subject: expect.stringMatching(/^Cancelled: .+ · Dink Dynasty$/),
+      text: expect.stringContaining('You can turn these emails off in Settings'),
+    });
+  });
+
+  test('the Settings toggle turns the emails off', async ({ openPhone }) => {
+    const phone = await openPhone({ user: ben });
+    const readSetting = async () =>
+      (await firestore.doc(`users/${ben.id}`).get()).get('notificationSettings.urgentEmail');
+
+    await phone.tapButton('Settings');
+    await phone.page.getByRole('switch', { name: 'Urgent changes by email', checked: true }).click();
+    await expect.poll(readSetting).toBe(false);
+    await backend.callFunction('cancelSession', group.admin.id, { sessionId: session.id });
+    await waitForEmptyOutbox(group.id);
+
+    expect(await readEmails(ben)).toEqual([]);
+  });
+});

@@ -1,0 +1,79 @@
+import { DAY_MS } from '../../functions/domain/index.js';
+import { readPushes, waitForDeviceRegistration } from '../support/e2e/deliveries.mjs';
+import { expect, test } from '../support/e2e/fixtures.mjs';
+import {
+  createTestGroup,
+  createTestSession,
+  createTestVenue,
+  waitForEmptyOutbox,
+} from '../support/e2e/testData.mjs';
+import { chooseSessionOption } from '../support/e2e/userFlows.mjs';
+
+test('a session repeated for 4 weeks lists four sessions and sends one push', async ({ openPhone }) => {
+  const group = await createTestGroup({ memberNames: ['Omar Haddad'] });
+  const [omar] = group.members;
+  await createTestVenue(group);
+  const proposerPhone = await openPhone({ user: omar, link: group.link });
+  const adminPhone = await openPhone({ user: group.admin });
+  await waitForDeviceRegistration(group.admin);
+
+  await proposerPhone.tapButton('Propose a session');
+  await proposerPhone.tapRadio('4 weeks');
+  await proposerPhone.tapButton('Propose session');
+
+  await expect(adminPhone.getText('4 to answer')).toBeVisible();
+  await waitForEmptyOutbox(group.id);
+  expect(await readPushes(group.admin)).toMatchObject([{ body: 'Dink Dynasty · Weekly for 4 weeks' }]);
+});
+
+test.describe('on the second session of a three-week series', () => {
+  let phone;
+
+  test.beforeEach(async ({ openPhone }) => {
+    const group = await createTestGroup();
+    await createTestSession(group, { weekCount: 3 });
+    phone = await openPhone({ user: group.admin, link: group.link });
+    await phone
+      .getButton(/Weekly/)
+      .nth(1)
+      .click();
+  });
+
+  test('editing "This session" leaves the other weeks unchanged', async () => {
+    await phone.tapButton('Edit session');
+    await phone.tapRadio('This session');
+    await phone.tapRadio('45 min');
+    await phone.tapButton('Save changes');
+    await phone.tapButton('Back');
+
+    await expect(phone.getButton(/Weekly/)).toHaveText([/90 min/, /45 min/, /90 min/]);
+  });
+
+  test('cancelling "This and following" keeps only the first week', async () => {
+    await chooseSessionOption(phone, 'Cancel session');
+    await phone.tapRadio('This and following');
+    await phone.tapButton('Cancel sessions');
+    await phone.tapButton('Back');
+
+    await expect(phone.getButton(/Weekly/)).toHaveText([/0 in · 0 maybe/, /Cancelled/, /Cancelled/]);
+  });
+});
+
+test('Play again prefills the form from a past session', async ({ openPhone }) => {
+  const group = await createTestGroup();
+  await createTestVenue(group, { name: 'Oak Park' });
+  const { link } = await createTestSession(group, {
+    startsInMs: -2 * DAY_MS,
+    durationMin: 45,
+    capacity: 8,
+    note: 'Bring outdoor balls.',
+  });
+  const phone = await openPhone({ user: group.admin, link });
+
+  await phone.tapButton('Play again');
+
+  await expect(phone.getRadio('Riverside Courts')).toBeChecked();
+  await expect(phone.getRadio('45 min')).toBeChecked();
+  await expect(phone.getRadio('8')).toBeChecked();
+  await expect(phone.getField('Note (optional)')).toHaveValue('Bring outdoor balls.');
+});
