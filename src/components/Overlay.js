@@ -15,11 +15,14 @@ export function OverlayProvider({ children }) {
   const [overlayCount, setOverlayCount] = useState(0);
   return (
     <SetOverlayCountContext value={setOverlayCount}>
-      <PortalProvider>
-        <Stack isFlexible collapsable={false} aria-hidden={overlayCount > 0}>
-          {children}
-        </Stack>
-      </PortalProvider>
+      {/* VoiceOver hides a modal's native siblings, so this view keeps toasts out of them. */}
+      <Stack isFlexible collapsable={false}>
+        <PortalProvider>
+          <Stack isFlexible collapsable={false} aria-hidden={overlayCount > 0}>
+            {children}
+          </Stack>
+        </PortalProvider>
+      </Stack>
     </SetOverlayCountContext>
   );
 }

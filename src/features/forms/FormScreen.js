@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog';
@@ -5,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
+import { hideToast } from '../../components/toasts';
 import { useApiMutation } from '../connection/hooks/useApiMutation';
 import { SubmitButton } from './SubmitButton';
 import { useDiscardGuard } from './useDiscardGuard';
@@ -35,6 +37,21 @@ export function FormScreen({
     },
   });
 
+  // A failure toast's Retry would send the values from before the edit or the discard.
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ type }) => type === 'change' && hideToast(),
+      }),
+    [form],
+  );
+
+  function discardForm() {
+    hideToast();
+    discardGuard.confirmDiscard();
+  }
+
   const footer = (
     <>
       {footerNote && (
@@ -57,7 +74,7 @@ export function FormScreen({
           message="What you entered won't be saved."
           confirmLabel="Discard"
           cancelLabel="Keep editing"
-          onConfirm={discardGuard.confirmDiscard}
+          onConfirm={discardForm}
           onClose={discardGuard.cancelDiscard}
         />
       )}

@@ -1,35 +1,24 @@
 import { Logo } from '../../../components/art/Logo';
 import { Heading } from '../../../components/Heading';
 import { OnboardingScreen } from '../../../components/OnboardingScreen';
-import { TextButton } from '../../../components/TextButton';
 import { LoadingState } from '../../connection/components/LoadingState';
 import { useProfileSubscription } from '../../profile/hooks/useProfileSubscription';
 import { useTermsQuery } from '../../terms/hooks/useTermsQuery';
-import { useSignOutPrompt } from '../hooks/useSignOutPrompt';
+import { SignOutButton } from '../components/SignOutButton';
 
 /** Shown after sign-in until the profile and the terms have arrived. */
 export function AccountLoadingScreen() {
   const termsQuery = useTermsQuery();
   const profileSubscription = useProfileSubscription();
-  const signOutPrompt = useSignOutPrompt();
   const subscription = termsQuery.isError
     ? { hasError: true, retry: termsQuery.refetch }
     : profileSubscription;
 
   return (
-    <OnboardingScreen
-      footer={
-        <TextButton
-          label="Sign out"
-          isLoading={signOutPrompt.isPending}
-          onPress={signOutPrompt.requestSignOut}
-        />
-      }
-    >
+    <OnboardingScreen footer={<SignOutButton />}>
       <Logo size={40} />
       <Heading title="Welcome" subtitle="Getting your groups ready." />
       <LoadingState subject="your account" shape="rows" subscription={subscription} />
-      {signOutPrompt.dialog}
     </OnboardingScreen>
   );
 }

@@ -60,7 +60,7 @@ export function SignInScreen({ navigation }) {
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="send"
-          onSubmitEditing={form.handleSubmit(codeRequest.submit)}
+          onSubmitEditing={codeRequest.isPending ? undefined : form.handleSubmit(codeRequest.submit)}
         />
       </ScreenBody>
     </Screen>

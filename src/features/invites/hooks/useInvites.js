@@ -18,7 +18,11 @@ export function useInvites() {
   const currentTime = useCurrentTime();
   const [unrevokedInvites, setUnrevokedInvites] = useState();
   const [openedInvite, setOpenedInvite] = useState(null);
-  useSubscription(api.subscribeToInvites, { groupId: group.id, isEnabled: isAdmin }, setUnrevokedInvites);
+  const subscription = useSubscription(
+    api.subscribeToInvites,
+    { groupId: group.id, isEnabled: isAdmin },
+    setUnrevokedInvites,
+  );
   const creation = useApiMutation(api.createInvite, { onSuccess: invite => setOpenedInvite(invite) });
   const activeInvites = unrevokedInvites?.filter(invite => invite.expiresAt > currentTime);
 
@@ -39,6 +43,7 @@ export function useInvites() {
 
   return {
     activeInvites,
+    subscription,
     openedInvite: isAdmin ? openedInvite : null,
     isCreating: creation.isPending,
     createInvite,

@@ -72,7 +72,7 @@ export function JoinGroupScreen({ navigation, route }) {
           autoComplete="off"
           autoCorrect={false}
           enterKeyHint="go"
-          onSubmitEditing={form.handleSubmit(redemption.submit)}
+          onSubmitEditing={redemption.isPending ? undefined : form.handleSubmit(redemption.submit)}
           trailing={<TextButton label="Paste" onPress={pasteInvite} />}
         />
         <CardList>

@@ -1,38 +1,13 @@
 import { useSelector } from 'react-redux';
 
-import { Note } from '../../../components/Note';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { TextButton } from '../../../components/TextButton';
-import { selectIsOffline } from '../../connection/connectionSlice';
+import { useCurrentTime } from '../../../utils/useCurrentTime';
 import { useGroup } from '../../groups/GroupContext';
 import { InviteRow } from '../../invites/components/InviteRow';
-import { useCurrentTime } from '../../../utils/useCurrentTime';
+import { InvitesHeader } from '../../invites/components/InvitesHeader';
 import { ApproveAllButton } from '../components/ApproveAllButton';
 import { JoinRequestRow } from '../components/JoinRequestRow';
 import { selectJoinRequests } from '../joinRequestsSlice';
-
-function InvitesHeader({ invites }) {
-  const isOffline = useSelector(selectIsOffline);
-  return (
-    <>
-      <SectionHeader
-        title="Invite codes"
-        action={
-          <TextButton label="Create code" isLoading={invites.isCreating} onPress={invites.createInvite} />
-        }
-      />
-      {invites.activeInvites?.length === 0 && (
-        <Note icon="qrcode" message="No active codes. Each one lasts 7 days." />
-      )}
-      {!invites.activeInvites && (
-        <Note
-          icon="qrcode"
-          message={isOffline ? "Codes will load when you're back online." : 'Loading codes…'}
-        />
-      )}
-    </>
-  );
-}
 
 /** Returns the join request and invite code sections of the Members tab, which only admins see. */
 export function useAdminSections(invites) {

@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
 
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Note } from '../../../components/Note';
+import { RetryBanner } from '../../../components/RetryBanner';
 import { selectIsOffline } from '../../connection/connectionSlice';
 
 /** Loads the next page of the past sessions `query`, or says why it cannot. */
@@ -16,14 +16,7 @@ export function PastSessionsFooter({ query }) {
   }
   if (query.isError && !query.isFetching) {
     const retryFetch = () => (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch());
-    return (
-      <Banner
-        tone="error"
-        icon="alert-circle-outline"
-        message="Couldn't load past sessions."
-        action={{ label: 'Retry', onPress: retryFetch }}
-      />
-    );
+    return <RetryBanner message="Couldn't load past sessions." onRetry={retryFetch} />;
   }
   return (
     <Button

@@ -7,7 +7,7 @@ import { OnboardingScreen } from '../../../components/OnboardingScreen';
 import { Row } from '../../../components/Row';
 import { TextButton } from '../../../components/TextButton';
 import { useServices } from '../../../services/ServicesContext';
-import { useSignOutPrompt } from '../../auth/hooks/useSignOutPrompt';
+import { SignOutButton } from '../../auth/components/SignOutButton';
 import { useApiMutation } from '../../connection/hooks/useApiMutation';
 import { selectProfile } from '../../profile/profileSlice';
 import { TermsDocument } from '../components/TermsDocument';
@@ -18,7 +18,6 @@ export function AcceptTermsScreen({ navigation }) {
   const profile = useSelector(selectProfile);
   const terms = useSelector(selectTerms);
   const acceptance = useApiMutation(api.acceptTerms);
-  const signOutPrompt = useSignOutPrompt();
 
   const footer = (
     <>
@@ -28,11 +27,7 @@ export function AcceptTermsScreen({ navigation }) {
         onPress={() => acceptance.submit({ userId: profile.id, version: terms.version })}
       />
       <Row gap="xl" justify="center" isWrapping>
-        <TextButton
-          label="Sign out"
-          isLoading={signOutPrompt.isPending}
-          onPress={signOutPrompt.requestSignOut}
-        />
+        <SignOutButton />
         <TextButton label="Delete account" onPress={() => navigation.navigate('DeleteAccount')} />
       </Row>
     </>
@@ -43,7 +38,6 @@ export function AcceptTermsScreen({ navigation }) {
       <IconTile icon="file-document-outline" />
       <Heading title={profile.termsVersionAccepted > 0 ? "We've updated our terms" : 'Terms of use'} />
       <TermsDocument terms={terms} />
-      {signOutPrompt.dialog}
     </OnboardingScreen>
   );
 }

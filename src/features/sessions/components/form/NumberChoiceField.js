@@ -13,10 +13,11 @@ const OTHER_OPTION = { value: 'other', label: 'Other' };
 export function NumberChoiceField({ control, name, label, hint, options, unit }) {
   const controller = useController({ control, name });
   const { field, fieldState } = controller;
-  const errorMessage = useFieldErrorMessage(controller);
+  const delayedErrorMessage = useFieldErrorMessage(controller);
   const [isOtherChosen, setIsOtherChosen] = useState(false);
   // Typed text is a string, so it never equals a shortcut and the input stays open.
   const isTyping = isOtherChosen || !options.some(option => option.value === field.value);
+  const errorMessage = isTyping ? delayedErrorMessage : fieldState.error?.message;
 
   function chooseOption(value) {
     const isOther = value === OTHER_OPTION.value;
