@@ -1,11 +1,13 @@
 import { FIREBASE_API_KEY, FIREBASE_APP_ID, FIREBASE_PROJECT_ID } from '@env';
+
 import { FUNCTIONS_REGION } from '@courtfolk/functions/domain';
+
 import { App } from './App';
 import { createFirebaseClients } from './src/api/createFirebaseClients';
+import { authPersistence } from './src/services/phone/authPersistence';
 import { createFirebaseConfig } from './src/services/phone/createFirebaseConfig';
 import { createPhoneServices } from './src/services/phone/createPhoneServices';
 import { registerRootElement } from './src/services/phone/registerRootElement';
-import { authPersistence } from './src/services/phone/storage';
 
 const firebaseConfig = createFirebaseConfig({ FIREBASE_API_KEY, FIREBASE_PROJECT_ID, FIREBASE_APP_ID });
 

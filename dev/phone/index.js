@@ -1,8 +1,9 @@
 import { TurboModuleRegistry } from 'react-native';
+
 import { App } from '../../App';
+import { authPersistence } from '../../src/services/phone/authPersistence';
 import { createPhoneServices } from '../../src/services/phone/createPhoneServices';
 import { registerRootElement } from '../../src/services/phone/registerRootElement';
-import { authPersistence } from '../../src/services/phone/storage';
 import { createEmulatorServices } from '../connectEmulators';
 import { parseMetroHost } from './parseMetroHost';
 

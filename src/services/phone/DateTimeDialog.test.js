@@ -1,5 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render, screen } from '@testing-library/react-native';
+
 import { DateTimeDialog } from './DateTimeDialog';
 
 // The library's own Jest helpers load its native Android modules, which do not exist in Jest.

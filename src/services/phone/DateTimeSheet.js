@@ -1,6 +1,7 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { useTheme } from '../../theme/ThemeProvider';

@@ -1,9 +1,9 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+
 import { OverlayProvider } from '../../components/Overlay';
 import { DateTimeSheet } from './DateTimeSheet';
 
-jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
-// This library ships no mock of its component, and its import needs native modules on Android.
+// The library ships no mock of its component, and its import needs native modules on Android.
 jest.mock('@react-native-community/datetimepicker', () => 'NativeDateTimePicker');
 
 const INITIAL_DATE = new Date(2027, 2, 16, 19, 0);

@@ -1,5 +1,6 @@
 import { Linking, Platform } from 'react-native';
 import notifee, { EventType } from 'react-native-notify-kit';
+
 import { createLinkService } from './createLinkService';
 
 jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));

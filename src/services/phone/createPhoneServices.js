@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+
 import { createApi } from '../../api/createApi';
 import { createPushService } from '../createPushService';
 import { appearanceService } from './appearanceService';

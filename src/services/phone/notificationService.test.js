@@ -1,5 +1,6 @@
 import { Linking, Platform } from 'react-native';
 import notifee, { AuthorizationStatus } from 'react-native-notify-kit';
+
 import { notificationService } from './notificationService';
 
 jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));

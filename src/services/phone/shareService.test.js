@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
+
 import { shareService } from './shareService';
 
 // The library ships no mock.

@@ -1,0 +1,5 @@
+import { getReactNativePersistence } from 'firebase/auth';
+
+import { storage } from './storage';
+
+export const authPersistence = getReactNativePersistence(storage);
