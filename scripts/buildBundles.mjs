@@ -62,7 +62,16 @@ function buildBundle(platform) {
     throw new Error(`${platform} bundle must not contain these modules: ${forbiddenModules.join(', ')}`);
   }
 
-  runCommand(hermescPath, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
+  // As in both native release builds, -output-source-map moves the debug information out of the bytecode.
+  runCommand(hermescPath, [
+    '-O',
+    '-w',
+    '-emit-binary',
+    '-output-source-map',
+    '-out',
+    bytecodePath,
+    bundlePath,
+  ]);
   const byteCount = statSync(bytecodePath).size;
   console.log(`${path.relative(projectDirectory, bytecodePath)}: ${formatMegabytes(byteCount)}`);
   if (byteCount > MAX_BYTECODE_BYTES) {
