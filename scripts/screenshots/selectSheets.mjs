@@ -1,0 +1,50 @@
+import { SetupError } from '../../dev/servers/SetupError.mjs';
+import { ACCOUNT_SHEET } from './sheets/accountSheet.mjs';
+import { FEEDBACK_STATES_SHEET } from './sheets/feedbackStatesSheet.mjs';
+import { FORM_STATES_SHEET } from './sheets/formStatesSheet.mjs';
+import { GROUPS_SHEET } from './sheets/groupsSheet.mjs';
+import { LIST_STATES_SHEET } from './sheets/listStatesSheet.mjs';
+import { LONG_CONTENT_SHEETS } from './sheets/longContentSheets.mjs';
+import { MEMBERS_SHEET } from './sheets/membersSheet.mjs';
+import { NETWORK_STATES_SHEET } from './sheets/networkStatesSheet.mjs';
+import { ONBOARDING_SHEET } from './sheets/onboardingSheet.mjs';
+import { README_SHEET } from './sheets/readmeSheet.mjs';
+import { SESSIONS_SHEET } from './sheets/sessionsSheet.mjs';
+import { SESSION_STATES_SHEET } from './sheets/sessionStatesSheet.mjs';
+import { SPORTS_SHEET } from './sheets/sportsSheet.mjs';
+import { VENUES_SHEET } from './sheets/venuesSheet.mjs';
+
+/**
+ * A sheet is `{ name, colorSchemes, viewport, flows }`. The default `viewport` is 390 points wide.
+ * A flow is `{ createFixture, scenes }` and runs on its own phone. `createFixture(sampleData)` returns the
+ * optional `user`, `link` and `timeZone` of that phone, and any other data that the steps need.
+ * A scene is `{ name, steps }`. It starts where the previous scene ended, and is captured after its last step.
+ */
+const SHEETS = [
+  ONBOARDING_SHEET,
+  GROUPS_SHEET,
+  SESSIONS_SHEET,
+  MEMBERS_SHEET,
+  SPORTS_SHEET,
+  VENUES_SHEET,
+  ACCOUNT_SHEET,
+  NETWORK_STATES_SHEET,
+  SESSION_STATES_SHEET,
+  FORM_STATES_SHEET,
+  LIST_STATES_SHEET,
+  FEEDBACK_STATES_SHEET,
+  ...LONG_CONTENT_SHEETS,
+  README_SHEET,
+];
+
+/** Returns the sheets whose name contains one of `nameFilters`, or all sheets if there is no filter. */
+export function selectSheets(nameFilters) {
+  const unmatchedFilter = nameFilters.find(filter => !SHEETS.some(({ name }) => name.includes(filter)));
+  if (unmatchedFilter) {
+    const names = SHEETS.map(({ name }) => name).join(', ');
+    throw new SetupError(`No sheet name contains "${unmatchedFilter}". The sheets are: ${names}.`);
+  }
+  return SHEETS.filter(
+    ({ name }) => nameFilters.length === 0 || nameFilters.some(filter => name.includes(filter)),
+  );
+}

@@ -1,0 +1,63 @@
+import { disconnectNetwork } from '../faultSteps.mjs';
+import { createSessionFixture, createUserFixture } from '../fixtures.mjs';
+import { selectSampleUser } from '../sampleFixtures.mjs';
+import { launchApp, scrollToEnd, tapButton, toggleSwitch, waitForText } from '../steps.mjs';
+
+export const ACCOUNT_SHEET = {
+  name: 'account',
+  colorSchemes: ['light', 'dark'],
+  flows: [
+    {
+      createFixture: selectSampleUser('maya'),
+      scenes: [
+        {
+          name: 'Notifications',
+          steps: [launchApp(), tapButton(/^Notifications/), waitForText('asked to join')],
+        },
+        { name: 'Settings', steps: [tapButton('Back'), tapButton('Settings'), waitForText('Appearance')] },
+        { name: 'Edit profile', steps: [tapButton(/^Edit profile/), waitForText('Display name')] },
+        {
+          name: 'View terms',
+          steps: [tapButton('Close'), tapButton('View terms'), waitForText('Published')],
+        },
+        {
+          name: 'Delete account, last admin',
+          steps: [tapButton('Back'), tapButton('Delete account'), waitForText("You're the only admin")],
+        },
+        { name: 'Choose an admin', steps: [tapButton(/^Choose an admin/), waitForText('Ben Okafor')] },
+      ],
+    },
+    {
+      createFixture: createUserFixture,
+      scenes: [
+        {
+          name: 'Settings, end',
+          steps: [launchApp(), tapButton('Settings'), toggleSwitch('On my way'), scrollToEnd()],
+        },
+        { name: 'Delete account', steps: [tapButton('Delete account'), waitForText('What we delete')] },
+        {
+          name: 'Delete account dialog',
+          steps: [tapButton('Delete my account'), waitForText('Delete your account?')],
+        },
+      ],
+    },
+    {
+      createFixture: createSessionFixture,
+      scenes: [
+        {
+          name: 'Sign out dialog, queued RSVP',
+          steps: [
+            launchApp(),
+            waitForText('Answered'),
+            disconnectNetwork(),
+            tapButton('Maybe'),
+            tapButton('Back'),
+            tapButton('Settings'),
+            tapButton('Sign out'),
+            waitForText('Sign out now?'),
+          ],
+        },
+      ],
+    },
+  ],
+};
