@@ -15,6 +15,7 @@ const VARIANTS = {
   destructive: { background: 'errorTint', foreground: 'error' },
   success: { background: 'successTint', foreground: 'success' },
   warning: { background: 'warningTint', foreground: 'warning', border: 'warning' },
+  info: { background: 'infoTint', foreground: 'info', border: 'info' },
   onSport: { background: 'sportControl', foreground: 'onSport' },
   onSportSelected: { background: 'onSport', foreground: 'onPrimary' },
   text: { background: 'transparent', foreground: 'primaryText' },

@@ -18,7 +18,7 @@ export function ConfirmDialog({
         isLoading={isLoading}
         onPress={onConfirm}
       />
-      <Button label={cancelLabel} variant="secondary" onPress={onClose} />
+      <Button label={cancelLabel} variant="secondary" isDisabled={isLoading} onPress={onClose} />
     </Dialog>
   );
 }

@@ -43,6 +43,6 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: RADII.sheet,
     overflow: 'hidden',
   },
-  court: { position: 'absolute', top: -12, right: -100, opacity: 0.55 },
+  court: { position: 'absolute', top: -28, right: -112, opacity: 0.55 },
   content: { minHeight: 76, justifyContent: 'flex-end', paddingHorizontal: SPACING.xxs },
 });

@@ -9,7 +9,7 @@ export function CourtTile({ sport, width = 168, style }) {
   const tileStyle = { width, height: width * 0.75, backgroundColor: SPORT_COLORS[sport].background };
   return (
     <View style={[styles.tile, tileStyle, style]}>
-      <CourtArt sport={sport} width={width * 0.76} />
+      <CourtArt sport={sport} width={width * 0.7} />
     </View>
   );
 }

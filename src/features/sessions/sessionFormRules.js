@@ -23,9 +23,11 @@ export const SESSION_FIELDS_BY_ERROR_CODE = {
   'capacity-below-confirmed': 'capacity',
 };
 
-/** Returns the next DEFAULT_START_TIME that is more than an hour away on the phone's clock. */
-export function getDefaultStart(currentTime) {
-  const earliestStart = convertToPhoneDateTime(currentTime + HOUR_MS);
+/** Returns the next DEFAULT_START_TIME that is more than an hour away at a court in `timeZone`. */
+export function getDefaultStart(currentTime, timeZone) {
+  // The clock at a court in another zone can be a day ahead of the phone's.
+  const maxClockLeadMs = isPhoneInTimeZone(timeZone) ? 0 : DAY_MS;
+  const earliestStart = convertToPhoneDateTime(currentTime + maxClockLeadMs + HOUR_MS);
   const sameDayStart = `${getLocalDate(earliestStart)}T${DEFAULT_START_TIME}`;
   return sameDayStart > earliestStart ? sameDayStart : addLocalDays(sameDayStart, 1);
 }

@@ -17,7 +17,7 @@ export function AccountLoadingScreen() {
   return (
     <OnboardingScreen footer={<SignOutButton />}>
       <Logo size={40} />
-      <Heading title="Welcome" subtitle="Getting your groups ready." />
+      <Heading title="Welcome" />
       <LoadingState subject="your account" shape="rows" subscription={subscription} />
     </OnboardingScreen>
   );

@@ -14,7 +14,7 @@ function InvitesStatus({ activeInvites, subscription }) {
     );
   }
   if (subscription.hasError) {
-    return <RetryBanner message="Couldn't load the codes." onRetry={subscription.retry} />;
+    return <RetryBanner message="Couldn't load invite codes." onRetry={subscription.retry} />;
   }
   return (
     <Note icon="qrcode" message={isOffline ? "Codes will load when you're back online." : 'Loading codes…'} />

@@ -9,7 +9,7 @@ const PILL_PROPS_BY_STATUS = {
 /** Summarises the result of useOwnRsvp. */
 export function OwnRsvpPill({ ownRsvp: { status, isPending, waitlistPosition } }) {
   if (isPending) {
-    return <Pill tone="warning" icon="sync" label="pending" />;
+    return <Pill tone="warning" icon={PILL_PROPS_BY_STATUS[status].icon} label="pending" />;
   }
   if (waitlistPosition) {
     return <Pill tone="info" label={`Waitlist #${waitlistPosition}`} />;

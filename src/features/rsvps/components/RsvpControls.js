@@ -25,6 +25,15 @@ const SPORT_VARIANTS = {
   unselected: 'onSport',
 };
 
+function getButtonAppearance({ status, icon, selectedIcon }, ownRsvp, variants) {
+  if (status !== ownRsvp.status) {
+    return { icon, variant: variants.unselected };
+  }
+  return ownRsvp.waitlistPosition
+    ? { icon: 'timer-sand', variant: 'info' }
+    : { icon: selectedIcon, variant: variants[status] };
+}
+
 /** I'm In / Maybe / Out for an open `session`. `isOnSport` styles them for a SportCard. */
 export function RsvpControls({ session, isOnSport = false }) {
   const { hapticService } = useServices();
@@ -53,22 +62,18 @@ export function RsvpControls({ session, isOnSport = false }) {
   return (
     <Stack gap="sm">
       <Row isWrapping>
-        {OPTIONS.map(({ status, label, icon, selectedIcon }) => {
-          const isSelected = status === ownRsvp.status;
-          return (
-            <Button
-              key={status}
-              label={label}
-              icon={isSelected ? selectedIcon : icon}
-              aria-selected={isSelected}
-              variant={isSelected ? variants[status] : variants.unselected}
-              size="medium"
-              isFlexible
-              style={styles.button}
-              onPress={() => chooseStatus(status)}
-            />
-          );
-        })}
+        {OPTIONS.map(option => (
+          <Button
+            key={option.status}
+            label={option.label}
+            aria-selected={option.status === ownRsvp.status}
+            size="medium"
+            isFlexible
+            style={styles.button}
+            onPress={() => chooseStatus(option.status)}
+            {...getButtonAppearance(option, ownRsvp, variants)}
+          />
+        ))}
       </Row>
       <RsvpNotice session={session} ownRsvp={ownRsvp} color={isOnSport ? 'onSportMuted' : 'textMuted'} />
       {statusToConfirm && (

@@ -56,7 +56,7 @@ function UnmemoizedSessionCard({ session, currentTime }) {
       >
         <Row gap="sm">
           <DateTile localDateTime={session.localStartDateTime} color={titleColor} />
-          <Stack isFlexible>
+          <Stack gap="xxs" isFlexible>
             <Row gap="xxs" justify="space-between" isWrapping>
               <Text variant="heading" color={titleColor} style={isCancelled && styles.struckThrough}>
                 {formatSessionStart(session, currentTime, 'weekday')}

@@ -24,7 +24,7 @@ export function UpNextCard({ currentTime }) {
 
   const phaseLabel = session.startAt <= currentTime ? 'Playing now' : 'Up next';
   return (
-    <SportCard sport={group.sport} courtWidth={windowWidth * 0.52} courtOverflow={0.42}>
+    <SportCard sport={group.sport} courtWidth={windowWidth * 0.52} courtOverflow={0.48}>
       <Touchable
         accessibilityHint="Opens the session"
         onPress={() => navigation.navigate('Session', { groupId: group.id, sessionId: session.id })}

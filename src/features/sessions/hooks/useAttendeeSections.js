@@ -26,7 +26,7 @@ export function useAttendeeSections(session, currentTime) {
       { key: 'players', header: <SectionHeader title="Players" /> },
       {
         key: 'loading',
-        header: <LoadingState subject="the players" shape="rows" subscription={subscription} />,
+        header: <LoadingState subject="players" shape="rows" subscription={subscription} />,
       },
     ];
   }

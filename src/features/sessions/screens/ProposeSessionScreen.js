@@ -18,7 +18,7 @@ import {
 } from '../sessionFormRules';
 import { selectSession } from '../sessionsSlice';
 
-function getDefaultValues(venues, templateSession) {
+function getDefaultValues({ venues, templateSession, timeZone }) {
   const {
     venueId,
     localStartDateTime,
@@ -31,7 +31,7 @@ function getDefaultValues(venues, templateSession) {
     venueId: defaultVenue?.id ?? '',
     localStartDateTime: templateSession
       ? getNextWeeklyStart(localStartDateTime, Date.now())
-      : getDefaultStart(Date.now()),
+      : getDefaultStart(Date.now(), timeZone),
     durationMin,
     capacity,
     note,
@@ -44,8 +44,10 @@ function ProposeSessionForm({ navigation, route, venues }) {
   const { id: groupId, timeZone, memberCount } = useGroup().group;
   const requestId = useRequestId();
   const templateSession = useSelector(state => selectSession(state, route.params.templateSessionId));
-  const form = useValidatedForm(sessionSchema, getDefaultValues(venues, templateSession), values =>
-    findStartErrors(values.localStartDateTime, timeZone),
+  const form = useValidatedForm(
+    sessionSchema,
+    getDefaultValues({ venues, templateSession, timeZone }),
+    values => findStartErrors(values.localStartDateTime, timeZone),
   );
 
   return (

@@ -75,7 +75,7 @@ export function SessionsTab({ subscription, invites }) {
         { key: 'upcoming', header: upcomingHeader, items: upcomingSessions, ...cardProps },
         isLoading && {
           key: 'loading',
-          header: <LoadingState subject="the sessions" subscription={subscription} />,
+          header: <LoadingState subject="sessions" subscription={subscription} />,
         },
         pastSessions.length > 0 && {
           key: 'past',

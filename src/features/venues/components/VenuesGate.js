@@ -11,7 +11,7 @@ export function VenuesGate({ children }) {
   }
   return (
     <PlaceholderScreen>
-      <LoadingState subject="the venues" shape="rows" subscription={subscription} />
+      <LoadingState subject="venues" shape="rows" subscription={subscription} />
     </PlaceholderScreen>
   );
 }

@@ -43,7 +43,12 @@ function CancelSessionForm({ session, onClose }) {
         form={form}
         mutation={cancellation}
       />
-      <Button label={isSeries ? 'Keep them' : 'Keep it'} variant="secondary" onPress={onClose} />
+      <Button
+        label={isSeries ? 'Keep them' : 'Keep it'}
+        variant="secondary"
+        isDisabled={cancellation.isPending}
+        onPress={onClose}
+      />
     </>
   );
 }
