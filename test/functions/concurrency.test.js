@@ -1,5 +1,11 @@
 import { listNotifications } from '../support/server/deliveries.js';
-import { buildMembership, seedDocuments, seedGroups } from '../support/server/seedData.js';
+import {
+  buildMembership,
+  INVITE_CODE,
+  seedDocuments,
+  seedGroups,
+  seedRepeatedDocuments,
+} from '../support/server/seedData.js';
 import { buildSessionRequest } from '../support/server/sessionFixtures.js';
 import { settleCalls } from '../support/server/settleCalls.js';
 import { setUpTestServer } from '../support/server/setUpTestServer.js';
@@ -104,4 +110,20 @@ test('a venue deleted while a session is proposed at it leaves no session withou
     { outcomes: ['success', 'venue-in-use'], hasVenue: true, sessionCount: 1 },
     { outcomes: ['success', 'venue-not-found'], hasVenue: false, sessionCount: 0 },
   ]).toContainEqual({ outcomes, hasVenue, sessionCount });
+});
+
+test('a user with 29 groups who creates one while joining another gets one of them', async () => {
+  await seedRepeatedDocuments(server, 29, index => buildMembership(`extra${index}`, 'removed1'));
+
+  const outcomes = await settleCalls([
+    server.call('createGroup', 'removed1', {
+      requestId: 'request1',
+      name: 'Ladder',
+      sport: 'squash',
+      timeZone: 'UTC',
+    }),
+    server.call('redeemInvite', 'removed1', { code: INVITE_CODE }),
+  ]);
+
+  expect(outcomes).toEqual(['group-limit', 'success']);
 });

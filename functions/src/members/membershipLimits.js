@@ -3,11 +3,17 @@ import { createRejection } from '../callables/createRejection.js';
 import { queryCurrentMemberships } from '../database/queries.js';
 import { countDocuments } from '../database/reads.js';
 
-export async function enforceGroupLimit(context) {
-  const membershipCount = await countDocuments(context, queryCurrentMemberships(context, context.callerId));
+/**
+ * Counts outside the transaction, so that users who join at the same moment lock no shared query. The write to
+ * the caller's document makes their own concurrent requests conflict, and the retried one counts again.
+ */
+export async function enforceGroupLimit({ transaction, ...context }) {
+  const { caller, currentTime } = context;
+  const membershipCount = await countDocuments(context, queryCurrentMemberships(context, caller.id));
   if (membershipCount >= MAX_GROUPS_PER_USER) {
     throw createRejection('group-limit', `caller has ${MAX_GROUPS_PER_USER} active or pending memberships`);
   }
+  transaction.update(caller.ref, { lastMembershipAddedAt: new Date(currentTime) });
 }
 
 export function enforceMemberLimit(group, addedMemberCount) {
