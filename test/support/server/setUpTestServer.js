@@ -1,9 +1,9 @@
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
 
 import { createFakeMailer } from '../../../dev/fakes/createFakeMailer.mjs';
 import { createFakePushSender } from '../../../dev/fakes/createFakePushSender.mjs';
+import { getEmulatorFirestore } from '../../../dev/fakes/getEmulatorFirestore.mjs';
 import { createFunctions } from '../../../functions/src/createFunctions.js';
 import { parseSnapshot } from '../../../functions/src/database/reads.js';
 import { createTestProjectId } from './createTestProjectId.js';
@@ -30,7 +30,7 @@ async function clearFirestore(projectId) {
 export function setUpTestServer() {
   const projectId = createTestProjectId();
   const app = initializeApp({ projectId });
-  const firestore = getFirestore(app);
+  const firestore = getEmulatorFirestore(app);
   let currentTime;
 
   const server = {
