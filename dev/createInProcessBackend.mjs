@@ -26,10 +26,13 @@ export function createInProcessBackend({ currentTime, mailer } = {}) {
     return callFunction(functionName, callerId, { requestId: randomUUID(), ...data });
   }
 
-  /** Creates the account, writes the `profile` fields as the app does, and returns the user id. */
+  /** Creates an account with the `profile` fields, and returns the user id. */
   async function createUser({ email, ...profile }) {
     const userId = await findOrCreateUser(services, email);
-    await firestore.doc(`users/${userId}`).update(profile);
+    const snapshot = await firestore.doc(`users/${userId}`).get();
+    // An update would fire syncDisplayName, whose locks stall the requests that follow for seconds.
+    await snapshot.ref.delete();
+    await snapshot.ref.create({ ...snapshot.data(), ...profile });
     return userId;
   }
 

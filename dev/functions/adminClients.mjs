@@ -1,8 +1,8 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
 
 import { DEV_PROJECT_ID, EMULATOR_ENVIRONMENT } from '../devConfig.mjs';
+import { getEmulatorFirestore } from '../fakes/getEmulatorFirestore.mjs';
 
 Object.assign(process.env, EMULATOR_ENVIRONMENT);
 
@@ -13,4 +13,4 @@ const app = initializeApp(
 );
 
 export const auth = getAuth(app);
-export const firestore = getFirestore(app);
+export const firestore = getEmulatorFirestore(app);

@@ -2,6 +2,7 @@ import './phone.css';
 
 import storage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence, signInWithCustomToken } from 'firebase/auth';
+import { terminate } from 'firebase/firestore';
 import { createRoot } from 'react-dom/client';
 
 import { App } from '../../../App';
@@ -23,6 +24,8 @@ async function launchApp() {
     host: LOOPBACK_HOST,
     authPersistence: browserLocalPersistence,
   });
+  // Otherwise the emulator keeps evaluating a closed page's listeners, and slows down with each reload.
+  window.addEventListener('pagehide', () => terminate(firebaseClients.firestore));
   if (launchParameters.has('signInToken')) {
     await storage.clear();
     await signInWithCustomToken(firebaseClients.auth, launchParameters.get('signInToken'));

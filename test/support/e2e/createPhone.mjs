@@ -73,6 +73,12 @@ export async function createPhone(context) {
 
     reconnectNetwork: () => context.setOffline(false),
 
+    async close() {
+      // Closing the context alone fires no `pagehide`, on which the app ends its Firestore connection.
+      await page.goto('about:blank');
+      await context.close();
+    },
+
     allowConsoleMessage(pattern) {
       allowedPatterns.push(pattern);
     },

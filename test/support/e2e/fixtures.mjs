@@ -23,7 +23,7 @@ export const test = baseTest.extend({
     });
 
     const problems = phones.flatMap(phone => phone.getProblems());
-    await Promise.all(phones.map(({ page }) => page.context().close()));
+    await Promise.all(phones.map(phone => phone.close()));
     expect(problems, 'unexpected console output').toEqual([]);
   },
 });
