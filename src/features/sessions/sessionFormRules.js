@@ -2,6 +2,7 @@ import {
   addLocalDays,
   addLocalMinutes,
   countLocalDaysBetween,
+  DAY_MS,
   getLocalDate,
   getStartErrorCode,
   HOUR_MS,
