@@ -28,7 +28,10 @@ function formatMegabytes(byteCount) {
   return `${(byteCount / BYTES_PER_MEGABYTE).toFixed(2)} MB`;
 }
 
-/** Uses the options of a Gradle or Xcode release build. Metro's cache is reset because it ignores .env. */
+/**
+ * Uses the options of a Gradle or Xcode release build except --reset-cache, which fails while another Metro
+ * process writes to the shared cache. The output can therefore hold older .env values, and is never shipped.
+ */
 function bundleJavaScript({ platform, bundlePath, sourceMapPath }) {
   runCommand(process.execPath, [
     reactNativeCliPath,
@@ -37,7 +40,6 @@ function bundleJavaScript({ platform, bundlePath, sourceMapPath }) {
     `--platform=${platform}`,
     '--dev=false',
     '--minify=false',
-    '--reset-cache',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
     `--assets-dest=${path.join(outputDirectory, `${platform}-assets`)}`,
