@@ -1,0 +1,64 @@
+import { REQUEST_SCHEMAS } from '@courtfolk/functions/domain';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { getErrorCodeMessage, getErrorMessage, isRetryableError } from './errorMessages';
+
+const STATUS_TABLE_PATH = path.join(__dirname, '../../functions/src/callables/createRejection.js');
+const FALLBACK_MESSAGE = "That didn't work. Update Courtfolk and try again.";
+
+/** Returns the keys of the server's status table, and the codes that reject a field value. */
+function listServerErrorCodes() {
+  const tableSource = readFileSync(STATUS_TABLE_PATH, 'utf8');
+  const tableCodes = Array.from(tableSource.matchAll(/^ {2}'?([a-z-]+)'?: '/gm), match => match[1]);
+  const fieldCodes = Object.values(REQUEST_SCHEMAS)
+    .flatMap(schema => Object.values(schema.fields))
+    .flatMap(field => field.meta()?.errorCode ?? []);
+  return [...new Set([...tableCodes, ...fieldCodes, 'start-in-past', 'start-too-far', 'start-nonexistent'])];
+}
+
+test('every errorCode of the server, other than invalid-request, has its own message', () => {
+  const errorCodes = listServerErrorCodes();
+  const details = { sessionCount: 1, confirmedCount: 3 };
+
+  const codesWithFallback = errorCodes.filter(
+    errorCode => getErrorCodeMessage(errorCode, details) === FALLBACK_MESSAGE,
+  );
+
+  expect(errorCodes).toEqual(expect.arrayContaining(['invite-expired', 'invalid-duration']));
+  expect(codesWithFallback).toEqual(['invalid-request']);
+});
+
+test('an unknown errorCode gets the fallback message', () => {
+  expect(getErrorCodeMessage('ladder-closed')).toBe(FALLBACK_MESSAGE);
+});
+
+test("a message includes the rejection's details", () => {
+  const message = getErrorMessage({ details: { errorCode: 'venue-in-use', sessionCount: 2 } });
+
+  expect(message).toBe(
+    'This venue has 2 upcoming sessions. You can delete it once nothing is planned there.',
+  );
+});
+
+test.each([
+  ['sign-in-code-cooldown', '30 seconds'],
+  ['sign-in-code-email-limit', '5 codes an hour'],
+  ['invite-attempt-limit', '10 codes'],
+  ['group-limit', '30 groups'],
+  ['member-limit', '1,000 members'],
+  ['invite-limit', '20 active codes'],
+  ['venue-limit', '100 venues'],
+  ['session-limit', '200 upcoming sessions'],
+  ['start-too-far', '1 year'],
+])('the message of %s names the limit "%s"', (errorCode, limitText) => {
+  expect(getErrorCodeMessage(errorCode)).toContain(limitText);
+});
+
+test.each([
+  [undefined, true],
+  [{ errorCode: 'unauthenticated' }, true],
+  [{ errorCode: 'session-ended' }, false],
+])('an error with the details %j is retryable: %s', (details, expected) => {
+  expect(isRetryableError({ details })).toBe(expected);
+});

@@ -1,0 +1,112 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  buildNetworkError,
+  buildRejection,
+  deferNextResponse,
+  enterText,
+  getButton,
+  getHeading,
+  launchApp,
+  navigateBack,
+  pressButton,
+  pressButtons,
+  queryButton,
+} from '../../../test/support/app';
+
+// Create group stands for every screen that is a FormScreen.
+async function openForm() {
+  const app = await launchApp({ documents: { memberships: [] } });
+  await pressButton('Create group');
+  return app;
+}
+
+async function openEditedForm() {
+  const app = await openForm();
+  await enterText('Group name', 'Tuesday Smash');
+  return app;
+}
+
+describe('submit', () => {
+  test('ignores a second press while the request is in flight', async () => {
+    const { api } = await openEditedForm();
+    deferNextResponse(api.createGroup);
+    await pressButton('Create group');
+
+    await pressButton('Create group');
+
+    expect(getButton('Create group')).toBeBusy();
+    expect(api.createGroup).toHaveBeenCalledTimes(1);
+  });
+
+  test('explains a rejection and keeps the input', async () => {
+    const { api } = await openEditedForm();
+    api.createGroup.mockRejectedValueOnce(buildRejection('group-limit'));
+
+    await pressButton('Create group');
+
+    expect(
+      screen.getByText('You can be in 30 groups, counting requests. Leave one first.'),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Group name')).toHaveDisplayValue('Tuesday Smash');
+  });
+
+  test('offline, asks for a connection and sends nothing on reconnect', async () => {
+    const app = await openEditedForm();
+    await app.disconnectNetwork();
+
+    await pressButton('Create group');
+    await app.reconnectNetwork();
+
+    expect(screen.getByText("You're offline. This needs a connection.")).toBeOnTheScreen();
+    expect(app.api.createGroup).not.toHaveBeenCalled();
+  });
+
+  test('an edit after a failure withdraws Retry, which holds the previous input', async () => {
+    const { api } = await openEditedForm();
+    api.createGroup.mockRejectedValueOnce(buildNetworkError());
+    await pressButton('Create group');
+    expect(getButton('Retry')).toBeOnTheScreen();
+
+    await enterText('Group name', 'Friday Smash');
+
+    expect(queryButton('Retry')).not.toBeOnTheScreen();
+  });
+
+  test('discarding the form after a failure withdraws Retry', async () => {
+    const { api } = await openEditedForm();
+    api.createGroup.mockRejectedValueOnce(buildNetworkError());
+
+    await pressButtons('Create group', 'Close', 'Discard');
+
+    expect(queryButton('Retry')).not.toBeOnTheScreen();
+  });
+});
+
+describe('closing', () => {
+  test('closes an untouched form without asking', async () => {
+    await openForm();
+
+    await navigateBack('Close');
+
+    expect(getHeading('Groups')).toBeOnTheScreen();
+  });
+
+  test('"Keep editing" returns to the edited form', async () => {
+    await openEditedForm();
+    await navigateBack('Close');
+
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Group name')).toHaveDisplayValue('Tuesday Smash');
+  });
+
+  test('"Discard" closes the edited form', async () => {
+    await openEditedForm();
+    await navigateBack('Close');
+
+    await pressButton('Discard');
+
+    expect(getHeading('Groups')).toBeOnTheScreen();
+  });
+});

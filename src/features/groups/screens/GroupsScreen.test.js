@@ -1,0 +1,139 @@
+import { screen, within } from '@testing-library/react-native';
+
+import {
+  buildGroup,
+  buildMembership,
+  buildRoster,
+  buildSession,
+  getButton,
+  getHeading,
+  getRequests,
+  getTexts,
+  launchApp,
+  pressButton,
+  queryButton,
+} from '../../../../test/support/app';
+
+const PERMISSION_MESSAGE = "Notifications are off, so you won't be told about new sessions.";
+
+describe('group row', () => {
+  test('shows the sport, member count, next session, role, unanswered sessions and requests', async () => {
+    const request = buildMembership({ userId: 'noor', status: 'pending' });
+    await launchApp({ documents: { memberships: [...buildRoster(), request] } });
+
+    const row = within(getButton('Tuesday Smash'));
+
+    expect(row.getByText('Squash · 4 members')).toBeOnTheScreen();
+    expect(row.getByText('Next: Thu, Jan 14, 6:30 PM')).toBeOnTheScreen();
+    expect(row.getByText('Admin')).toBeOnTheScreen();
+    expect(row.getByText('1 to answer')).toBeOnTheScreen();
+    expect(row.getByText('1 request')).toBeOnTheScreen();
+  });
+
+  test('says that nothing is planned once the only session is cancelled', async () => {
+    const app = await launchApp();
+
+    await app.replaceSession(buildSession({ status: 'cancelled', revision: 2 }));
+
+    expect(screen.getByText('Nothing planned yet')).toBeOnTheScreen();
+    expect(queryButton("I'm In")).not.toBeOnTheScreen();
+  });
+
+  test('lists a pending group last, with only its name', async () => {
+    const request = buildMembership({ groupId: 'group2', groupName: 'Aces', status: 'pending' });
+
+    await launchApp({ documents: { memberships: [request, ...buildRoster()] } });
+
+    expect(getTexts(/^(Aces|Tuesday Smash|Waiting.*)$/)).toEqual([
+      'Tuesday Smash',
+      'Aces',
+      'Waiting for admin approval',
+    ]);
+  });
+
+  test('opens Group home with its three tabs', async () => {
+    await launchApp();
+
+    await pressButton('Tuesday Smash');
+
+    expect(getTexts(/^(Sessions|Members|Venues)$/)).toEqual(['Sessions', 'Members', 'Venues']);
+    expect(screen.getByRole('tab', { name: 'Sessions' })).toBeSelected();
+  });
+});
+
+describe('Up next', () => {
+  test('shows the earliest session of any group', async () => {
+    await launchApp({
+      documents: {
+        groups: [buildGroup(), buildGroup({ id: 'group2', name: 'Weekday Aces' })],
+        memberships: [buildMembership(), buildMembership({ groupId: 'group2', groupName: 'Weekday Aces' })],
+        sessions: [
+          buildSession(),
+          buildSession({ id: 'session2', groupId: 'group2', localStartDateTime: '2027-01-13T07:00' }),
+        ],
+      },
+    });
+
+    expect(within(getButton(/^Up next/)).getByText('Tomorrow, 7:00 AM')).toBeOnTheScreen();
+  });
+
+  test('takes an answer in one tap', async () => {
+    const { api } = await launchApp();
+
+    await pressButton("I'm In");
+
+    expect(getRequests(api.setRsvp)).toMatchObject([{ sessionId: 'session1', status: 'in' }]);
+  });
+
+  test('opens the session', async () => {
+    await launchApp();
+
+    await pressButton(/^Up next/);
+
+    expect(getHeading('Thu, 6:30 PM')).toBeOnTheScreen();
+  });
+});
+
+describe('notification permission', () => {
+  test('is not requested until the first membership', async () => {
+    const app = await launchApp({ documents: { memberships: [] }, permissionStatus: 'undetermined' });
+    expect(app.notificationService.requestPermission).not.toHaveBeenCalled();
+
+    await app.addDocument('memberships', buildMembership({ status: 'pending' }));
+
+    expect(app.notificationService.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  test('is requested on a new phone whose account has a group', async () => {
+    const { notificationService } = await launchApp({ permissionStatus: 'undetermined' });
+
+    expect(notificationService.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  test('when denied, a banner links to system settings', async () => {
+    const { notificationService } = await launchApp({ permissionStatus: 'denied' });
+
+    await pressButton('Open notification settings');
+
+    expect(notificationService.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('the banner clears on return from system settings', async () => {
+    const app = await launchApp({ permissionStatus: 'denied' });
+    expect(screen.getByText(PERMISSION_MESSAGE)).toBeOnTheScreen();
+    await app.moveToBackground();
+    app.notificationService.getPermissionStatus.mockResolvedValue('granted');
+
+    await app.moveToForeground();
+
+    expect(screen.queryByText(PERMISSION_MESSAGE)).not.toBeOnTheScreen();
+  });
+
+  test('when denied, the headcount still updates live', async () => {
+    const app = await launchApp({ permissionStatus: 'denied' });
+
+    await app.replaceSession(buildSession({ confirmedUserIds: ['ben'], revision: 2 }));
+
+    expect(screen.getByText('1 in · 0 maybe · 0 out')).toBeOnTheScreen();
+  });
+});

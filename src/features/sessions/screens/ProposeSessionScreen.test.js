@@ -1,0 +1,242 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import {
+  blurField,
+  buildGroup,
+  buildList,
+  buildNetworkError,
+  buildRejection,
+  buildRoster,
+  buildSession,
+  buildVenue,
+  deferNextResponse,
+  enterText,
+  getButton,
+  getHeading,
+  getRequests,
+  getTexts,
+  GROUP_LINK,
+  launchApp,
+  pickDate,
+  pickStartTime,
+  pressButton,
+  pressButtons,
+  pressControl,
+  runAndFlush,
+  selectOption,
+  SESSION_LINK,
+} from '../../../../test/support/app';
+
+const PAST_START_MESSAGE = 'That time has passed. Choose a later one.';
+
+async function openProposeForm(documents) {
+  const memberships = buildRoster({ adminIds: ['ben'] });
+  const app = await launchApp({ link: GROUP_LINK, documents: { memberships, sessions: [], ...documents } });
+  app.api.createSession.mockResolvedValue({ sessionId: 'session1', sessionIds: ['session1'] });
+  await pressButton('Propose a session');
+  return app;
+}
+
+function getChips(fieldLabel, options) {
+  return within(screen.getByLabelText(fieldLabel)).getAllByRole('radio', options);
+}
+
+function getChipLabels(fieldLabel) {
+  return getChips(fieldLabel).map(chip => chip.props.accessibilityLabel);
+}
+
+async function enterOtherNumber(fieldLabel, text) {
+  await runAndFlush(() => fireEvent.press(getChips(fieldLabel, { name: 'Other' })[0]));
+  await enterText(/^Number of /, text);
+  await blurField(/^Number of /);
+}
+
+describe('fields', () => {
+  test.each([
+    ['tennis', ['2', '4', '8'], ['60 min', '90 min', '2 hr', '3 hr']],
+    ['pickleball', ['4', '8', '12'], ['45 min', '60 min', '90 min', '2 hr']],
+    ['badminton', ['4', '8', '12'], ['60 min', '90 min', '2 hr', '3 hr']],
+    ['tableTennis', ['2', '4', '8'], ['45 min', '60 min', '90 min', '2 hr']],
+    ['squash', ['2', '4', '6'], ['45 min', '60 min', '90 min', '2 hr']],
+  ])('offers the shortcuts of %s', async (sport, capacities, durations) => {
+    await openProposeForm({ groups: [buildGroup({ sport })] });
+
+    expect(getChipLabels('Capacity (optional)')).toEqual(['No limit', ...capacities, 'Other']);
+    expect(getChipLabels('Duration')).toEqual([...durations, 'Other']);
+  });
+
+  test.each([
+    ['Duration', '29', 'Sessions last between 30 minutes and 6 hours. Enter 30 to 360.'],
+    ['Capacity (optional)', '65', 'Enter a number of players from 2 to 64.'],
+    ['Repeat weekly', '27', 'Repeat for 2 to 26 weeks.'],
+  ])('%s rejects %s inline', async (fieldLabel, text, message) => {
+    await openProposeForm();
+
+    await enterOtherNumber(fieldLabel, text);
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(getButton('Propose session')).toBeDisabled();
+  });
+
+  test('rejects a start in the past inline', async () => {
+    await openProposeForm();
+
+    await pickStartTime('12:00');
+
+    expect(screen.getByText(PAST_START_MESSAGE)).toBeOnTheScreen();
+    expect(getButton('Propose session')).toBeDisabled();
+  });
+
+  test('rejects a time that daylight saving skips', async () => {
+    await openProposeForm();
+
+    await pickDate('2027-03-14');
+    await pickStartTime('02:30');
+
+    expect(screen.getByText(/^The clocks go forward then/)).toBeOnTheScreen();
+  });
+});
+
+describe('venue', () => {
+  test('a venue added inline is selected, and the form keeps its input', async () => {
+    const app = await openProposeForm({ venues: [] });
+    app.api.createVenue.mockResolvedValue({ venueId: 'venue2' });
+    await enterText('Note (optional)', 'Bring a towel');
+    await pressButton('Add venue');
+    await enterText('Venue name', 'Park Hall');
+    await pressButton('Save venue');
+    await app.addDocument('venues', buildVenue({ id: 'venue2', name: 'Park Hall' }));
+
+    await pressButton('Propose session');
+
+    expect(getRequests(app.api.createSession)).toMatchObject([{ venueId: 'venue2', note: 'Bring a towel' }]);
+  });
+
+  test('a long list of venues is a Picker', async () => {
+    const venues = buildList(7, number => buildVenue({ id: `venue${number}`, name: `Hall ${number}` }));
+    const { api } = await openProposeForm({ venues });
+
+    await selectOption('Venue', 'Hall 7');
+    await pressButton('Propose session');
+
+    expect(getRequests(api.createSession)).toMatchObject([{ venueId: 'venue7' }]);
+  });
+});
+
+describe('submit', () => {
+  test('defaults to one 90-minute session without a capacity', async () => {
+    const { api } = await openProposeForm();
+
+    await pressButton('Propose session');
+
+    expect(getRequests(api.createSession)).toEqual([
+      {
+        requestId: expect.any(String),
+        groupId: 'group1',
+        venueId: 'venue1',
+        localStartDateTime: '2027-01-12T18:00',
+        durationMin: 90,
+        capacity: null,
+        note: '',
+        weekCount: 1,
+      },
+    ]);
+  });
+
+  test('sends the chosen day, time, duration and capacity', async () => {
+    const { api } = await openProposeForm();
+    await pressControl('radio', 'Fri, Jan 15');
+    await pickStartTime('19:15');
+    await enterOtherNumber('Duration', ' 75 ');
+    await pressControl('radio', '4');
+
+    await pressButton('Propose session');
+
+    expect(getRequests(api.createSession)).toMatchObject([
+      { localStartDateTime: '2027-01-15T19:15', durationMin: 75, capacity: 4 },
+    ]);
+  });
+
+  test('sends a weekly series', async () => {
+    const { api } = await openProposeForm();
+    await pressControl('radio', '12 weeks');
+    expect(screen.getByText('Every Tuesday until Mar 30')).toBeOnTheScreen();
+
+    await pressButton('Propose session');
+
+    expect(getRequests(api.createSession)).toMatchObject([{ weekCount: 12 }]);
+  });
+
+  test('opens the new session', async () => {
+    const app = await openProposeForm();
+    await app.addDocument('sessions', buildSession({ localStartDateTime: '2027-01-12T18:00' }));
+
+    await pressButton('Propose session');
+
+    expect(getHeading('Today, 6:00 PM')).toBeOnTheScreen();
+  });
+
+  test('keeps its requestId for a second submit after a timeout', async () => {
+    const { api } = await openProposeForm();
+    api.createSession.mockRejectedValue(buildNetworkError());
+
+    await pressButtons('Propose session', 'Propose session');
+
+    const [firstRequest, secondRequest] = getRequests(api.createSession);
+    expect(secondRequest.requestId).toBe(firstRequest.requestId);
+  });
+
+  test('offline, asks for a connection and keeps the input', async () => {
+    const app = await openProposeForm();
+    await enterText('Note (optional)', 'Bring a towel');
+    await app.disconnectNetwork();
+
+    await pressButton('Propose session');
+
+    expect(screen.getByText("You're offline. This needs a connection.")).toBeOnTheScreen();
+    expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Bring a towel');
+  });
+});
+
+describe('on a phone in another time zone', () => {
+  const groups = [buildGroup({ timeZone: 'America/Los_Angeles' })];
+
+  test('names the zone and does not say "Today"', async () => {
+    await openProposeForm({ groups });
+
+    expect(getTexts(/Los Angeles time|Today/)).toEqual(['Los Angeles time']);
+  });
+
+  test("sends a court time that has already passed on the phone's clock", async () => {
+    const { api } = await openProposeForm({ groups });
+
+    await pressControl('radio', 'Tue, Jan 12');
+    await pickStartTime('10:00');
+    await pressButton('Propose session');
+
+    expect(getRequests(api.createSession)).toMatchObject([{ localStartDateTime: '2027-01-12T10:00' }]);
+  });
+
+  test("shows the server's rejection of a past start inline", async () => {
+    const { api } = await openProposeForm({ groups });
+    api.createSession.mockRejectedValueOnce(buildRejection('start-in-past'));
+
+    await pressButton('Propose session');
+
+    expect(screen.getByText(PAST_START_MESSAGE)).toBeOnTheScreen();
+    expect(getButton('Propose session')).toBeDisabled();
+  });
+});
+
+test('"Play again" prefills the form for the next occurrence of the weekday', async () => {
+  const details = { durationMin: 45, capacity: 4, note: 'Court 2' };
+  const session = buildSession({ localStartDateTime: '2026-12-31T19:00', status: 'completed', ...details });
+  const { api } = await launchApp({ link: SESSION_LINK, documents: { sessions: [session] } });
+  deferNextResponse(api.createSession);
+
+  await pressButtons('Play again', 'Propose session');
+
+  expect(getRequests(api.createSession)).toMatchObject([
+    { localStartDateTime: '2027-01-14T19:00', ...details },
+  ]);
+});

@@ -1,0 +1,202 @@
+import { HOUR_MS, MINUTE_MS } from '@courtfolk/functions/domain';
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import {
+  advanceTime,
+  buildRoster,
+  buildSession,
+  getButton,
+  getHeading,
+  getRequests,
+  getTexts,
+  LAUNCH_TIME,
+  launchOnSession,
+  LONDON_START,
+  pressButton,
+  pressButtons,
+  queryButton,
+} from '../../../../test/support/app';
+
+const FULL_SESSION = { capacity: 2, confirmedUserIds: ['ben', 'priya'] };
+
+describe('details', () => {
+  test('shows the sport, time, duration, venue, note and proposer', async () => {
+    await launchOnSession({ note: 'Bring a towel' });
+
+    expect(getTexts(/Squash|PM|Harbour|Quay|towel|Proposed/)).toEqual([
+      'Squash',
+      'Thu, 6:30 PM',
+      'Jan 14 · 90 min · ends 8:00 PM · Tuesday Smash',
+      'Harbour Club',
+      '12 Quay Street',
+      'Bring a towel',
+      'Proposed by Ben Okafor',
+    ]);
+  });
+
+  test('names a proposer without a membership "Former member"', async () => {
+    await launchOnSession({ proposerId: 'deletedUser' });
+
+    expect(screen.getByText('Proposed by Former member')).toBeOnTheScreen();
+  });
+
+  test('shows court time, with its zone, on a phone in another zone', async () => {
+    await launchOnSession(LONDON_START);
+
+    expect(getHeading('Tue, 11:00 PM')).toBeOnTheScreen();
+    expect(screen.getByText(/London time/)).toBeOnTheScreen();
+  });
+
+  test('lists the players by answer, and those without one', async () => {
+    await launchOnSession({ confirmedUserIds: ['ben'], maybeUserIds: ['maya'], outUserIds: ['omar'] });
+
+    expect(getTexts(/^([A-Z][a-z ]+ · \d|Maya.*|Ben.*|Priya.*|Omar.*)$/)).toEqual([
+      'In · 1',
+      'Ben Okafor',
+      'Maybe · 1',
+      'Maya Chen (you)',
+      'Out · 1',
+      'Omar Haddad',
+      'No answer yet · 1',
+      'Priya Nair',
+    ]);
+  });
+
+  test('updates and announces the headcount when another player answers', async () => {
+    const app = await launchOnSession({ capacity: 8 });
+
+    await app.replaceSession(buildSession({ capacity: 8, confirmedUserIds: ['ben'], revision: 2 }));
+
+    expect(screen.getByText('1 in / 8 · 0 maybe · 0 out')).toBeOnTheScreen();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('1 in / 8 · 0 maybe · 0 out');
+  });
+
+  test.each([
+    [16, 16],
+    [17, 1],
+  ])('the meter of capacity %i has %i segments', async (capacity, segmentCount) => {
+    await launchOnSession({ capacity });
+
+    expect(screen.getByTestId('capacity-meter', { includeHiddenElements: true }).children).toHaveLength(
+      segmentCount,
+    );
+  });
+
+  test('ignores a snapshot with an older revision', async () => {
+    const app = await launchOnSession({ confirmedUserIds: ['ben'], revision: 3 });
+
+    await app.replaceSession(buildSession({ revision: 2 }));
+
+    expect(screen.getByText('1 in · 0 maybe · 0 out')).toBeOnTheScreen();
+  });
+
+  test('a cancellation shows its reason and closes RSVP and editing', async () => {
+    const app = await launchOnSession();
+
+    await app.replaceSession(
+      buildSession({ status: 'cancelled', cancelReason: 'Courts flooded', revision: 2 }),
+    );
+
+    expect(screen.getByText('Cancelled: Courts flooded')).toBeOnTheScreen();
+    expect(queryButton(/I'm In|Edit session/)).not.toBeOnTheScreen();
+  });
+
+  test('the end time closes RSVP and editing', async () => {
+    await launchOnSession({ localStartDateTime: '2027-01-12T11:30' });
+
+    await advanceTime(HOUR_MS);
+
+    expect(screen.getByText('Completed')).toBeOnTheScreen();
+    expect(queryButton(/I'm In|Edit session/)).not.toBeOnTheScreen();
+  });
+});
+
+describe('waitlist', () => {
+  const sessionWithOwnSpot = { capacity: 2, confirmedUserIds: ['maya', 'ben'], waitlistedUserIds: ['omar'] };
+
+  test('a full session says before the tap that it has a waitlist', async () => {
+    await launchOnSession(FULL_SESSION);
+
+    expect(screen.getByText("It's full. “I'm In” joins the waitlist.")).toBeOnTheScreen();
+  });
+
+  test("shows the user's position until they are promoted", async () => {
+    const app = await launchOnSession({ ...FULL_SESSION, waitlistedUserIds: ['omar', 'maya'] });
+    expect(screen.getByText('Waitlist #2')).toBeOnTheScreen();
+
+    await app.replaceSession(buildSession({ capacity: 2, confirmedUserIds: ['omar', 'maya'], revision: 2 }));
+
+    expect(getTexts(/waitlist/i)).toEqual([]);
+    expect(getButton("I'm In")).toBeSelected();
+  });
+
+  test.each([
+    ['Keep my spot', []],
+    ['Give up my spot', [{ status: 'out' }]],
+  ])('leaving while others wait asks first: "%s"', async (choice, requests) => {
+    const { api } = await launchOnSession(sessionWithOwnSpot);
+
+    await pressButtons('Out', choice);
+
+    expect(getRequests(api.setRsvp)).toMatchObject(requests);
+  });
+});
+
+describe('RSVP reminder', () => {
+  test('an admin sends it with one tap', async () => {
+    const { api } = await launchOnSession();
+    api.sendRsvpReminder.mockResolvedValue({ recipientCount: 3 });
+
+    await pressButton('Remind them');
+
+    expect(getRequests(api.sendRsvpReminder)).toEqual([{ sessionId: 'session1' }]);
+    expect(screen.getByText(/^Reminded 3 members\./)).toBeOnTheScreen();
+  });
+
+  test('is offered again 12 hours after the last one', async () => {
+    await launchOnSession({ lastRsvpReminderAt: LAUNCH_TIME - 12 * HOUR_MS + MINUTE_MS });
+    expect(getTexts(/^Remind/)).toEqual(['Reminded 11 hours ago']);
+
+    await advanceTime(MINUTE_MS);
+
+    expect(getButton('Remind them')).toBeOnTheScreen();
+  });
+
+  test('is not offered to a member who did not propose the session', async () => {
+    await launchOnSession({}, { memberships: buildRoster({ adminIds: ['ben'] }) });
+
+    expect(getTexts(/^(No answer yet|Remind)/)).toEqual(['No answer yet · 4']);
+  });
+
+  test('is not offered when only the user has not answered', async () => {
+    await launchOnSession({ confirmedUserIds: ['ben', 'priya', 'omar'] });
+
+    expect(getTexts(/^(No answer yet|Remind)/)).toEqual(['No answer yet · 1']);
+  });
+});
+
+describe('sharing', () => {
+  test("shares the line-up with the players' names", async () => {
+    const { shareService } = await launchOnSession(FULL_SESSION);
+
+    await pressButtons('Session options', 'Share the line-up');
+
+    expect(shareService.shareText).toHaveBeenCalledWith(
+      expect.stringContaining('1. Ben Okafor\n2. Priya Nair'),
+    );
+  });
+
+  test('shares the calendar file that the server builds', async () => {
+    const { api, shareService } = await launchOnSession();
+    api.exportSessionCalendar.mockResolvedValue({ fileName: 'session.ics', base64Content: 'QkVHSU4=' });
+
+    await pressButtons('Session options', 'Add to calendar');
+
+    expect(shareService.shareFile).toHaveBeenCalledWith({
+      fileName: 'session.ics',
+      mimeType: 'text/calendar',
+      base64Content: 'QkVHSU4=',
+    });
+  });
+});

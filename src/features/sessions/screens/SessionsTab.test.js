@@ -1,0 +1,129 @@
+import { addLocalDays, HOUR_MS } from '@courtfolk/functions/domain';
+import { screen } from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  buildGroup,
+  buildList,
+  buildNetworkError,
+  buildRoster,
+  buildSession,
+  getHeading,
+  getRequests,
+  getTexts,
+  GROUP_LINK,
+  launchApp,
+  pressButton,
+  QUERY_RETRY_DELAY_MS,
+  scrollList,
+} from '../../../../test/support/app';
+
+function openSessions(sessions, documents) {
+  return launchApp({ link: GROUP_LINK, documents: { sessions, ...documents } });
+}
+
+describe('list', () => {
+  test('shows a session in progress, then upcoming, then past sessions', async () => {
+    await openSessions([
+      buildSession({ id: 'past', localStartDateTime: '2027-01-11T19:00', status: 'completed' }),
+      buildSession({ id: 'upcoming' }),
+      buildSession({ id: 'playing', localStartDateTime: '2027-01-12T11:30' }),
+    ]);
+
+    expect(getTexts(/^(Upcoming|Past|Playing now|Completed|.*\d\s[AP]M)$/)).toEqual([
+      'Upcoming',
+      'Today, 11:30 AM',
+      'Playing now',
+      'Thu, 6:30 PM',
+      'Past',
+      'Yesterday, 7:00 PM',
+      'Completed',
+    ]);
+  });
+
+  test('moves a session to Past when it ends, without a server update', async () => {
+    await openSessions([buildSession({ localStartDateTime: '2027-01-12T11:30' })]);
+
+    await advanceTime(HOUR_MS);
+
+    expect(getTexts(/^(Upcoming|Past|Playing now|Completed)$/)).toEqual(['Past', 'Completed']);
+  });
+
+  test('keeps a cancelled session listed, with its reason and no RSVP buttons', async () => {
+    await openSessions([buildSession({ status: 'cancelled', cancelReason: 'Courts flooded' })]);
+
+    expect(getTexts(/Cancelled|flooded|I'm In/)).toEqual(['Cancelled', 'Courts flooded']);
+  });
+
+  test('an unanswered session is answered from its card', async () => {
+    const { api } = await openSessions([buildSession()]);
+
+    await pressButton('Maybe');
+
+    expect(getRequests(api.setRsvp)).toMatchObject([{ sessionId: 'session1', status: 'maybe' }]);
+  });
+
+  test("an answered card shows the user's own answer", async () => {
+    await openSessions([
+      buildSession({ id: 'session1', confirmedUserIds: ['maya'] }),
+      buildSession({ id: 'session2', outUserIds: ['maya'] }),
+      buildSession({
+        id: 'session3',
+        capacity: 2,
+        confirmedUserIds: ['ben', 'omar'],
+        waitlistedUserIds: ['priya', 'maya'],
+      }),
+    ]);
+
+    expect(getTexts(/^(You're (in|out)|Waitlist #\d)$/)).toEqual(["You're in", "You're out", 'Waitlist #2']);
+  });
+
+  test.each([
+    ['tennis', "Got a court? Propose a session and see who's in."],
+    ['tableTennis', "Got a table? Propose a session and see who's in."],
+  ])("a member's empty state uses the wording of %s", async (sport, message) => {
+    await openSessions([], {
+      groups: [buildGroup({ sport })],
+      memberships: buildRoster({ adminIds: ['ben'] }),
+    });
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+});
+
+describe('past sessions', () => {
+  test('load a page at a time', async () => {
+    const sessions = buildList(21, number =>
+      buildSession({
+        id: `past${number}`,
+        localStartDateTime: addLocalDays('2027-01-12T09:00', -number),
+        venue: { name: `Hall ${number}`, address: '', notes: '' },
+        status: 'completed',
+      }),
+    );
+    await openSessions(sessions);
+    await scrollList(getHeading('Past'), 1500);
+    expect(getTexts(/^Hall 2\d/)).toEqual(['Hall 20 · 90 min']);
+
+    await pressButton('Show earlier sessions');
+
+    expect(screen.getByText('Hall 21 · 90 min')).toBeOnTheScreen();
+  });
+
+  test('can be retried after a failure', async () => {
+    const app = await launchApp({
+      link: GROUP_LINK,
+      documents: {
+        sessions: [buildSession({ localStartDateTime: '2027-01-11T19:00', status: 'completed' })],
+      },
+      api: { fetchPastSessions: () => Promise.reject(buildNetworkError()) },
+    });
+    await advanceTime(QUERY_RETRY_DELAY_MS);
+    expect(screen.getByText("Couldn't load past sessions.")).toBeOnTheScreen();
+    app.restoreApiOperation('fetchPastSessions');
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('Yesterday, 7:00 PM')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,159 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  buildNetworkError,
+  buildRejection,
+  buildRoster,
+  buildUser,
+  deferNextResponse,
+  enterText,
+  getButton,
+  getHeading,
+  getRequests,
+  getTexts,
+  LAUNCH_TIME,
+  launchApp,
+  pressButton,
+  pressButtons,
+  pressControl,
+} from '../../../test/support/app';
+
+async function openSettings(documents) {
+  const app = await launchApp({ documents: { sessions: [], ...documents } });
+  await pressButton('Settings');
+  return app;
+}
+
+describe('Settings', () => {
+  test('shows a saved display name', async () => {
+    await openSettings();
+    await pressButton(/^Edit profile/);
+
+    await enterText('Display name', 'Maya C');
+    await pressButton('Save changes');
+
+    expect(getButton('Edit profile, Maya C, maya@example.com')).toBeOnTheScreen();
+  });
+
+  test('removes a preferred sport', async () => {
+    const { api } = await openSettings({ users: [buildUser({ sports: ['squash', 'tennis'] })] });
+    await pressButton(/^Edit profile/);
+
+    await pressControl('checkbox', 'Squash');
+    await pressButton('Save changes');
+
+    expect(getRequests(api.updateProfile)).toMatchObject([{ sports: ['tennis'] }]);
+  });
+
+  test.each([
+    ['New sessions', 'newSession'],
+    ['Changes and cancellations', 'sessionChanges'],
+    ['Reminders', 'reminders'],
+    ['On my way', 'onMyWay'],
+    ['Urgent changes by email', 'urgentEmail'],
+  ])('the toggle "%s" turns off %s', async (name, settingName) => {
+    const { api } = await openSettings();
+
+    await pressControl('switch', name);
+
+    expect(getRequests(api.updateNotificationSetting)).toEqual([
+      { userId: 'maya', settingName, isEnabled: false },
+    ]);
+    expect(screen.getByRole('switch', { name })).not.toBeChecked();
+  });
+
+  test('a toggle moves at once, and returns when its write fails', async () => {
+    const { api } = await openSettings();
+    const response = deferNextResponse(api.updateNotificationSetting);
+    await pressControl('switch', 'Reminders');
+    expect(screen.getByRole('switch', { name: 'Reminders' })).not.toBeChecked();
+
+    await response.reject(buildNetworkError());
+
+    expect(screen.getByRole('switch', { name: 'Reminders' })).toBeChecked();
+  });
+
+  test('the Dark appearance applies to the screen and to native controls', async () => {
+    const { appearanceService } = await openSettings();
+
+    await pressControl('radio', 'Dark');
+
+    expect(getHeading('Settings')).toHaveStyle({ color: '#F6F7F3' });
+    expect(appearanceService.setAppearance).toHaveBeenLastCalledWith('dark');
+  });
+
+  test('shows the terms', async () => {
+    await openSettings();
+
+    await pressButton('View terms');
+
+    expect(screen.getByText('Turn up when you say you will.')).toBeOnTheScreen();
+  });
+
+  test('shows the app version', async () => {
+    await openSettings();
+
+    expect(screen.getByText(/^Courtfolk \d+\.\d+\.\d+$/)).toBeOnTheScreen();
+  });
+});
+
+describe('account deletion', () => {
+  async function openDeleteAccount(adminIds) {
+    const app = await openSettings({ memberships: buildRoster({ adminIds }) });
+    await pressButton('Delete account');
+    return app;
+  }
+
+  test('signs out after confirmation, and says so', async () => {
+    const { api } = await openDeleteAccount(['ben']);
+
+    await pressButtons('Delete my account', 'Delete account');
+
+    expect(api.deleteAccount).toHaveBeenCalledTimes(1);
+    expect(getTexts(/Email me|deleted/)).toEqual(['Email me a code', 'Your account has been deleted.']);
+  });
+
+  test('is blocked for the last admin, whose group is listed', async () => {
+    await openDeleteAccount(['maya']);
+
+    expect(screen.getByText('Tuesday Smash')).toBeOnTheScreen();
+    expect(getButton('Delete my account')).toBeDisabled();
+  });
+
+  test('is unblocked by promoting a member in place', async () => {
+    const app = await openDeleteAccount(['maya']);
+
+    await pressButtons('Choose an admin for Tuesday Smash', 'Ben Okafor', 'Make admin');
+    await app.updateDocument('memberships', 'group1_ben', { role: 'admin' });
+
+    expect(getButton('Delete my account')).toBeEnabled();
+  });
+
+  test('is unblocked by deleting the group in place', async () => {
+    const app = await openDeleteAccount(['maya']);
+
+    await pressButtons('Delete group Tuesday Smash', 'Delete group');
+    await app.updateDocument('groups', 'group1', { deletedAt: LAUNCH_TIME });
+
+    expect(getRequests(app.api.deleteGroup)).toEqual([{ groupId: 'group1' }]);
+    expect(getButton('Delete my account')).toBeEnabled();
+  });
+
+  test('keeps the user signed in when the server finds them to be a last admin', async () => {
+    const { api } = await openDeleteAccount(['maya', 'ben']);
+    api.deleteAccount.mockRejectedValueOnce(buildRejection('last-admin', { groupIds: ['group1'] }));
+
+    await pressButtons('Delete my account', 'Delete account');
+
+    expect(screen.getByText('A group needs an admin. Make someone else an admin first.')).toBeOnTheScreen();
+    expect(api.signOut).not.toHaveBeenCalled();
+  });
+
+  test('on another phone signs this phone out', async () => {
+    const app = await launchApp();
+
+    await app.deleteDocument('users', 'maya');
+
+    expect(getButton('Email me a code')).toBeOnTheScreen();
+  });
+});

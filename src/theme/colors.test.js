@@ -1,0 +1,74 @@
+import { processColor } from 'react-native';
+
+import { AVATAR_COLORS, DARK_COLORS, LIGHT_COLORS, SPORT_COLORS } from './colors';
+import { TONES } from './tones';
+
+const MIN_CONTRAST_RATIO = 4.5;
+
+/** Returns `[alpha, red, green, blue]`, each from 0 to 1. */
+function parseColor(color) {
+  const [argb] = Uint32Array.of(processColor(color));
+  return [3, 2, 1, 0].map(byteIndex => (Math.floor(argb / 256 ** byteIndex) % 256) / 255);
+}
+
+/** Returns the WCAG relative luminance of `layers`, which are colours from bottom to top. */
+function getLuminance(layers) {
+  const [red, green, blue] = layers
+    .map(parseColor)
+    .reduce(
+      (below, [alpha, ...channels]) =>
+        channels.map((channel, index) => alpha * channel + (1 - alpha) * below[index]),
+      [0, 0, 0],
+    )
+    .map(channel => (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4));
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+function getContrastRatio(textColor, ...backgroundLayers) {
+  const luminances = [getLuminance(backgroundLayers), getLuminance([...backgroundLayers, textColor])];
+  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+}
+
+test.each([
+  ['#000000', 21],
+  ['#777777', 4.48],
+])('getContrastRatio of %s on white is %d', (textColor, expected) => {
+  expect(getContrastRatio(textColor, '#FFFFFF')).toBeCloseTo(expected);
+});
+
+describe.each([
+  ['light', LIGHT_COLORS],
+  ['dark', DARK_COLORS],
+])('the %s theme', (themeName, colors) => {
+  function isContrastTooLow({ foreground, background }) {
+    return getContrastRatio(colors[foreground], colors[background]) < MIN_CONTRAST_RATIO;
+  }
+
+  test('has 4.5:1 for each text colour on each surface', () => {
+    const pairs = ['text', 'textMuted', 'primaryText', 'success', 'warning', 'error', 'info'].flatMap(
+      foreground => ['background', 'surface', 'surfaceMuted'].map(background => ({ foreground, background })),
+    );
+
+    expect(pairs.filter(isContrastTooLow)).toEqual([]);
+  });
+
+  test('has 4.5:1 for each tone', () => {
+    expect(Object.values(TONES).filter(isContrastTooLow)).toEqual([]);
+  });
+});
+
+test.each(Object.entries(SPORT_COLORS))(
+  'text and buttons on the %s background have 4.5:1',
+  (sport, { background }) => {
+    const { onSport, onSportMuted, sportControl } = LIGHT_COLORS;
+
+    expect(getContrastRatio(onSportMuted, background)).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
+    expect(getContrastRatio(onSport, background, sportControl)).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
+  },
+);
+
+test('initials have 4.5:1 on each avatar colour', () => {
+  const ratios = AVATAR_COLORS.map(color => getContrastRatio(LIGHT_COLORS.onPrimary, color));
+
+  expect(Math.min(...ratios)).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
+});

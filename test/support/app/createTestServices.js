@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+
+import { createFakePushService } from '../../../dev/fakes/createFakePushService';
+import { createFakeStorage } from '../../../dev/fakes/createFakeStorage';
+
+function FakeDateTimePicker({ mode, ...pickerProps }) {
+  return <View aria-label={`${mode} picker`} {...pickerProps} />;
+}
+
+function createAsyncMock(value) {
+  return jest.fn().mockResolvedValue(value);
+}
+
+/** Returns the `services` of App. Each function of `api` and of the phone's services is a Jest mock. */
+export function createTestServices({ api, storedItems, permissionStatus = 'granted' }) {
+  return {
+    api: Object.fromEntries(Object.entries(api).map(([name, operation]) => [name, jest.fn(operation)])),
+    storage: createFakeStorage(storedItems),
+    inviteBaseUrl: 'https://example.com/invite',
+    pushService: createFakePushService(),
+    notificationService: {
+      getPermissionStatus: createAsyncMock(permissionStatus),
+      requestPermission: createAsyncMock('granted'),
+      openSettings: jest.fn(),
+      displayNotification: createAsyncMock(),
+      clearNotifications: createAsyncMock(),
+    },
+    linkService: { getInitialUrl: createAsyncMock(null), onUrl: jest.fn(), openMaps: createAsyncMock() },
+    shareService: { shareText: createAsyncMock(), shareFile: createAsyncMock() },
+    appearanceService: { setAppearance: jest.fn() },
+    hapticService: { triggerLightImpact: jest.fn() },
+    splashScreen: { hide: jest.fn() },
+    DateTimePicker: FakeDateTimePicker,
+  };
+}

@@ -1,0 +1,6 @@
+export * from './apiResults';
+export * from './clock';
+export * from './documents';
+export * from './launchApp';
+export * from './queries';
+export * from './userActions';
