@@ -64,6 +64,6 @@ export async function captureFlow({ scenes, fixture }, { browser, viewport, colo
     captures.push(...result.captures);
   }
 
-  await phone.page.context().close();
+  await phone.close();
   return { captures, failures };
 }

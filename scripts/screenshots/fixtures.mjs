@@ -1,6 +1,4 @@
 // Fixtures with new users and groups, which a flow is free to change.
-import { expect } from '@playwright/test';
-
 import { SAMPLE_USER_NAMES } from '../../dev/sampleData/sampleUsers.mjs';
 import { MAX_MEMBERS_PER_GROUP, MINUTE_MS } from '../../functions/domain/index.js';
 import {
@@ -9,6 +7,7 @@ import {
   createTestSession,
   createTestUser,
   firestore,
+  waitForEmptyOutbox,
 } from '../../test/support/e2e/testData.mjs';
 
 const SAMPLE_NAMES = Object.values(SAMPLE_USER_NAMES);
@@ -66,11 +65,6 @@ function combineSampleNames(index) {
   return `${firstName} ${lastName}`;
 }
 
-async function waitForEmptyOutbox(group) {
-  const events = firestore.collection('outbox').where('groupId', '==', group.id);
-  await expect.poll(async () => (await events.get()).size, { timeout: MINUTE_MS }).toBe(0);
-}
-
 /** Copies a real membership up to the member limit. Approving that many real accounts would take minutes. */
 async function fillRoster(group) {
   const membership = await firestore.doc(`memberships/${group.id}_${group.members[0].id}`).get();
@@ -96,7 +90,7 @@ export async function createLargeGroupFixture() {
   });
   await createTestSession(group, { capacity: 24, rsvps: { in: group.members } });
   // An event that is still in the outbox would notify the whole roster.
-  await waitForEmptyOutbox(group);
+  await waitForEmptyOutbox(group.id);
   await fillRoster(group);
   return { user: group.admin, link: group.link };
 }

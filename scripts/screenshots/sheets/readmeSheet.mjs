@@ -1,4 +1,4 @@
-import { selectSampleUser } from '../sampleFixtures.mjs';
+import { selectSampleGroup, selectSampleUser } from '../sampleFixtures.mjs';
 import {
   fillField,
   launchApp,
@@ -22,19 +22,22 @@ export const README_SHEET = {
           name: 'Session detail',
           steps: [tapButton(/Riverside Courts/), waitForText('10 min late', 'Answered')],
         },
-        {
-          name: 'Group home',
-          steps: [tapButton('Back'), tapButton(/^Tuesday Smash/), waitForText('Upcoming'), waitForContent()],
-        },
-        { name: 'Propose a session', steps: [tapButton('Propose a session'), selectChip('4')] },
+      ],
+    },
+    {
+      createFixture: selectSampleGroup('northsideShuttlers', 'priya'),
+      scenes: [
+        { name: 'Group home', steps: [launchApp(), waitForText('Completed'), waitForContent()] },
+        { name: 'Propose a session', steps: [tapButton('Propose a session'), selectChip('8')] },
         {
           name: 'Create group',
           steps: [
-            launchApp(),
-            waitForText('Your groups'),
+            tapButton('Close'),
+            tapButton('Discard'),
+            tapButton('Back'),
             tapButton('Create group'),
-            selectOption('Sport', 'Tennis'),
-            fillField('Group name', 'Early Birds'),
+            selectOption('Sport', 'Squash'),
+            fillField('Group name', 'Lunchtime Ladder'),
           ],
         },
       ],
