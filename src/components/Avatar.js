@@ -10,8 +10,8 @@ const MIN_SIZE_FOR_TWO_INITIALS = 32;
 function getInitials(name, size) {
   const initials = name
     .split(' ')
-    .filter(Boolean)
-    .map(word => Array.from(word)[0].toUpperCase());
+    .map(word => word.match(/[\p{L}\p{N}]/u)?.[0].toUpperCase())
+    .filter(Boolean);
   const hasTwoInitials = initials.length > 1 && size >= MIN_SIZE_FOR_TWO_INITIALS;
   return hasTwoInitials ? initials[0] + initials[initials.length - 1] : initials[0];
 }

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { RADII, SIZES, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
 import { TONES } from '../theme/tones';
+import { forceLeftToRight } from '../utils/forceLeftToRight';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -16,7 +17,7 @@ export function Banner({ icon, message, tone = 'neutral', action, style, ...rowP
     <Row gap="sm" style={[styles.banner, { backgroundColor: colors[background] }, style]} {...rowProps}>
       <Icon name={icon} color={foreground} />
       <Text variant="label" color={foreground} style={styles.message}>
-        {message}
+        {forceLeftToRight(message)}
       </Text>
       {action && (
         <Touchable aria-label={action.accessibilityLabel} onPress={action.onPress} style={styles.action}>

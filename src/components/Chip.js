@@ -51,7 +51,7 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.surface,
   },
   tall: { minWidth: 60, paddingHorizontal: SPACING.xs },
-  flexible: { flexGrow: 1, minWidth: '17.5%', paddingHorizontal: SPACING.xxs },
+  flexible: { flexGrow: 1, minWidth: '15.5%', paddingHorizontal: 2 },
   selected: { backgroundColor: colors.primary, borderColor: colors.primaryText },
   label: { flexShrink: 1 },
 }));

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../theme/createStylesHook';
 import { ANIMATION_DURATION_MS, RADII, SIZES, SPACING } from '../theme/metrics';
+import { forceLeftToRight } from '../utils/forceLeftToRight';
 import { Card } from './Card';
 import { Heading } from './Heading';
 import { IconTile } from './IconTile';
@@ -37,7 +38,7 @@ export function Dialog({ icon, tone = 'error', title, message, onClose, children
               align="center"
               gap="xs"
               title={title}
-              subtitle={message}
+              subtitle={forceLeftToRight(message)}
               style={styles.heading}
             />
             {children}

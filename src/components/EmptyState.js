@@ -25,6 +25,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xxl,
   },
-  heading: { alignSelf: 'stretch' },
+  heading: { width: '100%', maxWidth: 300 },
   action: { paddingHorizontal: SPACING.xl },
 });

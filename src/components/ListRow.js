@@ -1,27 +1,34 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../theme/metrics';
+import { useIsCompactLayout } from '../utils/useIsCompactLayout';
 import { Icon } from './Icon';
+import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** With `onPress` the whole row is a button, so `trailing` must not be a control. */
+/**
+ * `badge` is a Pill beside the text, or below it in a compact layout. With `onPress` the whole row is a
+ * button, so `trailing` must not be a control.
+ */
 export function ListRow({
   leading,
   title,
   titleVariant = 'bodyStrong',
   titleColor,
   subtitle,
+  badge,
   trailing,
   hasChevron,
   onPress,
   children,
   ...containerProps
 }) {
+  const isCompact = useIsCompactLayout();
   const content = (
     <>
-      {leading}
+      {leading && <View style={styles.side}>{leading}</View>}
       <Stack isFlexible>
         <Text variant={titleVariant} color={titleColor}>
           {title}
@@ -32,8 +39,10 @@ export function ListRow({
           </Text>
         )}
         {children}
+        {badge && isCompact && <Row style={styles.stackedBadge}>{badge}</Row>}
       </Stack>
-      {trailing}
+      {badge && !isCompact && <View style={styles.side}>{badge}</View>}
+      {trailing && <View style={styles.side}>{trailing}</View>}
       {hasChevron && <Icon name="chevron-right" color="textMuted" />}
     </>
   );
@@ -56,4 +65,7 @@ const styles = StyleSheet.create({
     minHeight: SIZES.control,
     paddingVertical: SPACING.sm,
   },
+  // Centred beside up to three lines of text, and near the top of a taller row.
+  side: { alignSelf: 'stretch', justifyContent: 'center', maxHeight: 64 },
+  stackedBadge: { marginTop: SPACING.xxs },
 });

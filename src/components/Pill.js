@@ -13,7 +13,13 @@ export function Pill({ label, icon, tone = 'primary' }) {
   return (
     <Row gap="xxs" style={[styles.pill, { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} size={14} color={foreground} />}
-      <Text variant="pill" color={foreground} maxFontSizeMultiplier={1.5} style={styles.label}>
+      <Text
+        variant="pill"
+        color={foreground}
+        maxFontSizeMultiplier={1.5}
+        numberOfLines={1}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Row>

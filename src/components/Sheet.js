@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../theme/createStylesHook';
-import { RADII, SPACING } from '../theme/metrics';
+import { RADII, SIZES, SPACING } from '../theme/metrics';
 import { Heading } from './Heading';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -49,8 +49,8 @@ export function Sheet({ title, subtitle, onClose, children }) {
       >
         <BottomSheetScrollView alwaysBounceVertical={false}>
           <Stack gap="md" style={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}>
-            <Row>
-              <Heading variant="title" title={title} subtitle={subtitle} isFlexible />
+            <Row style={styles.header}>
+              <Heading variant="title" title={title} subtitle={subtitle} isFlexible style={styles.heading} />
               <IconButton icon="close" label="Close" onPress={onClose} />
             </Row>
             {children}
@@ -70,5 +70,7 @@ const useStyles = createStylesHook(colors => ({
   },
   handle: { alignItems: 'center', paddingVertical: SPACING.sm },
   handleBar: { width: 40, height: 4, borderRadius: RADII.round, backgroundColor: colors.border },
+  header: { alignItems: 'flex-start' },
+  heading: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
   content: { paddingHorizontal: SPACING.lg },
 }));

@@ -4,6 +4,7 @@ import Toast from 'react-native-toast-message';
 
 import { createStylesHook } from '../theme/createStylesHook';
 import { ANIMATION_DURATION_MS, SPACING } from '../theme/metrics';
+import { forceLeftToRight } from '../utils/forceLeftToRight';
 import { useKeyboardHeight } from '../utils/useKeyboardHeight';
 import { Banner } from './Banner';
 import { Card } from './Card';
@@ -35,7 +36,7 @@ function CardToast({ icon, tone, title, subtitle, onPress }) {
     <Card role="alert" style={[styles.toast, styles.card]}>
       <ListRow
         leading={<IconTile icon={icon} tone={tone} />}
-        title={title}
+        title={forceLeftToRight(title)}
         subtitle={subtitle}
         hasChevron
         onPress={() => hideAndRun(onPress)}

@@ -46,7 +46,7 @@ function ActiveGroupRow({ group, membership, currentTime, onPress }) {
       leading={<SportTile sport={group.sport} />}
       title={group.name}
       subtitle={formatGroupSummary(group)}
-      trailing={isAdmin && <Pill label="Admin" />}
+      badge={isAdmin && <Pill label="Admin" />}
       hasChevron={!isAdmin}
       onPress={onPress}
     >

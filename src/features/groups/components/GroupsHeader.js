@@ -25,7 +25,7 @@ export function GroupsHeader({ currentTime }) {
   return (
     <Row style={styles.header}>
       <Stack isFlexible>
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" numberOfLines={1}>
           {getGreeting(currentTime)}, {profile.displayName.split(' ')[0]}
         </Text>
         <Text role="heading" variant="display">

@@ -1,10 +1,8 @@
 import { useSelector } from 'react-redux';
 
 import { CourtFan } from '../../../components/art/CourtFan';
-import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/CardList';
 import { EmptyState } from '../../../components/EmptyState';
-import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { ScreenBody } from '../../../components/ScreenBody';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -18,6 +16,7 @@ import { usePushMessages } from '../../notifications/hooks/usePushMessages';
 import { UpNextCard } from '../../sessions/components/UpNextCard';
 import { GroupNotices } from '../components/GroupNotices';
 import { GroupRow } from '../components/GroupRow';
+import { GroupsFooter } from '../components/GroupsFooter';
 import { GroupsHeader } from '../components/GroupsHeader';
 import { selectAreGroupsLoaded, selectMemberships } from '../groupsSlice';
 import { useOwnMembershipsSubscription } from '../hooks/useOwnMembershipsSubscription';
@@ -28,7 +27,7 @@ function GroupsLoadingState() {
 }
 
 /** The root of the stack. It stays mounted under every other screen, so it handles links and pushes. */
-export function GroupsScreen({ navigation }) {
+export function GroupsScreen() {
   const currentTime = useCurrentTime();
   const memberships = useSelector(selectMemberships);
   const isLoaded = useSelector(selectAreGroupsLoaded);
@@ -37,33 +36,10 @@ export function GroupsScreen({ navigation }) {
   usePendingLink();
   usePushMessages();
 
-  const createProps = {
-    label: 'Create group',
-    icon: 'plus',
-    onPress: () => navigation.navigate('CreateGroup'),
-  };
-  const joinProps = {
-    label: 'Join with code',
-    icon: 'ticket-confirmation-outline',
-    variant: 'secondary',
-    onPress: () => navigation.navigate('JoinGroup'),
-  };
-  const footer = isEmpty ? (
-    <>
-      <Button {...createProps} />
-      <Button {...joinProps} />
-    </>
-  ) : (
-    <Row isWrapping>
-      <Button isFlexible {...joinProps} />
-      <Button isFlexible {...createProps} />
-    </Row>
-  );
-
   return (
     <Screen>
       <GroupsHeader currentTime={currentTime} />
-      <ScreenBody gap="sm" footer={footer}>
+      <ScreenBody gap="sm" footer={<GroupsFooter isStacked={isEmpty} />}>
         <OfflineBanner />
         <GroupNotices />
         <PermissionBanner shouldRequest={hasGroups} />

@@ -1,16 +1,30 @@
 import { useSelector } from 'react-redux';
 
+import { CardList } from '../../../components/CardList';
+import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/ListRow';
 import { Note } from '../../../components/Note';
 import { RetryBanner } from '../../../components/RetryBanner';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { TextButton } from '../../../components/TextButton';
 import { selectIsOffline } from '../../connection/connectionSlice';
 
-function InvitesStatus({ activeInvites, subscription }) {
+function InvitesStatus({ activeInvites, subscription, isCreating, createInvite }) {
   const isOffline = useSelector(selectIsOffline);
   if (activeInvites) {
     return (
-      activeInvites.length === 0 && <Note icon="qrcode" message="No active codes. Each one lasts 7 days." />
+      activeInvites.length === 0 && (
+        <CardList>
+          <ListRow
+            leading={<IconTile icon="account-plus-outline" />}
+            title="Bring in more players"
+            subtitle="No active codes. Each one lasts 7 days."
+            hasChevron
+            disabled={isCreating}
+            onPress={createInvite}
+          />
+        </CardList>
+      )
     );
   }
   if (subscription.hasError) {
@@ -28,7 +42,7 @@ export function InvitesHeader({ invites }) {
   return (
     <>
       <SectionHeader title="Invite codes" action={createButton} />
-      <InvitesStatus activeInvites={invites.activeInvites} subscription={invites.subscription} />
+      <InvitesStatus {...invites} />
     </>
   );
 }

@@ -1,6 +1,5 @@
 import { Icon } from '../../../components/Icon';
 import { Pill } from '../../../components/Pill';
-import { Row } from '../../../components/Row';
 import { formatLocalDateTime } from '../../../utils/dateFormats';
 import { convertToPhoneDateTime } from '../../../utils/phoneTime';
 import { PlayerRow } from './PlayerRow';
@@ -11,12 +10,8 @@ export function MemberRow({ member, actionIcon, onPress }) {
       userId={member.id}
       displayName={member.displayName}
       subtitle={`Joined ${formatLocalDateTime(convertToPhoneDateTime(member.joinedAt), 'monthYear')}`}
-      trailing={
-        <Row>
-          {member.role === 'admin' && <Pill label="Admin" />}
-          {onPress && <Icon name={actionIcon} size={24} color="textMuted" />}
-        </Row>
-      }
+      badge={member.role === 'admin' && <Pill label="Admin" />}
+      trailing={onPress && <Icon name={actionIcon} size={24} color="textMuted" />}
       onPress={onPress}
     />
   );

@@ -2,6 +2,7 @@ import { useSelector } from 'react-redux';
 
 import { Avatar } from '../../../components/Avatar';
 import { ListRow } from '../../../components/ListRow';
+import { forceLeftToRight } from '../../../utils/forceLeftToRight';
 import { selectUserId } from '../../auth/authSlice';
 import { FORMER_MEMBER_NAME } from '../membersSlice';
 
@@ -12,7 +13,7 @@ export function PlayerRow({ userId, displayName, ...rowProps }) {
   return (
     <ListRow
       leading={<Avatar userId={userId} name={displayName} />}
-      title={isCurrentUser ? `${name} (you)` : name}
+      title={isCurrentUser ? forceLeftToRight(`${name} (you)`) : name}
       {...rowProps}
     />
   );

@@ -11,6 +11,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { SectionList } from '../../../components/SectionList';
 import { useServices } from '../../../services/ServicesContext';
 import { formatTimeAgo } from '../../../utils/dateFormats';
+import { forceLeftToRight } from '../../../utils/forceLeftToRight';
 import { useCurrentTime } from '../../../utils/useCurrentTime';
 import { selectUserId } from '../../auth/authSlice';
 import { LoadingState } from '../../connection/components/LoadingState';
@@ -63,8 +64,8 @@ export function NotificationsScreen({ navigation }) {
     return (
       <ListRow
         leading={<IconTile {...getNotificationIcon(notification.type)} />}
-        title={notification.title}
-        subtitle={`${notification.body} · ${formatTimeAgo(notification.createdAt, currentTime)}`}
+        title={forceLeftToRight(notification.title)}
+        subtitle={`${forceLeftToRight(notification.body)} · ${formatTimeAgo(notification.createdAt, currentTime)}`}
         onPress={() => openNotification(notification)}
       />
     );

@@ -58,7 +58,7 @@ function UnmemoizedSessionCard({ session, currentTime }) {
           <DateTile localDateTime={session.localStartDateTime} color={titleColor} />
           <Stack gap="xxs" isFlexible>
             <Row gap="xxs" justify="space-between" isWrapping>
-              <Text variant="heading" color={titleColor} style={isCancelled && styles.struckThrough}>
+              <Text variant="button" color={titleColor} style={isCancelled && styles.struckThrough}>
                 {formatSessionStart(session, currentTime, 'weekday')}
               </Text>
               {phase !== 'scheduled' && <PhasePill session={session} currentTime={currentTime} />}

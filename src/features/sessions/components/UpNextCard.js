@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Pill } from '../../../components/Pill';
+import { Row } from '../../../components/Row';
 import { SportCard } from '../../../components/SportCard';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -30,7 +31,9 @@ export function UpNextCard({ currentTime }) {
         onPress={() => navigation.navigate('Session', { groupId: group.id, sessionId: session.id })}
         style={styles.summary}
       >
-        <Pill tone="overlay" label={joinDetails(phaseLabel, group.name)} />
+        <Row>
+          <Pill tone="overlay" label={joinDetails(phaseLabel, group.name)} />
+        </Row>
         <Text variant="title" color="onSport" style={styles.start}>
           {formatSessionStart(session, currentTime, 'date')}
         </Text>
@@ -48,6 +51,6 @@ export function UpNextCard({ currentTime }) {
 
 const styles = StyleSheet.create({
   // The padding keeps the text clear of the court.
-  summary: { alignItems: 'flex-start', paddingRight: '30%' },
+  summary: { paddingRight: '30%' },
   start: { marginTop: SPACING.md },
 });

@@ -16,9 +16,14 @@ import { SessionInfoCard } from '../components/detail/SessionInfoCard';
 import { useAttendeeSections } from '../hooks/useAttendeeSections';
 import { useLiveSession } from '../hooks/useLiveSession';
 
+// More text than this above the RSVP buttons would push them off a small screen.
+const MAX_INFO_LENGTH_ABOVE_RSVP = 180;
+
 function SessionDetail({ session }) {
   const currentTime = useCurrentTime();
   const attendeeSections = useAttendeeSections(session, currentTime);
+  const { venue, note } = session;
+  const isInfoLong = (venue.name + venue.address + venue.notes + note).length > MAX_INFO_LENGTH_ABOVE_RSVP;
 
   const summary = (
     <Stack gap="sm" style={styles.summary}>
@@ -32,8 +37,9 @@ function SessionDetail({ session }) {
           }
         />
       )}
-      <SessionInfoCard session={session} />
+      {!isInfoLong && <SessionInfoCard session={session} />}
       <HeadcountCard session={session} currentTime={currentTime} />
+      {isInfoLong && <SessionInfoCard session={session} />}
     </Stack>
   );
 

@@ -17,13 +17,16 @@ function LatenessPill({ lateMinutes }) {
 function UnmemoizedAttendeeRow({ groupId, sessionId, userId, subtitle, waitlistPosition, isSessionOpen }) {
   const displayName = useSelector(state => selectMemberNames(state, groupId)?.[userId]);
   const onMyWay = useSelector(state => selectOnMyWay(state, sessionId, userId));
-  const trailing = (
-    <>
-      {waitlistPosition && <Pill tone="info" label={`#${waitlistPosition}`} />}
-      {isSessionOpen && onMyWay && <LatenessPill lateMinutes={onMyWay.lateMinutes} />}
-    </>
+  const positionPill = waitlistPosition && <Pill tone="info" label={`#${waitlistPosition}`} />;
+  const latenessPill = isSessionOpen && onMyWay && <LatenessPill lateMinutes={onMyWay.lateMinutes} />;
+  return (
+    <PlayerRow
+      userId={userId}
+      displayName={displayName}
+      subtitle={subtitle}
+      badge={positionPill || latenessPill}
+    />
   );
-  return <PlayerRow userId={userId} displayName={displayName} subtitle={subtitle} trailing={trailing} />;
 }
 
 export const AttendeeRow = memo(UnmemoizedAttendeeRow);
