@@ -4,7 +4,17 @@ import { isPushEnabled } from '../../domain/index.js';
 import { splitIntoChunks } from '../utils/splitIntoChunks.js';
 
 // The most values that Firestore accepts in an `in` filter.
-const USERS_PER_SEND = 30;
+const USERS_PER_QUERY = 30;
+const USERS_PER_SEND = 8 * USERS_PER_QUERY;
+
+async function readDeviceIds(firestore, userIds) {
+  const snapshots = await Promise.all(
+    splitIntoChunks(userIds, USERS_PER_QUERY).map(chunk =>
+      firestore.collection('devices').where('userId', 'in', chunk).select().get(),
+    ),
+  );
+  return snapshots.flatMap(({ docs }) => docs.map(({ id }) => id));
+}
 
 /** Pushes `content` to the devices of the `users` who have its type enabled and were not yet served. */
 export async function sendPushes({ firestore, pushSender }, { event, users, content }) {
@@ -14,9 +24,8 @@ export async function sendPushes({ firestore, pushSender }, { event, users, cont
     .map(({ id }) => id);
 
   for (const userIds of splitIntoChunks(pendingUserIds, USERS_PER_SEND)) {
-    const devices = await firestore.collection('devices').where('userId', 'in', userIds).select().get();
-    if (!devices.empty) {
-      const deviceIds = devices.docs.map(({ id }) => id);
+    const deviceIds = await readDeviceIds(firestore, userIds);
+    if (deviceIds.length > 0) {
       await pushSender.send(deviceIds, { notificationId: event.id, ...content });
       await event.ref.update({ pushedUserIds: FieldValue.arrayUnion(...userIds) });
     }
