@@ -1,12 +1,11 @@
 import { DAY_MS } from '../../functions/domain/index.js';
 import { createInProcessBackend } from '../createInProcessBackend.mjs';
 import { EMULATOR_PORTS, LOOPBACK_HOST } from '../devConfig.mjs';
+import { createFakeMailer } from '../fakes/createFakeMailer.mjs';
 import { firestore } from '../functions/adminClients.mjs';
 
 /** Older events are discarded, which keeps the sample users' notification lists short. */
 const MAX_EVENT_AGE_MS = 3 * DAY_MS;
-
-const discardingMailer = { async send() {} };
 
 async function sendHubCommand(command) {
   const response = await fetch(`http://${LOOPBACK_HOST}:${EMULATOR_PORTS.hub}/functions/${command}`, {
@@ -29,7 +28,7 @@ export async function runWithoutTriggers(callback) {
 
 /** Calls `callback(backend)` with the handlers' clock at `time`, then empties the outbox at that time. */
 export async function runAtTime(time, callback) {
-  const backend = createInProcessBackend({ currentTime: time, mailer: discardingMailer });
+  const backend = createInProcessBackend({ currentTime: time, mailer: createFakeMailer() });
   const result = await callback(backend);
 
   const { docs: events } = await firestore.collection('outbox').get();
