@@ -1,3 +1,4 @@
+const eslintJs = require('@eslint/js');
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 const importPlugin = require('eslint-plugin-import');
 const jestPlugin = require('eslint-plugin-jest');
@@ -52,9 +53,14 @@ module.exports = [
     ],
   },
   ...reactNativeConfig,
+  eslintJs.configs.recommended,
   {
     plugins: { import: importPlugin },
-    settings: { 'import/ignore': ['node_modules'], 'import/extensions': ['.js', '.mjs'] },
+    settings: {
+      'import/internal-regex': '^@courtfolk/',
+      'import/ignore': ['node_modules'],
+      'import/extensions': ['.js', '.mjs'],
+    },
     rules: {
       curly: 'error',
       'no-empty': 'error',
@@ -64,6 +70,14 @@ module.exports = [
       'import/named': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-duplicates': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       // The resolver does not read package `exports`, so only relative paths are checked.
       'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
     },

@@ -1,10 +1,11 @@
-import { FUNCTIONS_REGION } from '@courtfolk/functions/domain';
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
-import { createFirebaseClients } from '../src/api/createFirebaseClients';
+import { FUNCTIONS_REGION } from '@courtfolk/functions/domain';
+
 import { DEV_PROJECT_ID, EMULATOR_PORTS } from './devConfig.mjs';
+import { createFirebaseClients } from '../src/api/createFirebaseClients';
 
 /** Returns Firebase clients connected to the emulators on `host`, and the emulated invite page's URL. */
 export function createEmulatorServices({ host, authPersistence }) {

@@ -1,5 +1,5 @@
-import { createDevServerMiddleware } from '@react-native-community/cli-server-api';
 import { createDevMiddleware } from '@react-native/dev-middleware';
+import { createDevServerMiddleware } from '@react-native-community/cli-server-api';
 import Metro from 'metro';
 
 import { LOOPBACK_HOST, METRO_PORT } from '../devConfig.mjs';

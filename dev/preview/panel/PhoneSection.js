@@ -1,6 +1,7 @@
-import { DEEP_LINK_PREFIX } from '@courtfolk/functions/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+
+import { DEEP_LINK_PREFIX } from '@courtfolk/functions/domain';
 
 const PERMISSION_LABELS = { undetermined: 'Not asked', granted: 'Allowed', denied: 'Denied' };
 
