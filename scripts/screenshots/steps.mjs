@@ -70,6 +70,10 @@ export function waitForText(...texts) {
   return ({ page }) => Promise.all(texts.map(text => findText(page, text).waitFor()));
 }
 
+export function waitForToastDismissal() {
+  return ({ page }) => page.getByRole('alert').waitFor({ state: 'hidden' });
+}
+
 export function waitForSkeleton() {
   return ({ page }) => findSkeleton(page).waitFor();
 }

@@ -43,7 +43,7 @@ export const FORM_STATES_SHEET = {
           steps: [
             suspendCallable('verifySignInCode'),
             fillField('6-digit code', '482914'),
-            waitForText('Checking your code'),
+            waitForBusyButton(),
           ],
         },
       ],

@@ -19,6 +19,7 @@ import {
   tapButton,
   waitForContent,
   waitForText,
+  waitForToastDismissal,
 } from '../steps.mjs';
 
 const NARROW_VIEWPORT = { width: 320, height: 693 };
@@ -52,7 +53,10 @@ const FORM_AND_DIALOG_SCENES = [
   { name: 'Group menu', steps: [openGroup(), tapButton('Group options'), waitForText('Edit group')] },
   { name: 'Edit group', steps: [tapButton('Edit group'), waitForText('Save changes')] },
   { name: 'Session card', steps: [tapButton('Close'), scrollToText('Upcoming')] },
-  { name: 'Headcount', steps: [openSession(), waitForText('Proposed by'), scrollToText(/in \/ 64/)] },
+  {
+    name: 'Session note',
+    steps: [openSession(), waitForText('Proposed by'), scrollToText(LONG_TEXTS.sessionNote)],
+  },
   { name: 'On my way sheet', steps: [tapButton('On my way'), selectOption('Lateness', '30 minutes late')] },
   {
     name: 'Edit session',
@@ -71,7 +75,8 @@ const FORM_AND_DIALOG_SCENES = [
     name: 'Cancelled card',
     steps: [
       tapButton('Cancel session'),
-      waitForText('Propose another time'),
+      waitForText('The group is being told'),
+      waitForToastDismissal(),
       tapButton('Back'),
       scrollToText('Upcoming'),
     ],
