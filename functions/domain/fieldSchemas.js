@@ -64,6 +64,7 @@ export const emailSchema = createStringSchema(normalizeEmail)
   .max(MAX_EMAIL_LENGTH)
   .email()
   .matches(/\.[a-z][a-z0-9-]+$/, 'email must end in a top-level domain')
+  .matches(/^[^.]+(\.[^.@]+)*@/, 'email must have no leading, trailing or doubled dot before @')
   .meta({ errorCode: 'invalid-email' });
 
 export const signInCodeSchema = createStringSchema(removeCodeSeparators)
@@ -130,7 +131,11 @@ export const sessionFields = {
     test: isValidLocalDateTime,
   }),
   durationMin: createIntegerSchema('invalid-duration').min(MIN_DURATION_MIN).max(MAX_DURATION_MIN),
-  capacity: createIntegerSchema('invalid-capacity').min(MIN_CAPACITY).max(MAX_CAPACITY).nullable(),
+  capacity: createIntegerSchema('invalid-capacity')
+    .min(MIN_CAPACITY)
+    .max(MAX_CAPACITY)
+    .transform(value => (value === '' ? null : value))
+    .nullable(),
   note: createTextSchema(TEXT_LIMITS.sessionNote, 'invalid-session-note', normalizeMultilineText),
 };
 

@@ -6,6 +6,7 @@ export * from './localDateTime.js';
 export * from './notifications.js';
 export * from './onMyWay.js';
 export * from './permissions.js';
+export * from './pickChangedFields.js';
 export * from './requestSchemas.js';
 export * from './rsvps.js';
 export * from './sessions.js';

@@ -24,6 +24,11 @@ test.each([
   ['a deep link', 'courtfolk://invite/K7QM4XPD'],
   ['a sentence that labels the code', 'hey, the code is k7qm 4xpd, see you there'],
   ['a sentence with an upper-case code', 'Use K7QM4XPD to join us on Saturday'],
+  ['a sentence with a weekday after the label', 'K7QM4XPD is the code. Thursday 7pm'],
+  ['a sentence with two short words after the label', 'K7QM4XPD use this code next week'],
+  ['a word of four letters before the code', 'HERE K7QM 4XPD'],
+  ['an unlabelled lower-case code', 'here you go k7qm 4xpd'],
+  ['a sentence with a spaced dash in the code', 'Code K7QM – 4XPD'],
   ['a chat export', '[10/01/2027, 19:02] Maya: Or enter this code: K7QM 4XPD'],
 ])('parseInviteCode accepts %s', (description, input) => {
   expect(parseInviteCode(input)).toBe('K7QM4XPD');
@@ -36,7 +41,11 @@ test.each([
   ['a character outside the alphabet', 'K7QM4XP0'],
   ['a truncated link', 'https://example.com/invite/K7QM4'],
   ['a sentence without a code', 'see you on thursday'],
-  ['two different codes', 'K7QM4XPD or AAAABBBB'],
+  ['two different codes', 'K7QM4XPD or AAA2BBB3'],
+  [
+    'a truncated message with an upper-case group name',
+    'Join SATURDAY Squash: https://example.com/invite/K7',
+  ],
 ])('parseInviteCode returns null for %s', (description, input) => {
   expect(parseInviteCode(input)).toBeNull();
 });

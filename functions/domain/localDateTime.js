@@ -1,5 +1,5 @@
 // A "local date-time" is the wall-clock time at the court, without a zone: "2027-03-16T19:00".
-import { DAY_MS, MINUTE_MS } from './timeUnits.js';
+import { DAY_MS, DAYS_PER_WEEK, MINUTE_MS } from './timeUnits.js';
 
 const LOCAL_DATE_TIME_PATTERN = /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}$/;
 
@@ -29,6 +29,10 @@ export function addLocalDays(localDateTime, dayCount) {
   return serializeLocalDateTime(parseLocalDateTime(localDateTime).getTime() + dayCount * DAY_MS);
 }
 
+export function addLocalWeeks(localDateTime, weekCount) {
+  return addLocalDays(localDateTime, weekCount * DAYS_PER_WEEK);
+}
+
 /** Returns "2027-03-16". */
 export function getLocalDate(localDateTime) {
   return localDateTime.split('T')[0];
@@ -46,5 +50,5 @@ export function countLocalDaysBetween(startDateTime, endDateTime) {
 
 /** Returns "New York time" for "America/New_York". */
 export function formatTimeZoneName(timeZone) {
-  return `${timeZone.split('/').pop().replace(/_/g, ' ')} time`;
+  return timeZone === 'UTC' ? timeZone : `${timeZone.split('/').pop().replace(/_/g, ' ')} time`;
 }

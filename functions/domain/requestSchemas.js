@@ -38,7 +38,7 @@ export const REQUEST_SCHEMAS = {
   deleteGroup: groupRequestSchema,
   leaveGroup: groupRequestSchema,
 
-  createInvite: groupRequestSchema,
+  createInvite: groupRequestSchema.shape({ requestId: requestIdSchema.optional() }),
   revokeInvite: inviteRequestSchema,
   redeemInvite: inviteRequestSchema,
 

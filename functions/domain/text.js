@@ -5,10 +5,11 @@ const NON_PRINTING_PATTERN =
   /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u00ad\u200b\u202a-\u202e\u2060-\u2069\ufeff]/g;
 // Captures a complete pair. Half of one, left by a truncated emoji, cannot be stored as UTF-8.
 const SURROGATE_PATTERN = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
-const BLANK_PATTERN = /^[\s\u200c-\u200f\u2800\u3164]*$/;
+const BLANK_PATTERN = /^(\u034f|[\ufe00-\ufe0f]|[\s\u115f\u1160\u200c-\u200f\u2800\u3164\uffa0])*$/;
 const DIRECTION_MARK_PATTERN = /[\u200e\u200f]/g;
 const CODE_SEPARATOR_PATTERN = /[\s\u2010-\u2015\u2212-]/g;
 const COMBINING_ACCENT_PATTERN = /[\u0300-\u036f]/g;
+const WRAPPING_PUNCTUATION_PATTERN = /^[\s"'‘“(]+|[\s"'”).,;]{1,8}$/g;
 const ARABIC_DIGIT_PATTERN = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
 /** Letters and punctuation that Unicode decomposition leaves distinct from what people type. */
@@ -44,11 +45,14 @@ export function removeCodeSeparators(text) {
   return normalizeAsciiText(text).replace(CODE_SEPARATOR_PATTERN, '');
 }
 
-/** Accepts a bare address, `Name <address>` and `mailto:address`. */
+/** Accepts a bare address, `Name <address>`, `mailto:address`, and the punctuation of a sentence around it. */
 export function normalizeEmail(text) {
   const lowerCaseText = normalizeAsciiText(text).toLowerCase();
   const address = lowerCaseText.match(/^[^<>]*<([^<>]+)>$/)?.[1] ?? lowerCaseText;
-  return address.replace(/^mailto:/, '').trim();
+  return address
+    .replace(/’/g, "'")
+    .replace(WRAPPING_PUNCTUATION_PATTERN, '')
+    .replace(/^mailto: ?/, '');
 }
 
 /** Returns `text` without case or accents, for substring search. */

@@ -33,6 +33,8 @@ test.each([
   ' Maya@Example.COM\n',
   'Maya Chen <maya@example.com>',
   'mailto:maya@example.com',
+  'maya@example.com.',
+  '“maya@example.com”,',
   'maya＠example．com',
   '\u200emaya@example.com\u200b',
 ])('normalizeEmail reads %j as maya@example.com', input => {

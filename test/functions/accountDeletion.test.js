@@ -107,6 +107,12 @@ describe('a user with data in every collection', () => {
     ]);
   });
 
+  test('the invite that the user created is revoked', async () => {
+    const invites = await server.listDocuments('invites');
+
+    expect(invites.filter(invite => invite.createdBy === userId)).toMatchObject([{ revoked: true }]);
+  });
+
   test('a new account with the same address survives the pending cleanup', async () => {
     const newUserId = await findOrCreateUser(server, EMAIL);
 
@@ -122,7 +128,7 @@ describe('a user with data in every collection', () => {
       () =>
         jest.spyOn(server.firestore, 'runTransaction').mockRejectedValueOnce(new Error('connection lost')),
     ],
-    ['the device messages', () => failBatchCommit(server, 3)],
+    ['the third batch of deletions', () => failBatchCommit(server, 3)],
     [
       'the Auth user',
       () => jest.spyOn(server.auth, 'deleteUser').mockRejectedValueOnce(new Error('connection lost')),

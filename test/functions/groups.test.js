@@ -164,7 +164,7 @@ describe('deleteGroup', () => {
     await server.drainOutbox();
 
     expect(await findOccurrences(server, 'group1')).toEqual(DELETION_NOTICE_FIELDS);
-    expect(listPushedUserIds(server)).toEqual(['member1', 'member2', 'member3', 'member4']);
+    expect(listPushedUserIds(server)).toEqual(['member1', 'member2', 'member3', 'member4', 'pending1']);
   });
 
   test('a retry after a failed push keeps the notice of the deletion', async () => {

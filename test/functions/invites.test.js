@@ -41,6 +41,19 @@ describe('createInvite', () => {
     });
   });
 
+  test('puts a digit in each half of the code', async () => {
+    const { code } = await createInvite();
+
+    expect(code).toMatch(/^(?=.{0,3}\d).{4}(?=.{0,3}\d).{4}$/);
+  });
+
+  test('a repeated requestId returns the same invite', async () => {
+    const request = { groupId: 'group1', requestId: 'request1' };
+    const firstResponse = await server.call('createInvite', 'admin1', request);
+
+    expect(await server.call('createInvite', 'admin1', request)).toEqual(firstResponse);
+  });
+
   test('the new code can be redeemed', async () => {
     const { code } = await createInvite();
 

@@ -121,7 +121,7 @@ const EVENTS = [
     type: 'groupDeleted',
     causeEvent: () => callAsAdmin('deleteGroup'),
     title: 'An admin deleted the group',
-    recipientIds: ['member1', 'member2', 'member3', 'member4'],
+    recipientIds: ['member1', 'member2', 'member3', 'member4', 'pending1'],
   },
 ];
 

@@ -165,6 +165,13 @@ describe('updateSession', () => {
     expect(await server.readDocument(`rsvps/${sessionId}_member3`)).toMatchObject({ waitlisted: false });
   });
 
+  test('rejects a duration that would end a session in progress at once', async () => {
+    const sessionId = await createTestSession(server, { localStartDateTime: '2027-03-01T08:00' });
+    server.setTime('2027-03-01T14:00:00Z');
+
+    await expectRejection(updateSession(sessionId, { durationMin: 60 }), 'end-in-past');
+  });
+
   test('rejects a capacity below the confirmed count and reports that count', async () => {
     const sessionId = await createTestSession(server, {
       rsvps: { member1: 'in', member2: 'in', member3: 'in' },

@@ -1,12 +1,12 @@
 import { timingSafeEqual } from 'node:crypto';
 
+import { findOrCreateUser } from './findOrCreateUser.js';
+import { hashSignInCode } from './hashSignInCode.js';
 import { MAX_SIGN_IN_ATTEMPTS } from '../../domain/index.js';
 import { createRejection } from '../callables/createRejection.js';
 import { readDocument } from '../database/reads.js';
 import { getSignInCodeRef } from '../database/references.js';
 import { runTransaction } from '../database/runTransaction.js';
-import { findOrCreateUser } from './findOrCreateUser.js';
-import { hashSignInCode } from './hashSignInCode.js';
 
 /** Returns the rejection of an incorrect code instead of throwing it, so that the attempt is committed. */
 async function consumeSignInCode(context, { email, code }) {
@@ -21,8 +21,11 @@ async function consumeSignInCode(context, { email, code }) {
 
   const codeHash = hashSignInCode(context, email, code);
   if (!timingSafeEqual(Buffer.from(codeHash), Buffer.from(storedCode.codeHash))) {
-    transaction.update(storedCode.ref, { failedAttemptCount: storedCode.failedAttemptCount + 1 });
-    return createRejection('sign-in-code-incorrect', 'code does not match the latest code sent to email');
+    const failedAttemptCount = storedCode.failedAttemptCount + 1;
+    transaction.update(storedCode.ref, { failedAttemptCount });
+    return createRejection('sign-in-code-incorrect', 'code does not match the latest code sent to email', {
+      remainingAttemptCount: MAX_SIGN_IN_ATTEMPTS - failedAttemptCount,
+    });
   }
   transaction.delete(storedCode.ref);
   return null;

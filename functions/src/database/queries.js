@@ -19,6 +19,10 @@ export function queryActiveMemberships({ firestore }, groupId) {
   return firestore.collection('memberships').where('groupId', '==', groupId).where('status', '==', 'active');
 }
 
+export function queryJoinRequests({ firestore }, groupId) {
+  return firestore.collection('memberships').where('groupId', '==', groupId).where('status', '==', 'pending');
+}
+
 export function queryAdminMemberships(context, groupId) {
   return queryActiveMemberships(context, groupId).where('role', '==', 'admin');
 }

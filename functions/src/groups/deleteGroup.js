@@ -1,12 +1,13 @@
-import { readActiveMemberIds } from '../members/memberIds.js';
-import { enqueueEvent } from '../outbox/enqueueEvent.js';
 import { requireGroupAdmin } from './groupAccess.js';
+import { readActiveMemberIds, readRequesterIds } from '../members/memberIds.js';
+import { enqueueEvent } from '../outbox/enqueueEvent.js';
 
 /** Revokes access at once. cleanUpDeletedGroup deletes the documents. */
 export async function deleteGroup(context, { groupId }) {
   const { transaction, callerId, currentTime } = context;
   const { group } = await requireGroupAdmin(context, groupId);
-  const recipientIds = await readActiveMemberIds(context, groupId);
+  const memberIds = await readActiveMemberIds(context, groupId);
+  const requesterIds = await readRequesterIds(context, groupId);
 
   transaction.update(group.ref, { deletedAt: new Date(currentTime) });
   enqueueEvent(context, {
@@ -14,6 +15,6 @@ export async function deleteGroup(context, { groupId }) {
     groupId,
     deletedGroupName: group.name,
     actorId: callerId,
-    recipientIds,
+    recipientIds: [...memberIds, ...requesterIds],
   });
 }

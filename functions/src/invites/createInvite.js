@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 
 import {
+  hasDigitInEachHalf,
   INVITE_CODE_ALPHABET,
   INVITE_CODE_LENGTH,
   INVITE_LIFETIME_MS,
@@ -8,7 +9,7 @@ import {
 } from '../../domain/index.js';
 import { createRejection } from '../callables/createRejection.js';
 import { queryActiveInvites } from '../database/queries.js';
-import { countDocuments, readDocument } from '../database/reads.js';
+import { readDocument, readQuery } from '../database/reads.js';
 import { getInviteRef } from '../database/references.js';
 import { requireGroupAdmin } from '../groups/groupAccess.js';
 
@@ -17,14 +18,20 @@ async function generateUnusedCode(context) {
     { length: INVITE_CODE_LENGTH },
     () => INVITE_CODE_ALPHABET[randomInt(INVITE_CODE_ALPHABET.length)],
   ).join('');
-  const existingInvite = await readDocument(context, getInviteRef(context, code));
-  return existingInvite ? generateUnusedCode(context) : code;
+  const isUsable = hasDigitInEachHalf(code) && !(await readDocument(context, getInviteRef(context, code)));
+  return isUsable ? code : generateUnusedCode(context);
 }
 
-export async function createInvite(context, { groupId }) {
+/** Repeating a `requestId` returns the invite that it created. */
+export async function createInvite(context, { groupId, requestId = null }) {
   const { transaction, callerId, currentTime } = context;
   await requireGroupAdmin(context, groupId);
-  if ((await countDocuments(context, queryActiveInvites(context, groupId))) >= MAX_ACTIVE_INVITES_PER_GROUP) {
+  const activeInvites = await readQuery(context, queryActiveInvites(context, groupId));
+  const existingInvite = requestId && activeInvites.find(invite => invite.requestId === requestId);
+  if (existingInvite) {
+    return { code: existingInvite.code, expiresAt: existingInvite.expiresAt };
+  }
+  if (activeInvites.length >= MAX_ACTIVE_INVITES_PER_GROUP) {
     throw createRejection(
       'invite-limit',
       `group ${groupId} has ${MAX_ACTIVE_INVITES_PER_GROUP} active invites`,
@@ -36,6 +43,7 @@ export async function createInvite(context, { groupId }) {
   transaction.create(getInviteRef(context, code), {
     code,
     groupId,
+    requestId,
     createdBy: callerId,
     expiresAt: new Date(expiresAt),
     revoked: false,

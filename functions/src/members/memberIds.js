@@ -1,6 +1,6 @@
-import { queryActiveMemberships, queryAdminMemberships } from '../database/queries.js';
-import { readQuery } from '../database/reads.js';
 import { readMemberships } from './membershipReads.js';
+import { queryActiveMemberships, queryAdminMemberships, queryJoinRequests } from '../database/queries.js';
+import { readQuery } from '../database/reads.js';
 
 async function readUserIds(context, membershipsQuery) {
   const memberships = await readQuery(context, membershipsQuery.select('userId'));
@@ -9,6 +9,10 @@ async function readUserIds(context, membershipsQuery) {
 
 export function readActiveMemberIds(context, groupId) {
   return readUserIds(context, queryActiveMemberships(context, groupId));
+}
+
+export function readRequesterIds(context, groupId) {
+  return readUserIds(context, queryJoinRequests(context, groupId));
 }
 
 export function readAdminIds(context, groupId) {

@@ -7,9 +7,13 @@ import { countDocuments } from '../database/reads.js';
  * Counts outside the transaction, so that users who join at the same moment lock no shared query. The write to
  * the caller's document makes their own concurrent requests conflict, and the retried one counts again.
  */
-export async function enforceGroupLimit({ transaction, ...context }) {
-  const { caller, currentTime } = context;
-  const membershipCount = await countDocuments(context, queryCurrentMemberships(context, caller.id));
+export async function enforceGroupLimit(context) {
+  const { transaction, caller, currentTime } = context;
+  const contextWithoutTransaction = { ...context, transaction: null };
+  const membershipCount = await countDocuments(
+    contextWithoutTransaction,
+    queryCurrentMemberships(context, caller.id),
+  );
   if (membershipCount >= MAX_GROUPS_PER_USER) {
     throw createRejection('group-limit', `caller has ${MAX_GROUPS_PER_USER} active or pending memberships`);
   }

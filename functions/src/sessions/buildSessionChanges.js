@@ -1,14 +1,19 @@
-import { applyCapacity, isCapacityAllowed } from '../../domain/index.js';
-import { createRejection } from '../callables/createRejection.js';
-import { pickChangedFields } from '../utils/pickChangedFields.js';
-import { buildVenueSummary } from '../venues/buildVenueSummary.js';
 import { buildEndFields, buildStartFields, resolveStartTime } from './sessionSchedule.js';
+import { applyCapacity, isCapacityAllowed, MINUTE_MS, pickChangedFields } from '../../domain/index.js';
+import { createRejection } from '../callables/createRejection.js';
+import { buildVenueSummary } from '../venues/buildVenueSummary.js';
 
 function deriveScheduleChanges(session, changes, currentTime) {
   const { localStartDateTime, durationMin, timeZone } = { ...session, ...changes };
   if ('localStartDateTime' in changes) {
     const startAt = resolveStartTime(localStartDateTime, timeZone, currentTime);
     return { ...buildStartFields(startAt, currentTime), ...buildEndFields(startAt, durationMin, timeZone) };
+  }
+  if (session.startAt + durationMin * MINUTE_MS <= currentTime) {
+    throw createRejection(
+      'end-in-past',
+      `durationMin must end the session in the future, received ${durationMin}`,
+    );
   }
   return 'durationMin' in changes ? buildEndFields(session.startAt, durationMin, timeZone) : {};
 }
@@ -17,7 +22,10 @@ function deriveAttendance(session, capacity) {
   if (!isCapacityAllowed(session, capacity)) {
     const confirmedCount = session.confirmedUserIds.length;
     const message = `capacity must be at least the confirmed count ${confirmedCount}, received ${capacity}`;
-    throw createRejection('capacity-below-confirmed', message, { confirmedCount });
+    throw createRejection('capacity-below-confirmed', message, {
+      confirmedCount,
+      localStartDateTime: session.localStartDateTime,
+    });
   }
   return applyCapacity(session, capacity);
 }

@@ -1,4 +1,6 @@
-import { addLocalDays, createEmptyAttendance, MAX_UPCOMING_SESSIONS_PER_GROUP } from '../../domain/index.js';
+import { buildEndFields, buildStartFields, resolveStartTime } from './sessionSchedule.js';
+import { readSeries } from './sessionSeries.js';
+import { addLocalWeeks, createEmptyAttendance, MAX_UPCOMING_SESSIONS_PER_GROUP } from '../../domain/index.js';
 import { createRejection } from '../callables/createRejection.js';
 import { deriveDocumentId } from '../database/deriveDocumentId.js';
 import { queryOpenSessions } from '../database/queries.js';
@@ -8,10 +10,6 @@ import { requireGroupMember } from '../groups/groupAccess.js';
 import { enqueueEvent } from '../outbox/enqueueEvent.js';
 import { buildVenueSummary } from '../venues/buildVenueSummary.js';
 import { requireGroupVenue } from '../venues/venueAccess.js';
-import { buildEndFields, buildStartFields, resolveStartTime } from './sessionSchedule.js';
-import { readSeries } from './sessionSeries.js';
-
-const DAYS_PER_WEEK = 7;
 
 async function enforceSessionLimit(context, groupId, addedSessionCount) {
   const sessionCount =
@@ -23,7 +21,7 @@ async function enforceSessionLimit(context, groupId, addedSessionCount) {
 }
 
 function buildSession({ callerId, currentTime }, { request, group, venue, seriesId, weekIndex }) {
-  const localStartDateTime = addLocalDays(request.localStartDateTime, weekIndex * DAYS_PER_WEEK);
+  const localStartDateTime = addLocalWeeks(request.localStartDateTime, weekIndex);
   const startAt = resolveStartTime(localStartDateTime, group.timeZone, currentTime);
   return {
     groupId: group.id,

@@ -1,17 +1,21 @@
+import { convertToInstant, convertToLocalDateTime } from './timeZoneConversion.js';
 import { getReminderTime, getStartErrorCode, MINUTE_MS } from '../../domain/index.js';
 import { createRejection } from '../callables/createRejection.js';
-import { convertToInstant, convertToLocalDateTime } from './timeZoneConversion.js';
 
 /** Returns the instant of `localStartDateTime`, or rejects if a session cannot start then. */
 export function resolveStartTime(localStartDateTime, timeZone, currentTime) {
   const description = `localStartDateTime ${localStartDateTime} in ${timeZone}`;
   const startAt = convertToInstant(localStartDateTime, timeZone);
   if (startAt === null) {
-    throw createRejection('start-nonexistent', `${description} is skipped by daylight saving`);
+    throw createRejection('start-nonexistent', `${description} is skipped by daylight saving`, {
+      localStartDateTime,
+    });
   }
   const errorCode = getStartErrorCode(startAt, currentTime);
   if (errorCode !== null) {
-    throw createRejection(errorCode, `${description} must be in the future and at most 1 year ahead`);
+    throw createRejection(errorCode, `${description} must be in the future and at most 1 year ahead`, {
+      localStartDateTime,
+    });
   }
   return startAt;
 }

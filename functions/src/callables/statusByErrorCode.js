@@ -1,0 +1,50 @@
+/** The HttpsError status of every `errorCode` but the schemas' `invalid-*` codes. */
+export const STATUS_BY_ERROR_CODE = {
+  unauthenticated: 'unauthenticated',
+
+  'account-deleted': 'permission-denied',
+  'not-group-admin': 'permission-denied',
+  'not-group-member': 'permission-denied',
+  'not-session-manager': 'permission-denied',
+  'not-venue-editor': 'permission-denied',
+  'sign-in-code-incorrect': 'permission-denied',
+
+  'group-not-found': 'not-found',
+  'invite-not-found': 'not-found',
+  'join-request-not-found': 'not-found',
+  'member-not-found': 'not-found',
+  'session-not-found': 'not-found',
+  'venue-not-found': 'not-found',
+
+  'capacity-below-confirmed': 'failed-precondition',
+  'invite-expired': 'failed-precondition',
+  'invite-revoked': 'failed-precondition',
+  'last-admin': 'failed-precondition',
+  'on-my-way-not-confirmed': 'failed-precondition',
+  'on-my-way-too-early': 'failed-precondition',
+  'rsvp-reminder-no-recipients': 'failed-precondition',
+  'session-cancelled': 'failed-precondition',
+  'session-ended': 'failed-precondition',
+  'sign-in-code-expired': 'failed-precondition',
+  'venue-in-use': 'failed-precondition',
+
+  'group-limit': 'resource-exhausted',
+  'invite-attempt-limit': 'resource-exhausted',
+  'invite-limit': 'resource-exhausted',
+  'member-limit': 'resource-exhausted',
+  'on-my-way-cooldown': 'resource-exhausted',
+  'rsvp-reminder-cooldown': 'resource-exhausted',
+  'session-limit': 'resource-exhausted',
+  'sign-in-code-attempt-limit': 'resource-exhausted',
+  'sign-in-code-cooldown': 'resource-exhausted',
+  'sign-in-code-email-limit': 'resource-exhausted',
+  'sign-in-code-total-limit': 'resource-exhausted',
+  'venue-limit': 'resource-exhausted',
+
+  'end-in-past': 'invalid-argument',
+  'start-in-past': 'invalid-argument',
+  'start-nonexistent': 'invalid-argument',
+  'start-too-far': 'invalid-argument',
+
+  'email-send-failed': 'unavailable',
+};
