@@ -117,6 +117,11 @@ export function createFakeServer(initialDocuments, initialUserId) {
         notificationSettings: { ...notificationSettings, [settingName]: isEnabled },
       });
     }),
+    markAllNotificationsRead: createRequest(() =>
+      documents.notifications.forEach(({ id }) =>
+        updateDocument('notifications', id, { readAt: Date.now() }),
+      ),
+    ),
     markNotificationsRead: createRequest(({ notificationIds }) =>
       notificationIds.forEach(id => updateDocument('notifications', id, { readAt: Date.now() })),
     ),

@@ -1,12 +1,31 @@
-import { doc, serverTimestamp, updateDoc, writeBatch } from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  getDocsFromServer,
+  query,
+  serverTimestamp,
+  updateDoc,
+  where,
+  writeBatch,
+} from 'firebase/firestore';
 
-import { applyTimeout } from '../utils/applyTimeout';
 import { REQUEST_TIMEOUT_MS } from './requestTimeout';
+import { applyTimeout } from '../utils/applyTimeout';
 
 /** Writes to the user's own documents. Each has a timeout, because offline it would stay pending. */
 export function createDocumentWrites(firestore) {
   function updateUser(userId, fields) {
     return applyTimeout(updateDoc(doc(firestore, 'users', userId), fields), REQUEST_TIMEOUT_MS);
+  }
+
+  function markNotificationsRead({ userId, notificationIds }) {
+    const batch = writeBatch(firestore);
+    for (const notificationId of notificationIds) {
+      batch.update(doc(firestore, 'users', userId, 'notifications', notificationId), {
+        readAt: serverTimestamp(),
+      });
+    }
+    return applyTimeout(batch.commit(), REQUEST_TIMEOUT_MS);
   }
 
   return {
@@ -17,14 +36,12 @@ export function createDocumentWrites(firestore) {
     updateNotificationSetting: ({ userId, settingName, isEnabled }) =>
       updateUser(userId, { [`notificationSettings.${settingName}`]: isEnabled }),
 
-    markNotificationsRead({ userId, notificationIds }) {
-      const batch = writeBatch(firestore);
-      for (const notificationId of notificationIds) {
-        batch.update(doc(firestore, 'users', userId, 'notifications', notificationId), {
-          readAt: serverTimestamp(),
-        });
-      }
-      return applyTimeout(batch.commit(), REQUEST_TIMEOUT_MS);
+    markNotificationsRead,
+
+    async markAllNotificationsRead({ userId }) {
+      const notifications = collection(firestore, 'users', userId, 'notifications');
+      const { docs } = await getDocsFromServer(query(notifications, where('readAt', '==', null)));
+      await markNotificationsRead({ userId, notificationIds: docs.map(({ id }) => id) });
     },
   };
 }

@@ -14,8 +14,11 @@ import {
   TEXT_LIMITS,
 } from '@courtfolk/functions/domain';
 
+import { formatLocalDateTime } from '../utils/dateFormats';
+
 export const OFFLINE_MESSAGE = "You're offline. This needs a connection.";
 const UNREACHABLE_MESSAGE = "Couldn't reach Courtfolk. Check your connection.";
+const ATTEMPT_LIMIT_MESSAGE = `That code had ${MAX_SIGN_IN_ATTEMPTS} wrong tries. Send a new one.`;
 
 const formatLengthMessage = ({ max }) => `Keep it to ${max} characters.`;
 const formatNameMessage = ({ min, max }) => `Enter a name of ${min} to ${max} characters.`;
@@ -33,9 +36,10 @@ const MESSAGES_BY_ERROR_CODE = {
   'sign-in-code-cooldown': 'We just sent you a code. You can ask for another after 30 seconds.',
   'sign-in-code-email-limit': `You can get ${MAX_SIGN_IN_CODES_PER_EMAIL_PER_HOUR} codes an hour. Try again later.`,
   'sign-in-code-total-limit': "We've reached our hourly limit for sign-in emails. Try again later.",
-  'sign-in-code-incorrect': "That code isn't right. Check it and try again.",
-  'sign-in-code-expired': 'That code has expired. Send a new one.',
-  'sign-in-code-attempt-limit': `That code had ${MAX_SIGN_IN_ATTEMPTS} wrong tries. Send a new one.`,
+  'sign-in-code-incorrect': ({ remainingAttemptCount }) =>
+    remainingAttemptCount === 0 ? ATTEMPT_LIMIT_MESSAGE : "That code isn't right. Check it and try again.",
+  'sign-in-code-expired': 'That code has expired or was already used. Send a new one.',
+  'sign-in-code-attempt-limit': ATTEMPT_LIMIT_MESSAGE,
 
   'invalid-group-name': formatNameMessage(TEXT_LIMITS.groupName),
   'invalid-group-description': formatLengthMessage(TEXT_LIMITS.groupDescription),
@@ -74,6 +78,7 @@ const MESSAGES_BY_ERROR_CODE = {
   'invalid-session-note': formatLengthMessage(TEXT_LIMITS.sessionNote),
   'invalid-cancel-reason': formatLengthMessage(TEXT_LIMITS.cancelReason),
   'start-in-past': 'That time has passed. Choose a later one.',
+  'end-in-past': 'The session has already run for longer than that.',
   'start-too-far': 'Sessions can start up to 1 year ahead.',
   'start-nonexistent': "The clocks go forward then, so that time doesn't exist. Choose another.",
   'capacity-below-confirmed': ({ confirmedCount }) =>
@@ -91,10 +96,13 @@ const MESSAGES_BY_ERROR_CODE = {
   'rsvp-reminder-no-recipients': 'Everyone else has answered.',
 };
 
-export function getErrorCodeMessage(errorCode, details) {
+export function getErrorCodeMessage(errorCode, details = {}) {
   // A newer server can send a code that this release does not know.
   const message = MESSAGES_BY_ERROR_CODE[errorCode] ?? MESSAGES_BY_ERROR_CODE['invalid-request'];
-  return typeof message === 'function' ? message(details) : message;
+  const text = typeof message === 'function' ? message(details) : message;
+  // In a weekly series, the rejected session can be another than the one on screen.
+  const { localStartDateTime } = details;
+  return localStartDateTime ? `${formatLocalDateTime(localStartDateTime, 'date')}: ${text}` : text;
 }
 
 /** Returns the server's reason for a rejection, or undefined for a network failure or timeout. */

@@ -1,20 +1,16 @@
 import { REQUEST_SCHEMAS } from '@courtfolk/functions/domain';
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 
 import { getErrorCodeMessage, getErrorMessage, isRetryableError } from './errorMessages';
+import { STATUS_BY_ERROR_CODE } from '../../functions/src/callables/statusByErrorCode';
 
-const STATUS_TABLE_PATH = path.join(__dirname, '../../functions/src/callables/createRejection.js');
 const FALLBACK_MESSAGE = "That didn't work. Update Courtfolk and try again.";
 
 /** Returns the keys of the server's status table, and the codes that reject a field value. */
 function listServerErrorCodes() {
-  const tableSource = readFileSync(STATUS_TABLE_PATH, 'utf8');
-  const tableCodes = Array.from(tableSource.matchAll(/^ {2}'?([a-z-]+)'?: '/gm), match => match[1]);
   const fieldCodes = Object.values(REQUEST_SCHEMAS)
     .flatMap(schema => Object.values(schema.fields))
     .flatMap(field => field.meta()?.errorCode ?? []);
-  return [...new Set([...tableCodes, ...fieldCodes, 'start-in-past', 'start-too-far', 'start-nonexistent'])];
+  return [...new Set([...Object.keys(STATUS_BY_ERROR_CODE), ...fieldCodes])];
 }
 
 test('every errorCode of the server, other than invalid-request, has its own message', () => {
@@ -61,4 +57,10 @@ test.each([
   [{ errorCode: 'session-ended' }, false],
 ])('an error with the details %j is retryable: %s', (details, expected) => {
   expect(isRetryableError({ details })).toBe(expected);
+});
+
+test("a rejection of one week in a series names that week's date", () => {
+  const details = { errorCode: 'start-too-far', localStartDateTime: '2028-01-18T19:00' };
+
+  expect(getErrorMessage({ details })).toBe('Tue, Jan 18: Sessions can start up to 1 year ahead.');
 });

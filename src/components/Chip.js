@@ -6,7 +6,16 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** `role` is 'radio', 'checkbox' or 'button'. `detail` is a larger second line, as on a date. */
-export function Chip({ label, detail, icon, role = 'radio', isSelected, isFlexible, ...touchableProps }) {
+export function Chip({
+  label,
+  detail,
+  icon,
+  role = 'radio',
+  isSelected,
+  isFlexible,
+  style,
+  ...touchableProps
+}) {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'text';
   return (
@@ -19,6 +28,7 @@ export function Chip({ label, detail, icon, role = 'radio', isSelected, isFlexib
         detail && styles.tall,
         isFlexible && styles.flexible,
         isSelected && styles.selected,
+        style,
       ]}
       {...touchableProps}
     >
@@ -51,7 +61,7 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.surface,
   },
   tall: { minWidth: 60, paddingHorizontal: SPACING.xs },
-  flexible: { flexGrow: 1, minWidth: '15.5%', paddingHorizontal: 2 },
+  flexible: { flexGrow: 1, paddingHorizontal: 2 },
   selected: { backgroundColor: colors.primary, borderColor: colors.primaryText },
   label: { flexShrink: 1 },
 }));

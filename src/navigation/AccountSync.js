@@ -4,6 +4,7 @@ import { useServerMonitor } from '../features/connection/hooks/useServerMonitor'
 import { MembershipSync } from '../features/groups/components/MembershipSync';
 import { selectMemberships } from '../features/groups/groupsSlice';
 import { useOwnMembershipsSubscription } from '../features/groups/hooks/useOwnMembershipsSubscription';
+import { useLatestNotificationsSubscription } from '../features/notifications/hooks/useLatestNotificationsSubscription';
 import { useProfileSubscription } from '../features/profile/hooks/useProfileSubscription';
 import { RsvpQueueSender } from '../features/rsvps/components/RsvpQueueSender';
 import { useTermsQuery } from '../features/terms/hooks/useTermsQuery';
@@ -15,6 +16,7 @@ export function AccountSync({ userId }) {
   useProfileSubscription();
   useTermsQuery();
   useOwnMembershipsSubscription();
+  useLatestNotificationsSubscription(userId);
 
   return (
     <>

@@ -30,7 +30,7 @@ export function createPushService({ firebaseClients: { auth, firestore }, storag
   }
 
   return {
-    /** Does nothing while registered. After a listener error, the next call listens again. */
+    /** Does nothing while registered. After a failure or a listener error, the next call starts again. */
     async register() {
       if (stopListening) {
         return;
@@ -42,7 +42,12 @@ export function createPushService({ firebaseClients: { auth, firestore }, storag
 
       const messages = query(collection(devices, deviceId, 'messages'), where('userId', '==', userId));
       stopListening ??= onSnapshot(messages, deliverMessages, endListener);
-      await setDoc(doc(devices, deviceId), { userId, pushInterestIds: [deviceId], platform: Platform.OS });
+      try {
+        await setDoc(doc(devices, deviceId), { userId, pushInterestIds: [deviceId], platform: Platform.OS });
+      } catch (error) {
+        endListener();
+        throw error;
+      }
     },
 
     onMessage(handler) {
@@ -55,8 +60,9 @@ export function createPushService({ firebaseClients: { auth, firestore }, storag
       const storageKey = getStorageKey(auth.currentUser.uid);
       const deviceId = await storage.getItem(storageKey);
       if (deviceId) {
-        await storage.removeItem(storageKey);
+        // Offline the delete stays pending and the id stays stored, so the next sign-in reuses the document.
         await deleteDoc(doc(firestore, 'devices', deviceId));
+        await storage.removeItem(storageKey);
       }
     },
   };

@@ -87,14 +87,17 @@ describe('email', () => {
     expect(queryButton('Retry')).not.toBeOnTheScreen();
   });
 
-  test('lets the previous code be entered during the cooldown', async () => {
-    const { api } = await launchApp({ userId: null });
-    api.requestSignInCode.mockRejectedValueOnce(buildRejection('sign-in-code-cooldown'));
+  test.each(['sign-in-code-cooldown', 'sign-in-code-email-limit'])(
+    'lets the previous code be entered after %s',
+    async errorCode => {
+      const { api } = await launchApp({ userId: null });
+      api.requestSignInCode.mockRejectedValueOnce(buildRejection(errorCode));
 
-    await requestCode();
+      await requestCode();
 
-    expect(getHeading('Check your email')).toBeOnTheScreen();
-  });
+      expect(getHeading('Check your email')).toBeOnTheScreen();
+    },
+  );
 });
 
 describe('code', () => {
@@ -120,19 +123,19 @@ describe('code', () => {
     },
   );
 
-  test('a code pasted after a rejected code replaces it', async () => {
+  test.each(['482913', '482 913', '\n482913\n'])('the paste %j replaces a rejected code', async text => {
     const { api } = await openCodeScreen();
     api.verifySignInCode.mockRejectedValue(buildRejection('sign-in-code-incorrect'));
     await enterText(CODE_LABEL, '111111');
 
-    await enterText(CODE_LABEL, '111111482913');
+    await enterText(CODE_LABEL, `111111${text}`);
 
     expect(getRequests(api.verifySignInCode)).toMatchObject([{ code: '111111' }, { code: '482913' }]);
   });
 
   test.each([
     ['sign-in-code-incorrect', "That code isn't right. Check it and try again."],
-    ['sign-in-code-expired', 'That code has expired. Send a new one.'],
+    ['sign-in-code-expired', 'That code has expired or was already used. Send a new one.'],
     ['sign-in-code-attempt-limit', 'That code had 5 wrong tries. Send a new one.'],
   ])('explains %s', async (errorCode, message) => {
     const { api } = await openCodeScreen();
@@ -152,6 +155,27 @@ describe('code', () => {
 
     expect(getHeading('Groups')).toBeOnTheScreen();
     expect(api.verifySignInCode).toHaveBeenCalledTimes(1);
+  });
+
+  test('the fifth wrong code asks for a new one', async () => {
+    const { api } = await openCodeScreen();
+    api.verifySignInCode.mockRejectedValueOnce(
+      buildRejection('sign-in-code-incorrect', { remainingAttemptCount: 0 }),
+    );
+
+    await enterText(CODE_LABEL, '482913');
+
+    expect(screen.getByText('That code had 5 wrong tries. Send a new one.')).toBeOnTheScreen();
+  });
+
+  test('"Sign in" submits the code again after a network failure', async () => {
+    const { api } = await openCodeScreen();
+    api.verifySignInCode.mockRejectedValueOnce(buildNetworkError());
+    await enterText(CODE_LABEL, '482913');
+
+    await pressButton('Sign in');
+
+    expect(getHeading('Groups')).toBeOnTheScreen();
   });
 
   test('counts down to the resend', async () => {

@@ -1,11 +1,11 @@
-import { hideToast } from '../../components/toasts';
 import { accountChanged, selectUserId } from './authSlice';
+import { removeAllToasts } from '../../components/toasts';
 
 /** A thunk that removes the previous account's data from the screen, the store and storage. */
 export function switchAccount(userId) {
   return async (dispatch, getState, { flushStorage }) => {
     if (userId !== selectUserId(getState())) {
-      hideToast();
+      removeAllToasts();
       dispatch(accountChanged(userId));
       await flushStorage();
     }

@@ -35,6 +35,13 @@ describe.each([
     content: 'Harbour Club',
   },
   {
+    subject: 'venues',
+    operationName: 'subscribeToVenues',
+    link: GROUP_LINK,
+    control: ['button', 'Propose a session'],
+    content: 'Harbour Club',
+  },
+  {
     subject: 'this session',
     operationName: 'subscribeToSession',
     link: SESSION_LINK,
@@ -154,4 +161,12 @@ describe('offline banner', () => {
 
     expect(getTexts(/offline/)).toEqual([]);
   });
+});
+
+test('a launch on a signal that carries no data shows the offline banner after 4 s', async () => {
+  await launchApp({ api: { subscribeToServerConnection: stallSubscription } });
+
+  await advanceTime(4000);
+
+  expect(screen.getByText("You're offline.")).toBeOnTheScreen();
 });

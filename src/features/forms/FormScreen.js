@@ -1,16 +1,14 @@
-import { useEffect } from 'react';
 import { useFormState } from 'react-hook-form';
 
+import { SubmitButton } from './SubmitButton';
+import { useDiscardGuard } from './useDiscardGuard';
+import { createFieldErrorHandlers } from './useValidatedForm';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
-import { hideToast } from '../../components/toasts';
 import { useApiMutation } from '../connection/hooks/useApiMutation';
-import { SubmitButton } from './SubmitButton';
-import { useDiscardGuard } from './useDiscardGuard';
-import { createFieldErrorHandlers } from './useValidatedForm';
 
 /**
  * A screen that passes the values of `form` to `sendRequest`, and asks before an edited form is discarded.
@@ -21,6 +19,7 @@ export function FormScreen({
   submitLabel,
   footerNote,
   form,
+  canSubmit,
   sendRequest,
   fieldsByErrorCode = {},
   successMessage,
@@ -37,21 +36,6 @@ export function FormScreen({
     },
   });
 
-  // A failure toast's Retry would send the values from before the edit or the discard.
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback: ({ type }) => type === 'change' && hideToast(),
-      }),
-    [form],
-  );
-
-  function discardForm() {
-    hideToast();
-    discardGuard.confirmDiscard();
-  }
-
   const footer = (
     <>
       {footerNote && (
@@ -59,7 +43,7 @@ export function FormScreen({
           {footerNote}
         </Text>
       )}
-      <SubmitButton label={submitLabel} form={form} mutation={mutation} />
+      <SubmitButton label={submitLabel} form={form} mutation={mutation} canSubmit={canSubmit} />
     </>
   );
 
@@ -74,7 +58,7 @@ export function FormScreen({
           message="What you entered won't be saved."
           confirmLabel="Discard"
           cancelLabel="Keep editing"
-          onConfirm={discardForm}
+          onConfirm={discardGuard.confirmDiscard}
           onClose={discardGuard.cancelDiscard}
         />
       )}

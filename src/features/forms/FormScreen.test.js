@@ -7,6 +7,7 @@ import {
   enterText,
   getButton,
   getHeading,
+  getRequests,
   launchApp,
   navigateBack,
   pressButton,
@@ -71,6 +72,17 @@ describe('submit', () => {
     await enterText('Group name', 'Friday Smash');
 
     expect(queryButton('Retry')).not.toBeOnTheScreen();
+  });
+
+  test('an edit after a lost response is applied to the document that was created', async () => {
+    const { api } = await openEditedForm();
+    api.createGroup.mockRejectedValueOnce(buildNetworkError()).mockResolvedValue({ groupId: 'group1' });
+    await pressButton('Create group');
+    await enterText('Group name', 'Friday Smash');
+
+    await pressButton('Create group');
+
+    expect(getRequests(api.updateGroup)).toMatchObject([{ groupId: 'group1', name: 'Friday Smash' }]);
   });
 
   test('discarding the form after a failure withdraws Retry', async () => {

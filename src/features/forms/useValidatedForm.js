@@ -1,8 +1,10 @@
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { validateInput } from '@courtfolk/functions/domain';
 
 import { getErrorCodeMessage } from '../../api/errorMessages';
+import { removeRetryToasts } from '../../components/toasts';
 
 /**
  * A react-hook-form validated on each change by a domain `schema`. `findExtraErrors(values)` can return more
@@ -19,7 +21,18 @@ export function useValidatedForm(schema, defaultValues, findExtraErrors = () => 
     return { values: errors.length === 0 ? values : {}, errors: Object.fromEntries(errorEntries) };
   }
 
-  return useForm({ defaultValues, resolver: resolveForm, mode: 'onChange' });
+  const form = useForm({ defaultValues, resolver: resolveForm, mode: 'onChange' });
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ type }) => type === 'change' && removeRetryToasts(),
+      }),
+    [form],
+  );
+
+  return form;
 }
 
 /** Returns `errorHandlers` for useApiMutation that show each error code beside its field of `form`. */

@@ -4,6 +4,7 @@ import {
   advanceTime,
   buildGroup,
   buildMembership,
+  buildNetworkError,
   buildNotification,
   buildRoster,
   CACHE_WRITE_DELAY_MS,
@@ -18,6 +19,7 @@ import {
   pressButton,
   pressButtons,
   pressControl,
+  queryButton,
   SESSION_LINK,
 } from '../../../test/support/app';
 
@@ -129,6 +131,17 @@ describe('deletion', () => {
     await pressButton('Delete group');
 
     expect(getRequests(api.deleteGroup)).toEqual([{ groupId: 'group1' }]);
+  });
+
+  test('"Keep it" after a failure withdraws Retry', async () => {
+    const { api } = await launchApp({ link: GROUP_LINK });
+    api.deleteGroup.mockRejectedValueOnce(buildNetworkError());
+    await pressButtons('Group options', 'Delete group', 'Delete group');
+    expect(queryButton('Retry')).toBeOnTheScreen();
+
+    await pressButton('Keep it');
+
+    expect(queryButton('Retry')).not.toBeOnTheScreen();
   });
 
   test('going back closes the dialog and stays on the group', async () => {

@@ -1,7 +1,8 @@
-import { DAY_MS } from '@courtfolk/functions/domain';
 import Clipboard from '@react-native-clipboard/clipboard';
 import { screen } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
+
+import { DAY_MS } from '@courtfolk/functions/domain';
 
 import {
   blurField,
@@ -215,6 +216,15 @@ describe('invite codes', () => {
     expect(shareService.shareText).toHaveBeenCalledWith(
       'Join Tuesday Smash on Courtfolk:\nhttps://example.com/invite/K7QM4XPD\n\nOr enter this code: K7QM 4XPD',
     );
+  });
+
+  test('says when the share sheet fails', async () => {
+    const { shareService } = await openInviteSheet();
+    shareService.shareText.mockRejectedValue(new Error('Share.open failed'));
+
+    await pressButton('Share');
+
+    expect(screen.getByText("Couldn't share the invite.")).toBeOnTheScreen();
   });
 
   test('encodes the same link in the QR code', async () => {

@@ -69,6 +69,16 @@ describe('push', () => {
     expect(getHeading('Fri, 7:00 AM')).toBeOnTheScreen();
   });
 
+  test('a tap on a system notification marks it read', async () => {
+    const app = await launchApp({ documents: { notifications: [buildNotification()] } });
+
+    await app.openLink(SESSION_LINK);
+
+    expect(getRequests(app.api.markNotificationsRead)).toEqual([
+      { userId: 'maya', notificationIds: ['notification1'] },
+    ]);
+  });
+
   test('a tap on a join request selects Members in the open group', async () => {
     const app = await launchApp({ link: GROUP_LINK });
 

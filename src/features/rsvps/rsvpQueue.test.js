@@ -73,7 +73,7 @@ describe('online', () => {
 
     await pressButton("I'm In");
 
-    expect(screen.getByText("The session is full, so you're on the waitlist.")).toBeOnTheScreen();
+    expect(screen.getByText("You're on the waitlist for Thu, Jan 14, 6:30 PM.")).toBeOnTheScreen();
   });
 
   test('a request shows as pending only after 1 second', async () => {
@@ -171,9 +171,12 @@ describe('offline', () => {
   });
 
   test.each([
-    ['session-cancelled', "Your answer wasn't saved. The session was cancelled."],
-    ['session-ended', "Your answer wasn't saved. The session has ended."],
-    ['not-group-member', "Your answer wasn't saved. You're no longer in this group."],
+    ['session-cancelled', "Your answer for Thu, Jan 14, 6:30 PM wasn't saved. The session was cancelled."],
+    ['session-ended', "Your answer for Thu, Jan 14, 6:30 PM wasn't saved. The session has ended."],
+    [
+      'not-group-member',
+      "Your answer for Thu, Jan 14, 6:30 PM wasn't saved. You're no longer in this group.",
+    ],
   ])('a replay rejected with %s is dropped with a toast', async (errorCode, message) => {
     const app = await answerOffline("I'm In");
     app.api.setRsvp.mockRejectedValue(buildRejection(errorCode));

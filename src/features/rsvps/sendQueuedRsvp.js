@@ -1,7 +1,14 @@
-import { getErrorMessage, isRetryableError } from '../../api/errorMessages';
-import { showErrorToast, showToast } from '../../components/toasts';
-import { selectSession } from '../sessions/sessionsSlice';
 import { rsvpConfirmed, rsvpDequeued, selectQueuedRsvp, selectRsvpQueue } from './rsvpQueueSlice';
+import { getErrorMessage, isRetryableError } from '../../api/errorMessages';
+import { showProtectedErrorToast, showToast } from '../../components/toasts';
+import { formatAbsoluteStart } from '../sessions/sessionFormats';
+import { selectSession } from '../sessions/sessionsSlice';
+
+/** A replay can finish on any screen, so its toast names the session if that is still cached. */
+function describeSession(state, sessionId) {
+  const session = selectSession(state, sessionId);
+  return session ? formatAbsoluteStart(session) : 'a session';
+}
 
 /** A thunk that sends one queue `entry` once. After a retryable failure the entry stays unsent. */
 export function sendQueuedRsvp(entry) {
@@ -29,12 +36,14 @@ export function sendQueuedRsvp(entry) {
           : rsvpDequeued(sequenceNumber),
       );
       if (response.waitlisted) {
-        showToast("The session is full, so you're on the waitlist.");
+        showToast(`You're on the waitlist for ${describeSession(getState(), sessionId)}.`);
       }
     } catch (error) {
       if (isEntryCurrent() && !isRetryableError(error)) {
         dispatch(rsvpDequeued(sequenceNumber));
-        showErrorToast(`Your answer wasn't saved. ${getErrorMessage(error)}`);
+        showProtectedErrorToast(
+          `Your answer for ${describeSession(getState(), sessionId)} wasn't saved. ${getErrorMessage(error)}`,
+        );
       }
     }
   };

@@ -15,6 +15,7 @@ import {
   pressButton,
   pressButtons,
   pressControl,
+  queryButton,
 } from '../../../test/support/app';
 
 describe('permissions', () => {
@@ -107,6 +108,14 @@ describe('editing', () => {
       { sessionId: 'session1', durationMin: 60, scope: 'following' },
     ]);
   });
+
+  test('"This and following" cannot be saved until a field changes', async () => {
+    await openEditForm({ seriesId: 'series1' });
+
+    await pressControl('radio', 'This and following');
+
+    expect(getButton('Save changes')).toBeDisabled();
+  });
 });
 
 describe('cancelling', () => {
@@ -145,6 +154,18 @@ describe('cancelling', () => {
     expect(getRequests(api.cancelSession)).toEqual([
       { sessionId: 'session1', cancelReason: '', scope: 'following' },
     ]);
+  });
+
+  test('a change of scope after a failure withdraws Retry', async () => {
+    const { api } = await openCancelDialog({ seriesId: 'series1' });
+    api.cancelSession.mockRejectedValueOnce(buildNetworkError());
+    await pressControl('radio', 'This and following');
+    await pressButton('Cancel sessions');
+    expect(getButton('Retry')).toBeOnTheScreen();
+
+    await pressControl('radio', 'This session');
+
+    expect(queryButton('Retry')).not.toBeOnTheScreen();
   });
 
   test('keeps the reason after a failure', async () => {

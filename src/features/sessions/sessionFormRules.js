@@ -1,8 +1,10 @@
 import {
   addLocalDays,
   addLocalMinutes,
+  addLocalWeeks,
   countLocalDaysBetween,
   DAY_MS,
+  DAYS_PER_WEEK,
   getLocalDate,
   getStartErrorCode,
   HOUR_MS,
@@ -12,7 +14,6 @@ import {
 
 import { convertToPhoneDateTime, isPhoneInTimeZone, parsePhoneDateTime } from '../../utils/phoneTime';
 
-const DAYS_PER_WEEK = 7;
 const DEFAULT_START_TIME = '18:00';
 
 /** The field that shows each of the server's rejections of a session form. */
@@ -21,6 +22,7 @@ export const SESSION_FIELDS_BY_ERROR_CODE = {
   'start-in-past': 'localStartDateTime',
   'start-too-far': 'localStartDateTime',
   'start-nonexistent': 'localStartDateTime',
+  'end-in-past': 'durationMin',
   'capacity-below-confirmed': 'capacity',
 };
 
@@ -31,10 +33,6 @@ export function getDefaultStart(currentTime, timeZone) {
   const earliestStart = convertToPhoneDateTime(currentTime + maxClockLeadMs + HOUR_MS);
   const sameDayStart = `${getLocalDate(earliestStart)}T${DEFAULT_START_TIME}`;
   return sameDayStart > earliestStart ? sameDayStart : addLocalDays(sameDayStart, 1);
-}
-
-export function addLocalWeeks(localDateTime, weekCount) {
-  return addLocalDays(localDateTime, weekCount * DAYS_PER_WEEK);
 }
 
 /** Returns the first later week's occurrence of `localStartDateTime` that is in the future. */

@@ -14,8 +14,8 @@ const WHOLE_CODE_PATTERN = /\d{3}[ -]?\d{3}(?!\d)/;
 /** Returns the field's next value. A pasted code replaces `currentCode`, even inside a sentence. */
 function parseCodeInput(text, currentCode) {
   const asciiText = normalizeAsciiText(text);
-  const isPaste = asciiText.length > currentCode.length + 1;
-  const pastedCode = isPaste ? asciiText.match(WHOLE_CODE_PATTERN)?.[0] : undefined;
+  const insertedText = asciiText.startsWith(currentCode) ? asciiText.slice(currentCode.length) : asciiText;
+  const pastedCode = insertedText.match(WHOLE_CODE_PATTERN)?.[0];
   return (pastedCode ?? asciiText).replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
 }
 

@@ -2,9 +2,9 @@ import { useRef, useState } from 'react';
 
 import { SECOND_MS, SIGN_IN_CODE_COOLDOWN_MS, SIGN_IN_CODE_LENGTH } from '@courtfolk/functions/domain';
 
+import { Button } from '../../../components/Button';
 import { Field } from '../../../components/Field';
 import { Heading } from '../../../components/Heading';
-import { Note } from '../../../components/Note';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { ScreenBody } from '../../../components/ScreenBody';
@@ -12,6 +12,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { TextButton } from '../../../components/TextButton';
+import { removeRetryToasts } from '../../../components/toasts';
 import { useServices } from '../../../services/ServicesContext';
 import { useCurrentTime } from '../../../utils/useCurrentTime';
 import { useApiMutation } from '../../connection/hooks/useApiMutation';
@@ -71,6 +72,7 @@ export function SignInCodeScreen({ navigation, route }) {
     if (nextCode === code) {
       return;
     }
+    removeRetryToasts();
     setCode(nextCode);
     setErrorMessage(null);
     if (nextCode.length === SIGN_IN_CODE_LENGTH) {
@@ -78,10 +80,20 @@ export function SignInCodeScreen({ navigation, route }) {
     }
   }
 
+  // The sixth digit submits by itself. The button shows the progress, and retries after a network failure.
+  const signInButton = (
+    <Button
+      label="Sign in"
+      isDisabled={code.length < SIGN_IN_CODE_LENGTH || errorMessage !== null}
+      isLoading={verification.isPending}
+      onPress={() => verification.submit(code)}
+    />
+  );
+
   return (
     <Screen>
       <ScreenHeader />
-      <ScreenBody gap="xl">
+      <ScreenBody gap="xl" footer={signInButton}>
         <Stack>
           <Heading title="Check your email" subtitle="We sent a 6-digit code to" />
           <Text variant="bodyStrong">{email}</Text>
@@ -89,7 +101,6 @@ export function SignInCodeScreen({ navigation, route }) {
         <Stack gap="xxs">
           <Field errorMessage={errorMessage}>
             <CodeInput code={code} onChange={changeCode} hasError={errorMessage !== null} />
-            {verification.isPending && <Note role="status" icon="timer-sand" message="Checking your code…" />}
           </Field>
           <Row justify="space-between" isWrapping>
             <ResendButton email={email} onSent={() => changeCode('')} />

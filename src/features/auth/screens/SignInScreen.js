@@ -20,14 +20,18 @@ import { useValidatedForm } from '../../forms/useValidatedForm';
 export function SignInScreen({ navigation }) {
   const { api } = useServices();
   const form = useValidatedForm(REQUEST_SCHEMAS.requestSignInCode, { email: '' });
+
+  // The code that was sent before a rate limit applied can still be valid.
+  function enterPreviousCode(message) {
+    showErrorToast(message);
+    navigation.navigate('SignInCode', { email: normalizeEmail(form.getValues('email')) });
+  }
+
   const codeRequest = useApiMutation(api.requestSignInCode, {
     onSuccess: (response, { email }) => navigation.navigate('SignInCode', { email }),
     errorHandlers: {
-      // The code that started the cooldown can still be entered.
-      'sign-in-code-cooldown': message => {
-        showErrorToast(message);
-        navigation.navigate('SignInCode', { email: normalizeEmail(form.getValues('email')) });
-      },
+      'sign-in-code-cooldown': enterPreviousCode,
+      'sign-in-code-email-limit': enterPreviousCode,
     },
   });
 

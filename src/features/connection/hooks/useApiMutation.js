@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 import { useStore } from 'react-redux';
 
 import { getErrorCode, getErrorMessage, isRetryableError, OFFLINE_MESSAGE } from '../../../api/errorMessages';
-import { showErrorToast, showToast } from '../../../components/toasts';
+import { removeRetryToasts, showErrorToast, showToast } from '../../../components/toasts';
 import { selectHasNetwork } from '../connectionSlice';
 
 /**
@@ -12,6 +13,7 @@ import { selectHasNetwork } from '../connectionSlice';
  */
 export function useApiMutation(sendRequest, { onSuccess, getSuccessMessage, errorHandlers = {} } = {}) {
   const store = useStore();
+  const hasSubmittedRef = useRef(false);
   const mutation = useMutation({
     mutationFn: request => sendRequest(request),
     onSuccess(response) {
@@ -33,7 +35,18 @@ export function useApiMutation(sendRequest, { onSuccess, getSuccessMessage, erro
     },
   });
 
+  // Closing a form or a dialog abandons its request.
+  useEffect(
+    () => () => {
+      if (hasSubmittedRef.current) {
+        removeRetryToasts();
+      }
+    },
+    [],
+  );
+
   function submitRequest(request) {
+    hasSubmittedRef.current = true;
     if (selectHasNetwork(store.getState())) {
       mutation.mutate(request, { onSuccess });
     } else {

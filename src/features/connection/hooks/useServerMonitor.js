@@ -6,7 +6,7 @@ import { useCurrentTime } from '../../../utils/useCurrentTime';
 import { selectHasNetwork, serverLost, serverReached } from '../connectionSlice';
 import { useSubscription } from './useSubscription';
 
-// Longer than the reconnection that follows each return to the foreground.
+// Longer than connecting takes at launch and after each return to the foreground.
 const DISCONNECT_GRACE_MS = 4000;
 
 /** Tracks whether Firestore reaches the server, and when it last did. */
@@ -15,7 +15,7 @@ export function useServerMonitor(userId) {
   const dispatch = useDispatch();
   const hasNetwork = useSelector(selectHasNetwork);
   const currentTime = useCurrentTime();
-  const [isConnected, setIsConnected] = useState(null);
+  const [isConnected, setIsConnected] = useState(false);
   useSubscription(api.subscribeToServerConnection, { userId }, setIsConnected);
 
   useEffect(() => {
@@ -25,7 +25,7 @@ export function useServerMonitor(userId) {
   }, [isConnected, hasNetwork, currentTime, dispatch]);
 
   useEffect(() => {
-    if (isConnected !== false) {
+    if (isConnected) {
       return undefined;
     }
     const timer = setTimeout(() => dispatch(serverLost()), DISCONNECT_GRACE_MS);

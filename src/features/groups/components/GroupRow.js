@@ -12,6 +12,7 @@ import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { SPACING } from '../../../theme/metrics';
 import { selectJoinRequests } from '../../members/joinRequestsSlice';
+import { selectQueuedRsvp } from '../../rsvps/rsvpQueueSlice';
 import { formatForeignTimeZone, formatSessionStart, joinDetails } from '../../sessions/sessionFormats';
 import { selectGroupSessions, selectNextSessionIds } from '../../sessions/sessionsSlice';
 import { formatGroupSummary } from '../formatGroupSummary';
@@ -36,9 +37,13 @@ function ActiveGroupRow({ group, membership, currentTime, onPress }) {
   const nextSessions = useSelector(state => selectGroupSessions(state, group.id))
     .filter(session => isSessionOpen(session, currentTime))
     .slice(0, NEXT_SESSION_COUNT);
-  const unansweredCount = nextSessions.filter(
-    session => getRsvp(session, membership.userId).status === null,
-  ).length;
+  const unansweredCount = useSelector(
+    state =>
+      nextSessions.filter(
+        session =>
+          getRsvp(session, membership.userId).status === null && !selectQueuedRsvp(state, session.id),
+      ).length,
+  );
   const isAdmin = membership.role === 'admin';
 
   return (

@@ -14,16 +14,16 @@ export function MembershipSync({ membership }) {
   const isActive = membership.status === 'active';
   const isAdmin = isActive && membership.role === 'admin';
 
-  function endMembership(reason) {
+  function purgeGroup(reason) {
     dispatch(membershipEnded({ groupId, groupName, reason: isActive ? reason : 'requestClosed' }));
   }
 
   // The query on the user's memberships can miss a removal. A document listener does not.
   useSubscription(api.subscribeToMembership, { groupId, userId }, latestMembership => {
     if (!latestMembership) {
-      endMembership('groupDeleted');
+      purgeGroup('groupDeleted');
     } else if (latestMembership.status === 'removed') {
-      endMembership(latestMembership.removalReason);
+      purgeGroup(latestMembership.removalReason);
     } else {
       dispatch(membershipsReceived([latestMembership]));
     }
@@ -33,7 +33,7 @@ export function MembershipSync({ membership }) {
     if (group && !group.deletedAt) {
       dispatch(groupReceived(group));
     } else {
-      endMembership('groupDeleted');
+      purgeGroup('groupDeleted');
     }
   });
 

@@ -19,7 +19,7 @@ function PreviewCard({ sport, groupName, width }) {
   const styles = useStyles();
   const { label, icon } = SPORTS[sport];
   return (
-    <SportCard sport={sport} courtWidth={width * 0.56} courtOverflow={0.14} style={[styles.card, { width }]}>
+    <SportCard sport={sport} courtWidth={width * 0.56} courtOverflow={0.22} style={[styles.card, { width }]}>
       <View style={[styles.cardTop, { minHeight: width * 0.31 }]}>
         <Pill tone="overlay" icon={icon} label={label} />
       </View>

@@ -5,7 +5,7 @@ import { groupSchema, SPORT_IDS } from '@courtfolk/functions/domain';
 import { useServices } from '../../../services/ServicesContext';
 import { getPhoneTimeZone } from '../../../utils/phoneTime';
 import { FormScreen } from '../../forms/FormScreen';
-import { useRequestId } from '../../forms/useRequestId';
+import { useCreateRequest } from '../../forms/useCreateRequest';
 import { useValidatedForm } from '../../forms/useValidatedForm';
 import { selectProfile } from '../../profile/profileSlice';
 import { GroupFields } from '../components/GroupFields';
@@ -14,7 +14,10 @@ const FORM_SCHEMA = groupSchema.omit(['timeZone']);
 
 export function CreateGroupScreen({ navigation }) {
   const { api } = useServices();
-  const requestId = useRequestId();
+  const createGroup = useCreateRequest(
+    request => api.createGroup({ ...request, timeZone: getPhoneTimeZone() }),
+    ({ groupId }, values) => api.updateGroup({ ...values, groupId }),
+  );
   const preferredSports = useSelector(selectProfile).sports;
   const form = useValidatedForm(FORM_SCHEMA, {
     name: '',
@@ -27,7 +30,7 @@ export function CreateGroupScreen({ navigation }) {
       title="Create group"
       submitLabel="Create group"
       form={form}
-      sendRequest={values => api.createGroup({ ...values, requestId, timeZone: getPhoneTimeZone() })}
+      sendRequest={createGroup}
       onSuccess={({ groupId }) => navigation.replace('Group', { groupId })}
     >
       <GroupFields form={form} />

@@ -1,11 +1,10 @@
-import { formatTimeZoneName, groupSchema } from '@courtfolk/functions/domain';
+import { formatTimeZoneName, groupSchema, pickChangedFields } from '@courtfolk/functions/domain';
 
 import { Field } from '../../../components/Field';
 import { Icon } from '../../../components/Icon';
 import { SelectButton } from '../../../components/SelectButton';
 import { useServices } from '../../../services/ServicesContext';
 import { FormScreen } from '../../forms/FormScreen';
-import { getChangedFields } from '../../forms/getChangedFields';
 import { useRouteResultField } from '../../forms/useRouteResultField';
 import { useValidatedForm } from '../../forms/useValidatedForm';
 import { GroupFields } from '../components/GroupFields';
@@ -22,7 +21,9 @@ export function EditGroupScreen({ navigation }) {
       title="Edit group"
       submitLabel="Save changes"
       form={form}
-      sendRequest={values => api.updateGroup({ groupId, ...getChangedFields(form, values) })}
+      sendRequest={values =>
+        api.updateGroup({ groupId, ...pickChangedFields(form.formState.defaultValues, values) })
+      }
       successMessage="Group saved."
       onSuccess={() => navigation.goBack()}
     >

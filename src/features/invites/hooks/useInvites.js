@@ -1,3 +1,4 @@
+import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
 
 import { DAY_MS } from '@courtfolk/functions/domain';
@@ -27,7 +28,7 @@ export function useInvites() {
   const activeInvites = unrevokedInvites?.filter(invite => invite.expiresAt > currentTime);
 
   function createInvite() {
-    creation.submit({ groupId: group.id });
+    creation.submit({ groupId: group.id, requestId: nanoid() });
   }
 
   function openLatestInvite() {

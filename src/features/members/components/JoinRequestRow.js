@@ -12,10 +12,10 @@ import { useApiMutation } from '../../connection/hooks/useApiMutation';
 
 export function JoinRequestRow({ request: { groupId, userId, displayName, requestedAt }, currentTime }) {
   const { api } = useServices();
-  const approval = useApiMutation(api.approveMember, {
+  const approveMutation = useApiMutation(api.approveMember, {
     getSuccessMessage: () => `${displayName} is in the group.`,
   });
-  const refusal = useApiMutation(api.declineMember, { getSuccessMessage: () => 'Request declined.' });
+  const declineMutation = useApiMutation(api.declineMember, { getSuccessMessage: () => 'Request declined.' });
 
   return (
     <Row justify="flex-end" isWrapping style={styles.row}>
@@ -34,17 +34,17 @@ export function JoinRequestRow({ request: { groupId, userId, displayName, reques
           aria-label={`Decline ${displayName}`}
           variant="secondary"
           size="small"
-          isLoading={refusal.isPending}
-          isDisabled={approval.isPending}
-          onPress={() => refusal.submit({ groupId, userId })}
+          isLoading={declineMutation.isPending}
+          isDisabled={approveMutation.isPending}
+          onPress={() => declineMutation.submit({ groupId, userId })}
         />
         <Button
           label="Approve"
           aria-label={`Approve ${displayName}`}
           size="small"
-          isLoading={approval.isPending}
-          isDisabled={refusal.isPending}
-          onPress={() => approval.submit({ groupId, userId })}
+          isLoading={approveMutation.isPending}
+          isDisabled={declineMutation.isPending}
+          onPress={() => approveMutation.submit({ groupId, userId })}
         />
       </Row>
     </Row>

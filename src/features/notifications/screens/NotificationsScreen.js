@@ -21,16 +21,16 @@ import { getNotificationIcon } from '../getNotificationIcon';
 import { useNotificationList } from '../hooks/useNotificationList';
 import { useOpenNotification } from '../hooks/useOpenNotification';
 
-function MarkAllReadButton({ notifications }) {
+function MarkAllReadButton() {
   const { api } = useServices();
   const userId = useSelector(selectUserId);
-  const markRead = useApiMutation(api.markNotificationsRead);
+  const markRead = useApiMutation(api.markAllNotificationsRead);
   return (
     <IconButton
       icon="check-all"
       label="Mark all as read"
       isLoading={markRead.isPending}
-      onPress={() => markRead.submit({ userId, notificationIds: notifications.map(({ id }) => id) })}
+      onPress={() => markRead.submit({ userId })}
     />
   );
 }
@@ -86,10 +86,7 @@ export function NotificationsScreen({ navigation }) {
   const readNotifications = notifications.filter(({ readAt }) => readAt !== null);
   return (
     <Screen>
-      <ScreenHeader
-        title="Notifications"
-        action={unreadNotifications.length > 0 && <MarkAllReadButton notifications={unreadNotifications} />}
-      />
+      <ScreenHeader title="Notifications" action={unreadNotifications.length > 0 && <MarkAllReadButton />} />
       <SectionList
         ListHeaderComponent={OfflineBanner}
         sections={[buildSection('New', unreadNotifications), buildSection('Earlier', readNotifications)]}

@@ -4,16 +4,17 @@ import { useSelector } from 'react-redux';
 
 import { formatOnMyWayMessage, LATE_MINUTES_OPTIONS } from '@courtfolk/functions/domain';
 
+import { SafetyNotice } from './SafetyNotice';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { OptionPicker } from '../../../components/OptionPicker';
 import { PickerSelect } from '../../../components/PickerSelect';
 import { Sheet } from '../../../components/Sheet';
+import { removeRetryToasts } from '../../../components/toasts';
 import { useServices } from '../../../services/ServicesContext';
 import { useApiMutation } from '../../connection/hooks/useApiMutation';
 import { selectProfile } from '../../profile/profileSlice';
-import { SafetyNotice } from './SafetyNotice';
 
 const LATENESS_OPTIONS = LATE_MINUTES_OPTIONS.map(value => ({
   value,
@@ -24,15 +25,21 @@ export function OnMyWaySheet({ sessionId, initialLateMinutes, onClose }) {
   const { api } = useServices();
   const { displayName } = useSelector(selectProfile);
   const [lateMinutes, setLateMinutes] = useState(initialLateMinutes);
-  const notice = useApiMutation(api.sendOnMyWay, {
+  const sendMutation = useApiMutation(api.sendOnMyWay, {
     getSuccessMessage: () => "The group knows you're on your way.",
     onSuccess: onClose,
   });
+
+  function changeLateness(nextLateMinutes) {
+    removeRetryToasts();
+    setLateMinutes(nextLateMinutes);
+  }
+
   const pickerProps = {
     label: 'Lateness',
     options: LATENESS_OPTIONS,
     value: lateMinutes,
-    onChange: setLateMinutes,
+    onChange: changeLateness,
   };
 
   return (
@@ -49,8 +56,8 @@ export function OnMyWaySheet({ sessionId, initialLateMinutes, onClose }) {
       />
       <Button
         label="Let the group know"
-        isLoading={notice.isPending}
-        onPress={() => notice.submit({ sessionId, lateMinutes })}
+        isLoading={sendMutation.isPending}
+        onPress={() => sendMutation.submit({ sessionId, lateMinutes })}
       />
       <SafetyNotice />
     </Sheet>

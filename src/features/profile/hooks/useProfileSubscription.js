@@ -14,7 +14,7 @@ export function useProfileSubscription() {
   const signOut = useDeletedAccountSignOut();
 
   return useSubscription(api.subscribeToProfile, { userId }, profile => {
-    if (profile && !profile.deletedAt) {
+    if (profile) {
       dispatch(profileReceived(profile));
     } else {
       signOut();

@@ -65,7 +65,7 @@ export function useAttendeeSections(session, currentTime) {
           userId={id}
           subtitle={formatAnswerTime(id)}
           waitlistPosition={isNumbered ? index + 1 : null}
-          isSessionOpen={isOpen}
+          showsLateness={isOpen}
         />
       ),
     }));

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { REQUEST_SCHEMAS } from '@courtfolk/functions/domain';
+import { pickChangedFields, REQUEST_SCHEMAS } from '@courtfolk/functions/domain';
 
 import { useServices } from '../../../services/ServicesContext';
 import { FormScreen } from '../../forms/FormScreen';
-import { getChangedFields } from '../../forms/getChangedFields';
 import { useValidatedForm } from '../../forms/useValidatedForm';
 import { VenuesGate } from '../../venues/components/VenuesGate';
 import { SeriesScopeField } from '../components/form/SeriesScopeField';
@@ -17,6 +16,7 @@ function EditSessionForm({ navigation, route, venues }) {
   const { sessionId } = route.params;
   const { api } = useServices();
   const session = useSelector(state => selectSession(state, sessionId));
+  // The values that the form opened with. Another member's edit must not count as this user's change.
   const [{ venueId, localStartDateTime, durationMin, capacity, note }] = useState(session);
 
   function findEditErrors(values) {
@@ -32,14 +32,24 @@ function EditSessionForm({ navigation, route, venues }) {
     findEditErrors,
   );
 
+  // Only changed fields are sent, so saving now would copy nothing to the later weeks.
+  const isOnlyScopeChanged = Object.keys(form.formState.dirtyFields).join() === 'scope';
+
   return (
     <FormScreen
       title="Edit session"
       submitLabel="Save changes"
-      footerNote="A new time or venue notifies everyone In or Maybe."
+      canSubmit={!isOnlyScopeChanged}
+      footerNote={
+        isOnlyScopeChanged
+          ? 'Later weeks get only what you change here.'
+          : 'A new time or venue notifies everyone In or Maybe.'
+      }
       form={form}
       fieldsByErrorCode={SESSION_FIELDS_BY_ERROR_CODE}
-      sendRequest={values => api.updateSession({ sessionId, ...getChangedFields(form, values) })}
+      sendRequest={values =>
+        api.updateSession({ sessionId, ...pickChangedFields(form.formState.defaultValues, values) })
+      }
       successMessage="Session saved."
       onSuccess={() => navigation.goBack()}
     >

@@ -2,9 +2,10 @@ import { useSelector } from 'react-redux';
 
 import { DEFAULT_DURATION_MIN, formatCount, sessionSchema } from '@courtfolk/functions/domain';
 
+import { showProtectedErrorToast } from '../../../components/toasts';
 import { useServices } from '../../../services/ServicesContext';
 import { FormScreen } from '../../forms/FormScreen';
-import { useRequestId } from '../../forms/useRequestId';
+import { useCreateRequest } from '../../forms/useCreateRequest';
 import { useValidatedForm } from '../../forms/useValidatedForm';
 import { useGroup } from '../../groups/GroupContext';
 import { VenuesGate } from '../../venues/components/VenuesGate';
@@ -42,12 +43,24 @@ function getDefaultValues({ venues, templateSession, timeZone }) {
 function ProposeSessionForm({ navigation, route, venues }) {
   const { api } = useServices();
   const { id: groupId, timeZone, memberCount } = useGroup().group;
-  const requestId = useRequestId();
   const templateSession = useSelector(state => selectSession(state, route.params.templateSessionId));
   const form = useValidatedForm(
     sessionSchema,
     getDefaultValues({ venues, templateSession, timeZone }),
     values => findStartErrors(values.localStartDateTime, timeZone),
+  );
+
+  async function updateCreatedSessions({ sessionId, sessionIds }, { weekCount, ...fields }) {
+    await api.updateSession({ ...fields, sessionId, scope: 'following' });
+    if (sessionIds.length !== weekCount) {
+      showProtectedErrorToast(
+        `Your first try had gone through, so this runs for ${formatCount(sessionIds.length, 'week')}.`,
+      );
+    }
+  }
+  const createSession = useCreateRequest(
+    request => api.createSession({ ...request, groupId }),
+    updateCreatedSessions,
   );
 
   return (
@@ -57,7 +70,7 @@ function ProposeSessionForm({ navigation, route, venues }) {
       footerNote={memberCount > 1 && `${formatCount(memberCount - 1, 'member')} will be notified.`}
       form={form}
       fieldsByErrorCode={SESSION_FIELDS_BY_ERROR_CODE}
-      sendRequest={values => api.createSession({ ...values, groupId, requestId })}
+      sendRequest={createSession}
       onSuccess={({ sessionId }) => navigation.replace('Session', { groupId, sessionId })}
     >
       <SessionFields control={form.control} venues={venues} timeZone={timeZone}>

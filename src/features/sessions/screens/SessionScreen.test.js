@@ -1,6 +1,7 @@
-import { HOUR_MS, MINUTE_MS } from '@courtfolk/functions/domain';
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+
+import { HOUR_MS, MINUTE_MS } from '@courtfolk/functions/domain';
 
 import {
   advanceTime,
@@ -199,4 +200,10 @@ describe('sharing', () => {
       base64Content: 'QkVHSU4=',
     });
   });
+});
+
+test('a long note goes below the RSVP buttons', async () => {
+  await launchOnSession({ note: 'x'.repeat(500) });
+
+  expect(getTexts(/^(I'm In|Harbour Club)$/)).toEqual(["I'm In", 'Harbour Club']);
 });

@@ -2,7 +2,7 @@ import { venueSchema } from '@courtfolk/functions/domain';
 
 import { useServices } from '../../../services/ServicesContext';
 import { FormScreen } from '../../forms/FormScreen';
-import { useRequestId } from '../../forms/useRequestId';
+import { useCreateRequest } from '../../forms/useCreateRequest';
 import { useValidatedForm } from '../../forms/useValidatedForm';
 import { VenueFields } from '../components/VenueFields';
 
@@ -10,7 +10,10 @@ import { VenueFields } from '../components/VenueFields';
 export function AddVenueScreen({ navigation, route }) {
   const { groupId, resultRouteName } = route.params;
   const { api } = useServices();
-  const requestId = useRequestId();
+  const createVenue = useCreateRequest(
+    request => api.createVenue({ ...request, groupId }),
+    ({ venueId }, values) => api.updateVenue({ ...values, venueId }),
+  );
   const form = useValidatedForm(venueSchema, { name: '', address: '', notes: '' });
 
   function closeScreen({ venueId }) {
@@ -26,7 +29,7 @@ export function AddVenueScreen({ navigation, route }) {
       title="Add venue"
       submitLabel="Save venue"
       form={form}
-      sendRequest={values => api.createVenue({ ...values, groupId, requestId })}
+      sendRequest={createVenue}
       onSuccess={closeScreen}
     >
       <VenueFields form={form} autoFocus />

@@ -1,8 +1,7 @@
-import { venueSchema } from '@courtfolk/functions/domain';
+import { pickChangedFields, venueSchema } from '@courtfolk/functions/domain';
 
 import { useServices } from '../../../services/ServicesContext';
 import { FormScreen } from '../../forms/FormScreen';
-import { getChangedFields } from '../../forms/getChangedFields';
 import { useValidatedForm } from '../../forms/useValidatedForm';
 import { VenueFields } from '../components/VenueFields';
 
@@ -17,7 +16,9 @@ export function EditVenueScreen({ navigation, route }) {
       submitLabel="Save venue"
       footerNote="Upcoming sessions here will show the changes."
       form={form}
-      sendRequest={values => api.updateVenue({ venueId, ...getChangedFields(form, values) })}
+      sendRequest={values =>
+        api.updateVenue({ venueId, ...pickChangedFields(form.formState.defaultValues, values) })
+      }
       successMessage="Venue saved."
       onSuccess={() => navigation.goBack()}
     >

@@ -14,11 +14,11 @@ function LatenessPill({ lateMinutes }) {
   );
 }
 
-function UnmemoizedAttendeeRow({ groupId, sessionId, userId, subtitle, waitlistPosition, isSessionOpen }) {
+function UnmemoizedAttendeeRow({ groupId, sessionId, userId, subtitle, waitlistPosition, showsLateness }) {
   const displayName = useSelector(state => selectMemberNames(state, groupId)?.[userId]);
   const onMyWay = useSelector(state => selectOnMyWay(state, sessionId, userId));
   const positionPill = waitlistPosition && <Pill tone="info" label={`#${waitlistPosition}`} />;
-  const latenessPill = isSessionOpen && onMyWay && <LatenessPill lateMinutes={onMyWay.lateMinutes} />;
+  const latenessPill = showsLateness && onMyWay && <LatenessPill lateMinutes={onMyWay.lateMinutes} />;
   return (
     <PlayerRow
       userId={userId}

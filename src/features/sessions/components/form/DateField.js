@@ -2,16 +2,16 @@ import { useState } from 'react';
 
 import { addLocalDays, getLatestStartTime, getLocalDate, getLocalTime } from '@courtfolk/functions/domain';
 
+import { DateStrip } from './DateStrip';
 import { Field } from '../../../../components/Field';
 import { TextButton } from '../../../../components/TextButton';
 import { useServices } from '../../../../services/ServicesContext';
 import { formatLocalDateTime } from '../../../../utils/dateFormats';
 import { convertToPhoneDateTime, parsePhoneDateTime } from '../../../../utils/phoneTime';
 import { useCurrentTime } from '../../../../utils/useCurrentTime';
-import { DateStrip } from './DateStrip';
 
 /** Changes the date of the local date-time `value`, from a strip of days or the platform's calendar. */
-export function DateField({ value, isPhoneOnCourtTime, onChange }) {
+export function DateField({ value, isInCourtTimeZone, onChange }) {
   const { DateTimePicker } = useServices();
   const currentTime = useCurrentTime();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -19,7 +19,7 @@ export function DateField({ value, isPhoneOnCourtTime, onChange }) {
   const [pickCount, setPickCount] = useState(0);
   const phoneDateTime = convertToPhoneDateTime(currentTime);
   // At a court in another zone it can still be yesterday.
-  const earliestDateTime = isPhoneOnCourtTime ? phoneDateTime : addLocalDays(phoneDateTime, -1);
+  const earliestDateTime = isInCourtTimeZone ? phoneDateTime : addLocalDays(phoneDateTime, -1);
 
   function confirmDate(date) {
     setIsPickerOpen(false);
@@ -42,7 +42,7 @@ export function DateField({ value, isPhoneOnCourtTime, onChange }) {
         key={pickCount}
         value={value}
         earliestDateTime={earliestDateTime}
-        todayDateTime={isPhoneOnCourtTime ? phoneDateTime : null}
+        todayDateTime={isInCourtTimeZone ? phoneDateTime : null}
         onChange={onChange}
       />
       {isPickerOpen && (

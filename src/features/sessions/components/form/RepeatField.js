@@ -1,11 +1,10 @@
 import { useWatch } from 'react-hook-form';
 
-import { sessionSchema } from '@courtfolk/functions/domain';
+import { addLocalWeeks, sessionSchema } from '@courtfolk/functions/domain';
 
+import { NumberChoiceField } from './NumberChoiceField';
 import { formatLocalDateTime } from '../../../../utils/dateFormats';
 import { useValidValue } from '../../../forms/useValidValue';
-import { addLocalWeeks } from '../../sessionFormRules';
-import { NumberChoiceField } from './NumberChoiceField';
 
 const WEEK_COUNT_OPTIONS = [
   { value: 1, label: 'Just once' },

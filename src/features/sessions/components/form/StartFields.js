@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 
 import { formatTimeZoneName, getLocalDate, getLocalTime, sessionFields } from '@courtfolk/functions/domain';
 
+import { DateField } from './DateField';
 import { Field } from '../../../../components/Field';
 import { Icon } from '../../../../components/Icon';
 import { SelectButton } from '../../../../components/SelectButton';
@@ -11,7 +12,6 @@ import { formatLocalDateTime } from '../../../../utils/dateFormats';
 import { convertToPhoneDateTime, isPhoneInTimeZone, parsePhoneDateTime } from '../../../../utils/phoneTime';
 import { useValidValue } from '../../../forms/useValidValue';
 import { estimateLocalEnd } from '../../sessionFormRules';
-import { DateField } from './DateField';
 
 // The time picker works on a day without a clock change, so that the phone's zone cannot skip a court time.
 // It is in the future, because Hermes and the native pickers disagree about past UTC offsets.
@@ -23,7 +23,7 @@ export function StartFields({ control, timeZone }) {
   const { field, fieldState } = useController({ control, name: 'localStartDateTime' });
   const durationMin = useValidValue(control, 'durationMin', sessionFields.durationMin);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const isPhoneOnCourtTime = isPhoneInTimeZone(timeZone);
+  const isInCourtTimeZone = isPhoneInTimeZone(timeZone);
 
   function confirmTime(date) {
     setIsPickerOpen(false);
@@ -32,10 +32,10 @@ export function StartFields({ control, timeZone }) {
 
   return (
     <>
-      <DateField value={field.value} isPhoneOnCourtTime={isPhoneOnCourtTime} onChange={field.onChange} />
+      <DateField value={field.value} isInCourtTimeZone={isInCourtTimeZone} onChange={field.onChange} />
       <Field
         label="Start time"
-        hint={!isPhoneOnCourtTime && formatTimeZoneName(timeZone)}
+        hint={!isInCourtTimeZone && formatTimeZoneName(timeZone)}
         errorMessage={fieldState.error?.message}
       >
         <SelectButton
