@@ -52,6 +52,8 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: TEST_TIMEOUT_MS,
+  // A worker retains memory from each test file, so it is restarted above this size.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createNodeProject('domain', 'functions/**/*.test.js'),
     createNodeProject('functions', 'test/functions/**/*.test.js'),
