@@ -4,8 +4,8 @@ import { connectFunctionsEmulator } from 'firebase/functions';
 
 import { FUNCTIONS_REGION } from '@courtfolk/functions/domain';
 
-import { DEV_PROJECT_ID, EMULATOR_PORTS } from './devConfig.mjs';
 import { createFirebaseClients } from '../src/api/createFirebaseClients';
+import { DEV_PROJECT_ID, EMULATOR_PORTS } from './devConfig.mjs';
 
 /** Returns Firebase clients connected to the emulators on `host`, and the emulated invite page's URL. */
 export function createEmulatorServices({ host, authPersistence }) {

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import { auth, firestore } from './functions/adminClients.mjs';
-import { createDevFunctions } from './functions/createDevFunctions.mjs';
 import { findOrCreateUser } from '../functions/src/auth/findOrCreateUser.js';
 import { publishTerms } from '../functions/src/terms/publishTerms.js';
+import { auth, firestore } from './functions/adminClients.mjs';
+import { createDevFunctions } from './functions/createDevFunctions.mjs';
 
 const TERMS_URL = new URL('../TERMS.md', import.meta.url);
 

@@ -1,10 +1,10 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../functions/domain/index.js';
+import { convertToLocalDateTime } from '../../functions/src/sessions/timeZoneConversion.js';
+import { firestore } from '../functions/adminClients.mjs';
 import { buildSampleSessions } from './buildSampleSessions.mjs';
 import { runAtTime, runWithoutTriggers } from './pastRequests.mjs';
 import { SAMPLE_GROUPS } from './sampleGroups.mjs';
 import { getSampleEmail, SAMPLE_USER_NAMES } from './sampleUsers.mjs';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../functions/domain/index.js';
-import { convertToLocalDateTime } from '../../functions/src/sessions/timeZoneConversion.js';
-import { firestore } from '../functions/adminClients.mjs';
 
 const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
 

@@ -1,10 +1,10 @@
 import { useRef } from 'react';
 
+import { fetchEmails, fetchPushes } from '../../devApiClient.mjs';
 import { PhoneSection } from './PhoneSection';
 import { EmailRecord, PushRecord, SystemRequestRecord } from './records';
 import { RecordSection } from './RecordSection';
 import { SignInSection } from './SignInSection';
-import { fetchEmails, fetchPushes } from '../../devApiClient.mjs';
 
 const APP_PATH = '/app.html';
 

@@ -5,13 +5,13 @@ import { browserLocalPersistence, signInWithCustomToken } from 'firebase/auth';
 import { terminate } from 'firebase/firestore';
 import { createRoot } from 'react-dom/client';
 
-import { createFakePhone } from './createFakePhone';
-import { PhoneSafeAreaProvider } from './PhoneSafeAreaProvider';
 import { App } from '../../../App';
 import { createApi } from '../../../src/api/createApi';
 import { createPushService } from '../../../src/services/createPushService';
 import { createEmulatorServices } from '../../connectEmulators';
 import { LOOPBACK_HOST } from '../../devConfig.mjs';
+import { createFakePhone } from './createFakePhone';
+import { PhoneSafeAreaProvider } from './PhoneSafeAreaProvider';
 
 /** The query parameter `link` is the launch link, and `signInToken` starts a fresh install as that user. */
 async function launchApp() {

@@ -1,6 +1,6 @@
-import { createScreenQueries } from './createScreenQueries.mjs';
 import { createSignInToken } from '../../../dev/devApiClient.mjs';
 import { LOOPBACK_HOST } from '../../../dev/devConfig.mjs';
+import { createScreenQueries } from './createScreenQueries.mjs';
 
 /** Warnings from react-native-web about props that libraries pass and that phones support. */
 const PREVIEW_WARNING_PATTERNS = [/props\.pointerEvents is deprecated/];

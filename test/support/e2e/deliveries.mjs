@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { firestore } from './testData.mjs';
 import { fetchEmails, fetchPushes } from '../../../dev/devApiClient.mjs';
+import { firestore } from './testData.mjs';
 
 async function readDeviceIds(user) {
   const { docs } = await firestore.collection('devices').where('userId', '==', user.id).get();

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
 
-import { TEST_TIME_ZONE } from './browserOptions.mjs';
 import { createInProcessBackend } from '../../../dev/createInProcessBackend.mjs';
 import { firestore } from '../../../dev/functions/adminClients.mjs';
 import {
@@ -14,6 +13,7 @@ import {
   MINUTE_MS,
 } from '../../../functions/domain/index.js';
 import { convertToLocalDateTime } from '../../../functions/src/sessions/timeZoneConversion.js';
+import { TEST_TIME_ZONE } from './browserOptions.mjs';
 
 export { firestore };
 
