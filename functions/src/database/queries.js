@@ -23,8 +23,12 @@ export function queryJoinRequests({ firestore }, groupId) {
   return firestore.collection('memberships').where('groupId', '==', groupId).where('status', '==', 'pending');
 }
 
-export function queryAdminMemberships(context, groupId) {
-  return queryActiveMemberships(context, groupId).where('role', '==', 'admin');
+export function queryAdminMemberships({ firestore }, groupIds) {
+  return firestore
+    .collection('memberships')
+    .where('groupId', 'in', groupIds)
+    .where('status', '==', 'active')
+    .where('role', '==', 'admin');
 }
 
 export function queryActiveInvites({ firestore, currentTime }, groupId) {

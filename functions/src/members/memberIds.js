@@ -16,7 +16,7 @@ export function readRequesterIds(context, groupId) {
 }
 
 export function readAdminIds(context, groupId) {
-  return readUserIds(context, queryAdminMemberships(context, groupId));
+  return readUserIds(context, queryAdminMemberships(context, [groupId]));
 }
 
 export async function filterActiveMemberIds(context, groupId, userIds) {

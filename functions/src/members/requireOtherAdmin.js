@@ -1,18 +1,23 @@
 import { createRejection } from '../callables/createRejection.js';
-import { readDocument } from '../database/reads.js';
+import { queryAdminMemberships } from '../database/queries.js';
+import { MAX_IN_FILTER_VALUES } from '../database/queryLimits.js';
+import { readDocuments, readQuery } from '../database/reads.js';
 import { getGroupRef } from '../database/references.js';
 import { isGroupAvailable } from '../groups/groupAccess.js';
-import { readAdminIds } from './memberIds.js';
+import { splitIntoChunks } from '../utils/splitIntoChunks.js';
 
-async function isLastAdmin(context, { groupId, role }) {
-  if (role !== 'admin') {
-    return false;
-  }
-  const [group, adminIds] = await Promise.all([
-    readDocument(context, getGroupRef(context, groupId)),
-    readAdminIds(context, groupId),
+/** Returns the `groupIds` whose group is available and has exactly one admin. */
+async function filterSingleAdminGroupIds(context, groupIds) {
+  const groupRefs = groupIds.map(groupId => getGroupRef(context, groupId));
+  const [groups, ...adminLists] = await Promise.all([
+    readDocuments(context, groupRefs),
+    ...splitIntoChunks(groupIds, MAX_IN_FILTER_VALUES).map(chunk =>
+      readQuery(context, queryAdminMemberships(context, chunk)),
+    ),
   ]);
-  return isGroupAvailable(group) && adminIds.length === 1;
+  const admins = adminLists.flat();
+  const countAdmins = group => admins.filter(({ groupId }) => groupId === group.id).length;
+  return groups.filter(group => isGroupAvailable(group) && countAdmins(group) === 1).map(({ id }) => id);
 }
 
 /**
@@ -20,10 +25,8 @@ async function isLastAdmin(context, { groupId, role }) {
  * admins' memberships, so it conflicts with a concurrent one that demotes or removes them.
  */
 export async function requireOtherAdmin(context, memberships) {
-  const lastAdminFlags = await Promise.all(memberships.map(membership => isLastAdmin(context, membership)));
-  const groupIds = memberships
-    .filter((membership, index) => lastAdminFlags[index])
-    .map(({ groupId }) => groupId);
+  const adminGroupIds = memberships.filter(({ role }) => role === 'admin').map(({ groupId }) => groupId);
+  const groupIds = await filterSingleAdminGroupIds(context, adminGroupIds);
   if (groupIds.length > 0) {
     throw createRejection('last-admin', `groups [${groupIds.join(', ')}] would have no admin`, { groupIds });
   }

@@ -1,15 +1,14 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { isPushEnabled } from '../../domain/index.js';
+import { MAX_IN_FILTER_VALUES } from '../database/queryLimits.js';
 import { splitIntoChunks } from '../utils/splitIntoChunks.js';
 
-// The most values that Firestore accepts in an `in` filter.
-const USERS_PER_QUERY = 30;
-const USERS_PER_SEND = 8 * USERS_PER_QUERY;
+const USERS_PER_SEND = 8 * MAX_IN_FILTER_VALUES;
 
 async function readDeviceIds(firestore, userIds) {
   const snapshots = await Promise.all(
-    splitIntoChunks(userIds, USERS_PER_QUERY).map(chunk =>
+    splitIntoChunks(userIds, MAX_IN_FILTER_VALUES).map(chunk =>
       firestore.collection('devices').where('userId', 'in', chunk).select().get(),
     ),
   );
