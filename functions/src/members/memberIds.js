@@ -1,6 +1,6 @@
-import { readMemberships } from './membershipReads.js';
 import { queryActiveMemberships, queryAdminMemberships, queryJoinRequests } from '../database/queries.js';
 import { readQuery } from '../database/reads.js';
+import { readMemberships } from './membershipReads.js';
 
 async function readUserIds(context, membershipsQuery) {
   const memberships = await readQuery(context, membershipsQuery.select('userId'));
