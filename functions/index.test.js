@@ -1,6 +1,6 @@
 import { REQUEST_SCHEMAS } from './domain/index.js';
-import * as deployedFunctions from './index.js';
 import { createFunctions } from './src/createFunctions.js';
+import * as deployedFunctions from './index.js';
 
 test('exports every function that createFunctions defines', () => {
   expect(Object.keys(deployedFunctions).sort()).toEqual(Object.keys(createFunctions({})).sort());

@@ -1,7 +1,7 @@
-import { waitForStableDocument } from './waitForStableDocument.mjs';
 import { auditControls } from '../../test/support/e2e/auditControls.mjs';
 import { PHONE_CONTEXT_OPTIONS, TEST_TIME_ZONE } from '../../test/support/e2e/browserOptions.mjs';
 import { createPhone } from '../../test/support/e2e/createPhone.mjs';
+import { waitForStableDocument } from './waitForStableDocument.mjs';
 
 async function openPhone(browser, { viewport = PHONE_CONTEXT_OPTIONS.viewport, timeZone = TEST_TIME_ZONE }) {
   const context = await browser.newContext({

@@ -5,11 +5,11 @@ import path from 'node:path';
 import { chromium } from '@playwright/test';
 import pMap from 'p-map';
 
+import { splitIntoChunks } from '../../functions/src/utils/splitIntoChunks.js';
+import { getChromiumLaunchOptions } from '../../test/support/e2e/browserOptions.mjs';
 import { captureFlow } from './captureFlow.mjs';
 import { COLUMN_COUNT, renderContactSheet, renderReadmeStrip } from './contactSheets.mjs';
 import { README_SHEET } from './sheets/readmeSheet.mjs';
-import { splitIntoChunks } from '../../functions/src/utils/splitIntoChunks.js';
-import { getChromiumLaunchOptions } from '../../test/support/e2e/browserOptions.mjs';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const README_IMAGE_PATH = 'docs/images/screens.png';

@@ -1,4 +1,3 @@
-import { addJoinRequests, promoteToAdmin } from './fixtures.mjs';
 import { MAX_CAPACITY, MINUTE_MS, TEXT_LIMITS } from '../../functions/domain/index.js';
 import {
   backend,
@@ -6,6 +5,7 @@ import {
   createTestSession,
   createTestVenue,
 } from '../../test/support/e2e/testData.mjs';
+import { addJoinRequests, promoteToAdmin } from './fixtures.mjs';
 
 /** Returns a text at its length limit for each field of TEXT_LIMITS, by repeating the field's phrase. */
 function buildLongestTexts(defaultPhrase, phrasesByField = {}) {

@@ -1,3 +1,4 @@
+import { SetupError } from '../../dev/servers/SetupError.mjs';
 import { ACCOUNT_SHEET } from './sheets/accountSheet.mjs';
 import { FEEDBACK_STATES_SHEET } from './sheets/feedbackStatesSheet.mjs';
 import { FORM_STATES_SHEET } from './sheets/formStatesSheet.mjs';
@@ -12,7 +13,6 @@ import { SESSIONS_SHEET } from './sheets/sessionsSheet.mjs';
 import { SESSION_STATES_SHEET } from './sheets/sessionStatesSheet.mjs';
 import { SPORTS_SHEET } from './sheets/sportsSheet.mjs';
 import { VENUES_SHEET } from './sheets/venuesSheet.mjs';
-import { SetupError } from '../../dev/servers/SetupError.mjs';
 
 /**
  * A sheet is `{ name, colorSchemes, viewport, flows }`. The default `viewport` is 390 points wide.

@@ -9,8 +9,8 @@ import {
   writeBatch,
 } from 'firebase/firestore';
 
-import { REQUEST_TIMEOUT_MS } from './requestTimeout';
 import { applyTimeout } from '../utils/applyTimeout';
+import { REQUEST_TIMEOUT_MS } from './requestTimeout';
 
 /** Writes to the user's own documents. Each has a timeout, because offline it would stay pending. */
 export function createDocumentWrites(firestore) {

@@ -1,7 +1,7 @@
 import { REQUEST_SCHEMAS } from '@courtfolk/functions/domain';
 
-import { getErrorCodeMessage, getErrorMessage, isRetryableError } from './errorMessages';
 import { STATUS_BY_ERROR_CODE } from '../../functions/src/callables/statusByErrorCode';
+import { getErrorCodeMessage, getErrorMessage, isRetryableError } from './errorMessages';
 
 const FALLBACK_MESSAGE = "That didn't work. Update Courtfolk and try again.";
 

@@ -3,15 +3,15 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
+import { createStylesHook } from '../theme/createStylesHook';
+import { ANIMATION_DURATION_MS, SPACING } from '../theme/metrics';
+import { forceLeftToRight } from '../utils/forceLeftToRight';
+import { useKeyboardHeight } from '../utils/useKeyboardHeight';
 import { Banner } from './Banner';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
 import { hideToast, removeAllToasts } from './toasts';
-import { createStylesHook } from '../theme/createStylesHook';
-import { ANIMATION_DURATION_MS, SPACING } from '../theme/metrics';
-import { forceLeftToRight } from '../utils/forceLeftToRight';
-import { useKeyboardHeight } from '../utils/useKeyboardHeight';
 
 // Clears a tab bar with a floating button, and a footer with two buttons.
 const BOTTOM_OFFSET = 136;

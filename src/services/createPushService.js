@@ -1,5 +1,4 @@
 import { collection, deleteDoc, doc, onSnapshot, query, setDoc, where } from 'firebase/firestore';
-import { Platform } from 'react-native';
 
 function getStorageKey(userId) {
   return `pushDeviceId:${userId}`;
@@ -9,7 +8,7 @@ function getStorageKey(userId) {
  * The PushService without a vendor. It receives what the server's PushSender writes to
  * `devices/{deviceId}/messages`, and therefore works only while the app runs.
  */
-export function createPushService({ firebaseClients: { auth, firestore }, storage }) {
+export function createPushService({ firebaseClients: { auth, firestore }, storage, platform }) {
   const handlers = new Set();
   let stopListening = null;
 
@@ -43,7 +42,7 @@ export function createPushService({ firebaseClients: { auth, firestore }, storag
       const messages = query(collection(devices, deviceId, 'messages'), where('userId', '==', userId));
       stopListening ??= onSnapshot(messages, deliverMessages, endListener);
       try {
-        await setDoc(doc(devices, deviceId), { userId, pushInterestIds: [deviceId], platform: Platform.OS });
+        await setDoc(doc(devices, deviceId), { userId, pushInterestIds: [deviceId], platform });
       } catch (error) {
         endListener();
         throw error;

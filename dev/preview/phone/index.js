@@ -36,7 +36,7 @@ async function launchApp() {
     api: createApi(firebaseClients),
     storage,
     inviteBaseUrl,
-    pushService: createPushService({ firebaseClients, storage }),
+    pushService: createPushService({ firebaseClients, storage, platform: 'preview' }),
   };
   window.phoneControls = phone.controls;
   createRoot(document.getElementById('root')).render(

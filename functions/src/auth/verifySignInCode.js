@@ -1,12 +1,12 @@
 import { timingSafeEqual } from 'node:crypto';
 
-import { findOrCreateUser } from './findOrCreateUser.js';
-import { hashSignInCode } from './hashSignInCode.js';
 import { MAX_SIGN_IN_ATTEMPTS } from '../../domain/index.js';
 import { createRejection } from '../callables/createRejection.js';
 import { readDocument } from '../database/reads.js';
 import { getSignInCodeRef } from '../database/references.js';
 import { runTransaction } from '../database/runTransaction.js';
+import { findOrCreateUser } from './findOrCreateUser.js';
+import { hashSignInCode } from './hashSignInCode.js';
 
 /** Returns the rejection of an incorrect code instead of throwing it, so that the attempt is committed. */
 async function consumeSignInCode(context, { email, code }) {

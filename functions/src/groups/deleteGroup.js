@@ -1,6 +1,6 @@
-import { requireGroupAdmin } from './groupAccess.js';
 import { readActiveMemberIds, readRequesterIds } from '../members/memberIds.js';
 import { enqueueEvent } from '../outbox/enqueueEvent.js';
+import { requireGroupAdmin } from './groupAccess.js';
 
 /** Revokes access at once. cleanUpDeletedGroup deletes the documents. */
 export async function deleteGroup(context, { groupId }) {

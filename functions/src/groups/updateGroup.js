@@ -1,7 +1,7 @@
-import { assertTimeZoneExists } from './assertTimeZoneExists.js';
-import { requireGroupAdmin } from './groupAccess.js';
 import { pickChangedFields } from '../../domain/index.js';
 import { readQuery } from '../database/reads.js';
+import { assertTimeZoneExists } from './assertTimeZoneExists.js';
+import { requireGroupAdmin } from './groupAccess.js';
 
 export async function updateGroup(context, { groupId, ...fields }) {
   const { firestore, transaction } = context;

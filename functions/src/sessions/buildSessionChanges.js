@@ -1,7 +1,7 @@
-import { buildEndFields, buildStartFields, resolveStartTime } from './sessionSchedule.js';
 import { applyCapacity, isCapacityAllowed, MINUTE_MS, pickChangedFields } from '../../domain/index.js';
 import { createRejection } from '../callables/createRejection.js';
 import { buildVenueSummary } from '../venues/buildVenueSummary.js';
+import { buildEndFields, buildStartFields, resolveStartTime } from './sessionSchedule.js';
 
 function deriveScheduleChanges(session, changes, currentTime) {
   const { localStartDateTime, durationMin, timeZone } = { ...session, ...changes };

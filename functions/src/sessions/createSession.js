@@ -1,5 +1,3 @@
-import { buildEndFields, buildStartFields, resolveStartTime } from './sessionSchedule.js';
-import { readSeries } from './sessionSeries.js';
 import { addLocalWeeks, createEmptyAttendance, MAX_UPCOMING_SESSIONS_PER_GROUP } from '../../domain/index.js';
 import { createRejection } from '../callables/createRejection.js';
 import { deriveDocumentId } from '../database/deriveDocumentId.js';
@@ -10,6 +8,8 @@ import { requireGroupMember } from '../groups/groupAccess.js';
 import { enqueueEvent } from '../outbox/enqueueEvent.js';
 import { buildVenueSummary } from '../venues/buildVenueSummary.js';
 import { requireGroupVenue } from '../venues/venueAccess.js';
+import { buildEndFields, buildStartFields, resolveStartTime } from './sessionSchedule.js';
+import { readSeries } from './sessionSeries.js';
 
 async function enforceSessionLimit(context, groupId, addedSessionCount) {
   const sessionCount =

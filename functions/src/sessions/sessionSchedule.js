@@ -1,6 +1,6 @@
-import { convertToInstant, convertToLocalDateTime } from './timeZoneConversion.js';
 import { getReminderTime, getStartErrorCode, MINUTE_MS } from '../../domain/index.js';
 import { createRejection } from '../callables/createRejection.js';
+import { convertToInstant, convertToLocalDateTime } from './timeZoneConversion.js';
 
 /** Returns the instant of `localStartDateTime`, or rejects if a session cannot start then. */
 export function resolveStartTime(localStartDateTime, timeZone, currentTime) {

@@ -1,11 +1,11 @@
-import { buildVenueSummary } from './buildVenueSummary.js';
-import { requireVenue } from './venueAccess.js';
 import { canEditVenue, pickChangedFields } from '../../domain/index.js';
 import { createRejection } from '../callables/createRejection.js';
 import { queryOpenSessionsAtVenue } from '../database/queries.js';
 import { readQuery } from '../database/reads.js';
 import { requireGroupMember } from '../groups/groupAccess.js';
 import { writeSessionEdit } from '../sessions/sessionWrites.js';
+import { buildVenueSummary } from './buildVenueSummary.js';
+import { requireVenue } from './venueAccess.js';
 
 export async function updateVenue(context, { venueId, ...fields }) {
   const venue = await requireVenue(context, venueId);

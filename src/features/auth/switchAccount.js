@@ -1,5 +1,5 @@
-import { accountChanged, selectUserId } from './authSlice';
 import { removeAllToasts } from '../../components/toasts';
+import { accountChanged, selectUserId } from './authSlice';
 
 /** A thunk that removes the previous account's data from the screen, the store and storage. */
 export function switchAccount(userId) {

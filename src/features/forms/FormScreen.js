@@ -1,14 +1,14 @@
 import { useFormState } from 'react-hook-form';
 
-import { SubmitButton } from './SubmitButton';
-import { useDiscardGuard } from './useDiscardGuard';
-import { createFieldErrorHandlers } from './useValidatedForm';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { useApiMutation } from '../connection/hooks/useApiMutation';
+import { SubmitButton } from './SubmitButton';
+import { useDiscardGuard } from './useDiscardGuard';
+import { createFieldErrorHandlers } from './useValidatedForm';
 
 /**
  * A screen that passes the values of `form` to `sendRequest`, and asks before an edited form is discarded.

@@ -1,5 +1,5 @@
-import { MINUTE_MS } from '@courtfolk/functions/domain';
 import { screen } from '@testing-library/react-native';
+import { MINUTE_MS } from '@courtfolk/functions/domain';
 
 import {
   advanceTime,

@@ -1,8 +1,8 @@
-import { rsvpConfirmed, rsvpDequeued, selectQueuedRsvp, selectRsvpQueue } from './rsvpQueueSlice';
 import { getErrorMessage, isRetryableError } from '../../api/errorMessages';
 import { showProtectedErrorToast, showToast } from '../../components/toasts';
 import { formatAbsoluteStart } from '../sessions/sessionFormats';
 import { selectSession } from '../sessions/sessionsSlice';
+import { rsvpConfirmed, rsvpDequeued, selectQueuedRsvp, selectRsvpQueue } from './rsvpQueueSlice';
 
 /** A replay can finish on any screen, so its toast names the session if that is still cached. */
 function describeSession(state, sessionId) {

@@ -18,7 +18,7 @@ export function createPhoneServices({ firebaseClients, inviteBaseUrl }) {
     api: createApi(firebaseClients),
     storage,
     inviteBaseUrl,
-    pushService: createPushService({ firebaseClients, storage }),
+    pushService: createPushService({ firebaseClients, storage, platform: Platform.OS }),
     notificationService,
     linkService: createLinkService(),
     shareService,

@@ -1,7 +1,7 @@
+import { EventEmitter } from 'node:events';
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager } from '@tanstack/react-query';
 import { cleanupAsync, render } from '@testing-library/react-native';
-import { EventEmitter } from 'node:events';
 import { AccessibilityInfo, AppState } from 'react-native';
 
 import { App } from '../../../App';

@@ -34,6 +34,7 @@ export function setUpTestServer() {
   let currentTime;
 
   const server = {
+    projectId,
     firestore,
     auth: getAuth(app),
     getCurrentTime: () => currentTime,

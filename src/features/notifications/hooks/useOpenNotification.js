@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useMarkOpened } from './useMarkOpened';
 import { openLink } from '../../links/openLink';
+import { useMarkOpened } from './useMarkOpened';
 
 /** Returns a function that opens a notification's link and marks it read. */
 export function useOpenNotification() {

@@ -4,7 +4,6 @@ import { useSelector } from 'react-redux';
 
 import { formatOnMyWayMessage, LATE_MINUTES_OPTIONS } from '@courtfolk/functions/domain';
 
-import { SafetyNotice } from './SafetyNotice';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
@@ -15,6 +14,7 @@ import { removeRetryToasts } from '../../../components/toasts';
 import { useServices } from '../../../services/ServicesContext';
 import { useApiMutation } from '../../connection/hooks/useApiMutation';
 import { selectProfile } from '../../profile/profileSlice';
+import { SafetyNotice } from './SafetyNotice';
 
 const LATENESS_OPTIONS = LATE_MINUTES_OPTIONS.map(value => ({
   value,

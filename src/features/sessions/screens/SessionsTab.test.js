@@ -1,5 +1,5 @@
-import { addLocalDays, HOUR_MS } from '@courtfolk/functions/domain';
 import { screen } from '@testing-library/react-native';
+import { addLocalDays, HOUR_MS } from '@courtfolk/functions/domain';
 
 import {
   advanceTime,

@@ -12,12 +12,12 @@ import { Screen } from '../../../components/Screen';
 import { ScreenBody } from '../../../components/ScreenBody';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useServices } from '../../../services/ServicesContext';
+import { useDeletedAccountSignOut } from '../../auth/hooks/useDeletedAccountSignOut';
 import { OfflineBanner } from '../../connection/components/OfflineBanner';
 import { RequestDialog } from '../../connection/components/RequestDialog';
 import { selectMemberships } from '../../groups/groupsSlice';
 import { selectIsLastAdmin } from '../../members/membersSlice';
 import { LastAdminCard } from '../components/LastAdminCard';
-import { useDeletedAccountSignOut } from '../../auth/hooks/useDeletedAccountSignOut';
 
 export function DeleteAccountScreen() {
   const { api } = useServices();

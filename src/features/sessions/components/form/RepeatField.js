@@ -2,9 +2,9 @@ import { useWatch } from 'react-hook-form';
 
 import { addLocalWeeks, sessionSchema } from '@courtfolk/functions/domain';
 
-import { NumberChoiceField } from './NumberChoiceField';
 import { formatLocalDateTime } from '../../../../utils/dateFormats';
 import { useValidValue } from '../../../forms/useValidValue';
+import { NumberChoiceField } from './NumberChoiceField';
 
 const WEEK_COUNT_OPTIONS = [
   { value: 1, label: 'Just once' },

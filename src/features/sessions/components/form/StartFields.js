@@ -3,7 +3,6 @@ import { useController } from 'react-hook-form';
 
 import { formatTimeZoneName, getLocalDate, getLocalTime, sessionFields } from '@courtfolk/functions/domain';
 
-import { DateField } from './DateField';
 import { Field } from '../../../../components/Field';
 import { Icon } from '../../../../components/Icon';
 import { SelectButton } from '../../../../components/SelectButton';
@@ -12,6 +11,7 @@ import { formatLocalDateTime } from '../../../../utils/dateFormats';
 import { convertToPhoneDateTime, isPhoneInTimeZone, parsePhoneDateTime } from '../../../../utils/phoneTime';
 import { useValidValue } from '../../../forms/useValidValue';
 import { estimateLocalEnd } from '../../sessionFormRules';
+import { DateField } from './DateField';
 
 // The time picker works on a day without a clock change, so that the phone's zone cannot skip a court time.
 // It is in the future, because Hermes and the native pickers disagree about past UTC offsets.
