@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,14 +17,18 @@ export function ScreenBody({ gap = 'md', footer, contentStyle, children }) {
   const [footerHeight, setFooterHeight] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   const isOverflowing = contentHeight > viewportHeight + SPACING.md;
   const footerInset = Math.max(insets.bottom - SPACING.sm, 0);
   const spacingStyle = { gap: SPACING[gap], paddingBottom: SPACING.md + (footer ? 0 : insets.bottom) };
   return (
     <>
+      {isScrolled && <View style={styles.topDivider} />}
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
         onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
         onContentSizeChange={(width, height) => setContentHeight(height)}
         contentContainerStyle={[styles.content, spacingStyle, contentStyle]}
@@ -54,5 +59,7 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.transparent,
     backgroundColor: colors.background,
   },
+  // The negative margin keeps the content from moving when the divider appears.
+  topDivider: { height: 1, marginTop: -1, backgroundColor: colors.border },
   dividedFooter: { borderColor: colors.border },
 }));

@@ -8,10 +8,12 @@ import {
   getButton,
   getHeading,
   getRequests,
+  GROUP_LINK,
   launchApp,
   navigateBack,
   pressButton,
   pressButtons,
+  pressControl,
   queryButton,
 } from '../../../test/support/app';
 
@@ -50,6 +52,17 @@ describe('submit', () => {
       screen.getByText('You can be in 30 groups, counting requests. Leave one first.'),
     ).toBeOnTheScreen();
     expect(screen.getByLabelText('Group name')).toHaveDisplayValue('Tuesday Smash');
+  });
+
+  test("an edit of another field clears the server's inline rejection", async () => {
+    const { api } = await launchApp({ link: GROUP_LINK });
+    api.createSession.mockRejectedValueOnce(buildRejection('start-too-far'));
+    await pressButtons('Propose a session', 'Propose session');
+    expect(screen.getByText('Sessions can start up to 1 year ahead.')).toBeOnTheScreen();
+
+    await pressControl('radio', '4 weeks');
+
+    expect(screen.queryByText('Sessions can start up to 1 year ahead.')).not.toBeOnTheScreen();
   });
 
   test('offline, asks for a connection and sends nothing on reconnect', async () => {

@@ -23,14 +23,18 @@ export function useValidatedForm(schema, defaultValues, findExtraErrors = () => 
 
   const form = useForm({ defaultValues, resolver: resolveForm, mode: 'onChange' });
 
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback: ({ type }) => type === 'change' && removeRetryToasts(),
-      }),
-    [form],
-  );
+  // After an edit, the previous submit's Retry and rejection no longer apply.
+  useEffect(() => {
+    function handleFormEvent({ type, errors }) {
+      if (type === 'change') {
+        removeRetryToasts();
+        Object.keys(errors)
+          .filter(field => errors[field].type === 'server')
+          .forEach(field => form.clearErrors(field));
+      }
+    }
+    return form.subscribe({ formState: { values: true }, callback: handleFormEvent });
+  }, [form]);
 
   return form;
 }

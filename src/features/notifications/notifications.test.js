@@ -47,6 +47,14 @@ describe('push', () => {
     expect(getHeading('Thu, 6:30 PM')).toBeOnTheScreen();
   });
 
+  test('a removal shows no banner over the notice on Groups', async () => {
+    const app = await launchApp();
+
+    await app.receivePush({ ...PUSH_PAYLOAD, type: 'memberRemoved' });
+
+    expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();
+  });
+
   test('in the background, shows one system notification for a repeated delivery', async () => {
     const app = await launchApp();
     await app.moveToBackground();

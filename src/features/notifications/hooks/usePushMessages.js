@@ -10,6 +10,9 @@ import { selectIsAuthenticated } from '../../connection/connectionSlice';
 import { getNotificationIcon } from '../getNotificationIcon';
 import { useOpenNotification } from './useOpenNotification';
 
+// GroupNotices reports these on Groups, where a banner would cover it.
+const TYPES_WITHOUT_BANNER = ['memberRemoved', 'groupDeleted'];
+
 /** Registers this device, and shows each push as a banner or, in the background, a system notification. */
 export function usePushMessages() {
   const { pushService, notificationService } = useServices();
@@ -36,7 +39,7 @@ export function usePushMessages() {
 
     if (AppState.currentState === 'background') {
       notificationService.displayNotification(payload);
-    } else {
+    } else if (!TYPES_WITHOUT_BANNER.includes(type)) {
       showCardToast({
         ...getNotificationIcon(type),
         title,

@@ -21,7 +21,7 @@ export function RsvpNotice({ session, ownRsvp, color }) {
   function renderPillNotice(message) {
     return (
       <Row>
-        <OwnRsvpPill ownRsvp={ownRsvp} />
+        <OwnRsvpPill ownRsvp={ownRsvp} pendingIcon="sync" />
         <Text variant="caption" color={color} style={styles.message}>
           {message}
         </Text>
