@@ -69,6 +69,7 @@ export const FEEDBACK_STATES_SHEET = {
         {
           name: 'Removal and permission banners',
           steps: [
+            tapButton(/New session/),
             denyNotifications(),
             removeUserAsAdmin,
             waitForText('An admin removed you', 'Notifications are off'),
