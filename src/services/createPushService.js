@@ -6,7 +6,7 @@ function getStorageKey(userId) {
 
 /**
  * The PushService without a vendor. It receives what the server's PushSender writes to
- * `devices/{deviceId}/messages`, and therefore works only while the app runs.
+ * `devices/{deviceId}/messages`, and therefore works only while the app is in the foreground.
  */
 export function createPushService({ firebaseClients: { auth, firestore }, storage, platform }) {
   const handlers = new Set();
