@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -37,10 +37,12 @@ function renderRow({ item: { header, section, index } }) {
  */
 export function SectionList({ sections, bottomPadding, ...listProps }) {
   const insets = useSafeAreaInsets();
+  // A covered list can measure as 0 wide, which would collapse the rows that arrive in the meantime.
+  const rowStyle = { width: useWindowDimensions().width - 2 * SPACING.md };
   return (
     <FlashList
       data={sections.filter(Boolean).flatMap(flattenSection)}
-      renderItem={renderRow}
+      renderItem={rowInfo => <View style={rowStyle}>{renderRow(rowInfo)}</View>}
       keyExtractor={row => row.key}
       getItemType={row => row.type}
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
