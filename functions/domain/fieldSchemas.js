@@ -147,3 +147,10 @@ export const sessionSchema = object({
   note: sessionFields.note.default(''),
   weekCount: createIntegerSchema('invalid-week-count').min(1).max(MAX_WEEK_COUNT).default(1),
 });
+
+/** Returns the entries of `fields` whose primitive value is defined and differs from that in `current`. */
+export function pickChangedFields(current, fields) {
+  return Object.fromEntries(
+    Object.entries(fields).filter(([name, value]) => value !== undefined && value !== current[name]),
+  );
+}

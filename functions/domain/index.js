@@ -1,3 +1,4 @@
+export * from './documents.js';
 export * from './fieldSchemas.js';
 export * from './invites.js';
 export * from './limits.js';
@@ -6,7 +7,6 @@ export * from './localDateTime.js';
 export * from './notifications.js';
 export * from './onMyWay.js';
 export * from './permissions.js';
-export * from './pickChangedFields.js';
 export * from './requestSchemas.js';
 export * from './rsvps.js';
 export * from './sessions.js';

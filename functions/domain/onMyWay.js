@@ -1,4 +1,4 @@
-import { isSessionOpen } from './sessions.js';
+import { isSessionUpcoming } from './sessions.js';
 import { MINUTE_MS } from './timeUnits.js';
 
 export const ON_MY_WAY_WINDOW_MS = 60 * MINUTE_MS;
@@ -6,7 +6,7 @@ export const ON_MY_WAY_INTERVAL_MS = 5 * MINUTE_MS;
 export const LATE_MINUTES_OPTIONS = [0, 5, 10, 15, 30];
 
 export function isOnMyWayWindowOpen(session, currentTime) {
-  return isSessionOpen(session, currentTime) && currentTime >= session.startAt - ON_MY_WAY_WINDOW_MS;
+  return isSessionUpcoming(session, currentTime) && currentTime >= session.startAt - ON_MY_WAY_WINDOW_MS;
 }
 
 export function isOnMyWayUpdateAllowed(sentAt, currentTime) {

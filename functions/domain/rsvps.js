@@ -81,7 +81,7 @@ export function applyRsvp(session, { userId, status }) {
   return promoteFromWaitlist({ ...attendance, [fieldName]: [...attendance[fieldName], userId] });
 }
 
-/** Returns the attendance of an open session without the user's RSVP. */
+/** Returns the attendance of an upcoming session without the user's RSVP. */
 export function removeRsvp(session, userId) {
   return promoteFromWaitlist(excludeUser(session, userId));
 }

@@ -17,10 +17,21 @@ export function getSessionPhase(session, currentTime) {
   return currentTime >= session.startAt ? 'playing' : 'scheduled';
 }
 
-/** An open session accepts RSVPs, edits and cancellation. */
-export function isSessionOpen(session, currentTime) {
+/** A session in progress is still upcoming. A cancelled one is not. */
+export function isSessionUpcoming(session, currentTime) {
   return session.status === 'scheduled' && currentTime < session.endAt;
 }
+
+export function isAcceptingRsvps(session, currentTime) {
+  return isSessionUpcoming(session, currentTime);
+}
+
+/** Covers edits and cancellation. */
+export function isSessionEditable(session, currentTime) {
+  return isSessionUpcoming(session, currentTime);
+}
+
+export const isSessionOpen = isSessionUpcoming;
 
 export function getLatestStartTime(currentTime) {
   return addYears(currentTime, 1).getTime();
@@ -42,4 +53,9 @@ export function getReminderTime(startAt, currentTime) {
 
 export function isRsvpReminderAllowed({ lastRsvpReminderAt }, currentTime) {
   return lastRsvpReminderAt === null || currentTime >= lastRsvpReminderAt + RSVP_REMINDER_INTERVAL_MS;
+}
+
+/** Returns the copy of a venue that a session stores, which outlasts the venue's deletion. */
+export function buildVenueSummary({ name, address, notes }) {
+  return { name, address, notes };
 }

@@ -3,25 +3,40 @@ import {
   getSessionPhase,
   getStartErrorCode,
   isRsvpReminderAllowed,
-  isSessionOpen,
+  isAcceptingRsvps,
+  isSessionEditable,
+  isSessionUpcoming,
 } from './sessions.js';
 import { DAY_MS, HOUR_MS } from './timeUnits.js';
 
 const startAt = Date.parse('2027-01-19T19:00:00Z');
 const endAt = Date.parse('2027-01-19T20:30:00Z');
 
-test.each([
+describe.each([
   ['scheduled', 'just before the start', 'scheduled', true, startAt - 1],
   ['scheduled', 'at the start', 'playing', true, startAt],
   ['scheduled', 'just before the end', 'playing', true, endAt - 1],
   ['scheduled', 'at the end', 'completed', false, endAt],
   ['cancelled', 'before the start', 'cancelled', false, startAt - 1],
   ['cancelled', 'at the end', 'cancelled', false, endAt],
-])('a %s session %s is %s (open: %s)', (status, description, expectedPhase, isOpen, currentTime) => {
+])('a %s session %s', (status, description, expectedPhase, isUpcoming, currentTime) => {
   const session = { status, startAt, endAt };
 
-  expect(getSessionPhase(session, currentTime)).toBe(expectedPhase);
-  expect(isSessionOpen(session, currentTime)).toBe(isOpen);
+  test(`has the phase ${expectedPhase}`, () => {
+    expect(getSessionPhase(session, currentTime)).toBe(expectedPhase);
+  });
+
+  test(`is upcoming: ${isUpcoming}`, () => {
+    expect(isSessionUpcoming(session, currentTime)).toBe(isUpcoming);
+  });
+
+  test(`accepts RSVPs: ${isUpcoming}`, () => {
+    expect(isAcceptingRsvps(session, currentTime)).toBe(isUpcoming);
+  });
+
+  test(`is editable: ${isUpcoming}`, () => {
+    expect(isSessionEditable(session, currentTime)).toBe(isUpcoming);
+  });
 });
 
 test.each([

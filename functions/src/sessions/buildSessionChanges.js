@@ -1,6 +1,11 @@
-import { applyCapacity, isCapacityAllowed, MINUTE_MS, pickChangedFields } from '../../domain/index.js';
+import {
+  applyCapacity,
+  buildVenueSummary,
+  isCapacityAllowed,
+  MINUTE_MS,
+  pickChangedFields,
+} from '../../domain/index.js';
 import { createRejection } from '../callables/createRejection.js';
-import { buildVenueSummary } from '../venues/buildVenueSummary.js';
 import { buildEndFields, buildStartFields, resolveStartTime } from './sessionSchedule.js';
 
 function deriveScheduleChanges(session, changes, currentTime) {

@@ -1,4 +1,9 @@
-import { addLocalWeeks, createEmptyAttendance, MAX_UPCOMING_SESSIONS_PER_GROUP } from '../../domain/index.js';
+import {
+  addLocalWeeks,
+  buildVenueSummary,
+  createEmptyAttendance,
+  MAX_UPCOMING_SESSIONS_PER_GROUP,
+} from '../../domain/index.js';
 import { createRejection } from '../callables/createRejection.js';
 import { deriveDocumentId } from '../database/deriveDocumentId.js';
 import { queryOpenSessions } from '../database/queries.js';
@@ -6,7 +11,6 @@ import { countDocuments, readDocument } from '../database/reads.js';
 import { getSessionRef } from '../database/references.js';
 import { requireGroupMember } from '../groups/groupAccess.js';
 import { enqueueEvent } from '../outbox/enqueueEvent.js';
-import { buildVenueSummary } from '../venues/buildVenueSummary.js';
 import { requireGroupVenue } from '../venues/venueAccess.js';
 import { buildEndFields, buildStartFields, resolveStartTime } from './sessionSchedule.js';
 import { readSeries } from './sessionSeries.js';

@@ -1,10 +1,9 @@
-import { canEditVenue, pickChangedFields } from '../../domain/index.js';
+import { buildVenueSummary, canEditVenue, pickChangedFields } from '../../domain/index.js';
 import { createRejection } from '../callables/createRejection.js';
 import { queryOpenSessionsAtVenue } from '../database/queries.js';
 import { readQuery } from '../database/reads.js';
 import { requireGroupMember } from '../groups/groupAccess.js';
 import { writeSessionEdit } from '../sessions/sessionWrites.js';
-import { buildVenueSummary } from './buildVenueSummary.js';
 import { requireVenue } from './venueAccess.js';
 
 export async function updateVenue(context, { venueId, ...fields }) {

@@ -1,0 +1,16 @@
+// A field that older documents lack gets its default here, for the app and the server.
+import { DEFAULT_NOTIFICATION_SETTINGS } from './notifications.js';
+
+export function parseUser(user) {
+  return {
+    ...user,
+    notificationSettings: { ...DEFAULT_NOTIFICATION_SETTINGS, ...user.notificationSettings },
+  };
+}
+
+const PARSERS_BY_COLLECTION_ID = { users: parseUser };
+
+/** Returns the stored `fields` of a document in `collectionId`, with the defaults of those that it lacks. */
+export function applyDocumentDefaults(collectionId, fields) {
+  return PARSERS_BY_COLLECTION_ID[collectionId]?.(fields) ?? fields;
+}
