@@ -61,10 +61,11 @@ service cloud.firestore {
           && exists(/databases/$(database)/documents/terms/$(string(version)));
       }
 
+      // A document can lack a toggle that was added after its creation, so only the changed keys are checked.
       function isValidNotificationSettings(settings) {
-        return settings is map
-          && settings.keys().toSet()
-            == ['newSession', 'sessionChanges', 'reminders', 'onMyWay', 'urgentEmail'].toSet()
+        let changes = settings.diff(resource.data.notificationSettings);
+        return changes.affectedKeys().hasOnly(['newSession', 'sessionChanges', 'reminders', 'onMyWay', 'urgentEmail'])
+          && changes.removedKeys().size() == 0
           && settings.values().hasOnly([true, false]);
       }
 

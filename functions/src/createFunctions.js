@@ -3,39 +3,31 @@ import { onRequest } from 'firebase-functions/https';
 import * as functionsLogger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
 
-import { FUNCTIONS_REGION, REQUEST_SCHEMAS } from '../domain/index.js';
-import { deleteAccount } from './account/deleteAccount.js';
+import { FUNCTIONS_REGION } from '../domain/index.js';
+import { runCallerTransaction } from './access/userAccess.js';
+import { deleteAccount } from './account/accountDeletion.js';
 import { syncDisplayName } from './account/syncDisplayName.js';
 import { requestSignInCode } from './auth/requestSignInCode.js';
-import { verifySignInCode } from './auth/verifySignInCode.js';
+import { verifySignInCode } from './auth/signInCodes.js';
 import { createCallable } from './callables/createCallable.js';
-import { wrapInTransaction } from './callables/wrapInTransaction.js';
-import { createGroup } from './groups/createGroup.js';
-import { deleteGroup } from './groups/deleteGroup.js';
-import { updateGroup } from './groups/updateGroup.js';
-import { createInvite } from './invites/createInvite.js';
+import { deleteGroup } from './groups/groupDeletion.js';
+import { createGroup, updateGroup } from './groups/groupDetails.js';
+import { createInvite, revokeInvite } from './invites/inviteCodes.js';
 import { redeemInvite } from './invites/redeemInvite.js';
-import { revokeInvite } from './invites/revokeInvite.js';
 import { serveInvitePage } from './invites/serveInvitePage.js';
-import { approveMember } from './members/approveMember.js';
-import { approveMembers } from './members/approveMembers.js';
-import { declineMember } from './members/declineMember.js';
-import { leaveGroup } from './members/leaveGroup.js';
-import { removeMember } from './members/removeMember.js';
-import { setMemberRole } from './members/setMemberRole.js';
+import { setMemberRole } from './members/adminRoles.js';
+import { approveMember, approveMembers, declineMember } from './members/joinRequests.js';
+import { leaveGroup, removeMember } from './members/memberRemoval.js';
 import { OUTBOX_TIMEOUT_SECONDS, processOutboxEvent } from './outbox/processOutboxEvent.js';
 import { createSetRsvpHandler } from './rsvps/createSetRsvpHandler.js';
 import { sendRsvpReminder } from './rsvps/sendRsvpReminder.js';
 import { cancelSession } from './sessions/cancelSession.js';
-import { completeEndedSessions } from './sessions/completeEndedSessions.js';
 import { createSession } from './sessions/createSession.js';
 import { exportSessionCalendar } from './sessions/exportSessionCalendar.js';
-import { sendDueReminders } from './sessions/sendDueReminders.js';
+import { completeEndedSessions, sendDueReminders } from './sessions/scheduledJobs.js';
 import { sendOnMyWay } from './sessions/sendOnMyWay.js';
 import { updateSession } from './sessions/updateSession.js';
-import { createVenue } from './venues/createVenue.js';
-import { deleteVenue } from './venues/deleteVenue.js';
-import { updateVenue } from './venues/updateVenue.js';
+import { createVenue, deleteVenue, updateVenue } from './venues/venueHandlers.js';
 
 /** Callables that need no signed-in user. */
 const PUBLIC_HANDLERS = { requestSignInCode, verifySignInCode };
@@ -49,7 +41,6 @@ const TRANSACTION_HANDLERS = {
   leaveGroup,
   createInvite,
   revokeInvite,
-  redeemInvite,
   approveMember,
   approveMembers,
   declineMember,
@@ -73,21 +64,17 @@ function createCallables(services, getOptions) {
     ...Object.entries(PUBLIC_HANDLERS).map(([name, handler]) => ({ name, handler, isPublic: true })),
     ...Object.entries(TRANSACTION_HANDLERS).map(([name, handler]) => ({
       name,
-      handler: wrapInTransaction(handler),
+      handler: (callableContext, request) =>
+        runCallerTransaction(callableContext, context => handler(context, request)),
     })),
+    { name: 'redeemInvite', handler: redeemInvite },
     // High concurrency keeps a burst of RSVPs on one instance, where they share transactions.
     { name: 'setRsvp', handler: createSetRsvpHandler(services), options: { concurrency: 250 } },
   ];
   return Object.fromEntries(
     definitions.map(({ name, handler, isPublic, options }) => [
       name,
-      createCallable({
-        services,
-        handler,
-        isPublic,
-        schema: REQUEST_SCHEMAS[name],
-        options: getOptions(name, options),
-      }),
+      createCallable({ services, name, handler, isPublic, options: getOptions(name, options) }),
     ]),
   );
 }

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { chromium } from '@playwright/test';
 import pMap from 'p-map';
 
-import { splitIntoChunks } from '../../functions/src/utils/splitIntoChunks.js';
+import { splitIntoChunks } from '../../functions/src/utils/batches.js';
 import { getChromiumLaunchOptions } from '../../test/support/e2e/browserOptions.mjs';
 import { captureFlow } from './captureFlow.mjs';
 import { COLUMN_COUNT, renderContactSheet, renderReadmeStrip } from './contactSheets.mjs';

@@ -1,7 +1,7 @@
 import { queryCurrentMemberships } from '../database/queries.js';
 import { readDocument, readQuery } from '../database/reads.js';
 import { getUserRef } from '../database/references.js';
-import { runTransaction } from '../database/runTransaction.js';
+import { runTransaction } from '../database/transactions.js';
 
 /** Copies a changed display name to the user's memberships. */
 export async function syncDisplayName(services, { params: { userId }, data: { before, after } }) {

@@ -1,7 +1,8 @@
 import { DEFAULT_NOTIFICATION_SETTINGS } from '../../domain/index.js';
+import { getCollection } from '../database/collections.js';
 import { readDocument } from '../database/reads.js';
 import { getEmailIndexRef } from '../database/references.js';
-import { runTransaction } from '../database/runTransaction.js';
+import { runTransaction } from '../database/transactions.js';
 
 async function findOrCreateProfile(context, email) {
   const { firestore, transaction, currentTime } = context;
@@ -11,7 +12,7 @@ async function findOrCreateProfile(context, email) {
     return indexEntry.userId;
   }
 
-  const userRef = firestore.collection('users').doc();
+  const userRef = getCollection(firestore, 'users').doc();
   transaction.create(indexRef, { userId: userRef.id });
   transaction.create(userRef, {
     email,

@@ -10,13 +10,14 @@ import {
   SIGN_IN_CODE_LIFETIME_MS,
 } from '../../domain/index.js';
 import { createRejection } from '../callables/createRejection.js';
+import { getCollection } from '../database/collections.js';
 import { queryRecentSignInEmails } from '../database/queries.js';
 import { RATE_LIMIT_WINDOW_MS, readRateLimit, recordAttempt } from '../database/rateLimits.js';
 import { countDocuments } from '../database/reads.js';
 import { getSignInCodeRef, getSignInRateLimitRef } from '../database/references.js';
-import { runTransaction } from '../database/runTransaction.js';
+import { runTransaction } from '../database/transactions.js';
 import { renderEmail } from '../email/renderEmail.js';
-import { hashSignInCode } from './hashSignInCode.js';
+import { hashSignInCode } from './signInCodes.js';
 
 /**
  * Counts one document per email, outside any transaction, so that sign-ins never contend with each other.
@@ -46,7 +47,7 @@ async function reserveAttempt(context, email) {
   }
 
   recordAttempt(context, rateLimit);
-  transaction.create(firestore.collection('signInEmails').doc(), {
+  transaction.create(getCollection(firestore, 'signInEmails').doc(), {
     expiresAt: new Date(currentTime + RATE_LIMIT_WINDOW_MS),
   });
   return currentTime;

@@ -1,6 +1,6 @@
-import { onCall } from 'firebase-functions/https';
+import { HttpsError, onCall } from 'firebase-functions/https';
 
-import { validateInput } from '../../domain/index.js';
+import { REQUEST_SCHEMAS, validateInput } from '../../domain/index.js';
 import { createRejection } from './createRejection.js';
 
 // A type error's message quotes the rejected value, which can be megabytes long.
@@ -25,15 +25,22 @@ function parseRequest(schema, data) {
   return values;
 }
 
+/** Without an error code, the app could not tell a crash from a network failure. */
+function reportUnexpectedError({ logger }, name, error) {
+  logger.error(`${name} failed`, error);
+  return Object.assign(createRejection('server-error', `${name} failed; see the logs`), { cause: error });
+}
+
 /** Returns a callable that authenticates (unless `isPublic`), validates, then calls `handler(context, request)`. */
-export function createCallable({ services, options, schema, handler, isPublic }) {
+export function createCallable({ services, name, options, handler, isPublic }) {
   return onCall(options, async ({ auth, data }) => {
-    const callerId = isPublic ? null : authenticateCaller(auth);
-    const request = parseRequest(schema, data);
-    const response = await handler(
-      { ...services, callerId, currentTime: services.getCurrentTime() },
-      request,
-    );
-    return response ?? {};
+    try {
+      const callerId = isPublic ? null : authenticateCaller(auth);
+      const request = parseRequest(REQUEST_SCHEMAS[name], data);
+      const context = { ...services, callerId, currentTime: services.getCurrentTime() };
+      return (await handler(context, request)) ?? {};
+    } catch (error) {
+      throw error instanceof HttpsError ? error : reportUnexpectedError(services, name, error);
+    }
   });
 }

@@ -47,4 +47,5 @@ export const STATUS_BY_ERROR_CODE = {
   'start-too-far': 'invalid-argument',
 
   'email-send-failed': 'unavailable',
+  'server-error': 'internal',
 };

@@ -1,4 +1,4 @@
-import { throwIfAnyRejected } from '../utils/throwIfAnyRejected.js';
+import { throwIfAnyRejected } from '../utils/batches.js';
 import { parseSnapshot } from './reads.js';
 
 const PROCESS_PAGE_SIZE = 50;

@@ -1,6 +1,8 @@
 // Each function reads inside `context.transaction` if the context has one.
 import { Timestamp } from 'firebase-admin/firestore';
 
+import { applyDocumentDefaults } from '../../domain/index.js';
+
 /** Returns the fields with `id` and `ref`, and Timestamps as epoch ms. Returns null for a missing document. */
 export function parseSnapshot(snapshot) {
   if (!snapshot.exists) {
@@ -10,7 +12,12 @@ export function parseSnapshot(snapshot) {
     name,
     value instanceof Timestamp ? value.toMillis() : value,
   ]);
-  return { ...Object.fromEntries(fields), id: snapshot.id, ref: snapshot.ref };
+  const storedFields = Object.fromEntries(fields);
+  return {
+    ...applyDocumentDefaults(snapshot.ref.parent.id, storedFields),
+    id: snapshot.id,
+    ref: snapshot.ref,
+  };
 }
 
 /** Reads all `refs` in one round trip and returns the documents in the same order. */

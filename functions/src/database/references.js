@@ -1,57 +1,66 @@
-import { deriveDocumentId } from './deriveDocumentId.js';
+import { createHash } from 'node:crypto';
 
-export function getUserRef({ firestore }, userId) {
-  return firestore.doc(`users/${userId}`);
+import { getCollection } from './collections.js';
+
+const DOCUMENT_ID_LENGTH = 32;
+
+/** Returns the same document id for the same `values`: 128 bits of their SHA-256 hash, in hexadecimal. */
+export function deriveDocumentId(...values) {
+  return createHash('sha256').update(JSON.stringify(values)).digest('hex').slice(0, DOCUMENT_ID_LENGTH);
 }
 
-export function getNotificationRef({ firestore }, userId, notificationId) {
-  return firestore.doc(`users/${userId}/notifications/${notificationId}`);
+export function getUserRef({ firestore }, userId) {
+  return getCollection(firestore, 'users').doc(userId);
+}
+
+export function getNotificationRef(context, userId, notificationId) {
+  return getCollection(getUserRef(context, userId), 'notifications').doc(notificationId);
 }
 
 export function getDeviceRef({ firestore }, deviceId) {
-  return firestore.doc(`devices/${deviceId}`);
+  return getCollection(firestore, 'devices').doc(deviceId);
 }
 
 export function getGroupRef({ firestore }, groupId) {
-  return firestore.doc(`groups/${groupId}`);
+  return getCollection(firestore, 'groups').doc(groupId);
 }
 
 export function getMembershipRef({ firestore }, groupId, userId) {
-  return firestore.doc(`memberships/${groupId}_${userId}`);
+  return getCollection(firestore, 'memberships').doc(`${groupId}_${userId}`);
 }
 
 export function getInviteRef({ firestore }, code) {
-  return firestore.doc(`invites/${code}`);
+  return getCollection(firestore, 'invites').doc(code);
 }
 
 export function getVenueRef({ firestore }, venueId) {
-  return firestore.doc(`venues/${venueId}`);
+  return getCollection(firestore, 'venues').doc(venueId);
 }
 
 export function getSessionRef({ firestore }, sessionId) {
-  return firestore.doc(`sessions/${sessionId}`);
+  return getCollection(firestore, 'sessions').doc(sessionId);
 }
 
 export function getRsvpRef({ firestore }, sessionId, userId) {
-  return firestore.doc(`rsvps/${sessionId}_${userId}`);
+  return getCollection(firestore, 'rsvps').doc(`${sessionId}_${userId}`);
 }
 
 export function getOnMyWayRef({ firestore }, sessionId, userId) {
-  return firestore.doc(`onMyWay/${sessionId}_${userId}`);
+  return getCollection(firestore, 'onMyWay').doc(`${sessionId}_${userId}`);
 }
 
 export function getEmailIndexRef({ firestore }, email) {
-  return firestore.doc(`emailIndex/${deriveDocumentId(email)}`);
+  return getCollection(firestore, 'emailIndex').doc(deriveDocumentId(email));
 }
 
 export function getSignInCodeRef({ firestore }, email) {
-  return firestore.doc(`signInCodes/${deriveDocumentId(email)}`);
+  return getCollection(firestore, 'signInCodes').doc(deriveDocumentId(email));
 }
 
 export function getSignInRateLimitRef({ firestore }, email) {
-  return firestore.doc(`rateLimits/signIn_${deriveDocumentId(email)}`);
+  return getCollection(firestore, 'rateLimits').doc(`signIn_${deriveDocumentId(email)}`);
 }
 
 export function getInviteRateLimitRef({ firestore }, userId) {
-  return firestore.doc(`rateLimits/invite_${userId}`);
+  return getCollection(firestore, 'rateLimits').doc(`invite_${userId}`);
 }

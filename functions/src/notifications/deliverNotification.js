@@ -1,7 +1,7 @@
+import { isGroupAvailable } from '../access/groupAccess.js';
 import { readDocument } from '../database/reads.js';
 import { getGroupRef } from '../database/references.js';
-import { isGroupAvailable } from '../groups/groupAccess.js';
-import { throwIfAnyRejected } from '../utils/throwIfAnyRejected.js';
+import { throwIfAnyRejected } from '../utils/batches.js';
 import { renderUrgentEmail } from './renderUrgentEmail.js';
 import { sendPushes } from './sendPushes.js';
 import { sendUrgentEmails } from './sendUrgentEmails.js';

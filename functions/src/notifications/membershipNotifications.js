@@ -1,6 +1,5 @@
 import { buildGroupDeepLink, buildMembersDeepLink } from '../../domain/index.js';
-import { filterActiveMemberIds, readAdminIds } from '../members/memberIds.js';
-import { readMembership } from '../members/membershipReads.js';
+import { filterActiveMemberIds, readAdminIds, readMembership } from '../access/membershipReads.js';
 
 function buildGroupNotification(groupId, recipientIds, title) {
   return { recipientIds, title, deepLinkUrl: buildGroupDeepLink(groupId) };

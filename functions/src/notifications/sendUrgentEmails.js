@@ -1,7 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { splitIntoChunks } from '../utils/splitIntoChunks.js';
-import { throwIfAnyRejected } from '../utils/throwIfAnyRejected.js';
+import { splitIntoChunks, throwIfAnyRejected } from '../utils/batches.js';
 
 const MAX_CONCURRENT_EMAILS = 5;
 const MIN_PERMANENT_SMTP_CODE = 500;
@@ -24,7 +23,7 @@ async function sendEmail({ mailer, logger }, user, message) {
   return user.id;
 }
 
-/** Sends `message` separately to each of the `users` who has urgent emails enabled and was not yet served. */
+/** Sends `message` separately to each of the `users` who has urgent emails enabled and is not in `event.emailedUserIds`. */
 export async function sendUrgentEmails(context, { event, users, message }) {
   const emailedUserIds = new Set(event.emailedUserIds);
   const pendingUsers = users.filter(
@@ -34,11 +33,11 @@ export async function sendUrgentEmails(context, { event, users, message }) {
   const results = [];
   for (const chunk of splitIntoChunks(pendingUsers, MAX_CONCURRENT_EMAILS)) {
     const chunkResults = await Promise.allSettled(chunk.map(user => sendEmail(context, user, message)));
-    const servedUserIds = chunkResults
+    const deliveredUserIds = chunkResults
       .filter(({ status }) => status === 'fulfilled')
       .map(({ value }) => value);
-    if (servedUserIds.length > 0) {
-      await event.ref.update({ emailedUserIds: FieldValue.arrayUnion(...servedUserIds) });
+    if (deliveredUserIds.length > 0) {
+      await event.ref.update({ emailedUserIds: FieldValue.arrayUnion(...deliveredUserIds) });
     }
     results.push(...chunkResults);
   }

@@ -1,10 +1,13 @@
-import { buildSessionDeepLink, formatOnMyWayMessage, isSessionOpen } from '../../domain/index.js';
+import { buildSessionDeepLink, formatOnMyWayMessage, isSessionUpcoming } from '../../domain/index.js';
+import {
+  filterActiveMemberIds,
+  readActiveMemberIds,
+  readNonRespondentIds,
+} from '../access/membershipReads.js';
 import { readDocument, readDocuments } from '../database/reads.js';
 import { getOnMyWayRef, getSessionRef } from '../database/references.js';
-import { filterActiveMemberIds, readActiveMemberIds } from '../members/memberIds.js';
-import { readNonRespondentIds } from '../rsvps/readNonRespondentIds.js';
-import { getScheduleKey } from '../sessions/getScheduleKey.js';
 import { formatCourtDateTime, formatCourtTime, formatSessionDates } from '../sessions/sessionFormatting.js';
+import { getScheduleKey } from '../sessions/sessionSchedule.js';
 
 async function readUnendedSessions(context, sessionIds) {
   const refs = sessionIds.map(sessionId => getSessionRef(context, sessionId));
@@ -14,9 +17,9 @@ async function readUnendedSessions(context, sessionIds) {
     .sort((first, second) => first.startAt - second.startAt);
 }
 
-async function readOpenSessions(context, sessionIds) {
+async function readUpcomingSessions(context, sessionIds) {
   const sessions = await readUnendedSessions(context, sessionIds);
-  return sessions.filter(session => isSessionOpen(session, context.currentTime));
+  return sessions.filter(session => isSessionUpcoming(session, context.currentTime));
 }
 
 function getInOrMaybeUserIds(sessions) {
@@ -41,7 +44,7 @@ function describeChange(session, { previousStart, previousDurationMin, previousV
 }
 
 export async function composeSessionCreated(context, { groupId, sessionIds }) {
-  const sessions = await readOpenSessions(context, sessionIds);
+  const sessions = await readUpcomingSessions(context, sessionIds);
   if (sessions.length === 0) {
     return null;
   }
@@ -54,9 +57,9 @@ export async function composeSessionCreated(context, { groupId, sessionIds }) {
 }
 
 export async function composeSessionChanged(context, { groupId, changesBySessionId }) {
-  const openSessions = await readOpenSessions(context, Object.keys(changesBySessionId));
+  const upcomingSessions = await readUpcomingSessions(context, Object.keys(changesBySessionId));
   // A session with another schedule key was edited again, and that edit has its own event.
-  const sessions = openSessions.filter(
+  const sessions = upcomingSessions.filter(
     session => getScheduleKey(session) === changesBySessionId[session.id].scheduleKey,
   );
   if (sessions.length === 0) {
@@ -87,8 +90,8 @@ export async function composeSessionCancelled(context, { groupId, sessionIds }) 
 }
 
 export async function composeWaitlistPromoted(context, { groupId, sessionIds, userId }) {
-  const openSessions = await readOpenSessions(context, sessionIds);
-  const sessions = openSessions.filter(session => session.confirmedUserIds.includes(userId));
+  const upcomingSessions = await readUpcomingSessions(context, sessionIds);
+  const sessions = upcomingSessions.filter(session => session.confirmedUserIds.includes(userId));
   if (sessions.length === 0) {
     return null;
   }
@@ -102,7 +105,7 @@ export async function composeWaitlistPromoted(context, { groupId, sessionIds, us
 }
 
 export async function composeSessionReminder(context, { groupId, sessionId, startAt, isForWaitlist }) {
-  const [session] = await readOpenSessions(context, [sessionId]);
+  const [session] = await readUpcomingSessions(context, [sessionId]);
   if (session?.startAt !== startAt || context.currentTime >= startAt) {
     return null;
   }
@@ -118,7 +121,7 @@ export async function composeSessionReminder(context, { groupId, sessionId, star
 }
 
 export async function composeRsvpReminder(context, { groupId, sessionId }) {
-  const [session] = await readOpenSessions(context, [sessionId]);
+  const [session] = await readUpcomingSessions(context, [sessionId]);
   if (!session) {
     return null;
   }
@@ -131,7 +134,7 @@ export async function composeRsvpReminder(context, { groupId, sessionId }) {
 
 export async function composeOnMyWay(context, { groupId, sessionId, actorId, displayName, createdAt }) {
   const [[session], record] = await Promise.all([
-    readOpenSessions(context, [sessionId]),
+    readUpcomingSessions(context, [sessionId]),
     readDocument(context, getOnMyWayRef(context, sessionId, actorId)),
   ]);
   if (!session || record?.sentAt !== createdAt) {

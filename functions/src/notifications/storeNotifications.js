@@ -3,8 +3,8 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { NOTIFICATION_LIFETIME_MS } from '../../domain/index.js';
 import { readDocuments } from '../database/reads.js';
 import { getNotificationRef, getUserRef } from '../database/references.js';
-import { runTransaction } from '../database/runTransaction.js';
-import { splitIntoChunks } from '../utils/splitIntoChunks.js';
+import { runTransaction } from '../database/transactions.js';
+import { splitIntoChunks } from '../utils/batches.js';
 
 const USERS_PER_TRANSACTION = 250;
 

@@ -1,6 +1,6 @@
-import { cleanUpDeletedAccount } from '../account/cleanUpDeletedAccount.js';
-import { cleanUpDeletedGroup } from '../groups/cleanUpDeletedGroup.js';
-import { cleanUpRemovedMember } from '../members/cleanUpRemovedMember.js';
+import { cleanUpDeletedAccount } from '../account/accountDeletion.js';
+import { cleanUpDeletedGroup } from '../groups/groupDeletion.js';
+import { cleanUpRemovedMember } from '../members/memberRemoval.js';
 import {
   composeAdminPromoted,
   composeGroupDeleted,

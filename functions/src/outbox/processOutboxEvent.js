@@ -1,4 +1,5 @@
 import { HOUR_MS, SECOND_MS } from '../../domain/index.js';
+import { getCollection } from '../database/collections.js';
 import { parseSnapshot } from '../database/reads.js';
 import { deliverNotification } from '../notifications/deliverNotification.js';
 import { EVENT_HANDLERS } from './eventHandlers.js';
@@ -42,7 +43,7 @@ async function handleEvent(context, event) {
 
 /** Handles the event and deletes it. A failure leaves the event in place and makes the platform retry. */
 export async function processOutboxEvent(services, eventId) {
-  const snapshot = await services.firestore.doc(`outbox/${eventId}`).get();
+  const snapshot = await getCollection(services.firestore, 'outbox').doc(eventId).get();
   if (!snapshot.exists) {
     return;
   }

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../../domain/index.js';
+import { getCollection } from '../database/collections.js';
 import { readDocuments } from '../database/reads.js';
 import { getDeviceRef } from '../database/references.js';
 
@@ -13,7 +14,11 @@ export function createPushSender(services) {
 
     const batch = services.firestore.batch();
     for (const { ref, userId } of devices.filter(Boolean)) {
-      batch.set(ref.collection('messages').doc(payload.notificationId), { ...payload, userId, expiresAt });
+      batch.set(getCollection(ref, 'messages').doc(payload.notificationId), {
+        ...payload,
+        userId,
+        expiresAt,
+      });
     }
     await batch.commit();
   }

@@ -1,20 +1,17 @@
-import { applyRsvp, getRsvp } from '../../domain/index.js';
-import { assertUserExists } from '../account/assertUserExists.js';
+import { applyRsvp, getRsvp, isAcceptingRsvps } from '../../domain/index.js';
+import { assertGroupMember } from '../access/groupAccess.js';
+import { assertSessionExists, createSessionClosedRejection } from '../access/sessionAccess.js';
+import { assertUserExists } from '../access/userAccess.js';
 import { readDocuments } from '../database/reads.js';
 import {
   getGroupRef,
   getMembershipRef,
-  getOnMyWayRef,
   getRsvpRef,
   getSessionRef,
   getUserRef,
 } from '../database/references.js';
-import { assertGroupMember } from '../groups/groupAccess.js';
-import { assertSessionExists, assertSessionOpen } from '../sessions/sessionAccess.js';
-import { writeSessionRevision } from '../sessions/sessionWrites.js';
-import { splitIntoChunks } from '../utils/splitIntoChunks.js';
-import { recordPromotions } from './recordPromotions.js';
-import { getRsvpFields, writeRsvp } from './writeRsvp.js';
+import { splitIntoChunks } from '../utils/batches.js';
+import { commitAttendance, getRsvpFields } from './commitAttendance.js';
 
 const DOCUMENTS_PER_REQUEST = 3;
 
@@ -23,10 +20,10 @@ async function readBatch(context, { groupId, sessionId, requests }) {
   const [session, group, ...requestDocuments] = await readDocuments(context, [
     getSessionRef(context, sessionId),
     getGroupRef(context, groupId),
-    ...requests.flatMap(({ userId }) => [
-      getUserRef(context, userId),
-      getMembershipRef(context, groupId, userId),
-      getRsvpRef(context, sessionId, userId),
+    ...requests.flatMap(({ actorId, playerId }) => [
+      getUserRef(context, actorId),
+      getMembershipRef(context, groupId, actorId),
+      getRsvpRef(context, sessionId, playerId),
     ]),
   ]);
 
@@ -34,10 +31,12 @@ async function readBatch(context, { groupId, sessionId, requests }) {
   const entries = requests.map((request, index) => {
     const [user, membership, storedRsvp] = documentsByRequest[index];
     try {
-      assertUserExists(user, request.userId);
+      assertUserExists(user, request.actorId);
       assertSessionExists(session, sessionId);
       assertGroupMember({ group, membership }, groupId);
-      assertSessionOpen(session, context.currentTime);
+      if (!isAcceptingRsvps(session, context.currentTime)) {
+        throw createSessionClosedRejection(session);
+      }
       return { request, storedRsvp };
     } catch (error) {
       return { request, error };
@@ -53,47 +52,37 @@ function isSuperseded({ deviceId, sequenceNumber }, latestRsvp) {
   );
 }
 
-/** Returns each user's last effective request, and the new `attendance` (null if no status changed). */
+/** Returns the session's `changes` (empty if no status changed) and each player's last effective answer. */
 function applyRequests(session, entries) {
-  const latestRequestByUserId = new Map();
-  let attendance = null;
+  const answersByPlayerId = new Map();
+  let changes = {};
   for (const { request, storedRsvp } of entries) {
-    if (isSuperseded(request, latestRequestByUserId.get(request.userId) ?? storedRsvp)) {
+    const { playerId, actorId, status, deviceId, sequenceNumber } = request;
+    if (isSuperseded(request, answersByPlayerId.get(playerId) ?? storedRsvp)) {
       continue;
     }
-    latestRequestByUserId.set(request.userId, request);
-    if (getRsvp(attendance ?? session, request.userId).status !== request.status) {
-      attendance = applyRsvp(attendance ?? session, request);
+    answersByPlayerId.set(playerId, { playerId, actorId, deviceId, sequenceNumber });
+    const currentSession = { ...session, ...changes };
+    if (getRsvp(currentSession, playerId).status !== status) {
+      changes = applyRsvp(currentSession, { userId: playerId, status });
     }
   }
-  return { attendance, latestRequests: [...latestRequestByUserId.values()] };
-}
-
-function writeAttendance(context, session, attendance) {
-  writeSessionRevision(context, session, attendance);
-  recordPromotions(context, [{ session, changes: attendance }]);
-  session.confirmedUserIds
-    .filter(userId => !attendance.confirmedUserIds.includes(userId))
-    .forEach(userId => context.transaction.delete(getOnMyWayRef(context, session.id, userId)));
+  return { changes, answers: [...answersByPlayerId.values()] };
 }
 
 /** Applies `batch.requests` to one session in order. Returns `{ response }` or `{ error }` for each. */
 export async function applyRsvpBatch(context, batch) {
   const { session, entries } = await readBatch(context, batch);
   const acceptedEntries = entries.filter(({ error }) => !error);
-  const { attendance, latestRequests } = applyRequests(session, acceptedEntries);
-  const updatedSession = attendance ? { ...session, ...attendance, revision: session.revision + 1 } : session;
-
-  if (attendance) {
-    writeAttendance(context, session, attendance);
-  }
-  for (const { userId, deviceId, sequenceNumber } of latestRequests) {
-    writeRsvp(context, updatedSession, { userId, deviceId, sequenceNumber });
+  if (acceptedEntries.length === 0) {
+    return entries;
   }
 
+  const [updatedSession] = commitAttendance(context, [
+    { session, ...applyRequests(session, acceptedEntries) },
+  ]);
+  const { revision } = updatedSession;
   return entries.map(({ request, error }) =>
-    error
-      ? { error }
-      : { response: { ...getRsvpFields(updatedSession, request.userId), revision: updatedSession.revision } },
+    error ? { error } : { response: { ...getRsvpFields(updatedSession, request.playerId), revision } },
   );
 }

@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 
-import { runTransaction } from '../database/runTransaction.js';
-import { requireSession } from '../sessions/sessionAccess.js';
+import { requireSession } from '../access/sessionAccess.js';
+import { runTransaction } from '../database/transactions.js';
 import { createBatcher } from '../utils/createBatcher.js';
 import { applyRsvpBatch } from './applyRsvpBatch.js';
 
@@ -25,7 +25,7 @@ export function createSetRsvpHandler(services) {
   });
 
   return async function setRsvp({ callerId }, { sessionId, status, deviceId = null, sequenceNumber = null }) {
-    const request = { userId: callerId, status, deviceId, sequenceNumber };
+    const request = { actorId: callerId, playerId: callerId, status, deviceId, sequenceNumber };
     const { response, error } = await submitRequest(sessionId, request);
     if (error) {
       throw error;

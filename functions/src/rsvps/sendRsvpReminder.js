@@ -1,9 +1,9 @@
 import { isRsvpReminderAllowed, RSVP_REMINDER_INTERVAL_MS } from '../../domain/index.js';
+import { readNonRespondentIds } from '../access/membershipReads.js';
+import { requireManageableSession } from '../access/sessionAccess.js';
 import { createRejection } from '../callables/createRejection.js';
-import { enqueueEvent } from '../outbox/enqueueEvent.js';
-import { requireManageableSession } from '../sessions/sessionAccess.js';
-import { writeSessionRevision } from '../sessions/sessionWrites.js';
-import { readNonRespondentIds } from './readNonRespondentIds.js';
+import { writeSessionRevision } from '../database/sessionWrites.js';
+import { enqueueEvent } from '../database/transactions.js';
 
 export async function sendRsvpReminder(context, { sessionId }) {
   const { callerId, currentTime } = context;

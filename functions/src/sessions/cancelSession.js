@@ -1,14 +1,15 @@
-import { enqueueEvent } from '../outbox/enqueueEvent.js';
-import { requireManageableSession } from './sessionAccess.js';
+import { requireManageableSession } from '../access/sessionAccess.js';
+import { addCalendarSequence, writeSessionRevision } from '../database/sessionWrites.js';
+import { enqueueEvent } from '../database/transactions.js';
 import { readSessionsInScope } from './sessionSeries.js';
-import { writeSessionEdit } from './sessionWrites.js';
 
 export async function cancelSession(context, { sessionId, cancelReason, scope }) {
   const firstSession = await requireManageableSession(context, sessionId);
   const sessions = await readSessionsInScope(context, firstSession, scope);
 
   for (const session of sessions) {
-    writeSessionEdit(context, session, { status: 'cancelled', cancelReason, remindAt: null });
+    const changes = addCalendarSequence(session, { status: 'cancelled', cancelReason, remindAt: null });
+    writeSessionRevision(context, session, changes);
   }
   enqueueEvent(context, {
     type: 'sessionCancelled',

@@ -4,22 +4,21 @@ import {
   createEmptyAttendance,
   MAX_UPCOMING_SESSIONS_PER_GROUP,
 } from '../../domain/index.js';
+import { requireGroupMember } from '../access/groupAccess.js';
+import { requireGroupVenue } from '../access/venueAccess.js';
 import { createRejection } from '../callables/createRejection.js';
-import { deriveDocumentId } from '../database/deriveDocumentId.js';
-import { queryOpenSessions } from '../database/queries.js';
+import { queryUpcomingSessions } from '../database/queries.js';
 import { countDocuments, readDocument } from '../database/reads.js';
-import { getSessionRef } from '../database/references.js';
-import { requireGroupMember } from '../groups/groupAccess.js';
-import { enqueueEvent } from '../outbox/enqueueEvent.js';
-import { requireGroupVenue } from '../venues/venueAccess.js';
+import { deriveDocumentId, getSessionRef } from '../database/references.js';
+import { enqueueEvent } from '../database/transactions.js';
 import { buildEndFields, buildStartFields, resolveStartTime } from './sessionSchedule.js';
 import { readSeries } from './sessionSeries.js';
 
 async function enforceSessionLimit(context, groupId, addedSessionCount) {
   const sessionCount =
-    addedSessionCount + (await countDocuments(context, queryOpenSessions(context, groupId)));
+    addedSessionCount + (await countDocuments(context, queryUpcomingSessions(context, groupId)));
   if (sessionCount > MAX_UPCOMING_SESSIONS_PER_GROUP) {
-    const message = `a group can have ${MAX_UPCOMING_SESSIONS_PER_GROUP} open sessions, would have ${sessionCount}`;
+    const message = `a group can have ${MAX_UPCOMING_SESSIONS_PER_GROUP} upcoming sessions, would have ${sessionCount}`;
     throw createRejection('session-limit', message);
   }
 }

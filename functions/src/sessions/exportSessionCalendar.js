@@ -1,7 +1,7 @@
 import { ICalCalendar, ICalEventStatus } from 'ical-generator';
 
 import { buildSessionDeepLink, getLocalDate, SPORTS } from '../../domain/index.js';
-import { requireSessionAccess } from './sessionAccess.js';
+import { requireSessionAccess } from '../access/sessionAccess.js';
 import { formatVenue } from './sessionFormatting.js';
 
 export async function exportSessionCalendar(context, { sessionId }) {

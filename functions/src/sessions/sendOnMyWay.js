@@ -1,19 +1,22 @@
 import {
   isOnMyWayUpdateAllowed,
   isOnMyWayWindowOpen,
+  isSessionUpcoming,
   ON_MY_WAY_INTERVAL_MS,
   ON_MY_WAY_WINDOW_MS,
 } from '../../domain/index.js';
+import { createSessionClosedRejection, requireSessionAccess } from '../access/sessionAccess.js';
 import { createRejection } from '../callables/createRejection.js';
 import { readDocument } from '../database/reads.js';
 import { getOnMyWayRef } from '../database/references.js';
-import { enqueueEvent } from '../outbox/enqueueEvent.js';
-import { assertSessionOpen, requireSessionAccess } from './sessionAccess.js';
+import { enqueueEvent } from '../database/transactions.js';
 
 export async function sendOnMyWay(context, { sessionId, lateMinutes }) {
   const { transaction, caller, currentTime } = context;
   const { session, group } = await requireSessionAccess(context, sessionId);
-  assertSessionOpen(session, currentTime);
+  if (!isSessionUpcoming(session, currentTime)) {
+    throw createSessionClosedRejection(session);
+  }
   if (!session.confirmedUserIds.includes(caller.id)) {
     throw createRejection('on-my-way-not-confirmed', `caller is not confirmed for session ${sessionId}`);
   }

@@ -29,3 +29,8 @@ export function buildEndFields(startAt, durationMin, timeZone) {
   const endAt = startAt + durationMin * MINUTE_MS;
   return { endAt: new Date(endAt), localEndDateTime: convertToLocalDateTime(endAt, timeZone) };
 }
+
+/** Returns a string that differs between two states of a session exactly if its time or venue does. */
+export function getScheduleKey({ localStartDateTime, durationMin, venueId }) {
+  return `${localStartDateTime}/${durationMin}/${venueId}`;
+}

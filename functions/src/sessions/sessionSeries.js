@@ -1,4 +1,4 @@
-import { isSessionOpen } from '../../domain/index.js';
+import { isSessionEditable } from '../../domain/index.js';
 import { querySeriesSessions } from '../database/queries.js';
 import { readQuery } from '../database/reads.js';
 
@@ -9,11 +9,11 @@ export async function readSeries(context, session) {
     : readQuery(context, querySeriesSessions(context, session.seriesId));
 }
 
-/** Returns `session`, followed by the later open sessions of its series if `scope` is 'following'. */
+/** Returns `session`, followed by the later editable sessions of its series if `scope` is 'following'. */
 export async function readSessionsInScope(context, session, scope) {
   const series = scope === 'following' ? await readSeries(context, session) : [];
   const laterSessions = series.filter(
-    candidate => candidate.startAt > session.startAt && isSessionOpen(candidate, context.currentTime),
+    candidate => candidate.startAt > session.startAt && isSessionEditable(candidate, context.currentTime),
   );
   return [session, ...laterSessions];
 }

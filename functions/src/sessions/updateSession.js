@@ -1,13 +1,12 @@
 import { addLocalDays, countLocalDaysBetween } from '../../domain/index.js';
-import { readQuery } from '../database/reads.js';
-import { enqueueEvent } from '../outbox/enqueueEvent.js';
-import { recordPromotions } from '../rsvps/recordPromotions.js';
-import { requireGroupVenue } from '../venues/venueAccess.js';
+import { requireManageableSession } from '../access/sessionAccess.js';
+import { requireGroupVenue } from '../access/venueAccess.js';
+import { addCalendarSequence } from '../database/sessionWrites.js';
+import { enqueueEvent } from '../database/transactions.js';
+import { commitAttendance } from '../rsvps/commitAttendance.js';
 import { buildSessionChanges } from './buildSessionChanges.js';
-import { getScheduleKey } from './getScheduleKey.js';
-import { requireManageableSession } from './sessionAccess.js';
+import { getScheduleKey } from './sessionSchedule.js';
 import { readSessionsInScope } from './sessionSeries.js';
-import { writeSessionEdit } from './sessionWrites.js';
 
 /** A later session of a series takes the new wall-clock time and keeps its distance in days from the first. */
 function shiftFieldsToSession(fields, firstSession, session) {
@@ -16,16 +15,6 @@ function shiftFieldsToSession(fields, firstSession, session) {
   }
   const dayOffset = countLocalDaysBetween(firstSession.localStartDateTime, session.localStartDateTime);
   return { ...fields, localStartDateTime: addLocalDays(fields.localStartDateTime, dayOffset) };
-}
-
-async function clearOnMyWayOfMovedSessions(context, edits) {
-  const sessionIds = edits.filter(({ changes }) => 'startAt' in changes).map(({ session }) => session.id);
-  if (sessionIds.length === 0) {
-    return;
-  }
-  const recordsQuery = context.firestore.collection('onMyWay').where('sessionId', 'in', sessionIds);
-  const records = await readQuery(context, recordsQuery);
-  records.forEach(({ ref }) => context.transaction.delete(ref));
 }
 
 function enqueueScheduleChange(context, edits) {
@@ -67,10 +56,9 @@ export async function updateSession(context, { sessionId, scope, ...fields }) {
         changes: buildSessionChanges(session, { fields: sessionFields, venue, currentTime }),
       };
     })
-    .filter(({ changes }) => Object.keys(changes).length > 0);
+    .filter(({ changes }) => Object.keys(changes).length > 0)
+    .map(({ session, changes }) => ({ session, changes: addCalendarSequence(session, changes) }));
 
-  await clearOnMyWayOfMovedSessions(context, edits);
-  edits.forEach(({ session, changes }) => writeSessionEdit(context, session, changes));
-  recordPromotions(context, edits, callerId);
+  commitAttendance(context, edits, { actorId: callerId });
   enqueueScheduleChange(context, edits);
 }

@@ -1,7 +1,8 @@
 import { normalizeMultilineText } from '../../domain/index.js';
+import { getCollection } from '../database/collections.js';
 import { queryLatestTerms } from '../database/queries.js';
 import { readQuery } from '../database/reads.js';
-import { runTransaction } from '../database/runTransaction.js';
+import { runTransaction } from '../database/transactions.js';
 
 /** Publishes `text` as the next version unless it is the current text. Returns the current version. */
 export async function publishTerms(services, text) {
@@ -17,7 +18,7 @@ export async function publishTerms(services, text) {
       return latestTerms.version;
     }
     const version = (latestTerms?.version ?? 0) + 1;
-    transaction.create(firestore.doc(`terms/${version}`), {
+    transaction.create(getCollection(firestore, 'terms').doc(String(version)), {
       version,
       text: normalizedText,
       publishedAt: new Date(currentTime),

@@ -8,7 +8,7 @@ beforeEach(() => {
   submitItem = createBatcher(processBatch);
 });
 
-test('a lone item starts its batch without waiting', () => {
+test('the first item starts its batch without waiting', () => {
   submitItem('key', 1);
 
   expect(processBatch).toHaveBeenCalledWith('key', [1]);

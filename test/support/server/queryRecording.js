@@ -32,9 +32,9 @@ function createQueryRecorder() {
 }
 
 export function recordServerQueries() {
-  return Object.values(serverQueries).map(buildQuery =>
-    buildQuery({ firestore: createQueryRecorder(), currentTime: 0 }),
-  );
+  return Object.values(serverQueries)
+    .filter(value => typeof value === 'function')
+    .map(buildQuery => buildQuery({ firestore: createQueryRecorder(), currentTime: 0 }));
 }
 
 export async function recordAppQueries() {

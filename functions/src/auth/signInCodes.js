@@ -1,0 +1,48 @@
+import { createHmac, timingSafeEqual } from 'node:crypto';
+
+import { MAX_SIGN_IN_ATTEMPTS } from '../../domain/index.js';
+import { createRejection } from '../callables/createRejection.js';
+import { readDocument } from '../database/reads.js';
+import { getSignInCodeRef } from '../database/references.js';
+import { runTransaction } from '../database/transactions.js';
+import { findOrCreateUser } from './findOrCreateUser.js';
+
+/** The hash is keyed, because an unkeyed hash of six digits can be reversed by enumeration. */
+export function hashSignInCode({ getSignInCodeSecret }, email, code) {
+  return createHmac('sha256', getSignInCodeSecret()).update(`${email}:${code}`).digest('hex');
+}
+
+/** Consumes a correct code, or counts the failed attempt. Returns `{ isCorrect, remainingAttemptCount }`. */
+async function checkSignInCode(context, { email, code }) {
+  const { transaction, currentTime } = context;
+  const storedCode = await readDocument(context, getSignInCodeRef(context, email));
+  if (storedCode === null || currentTime >= storedCode.expiresAt) {
+    throw createRejection('sign-in-code-expired', 'email has no unused, unexpired code');
+  }
+  if (storedCode.failedAttemptCount >= MAX_SIGN_IN_ATTEMPTS) {
+    throw createRejection('sign-in-code-attempt-limit', `code has ${MAX_SIGN_IN_ATTEMPTS} failed attempts`);
+  }
+
+  const codeHash = hashSignInCode(context, email, code);
+  if (timingSafeEqual(Buffer.from(codeHash), Buffer.from(storedCode.codeHash))) {
+    transaction.delete(storedCode.ref);
+    return { isCorrect: true };
+  }
+  const failedAttemptCount = storedCode.failedAttemptCount + 1;
+  transaction.update(storedCode.ref, { failedAttemptCount });
+  return { isCorrect: false, remainingAttemptCount: MAX_SIGN_IN_ATTEMPTS - failedAttemptCount };
+}
+
+export async function verifySignInCode(context, request) {
+  const { isCorrect, remainingAttemptCount } = await runTransaction(context, transactionContext =>
+    checkSignInCode(transactionContext, request),
+  );
+  // Thrown after the commit, which records the failed attempt.
+  if (!isCorrect) {
+    throw createRejection('sign-in-code-incorrect', 'code does not match the latest code sent to email', {
+      remainingAttemptCount,
+    });
+  }
+  const userId = await findOrCreateUser(context, request.email);
+  return { token: await context.auth.createCustomToken(userId) };
+}

@@ -1,0 +1,72 @@
+import { requireGroupAdmin } from '../access/groupAccess.js';
+import { readMembership, readMemberships } from '../access/membershipReads.js';
+import { createRejection } from '../callables/createRejection.js';
+import { enqueueEvent } from '../database/transactions.js';
+import { enforceMemberLimit } from './membershipLimits.js';
+
+/** Returns the fields of the caller's pending membership of `group`. */
+export function buildJoinRequest({ caller, currentTime }, group) {
+  return {
+    groupId: group.id,
+    groupName: group.name,
+    userId: caller.id,
+    displayName: caller.displayName,
+    role: 'member',
+    status: 'pending',
+    requestedAt: new Date(currentTime),
+    joinedAt: null,
+  };
+}
+
+function assertJoinRequestPending(membership, userId) {
+  if (membership?.status !== 'pending') {
+    throw createRejection('join-request-not-found', `user ${userId} has no pending membership`);
+  }
+}
+
+/** Approves all of the pending `memberships`, or none if they exceed the member limit. */
+function activateMemberships(context, group, memberships) {
+  const { transaction, currentTime } = context;
+  enforceMemberLimit(group, memberships.length);
+
+  for (const { ref } of memberships) {
+    transaction.update(ref, { status: 'active', joinedAt: new Date(currentTime) });
+  }
+  transaction.update(group.ref, { memberCount: group.memberCount + memberships.length });
+  enqueueEvent(context, {
+    type: 'joinApproved',
+    groupId: group.id,
+    recipientIds: memberships.map(({ userId }) => userId),
+  });
+}
+
+/** Approving an active member succeeds and changes nothing, so two admins can approve the same request. */
+export async function approveMember(context, { groupId, userId }) {
+  const { group } = await requireGroupAdmin(context, groupId);
+  const membership = await readMembership(context, groupId, userId);
+  if (membership?.status === 'active') {
+    return;
+  }
+  assertJoinRequestPending(membership, userId);
+  activateMemberships(context, group, [membership]);
+}
+
+/** Skips the `userIds` whose request is no longer pending. */
+export async function approveMembers(context, { groupId, userIds }) {
+  const { group } = await requireGroupAdmin(context, groupId);
+  const memberships = await readMemberships(context, groupId, userIds);
+  const joinRequests = memberships.filter(({ status }) => status === 'pending');
+  if (joinRequests.length > 0) {
+    activateMemberships(context, group, joinRequests);
+  }
+  return { approvedCount: joinRequests.length };
+}
+
+export async function declineMember(context, { groupId, userId }) {
+  await requireGroupAdmin(context, groupId);
+  const membership = await readMembership(context, groupId, userId);
+  assertJoinRequestPending(membership, userId);
+
+  context.transaction.delete(membership.ref);
+  enqueueEvent(context, { type: 'joinDeclined', groupId, userId });
+}
