@@ -36,13 +36,27 @@ async function restartWithCacheSlice(sliceName, slice) {
 }
 
 describe('an offline cold start', () => {
-  test("shows the cached groups, the user's answer and the offline banner", async () => {
-    const app = await launchApp({ documents: { sessions: [buildSession({ maybeUserIds: ['maya'] })] } });
+  test('shows the cached groups', async () => {
+    const app = await launchApp();
 
     await app.restartApp({ isOffline: true });
 
     expect(getButton('Tuesday Smash')).toBeOnTheScreen();
+  });
+
+  test("shows the user's cached RSVP", async () => {
+    const app = await launchApp({ documents: { sessions: [buildSession({ maybeUserIds: ['maya'] })] } });
+
+    await app.restartApp({ isOffline: true });
+
     expect(getButton('Maybe')).toBeSelected();
+  });
+
+  test('shows the offline banner with the time of the last update', async () => {
+    const app = await launchApp();
+
+    await app.restartApp({ isOffline: true });
+
     expect(screen.getByText("You're offline. Last updated 12:00 PM.")).toBeOnTheScreen();
   });
 
@@ -61,13 +75,13 @@ describe('an offline cold start', () => {
     ['Sessions', 'Thu, 6:30 PM'],
     ['Members', 'Ben Okafor'],
     ['Venues', '12 Quay Street'],
-  ])('shows the %s tab of a group that was opened', async (tabName, text) => {
+  ])('shows the %s tab of a group that was opened', async (tabName, expectedText) => {
     const app = await launchApp({ link: GROUP_LINK });
     await app.restartApp({ isOffline: true, link: GROUP_LINK });
 
     await pressControl('tab', tabName);
 
-    expect(screen.getByText(text)).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   test('shows a past session that was opened, with its players', async () => {
@@ -99,7 +113,7 @@ describe('corrupt stored data', () => {
       'slices without their fields',
       serializeSlices({ auth: {}, rsvpQueue: {}, groups: {}, sessions: {}, profile: {} }),
     ],
-  ])('%s does not stop the app from starting', async (description, storedValue) => {
+  ])('the app starts when storage contains %s', async (description, storedValue) => {
     // redux-persist logs a value that it cannot parse.
     jest.spyOn(console, 'log').mockImplementation();
 
@@ -108,7 +122,7 @@ describe('corrupt stored data', () => {
     expect(getButton('Tuesday Smash')).toBeOnTheScreen();
   });
 
-  test('a corrupt queue entry does not cost the others', async () => {
+  test('retains valid queue entries when other entries are corrupt', async () => {
     const entry = {
       sessionId: 'session1',
       groupId: 'group1',
@@ -127,10 +141,17 @@ describe('corrupt stored data', () => {
     expect(getRequests(api.setRsvp)).toMatchObject([{ sessionId: 'session1', status: 'out' }]);
   });
 
-  test('a cached document that crashes a screen reaches the error boundary, and Retry recovers', async () => {
+  test('a cached document that crashes a screen shows the error boundary', async () => {
+    jest.spyOn(console, 'error').mockImplementation();
+
+    await restartWithCacheSlice('notifications', [null]);
+
+    expect(getHeading('Something went wrong')).toBeOnTheScreen();
+  });
+
+  test('Retry on the error boundary recovers from a corrupt cached document', async () => {
     jest.spyOn(console, 'error').mockImplementation();
     const app = await restartWithCacheSlice('notifications', [null]);
-    expect(getHeading('Something went wrong')).toBeOnTheScreen();
     await app.reconnectNetwork();
 
     await pressButton('Retry');
@@ -139,7 +160,7 @@ describe('corrupt stored data', () => {
   });
 });
 
-// Phones in use hold this value. Never edit it: a release that changes the format must migrate it.
+// Installed apps have this value in storage. Never edit it: a release that changes the format must migrate it.
 describe('the stored device state of version 1', () => {
   const storedItems = {
     'persist:device': String.raw`{

@@ -16,8 +16,8 @@ function getLuminance(layers) {
   const [red, green, blue] = layers
     .map(parseColor)
     .reduce(
-      (below, [alpha, ...channels]) =>
-        channels.map((channel, index) => alpha * channel + (1 - alpha) * below[index]),
+      (backdropChannels, [alpha, ...channels]) =>
+        channels.map((channel, index) => alpha * channel + (1 - alpha) * backdropChannels[index]),
       [0, 0, 0],
     )
     .map(channel => (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4));
@@ -32,8 +32,8 @@ function getContrastRatio(textColor, ...backgroundLayers) {
 test.each([
   ['#000000', 21],
   ['#777777', 4.48],
-])('getContrastRatio of %s on white is %d', (textColor, expected) => {
-  expect(getContrastRatio(textColor, '#FFFFFF')).toBeCloseTo(expected);
+])('getContrastRatio of %s on white is %d', (textColor, expectedRatio) => {
+  expect(getContrastRatio(textColor, '#FFFFFF')).toBeCloseTo(expectedRatio);
 });
 
 describe.each([
@@ -44,7 +44,7 @@ describe.each([
     return getContrastRatio(colors[foreground], colors[background]) < MIN_CONTRAST_RATIO;
   }
 
-  test('has 4.5:1 for each text colour on each surface', () => {
+  test('has a contrast ratio of at least 4.5 for each text colour on each surface', () => {
     const pairs = ['text', 'textMuted', 'primaryText', 'success', 'warning', 'error', 'info'].flatMap(
       foreground => ['background', 'surface', 'surfaceMuted'].map(background => ({ foreground, background })),
     );
@@ -52,22 +52,26 @@ describe.each([
     expect(pairs.filter(isContrastTooLow)).toEqual([]);
   });
 
-  test('has 4.5:1 for each tone', () => {
+  test('has a contrast ratio of at least 4.5 for each tone', () => {
     expect(Object.values(TONES).filter(isContrastTooLow)).toEqual([]);
   });
 });
 
-test.each(Object.entries(SPORT_COLORS))(
-  'text and buttons on the %s background have 4.5:1',
-  (sport, { background }) => {
-    const { onSport, onSportMuted, sportControl } = LIGHT_COLORS;
+describe.each(Object.entries(SPORT_COLORS))('the %s background', (sport, { background }) => {
+  test('has a contrast ratio of at least 4.5 with muted text', () => {
+    const ratio = getContrastRatio(LIGHT_COLORS.onSportMuted, background);
 
-    expect(getContrastRatio(onSportMuted, background)).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
-    expect(getContrastRatio(onSport, background, sportControl)).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
-  },
-);
+    expect(ratio).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
+  });
 
-test('initials have 4.5:1 on each avatar colour', () => {
+  test('has a contrast ratio of at least 4.5 with the label of a button', () => {
+    const ratio = getContrastRatio(LIGHT_COLORS.onSport, background, LIGHT_COLORS.sportControl);
+
+    expect(ratio).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
+  });
+});
+
+test('initials have a contrast ratio of at least 4.5 on each avatar colour', () => {
   const ratios = AVATAR_COLORS.map(color => getContrastRatio(LIGHT_COLORS.onPrimary, color));
 
   expect(Math.min(...ratios)).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);

@@ -33,14 +33,14 @@ async function submitDisplayName(displayName) {
 }
 
 describe('a new account', () => {
-  test('sees the terms as Markdown, with their version', async () => {
+  test('is shown the terms as Markdown, with their version', async () => {
     await launchNewAccount();
 
     expect(screen.getByText('Version 1')).toBeOnTheScreen();
     expect(screen.getByText('Fair play')).toBeOnTheScreen();
   });
 
-  test('goes through Terms and Profile setup to the empty Groups screen', async () => {
+  test('navigates through Terms and Profile setup to the empty Groups screen', async () => {
     await launchNewAccount();
 
     await pressButton('I agree');
@@ -77,7 +77,7 @@ describe('a new account', () => {
     expect(api.deleteAccount).toHaveBeenCalledTimes(1);
   });
 
-  test('stays on Terms when the agreement is not saved', async () => {
+  test('remains on Terms when acceptTerms fails', async () => {
     const { api } = await launchNewAccount();
     api.acceptTerms.mockRejectedValueOnce(buildNetworkError());
 
@@ -94,15 +94,15 @@ describe('Profile setup', () => {
     [1, false],
     [40, false],
     [41, true],
-  ])('with a name of %i characters, Continue is disabled: %s', async (characterCount, disabled) => {
+  ])('with a name of %i characters, Continue is disabled: %s', async (characterCount, isDisabled) => {
     await launchNewAccount({ termsVersionAccepted: 1 });
 
     await enterText('Display name', ` ${'陈'.repeat(characterCount)} `);
 
-    expect(screen.getByRole('button', { name: 'Continue', disabled })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Continue', disabled: isDisabled })).toBeOnTheScreen();
   });
 
-  test('saves the trimmed name, and the sports in the order chosen', async () => {
+  test('sends the trimmed name and the sports in selection order', async () => {
     const { api } = await launchNewAccount({ termsVersionAccepted: 1 });
     await pressControl('checkbox', 'Squash');
     await pressControl('checkbox', 'Tennis');
@@ -116,9 +116,14 @@ describe('Profile setup', () => {
 });
 
 describe('updated terms', () => {
-  test('block the app at launch until the new version is accepted', async () => {
-    const { api } = await launchApp({ documents: { terms: [buildTerms({ version: 2 })] } });
+  test('block the app at launch', async () => {
+    await launchApp({ documents: { terms: [buildTerms({ version: 2 })] } });
+
     expect(getHeading(UPDATED_TERMS_TITLE)).toBeOnTheScreen();
+  });
+
+  test('unblock the app when the new version is accepted', async () => {
+    const { api } = await launchApp({ documents: { terms: [buildTerms({ version: 2 })] } });
 
     await pressButton('I agree');
 
@@ -137,7 +142,7 @@ describe('updated terms', () => {
     expect(queryButton("I'm In")).not.toBeOnTheScreen();
   });
 
-  test('still block an offline start once the app has seen them', async () => {
+  test('block an offline start once they are cached', async () => {
     const app = await launchApp({ documents: { terms: [buildTerms({ version: 2 })] } });
 
     await app.restartApp({ isOffline: true });
@@ -169,7 +174,7 @@ describe('a link', () => {
     expect(screen.getByLabelText('Invite code or link')).toHaveDisplayValue('K7QM 4XPD');
   });
 
-  test('survives a restart during sign-in', async () => {
+  test('persists across a restart during sign-in', async () => {
     const app = await launchApp({ userId: null, link: INVITE_LINK });
     await app.restartApp();
 
@@ -178,7 +183,7 @@ describe('a link', () => {
     expect(screen.getByLabelText('Invite code or link')).toHaveDisplayValue('K7QM 4XPD');
   });
 
-  test('opens after terms that the cache did not know at launch', async () => {
+  test('opens after the acceptance of terms that were not cached at launch', async () => {
     const app = await launchApp();
     await app.addDocument('terms', buildTerms({ version: 2 }));
     await app.restartApp({ link: SESSION_LINK });

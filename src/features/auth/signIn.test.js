@@ -66,18 +66,18 @@ describe('email', () => {
   test.each([
     ["Couldn't reach Courtfolk. Check your connection.", buildNetworkError()],
     ["We couldn't send the email. Check the address and try again.", buildRejection('email-send-failed')],
-  ])('offers Retry in the toast "%s"', async (message, error) => {
+  ])('offers Retry in the toast "%s"', async (expectedMessage, error) => {
     const { api } = await launchApp({ userId: null });
     api.requestSignInCode.mockRejectedValueOnce(error);
     await requestCode();
-    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 
     await pressButton('Retry');
 
     expect(getHeading('Check your email')).toBeOnTheScreen();
   });
 
-  test('names the hourly limit without offering Retry', async () => {
+  test('shows the hourly limit error without Retry', async () => {
     const { api } = await launchApp({ userId: null });
     api.requestSignInCode.mockRejectedValueOnce(buildRejection('sign-in-code-email-limit'));
 
@@ -88,7 +88,7 @@ describe('email', () => {
   });
 
   test.each(['sign-in-code-cooldown', 'sign-in-code-email-limit'])(
-    'lets the previous code be entered after %s',
+    'opens the code screen for the previous code after %s',
     async errorCode => {
       const { api } = await launchApp({ userId: null });
       api.requestSignInCode.mockRejectedValueOnce(buildRejection(errorCode));
@@ -137,13 +137,13 @@ describe('code', () => {
     ['sign-in-code-incorrect', "That code isn't right. Check it and try again."],
     ['sign-in-code-expired', 'That code has expired or was already used. Send a new one.'],
     ['sign-in-code-attempt-limit', 'That code had 5 wrong tries. Send a new one.'],
-  ])('explains %s', async (errorCode, message) => {
+  ])('shows the error message for %s', async (errorCode, expectedMessage) => {
     const { api } = await openCodeScreen();
     api.verifySignInCode.mockRejectedValueOnce(buildRejection(errorCode));
 
     await enterText(CODE_LABEL, '482913');
 
-    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
   test('retries a failed sign-in without verifying the used code again', async () => {
@@ -157,7 +157,7 @@ describe('code', () => {
     expect(api.verifySignInCode).toHaveBeenCalledTimes(1);
   });
 
-  test('the fifth wrong code asks for a new one', async () => {
+  test('the fifth incorrect code shows the attempt limit error', async () => {
     const { api } = await openCodeScreen();
     api.verifySignInCode.mockRejectedValueOnce(
       buildRejection('sign-in-code-incorrect', { remainingAttemptCount: 0 }),
@@ -178,7 +178,7 @@ describe('code', () => {
     expect(getHeading('Groups')).toBeOnTheScreen();
   });
 
-  test('counts down to the resend', async () => {
+  test('shows the remaining resend cooldown', async () => {
     await openCodeScreen();
 
     await advanceTime(29000);
@@ -186,26 +186,50 @@ describe('code', () => {
     expect(screen.getByText('Send a new code in 0:01')).toBeOnTheScreen();
   });
 
-  test('a resend after 30 seconds clears the field and restarts the countdown', async () => {
+  test('a resend after 30 seconds requests a new code', async () => {
     const { api } = await openCodeScreen();
-    await enterText(CODE_LABEL, '482');
     await advanceTime(30000);
 
     await pressButton('Send a new code');
 
     expect(api.requestSignInCode).toHaveBeenCalledTimes(2);
+  });
+
+  test('a resend clears the field', async () => {
+    await openCodeScreen();
+    await enterText(CODE_LABEL, '482');
+    await advanceTime(30000);
+
+    await pressButton('Send a new code');
+
     expect(screen.getByLabelText(CODE_LABEL)).toHaveDisplayValue('');
+  });
+
+  test('a resend restarts the cooldown', async () => {
+    await openCodeScreen();
+    await advanceTime(30000);
+
+    await pressButton('Send a new code');
+
     expect(screen.getByText('Send a new code in 0:30')).toBeOnTheScreen();
   });
 });
 
 describe('sign-out', () => {
-  test('shows Sign-in and unregisters the device', async () => {
-    const { pushService } = await launchApp();
+  test('shows Sign-in', async () => {
+    await launchApp();
 
     await pressButtons('Settings', 'Sign out');
 
     expect(getButton('Email me a code')).toBeOnTheScreen();
+  });
+
+  test('unregisters the device', async () => {
+    const { pushService } = await launchApp();
+    expect(pushService.isRegistered()).toBe(true);
+
+    await pressButtons('Settings', 'Sign out');
+
     expect(pushService.isRegistered()).toBe(false);
   });
 
@@ -221,7 +245,7 @@ describe('sign-out', () => {
     expect(app.storage.getStoredText()).not.toMatch(/maya|Tuesday Smash|session1/i);
   });
 
-  test('asks first while an RSVP is queued', async () => {
+  test('requires confirmation while an RSVP is queued', async () => {
     const app = await launchApp();
     await app.disconnectNetwork();
 
@@ -231,7 +255,7 @@ describe('sign-out', () => {
     expect(app.api.signOut).not.toHaveBeenCalled();
   });
 
-  test('completes when unregistering the device hangs', async () => {
+  test('completes after a 2-second timeout when unregistering the device does not resolve', async () => {
     const { pushService } = await launchApp();
     deferNextResponse(jest.spyOn(pushService, 'unregister'));
     await pressButtons('Settings', 'Sign out');
@@ -241,7 +265,7 @@ describe('sign-out', () => {
     expect(getButton('Email me a code')).toBeOnTheScreen();
   });
 
-  test('shows nothing of the previous account to the next', async () => {
+  test('shows no data of the previous account after another account signs in', async () => {
     const app = await launchApp();
     await pressButtons('Settings', 'Sign out');
 

@@ -18,43 +18,43 @@ import {
 } from '../../../test/support/app';
 
 describe.each([
-  { subject: 'your account', operationName: 'subscribeToProfile', content: 'Groups' },
-  { subject: 'your groups', operationName: 'subscribeToOwnMemberships', content: 'Tuesday Smash' },
+  { subject: 'your account', operationName: 'subscribeToProfile', expectedText: 'Groups' },
+  { subject: 'your groups', operationName: 'subscribeToOwnMemberships', expectedText: 'Tuesday Smash' },
   {
     subject: 'sessions',
     operationName: 'subscribeToUpcomingSessions',
     link: GROUP_LINK,
-    content: 'Cancelled',
+    expectedText: 'Cancelled',
   },
-  { subject: 'members', operationName: 'subscribeToMembers', link: MEMBERS_LINK, content: 'Ben Okafor' },
+  { subject: 'members', operationName: 'subscribeToMembers', link: MEMBERS_LINK, expectedText: 'Ben Okafor' },
   {
     subject: 'venues',
     operationName: 'subscribeToVenues',
     link: GROUP_LINK,
     control: ['tab', 'Venues'],
-    content: 'Harbour Club',
+    expectedText: 'Harbour Club',
   },
   {
     subject: 'venues',
     operationName: 'subscribeToVenues',
     link: GROUP_LINK,
     control: ['button', 'Propose a session'],
-    content: 'Harbour Club',
+    expectedText: 'Harbour Club',
   },
   {
     subject: 'this session',
     operationName: 'subscribeToSession',
     link: SESSION_LINK,
-    content: 'Harbour Club',
+    expectedText: 'Harbour Club',
   },
-  { subject: 'players', operationName: 'subscribeToMembers', link: SESSION_LINK, content: 'Ben Okafor' },
+  { subject: 'players', operationName: 'subscribeToMembers', link: SESSION_LINK, expectedText: 'Ben Okafor' },
   {
     subject: 'your notifications',
     operationName: 'subscribeToNotifications',
     control: ['button', 'Notifications'],
-    content: "You're all caught up",
+    expectedText: "You're all caught up",
   },
-])('loading $subject', ({ subject, operationName, link, control, content }) => {
+])('loading $subject', ({ subject, operationName, link, control, expectedText }) => {
   async function openScreen(subscribe) {
     // Groups does not load a cancelled session, so the screen under test starts without it.
     const sessions = [buildSession({ status: 'cancelled', confirmedUserIds: ['ben'] })];
@@ -65,28 +65,38 @@ describe.each([
     return app;
   }
 
-  test('shows a skeleton, which becomes a notice offline', async () => {
-    const app = await openScreen(stallSubscription);
+  test('shows a skeleton before the first snapshot', async () => {
+    await openScreen(stallSubscription);
+
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  test('shows a notice when the network disconnects before the first snapshot', async () => {
+    const app = await openScreen(stallSubscription);
 
     await app.disconnectNetwork();
 
     expect(screen.getByText(`We'll load ${subject} when you're back online.`)).toBeOnTheScreen();
   });
 
-  test('shows an error, from which Retry recovers', async () => {
-    const app = await openScreen(failSubscription);
+  test('shows an error when the listener fails', async () => {
+    await openScreen(failSubscription);
+
     expect(getHeading(`Couldn't load ${subject}`)).toBeOnTheScreen();
+  });
+
+  test('Retry loads the content after the listener fails', async () => {
+    const app = await openScreen(failSubscription);
     app.restoreApiOperation(operationName);
 
     await pressButton('Retry');
 
-    expect(screen.getByText(content)).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 });
 
 describe('recovery', () => {
-  test('a failed listener restarts by itself', async () => {
+  test('a failed listener restarts automatically', async () => {
     const app = await launchApp({ api: { subscribeToOwnMemberships: failSubscription } });
     app.restoreApiOperation('subscribeToOwnMemberships');
 
@@ -133,7 +143,7 @@ describe('recovery', () => {
 });
 
 describe('offline banner', () => {
-  test('gives the time of the last update until the network returns', async () => {
+  test('shows the time of the last update until the network reconnects', async () => {
     const app = await launchApp();
     await app.disconnectNetwork();
     expect(getTexts(/offline/)).toEqual(["You're offline. Last updated 12:00 PM."]);
@@ -163,7 +173,7 @@ describe('offline banner', () => {
   });
 });
 
-test('a launch on a signal that carries no data shows the offline banner after 4 s', async () => {
+test('a launch without a server connection shows the offline banner after 4 seconds', async () => {
   await launchApp({ api: { subscribeToServerConnection: stallSubscription } });
 
   await advanceTime(4000);

@@ -17,7 +17,7 @@ import {
   queryButton,
 } from '../../../test/support/app';
 
-// Create group stands for every screen that is a FormScreen.
+// These tests use Create group to cover the behaviour that every FormScreen shares.
 async function openForm() {
   const app = await launchApp({ documents: { memberships: [] } });
   await pressButton('Create group');
@@ -42,7 +42,7 @@ describe('submit', () => {
     expect(api.createGroup).toHaveBeenCalledTimes(1);
   });
 
-  test('explains a rejection and keeps the input', async () => {
+  test('shows the error message of a rejection', async () => {
     const { api } = await openEditedForm();
     api.createGroup.mockRejectedValueOnce(buildRejection('group-limit'));
 
@@ -51,6 +51,14 @@ describe('submit', () => {
     expect(
       screen.getByText('You can be in 30 groups, counting requests. Leave one first.'),
     ).toBeOnTheScreen();
+  });
+
+  test('retains the input after a rejection', async () => {
+    const { api } = await openEditedForm();
+    api.createGroup.mockRejectedValueOnce(buildRejection('group-limit'));
+
+    await pressButton('Create group');
+
     expect(screen.getByLabelText('Group name')).toHaveDisplayValue('Tuesday Smash');
   });
 
@@ -65,7 +73,7 @@ describe('submit', () => {
     expect(screen.queryByText('Sessions can start up to 1 year ahead.')).not.toBeOnTheScreen();
   });
 
-  test('offline, asks for a connection and sends nothing on reconnect', async () => {
+  test('offline, shows the offline error instead of queueing the request', async () => {
     const app = await openEditedForm();
     await app.disconnectNetwork();
 
@@ -76,7 +84,7 @@ describe('submit', () => {
     expect(app.api.createGroup).not.toHaveBeenCalled();
   });
 
-  test('an edit after a failure withdraws Retry, which holds the previous input', async () => {
+  test('an edit after a failure removes Retry, which would resend the previous input', async () => {
     const { api } = await openEditedForm();
     api.createGroup.mockRejectedValueOnce(buildNetworkError());
     await pressButton('Create group');
@@ -98,7 +106,7 @@ describe('submit', () => {
     expect(getRequests(api.updateGroup)).toMatchObject([{ groupId: 'group1', name: 'Friday Smash' }]);
   });
 
-  test('discarding the form after a failure withdraws Retry', async () => {
+  test('discarding the form after a failure removes Retry', async () => {
     const { api } = await openEditedForm();
     api.createGroup.mockRejectedValueOnce(buildNetworkError());
 
@@ -109,7 +117,7 @@ describe('submit', () => {
 });
 
 describe('closing', () => {
-  test('closes an untouched form without asking', async () => {
+  test('closes an unedited form without confirmation', async () => {
     await openForm();
 
     await navigateBack('Close');

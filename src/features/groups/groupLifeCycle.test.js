@@ -23,7 +23,7 @@ import {
   SESSION_LINK,
 } from '../../../test/support/app';
 
-const REMOVAL = { status: 'removed', removalReason: 'removed' };
+const REMOVED_MEMBERSHIP_FIELDS = { status: 'removed', removalReason: 'removed' };
 
 function launchAsMember(link = GROUP_LINK) {
   const memberships = buildRoster({ adminIds: ['ben'] });
@@ -76,7 +76,7 @@ describe('editing', () => {
 });
 
 describe('leaving', () => {
-  test('asks before it sends the request', async () => {
+  test('sends the request only after confirmation', async () => {
     const { api } = await launchAsMember();
     await pressButtons('Group options', 'Leave group');
     expect(api.leaveGroup).not.toHaveBeenCalled();
@@ -86,7 +86,7 @@ describe('leaving', () => {
     expect(getRequests(api.leaveGroup)).toEqual([{ groupId: 'group1' }]);
   });
 
-  test('is open to an admin while another admin remains', async () => {
+  test('is available to an admin while another admin remains', async () => {
     await launchApp({
       link: GROUP_LINK,
       documents: { memberships: buildRoster({ adminIds: ['maya', 'ben'] }) },
@@ -97,10 +97,17 @@ describe('leaving', () => {
     expect(getHeading('Leave this group?')).toBeOnTheScreen();
   });
 
-  test('takes the last admin to promote someone', async () => {
+  test('is blocked for the last admin', async () => {
+    await launchApp({ link: GROUP_LINK });
+
+    await pressButtons('Group options', 'Leave group');
+
+    expect(getHeading("You're the only admin")).toBeOnTheScreen();
+  });
+
+  test('lets the last admin promote a member from the dialog', async () => {
     const { api } = await launchApp({ link: GROUP_LINK });
     await pressButtons('Group options', 'Leave group');
-    expect(getHeading("You're the only admin")).toBeOnTheScreen();
 
     await pressButtons('Choose an admin', 'Ben Okafor', 'Make admin');
 
@@ -123,7 +130,7 @@ describe('leaving', () => {
 });
 
 describe('deletion', () => {
-  test('asks before it sends the request', async () => {
+  test('sends the request only after confirmation', async () => {
     const { api } = await launchApp({ link: GROUP_LINK });
     await pressButtons('Group options', 'Delete group');
     expect(api.deleteGroup).not.toHaveBeenCalled();
@@ -133,7 +140,7 @@ describe('deletion', () => {
     expect(getRequests(api.deleteGroup)).toEqual([{ groupId: 'group1' }]);
   });
 
-  test('"Keep it" after a failure withdraws Retry', async () => {
+  test('"Keep it" after a failure removes Retry', async () => {
     const { api } = await launchApp({ link: GROUP_LINK });
     api.deleteGroup.mockRejectedValueOnce(buildNetworkError());
     await pressButtons('Group options', 'Delete group', 'Delete group');
@@ -144,7 +151,7 @@ describe('deletion', () => {
     expect(queryButton('Retry')).not.toBeOnTheScreen();
   });
 
-  test('going back closes the dialog and stays on the group', async () => {
+  test('back navigation closes only the dialog', async () => {
     await launchApp({ link: GROUP_LINK });
     await pressButtons('Group options', 'Delete group');
 
@@ -153,24 +160,39 @@ describe('deletion', () => {
     expect(getHeading('Tuesday Smash')).toBeOnTheScreen();
   });
 
-  test("closes a member's open screen and says why", async () => {
+  test('shows a member the deletion notice', async () => {
     const app = await launchAsMember();
 
     await app.updateDocument('groups', 'group1', { deletedAt: LAUNCH_TIME });
 
     expect(screen.getByText('Tuesday Smash was deleted.')).toBeOnTheScreen();
+  });
+
+  test("closes a member's open screen", async () => {
+    const app = await launchAsMember();
+
+    await app.updateDocument('groups', 'group1', { deletedAt: LAUNCH_TIME });
+
     expect(getHeading('No groups yet')).toBeOnTheScreen();
   });
 });
 
 describe('removal', () => {
-  test('closes every screen of the group and says why', async () => {
+  test('shows the removal notice', async () => {
     const app = await launchAsMember();
     await pressButton('Thu, 6:30 PM');
 
-    await app.updateDocument('memberships', 'group1_maya', REMOVAL);
+    await app.updateDocument('memberships', 'group1_maya', REMOVED_MEMBERSHIP_FIELDS);
 
     expect(screen.getByText('An admin removed you from Tuesday Smash.')).toBeOnTheScreen();
+  });
+
+  test('closes every screen of the group', async () => {
+    const app = await launchAsMember();
+    await pressButton('Thu, 6:30 PM');
+
+    await app.updateDocument('memberships', 'group1_maya', REMOVED_MEMBERSHIP_FIELDS);
+
     expect(getHeading('No groups yet')).toBeOnTheScreen();
   });
 
@@ -179,7 +201,7 @@ describe('removal', () => {
     await pressButton('Propose a session');
     await enterText('Note (optional)', 'Court 2');
 
-    await app.updateDocument('memberships', 'group1_maya', REMOVAL);
+    await app.updateDocument('memberships', 'group1_maya', REMOVED_MEMBERSHIP_FIELDS);
 
     expect(getHeading('No groups yet')).toBeOnTheScreen();
   });
@@ -189,7 +211,7 @@ describe('removal', () => {
     await advanceTime(CACHE_WRITE_DELAY_MS);
     expect(app.storage.getStoredText()).toContain('Ben Okafor');
 
-    await app.updateDocument('memberships', 'group1_maya', REMOVAL);
+    await app.updateDocument('memberships', 'group1_maya', REMOVED_MEMBERSHIP_FIELDS);
     await advanceTime(CACHE_WRITE_DELAY_MS);
 
     expect(app.storage.getStoredText()).not.toMatch(/group1|Tuesday Smash|Ben Okafor|Harbour Club/);
@@ -197,7 +219,7 @@ describe('removal', () => {
 
   test("makes the group's links unavailable", async () => {
     const app = await launchAsMember(null);
-    await app.updateDocument('memberships', 'group1_maya', REMOVAL);
+    await app.updateDocument('memberships', 'group1_maya', REMOVED_MEMBERSHIP_FIELDS);
 
     await app.openLink(SESSION_LINK);
 
@@ -206,7 +228,7 @@ describe('removal', () => {
 
   test('its notice can be dismissed', async () => {
     const app = await launchAsMember(null);
-    await app.updateDocument('memberships', 'group1_maya', REMOVAL);
+    await app.updateDocument('memberships', 'group1_maya', REMOVED_MEMBERSHIP_FIELDS);
 
     await pressButton('Dismiss');
 

@@ -51,7 +51,7 @@ describe('Join with code', () => {
     expect(getRequests(api.redeemInvite)).toEqual([{ code: 'K7QM4XPD' }]);
   });
 
-  test('Paste takes the code from a whole shared message', async () => {
+  test('Paste extracts the code from a complete invite message', async () => {
     await openJoinScreen();
     Clipboard.getString.mockResolvedValueOnce('Join Aces on Courtfolk:\nhttps://example.com/invite/K7QM4XPD');
 
@@ -60,7 +60,7 @@ describe('Join with code', () => {
     expect(screen.getByLabelText(CODE_LABEL)).toHaveDisplayValue('K7QM 4XPD');
   });
 
-  test('Paste keeps the typed text when the clipboard has no invite', async () => {
+  test('Paste shows an error when the clipboard has no invite', async () => {
     await openJoinScreen();
     await enterText(CODE_LABEL, 'K7Q');
     Clipboard.getString.mockResolvedValueOnce('see you at six');
@@ -68,6 +68,15 @@ describe('Join with code', () => {
     await pressButton('Paste');
 
     expect(screen.getByText(/^There's no invite on your clipboard/)).toBeOnTheScreen();
+  });
+
+  test('Paste retains the typed text when the clipboard has no invite', async () => {
+    await openJoinScreen();
+    await enterText(CODE_LABEL, 'K7Q');
+    Clipboard.getString.mockResolvedValueOnce('see you at six');
+
+    await pressButton('Paste');
+
     expect(screen.getByLabelText(CODE_LABEL)).toHaveDisplayValue('K7Q');
   });
 
@@ -81,7 +90,7 @@ describe('Join with code', () => {
     expect(getButton('Ask to join')).toBeDisabled();
   });
 
-  test('a valid code leads to "Waiting for admin approval"', async () => {
+  test('a valid code opens "Waiting for admin approval"', async () => {
     const app = await openJoinScreen();
 
     await submitCode('K7QM4XPD');
@@ -94,13 +103,13 @@ describe('Join with code', () => {
     ['invite-expired', 'That code has expired. Ask an admin for a new one.'],
     ['invite-revoked', 'That code was revoked. Ask an admin for a new one.'],
     ['invite-not-found', "We can't find that code. Check it and try again."],
-  ])('explains %s', async (errorCode, message) => {
+  ])('shows the error message for %s', async (errorCode, expectedMessage) => {
     const { api } = await openJoinScreen();
     api.redeemInvite.mockRejectedValueOnce(buildRejection(errorCode));
 
     await submitCode('K7QM4XPD');
 
-    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
   test('a link fills in the code while the app is running', async () => {
@@ -111,7 +120,7 @@ describe('Join with code', () => {
     expect(screen.getByLabelText(CODE_LABEL)).toHaveDisplayValue('K7QM 4XPD');
   });
 
-  test('takes an active member to the group', async () => {
+  test('opens the group, with a toast, for an active member', async () => {
     const { api } = await launchApp({ link: INVITE_LINK });
     api.redeemInvite.mockResolvedValue({ groupId: 'group1', groupName: 'Tuesday Smash', status: 'active' });
 
@@ -130,10 +139,16 @@ describe('a pending request', () => {
     });
   }
 
-  test("shows the group's name and reads none of its data", async () => {
-    const { api } = await openPendingGroup();
+  test("shows the group's name", async () => {
+    await openPendingGroup();
 
     expect(getHeading('Tuesday Smash')).toBeOnTheScreen();
+  });
+
+  test("subscribes to none of the group's data", async () => {
+    const { api } = await openPendingGroup();
+
+    expect(getHeading('Waiting for admin approval')).toBeOnTheScreen();
     expect(api.subscribeToGroup).not.toHaveBeenCalled();
     expect(api.subscribeToNextSessions).not.toHaveBeenCalled();
   });
@@ -218,7 +233,7 @@ describe('invite codes', () => {
     );
   });
 
-  test('says when the share sheet fails', async () => {
+  test('shows an error when the share sheet fails', async () => {
     const { shareService } = await openInviteSheet();
     shareService.shareText.mockRejectedValue(new Error('Share.open failed'));
 

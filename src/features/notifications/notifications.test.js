@@ -18,12 +18,12 @@ import {
   SESSION_LINK,
 } from '../../../test/support/app';
 
-const TITLE = 'New session at Harbour Club';
+const NOTIFICATION_TITLE = 'New session at Harbour Club';
 const PUSH_PAYLOAD = {
   notificationId: 'notification1',
   type: 'sessionCreated',
   groupId: 'group1',
-  title: TITLE,
+  title: NOTIFICATION_TITLE,
   body: 'Tuesday Smash',
   deepLinkUrl: SESSION_LINK,
 };
@@ -42,17 +42,17 @@ describe('push', () => {
     const app = await launchApp();
     await app.receivePush(PUSH_PAYLOAD);
 
-    await pressButton(TITLE);
+    await pressButton(NOTIFICATION_TITLE);
 
     expect(getHeading('Thu, 6:30 PM')).toBeOnTheScreen();
   });
 
-  test('a removal shows no banner over the notice on Groups', async () => {
+  test('a memberRemoved push shows no banner on Groups', async () => {
     const app = await launchApp();
 
     await app.receivePush({ ...PUSH_PAYLOAD, type: 'memberRemoved' });
 
-    expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();
+    expect(screen.queryByText(NOTIFICATION_TITLE)).not.toBeOnTheScreen();
   });
 
   test('in the background, shows one system notification for a repeated delivery', async () => {
@@ -117,7 +117,12 @@ describe('list', () => {
       buildNotification(),
     ]);
 
-    expect(getTexts(/^(New|Earlier|Noor)/)).toEqual(['New', TITLE, 'Earlier', 'Noor Aziz asked to join']);
+    expect(getTexts(/^(New|Earlier|Noor)/)).toEqual([
+      'New',
+      NOTIFICATION_TITLE,
+      'Earlier',
+      'Noor Aziz asked to join',
+    ]);
   });
 
   test('is empty when its only notification has expired', async () => {
@@ -126,34 +131,50 @@ describe('list', () => {
     expect(getHeading("You're all caught up")).toBeOnTheScreen();
   });
 
-  test('shows a type that this release does not know', async () => {
+  test('shows a notification of an unknown type', async () => {
     await openNotifications([buildNotification({ type: 'ladderUpdated' })]);
 
     expect(screen.getByText('Tuesday Smash · 5 minutes ago')).toBeOnTheScreen();
   });
 
-  test('a tap opens the session and marks the notification read', async () => {
-    const { api } = await openNotifications([buildNotification()]);
+  test('a tap opens the session', async () => {
+    await openNotifications([buildNotification()]);
 
-    await pressButton(TITLE);
+    await pressButton(NOTIFICATION_TITLE);
 
     expect(getHeading('Thu, 6:30 PM')).toBeOnTheScreen();
+  });
+
+  test('a tap marks the notification read', async () => {
+    const { api } = await openNotifications([buildNotification()]);
+
+    await pressButton(NOTIFICATION_TITLE);
+
     expect(getRequests(api.markNotificationsRead)).toEqual([
       { userId: 'maya', notificationIds: ['notification1'] },
     ]);
   });
 
-  test.each([
+  describe.each([
     ['session', 'courtfolk://groups/group1/sessions/session9', "We can't find this session."],
     ['group', 'courtfolk://groups/group9', "This group was deleted, or you're not a member of it."],
-  ])('a missing %s is "no longer available", with a way back', async (description, deepLinkUrl, message) => {
-    await openNotifications([buildNotification({ deepLinkUrl })]);
-    await pressButton(TITLE);
-    expect(screen.getByText(message)).toBeOnTheScreen();
+  ])('a notification that links to a missing %s', (description, deepLinkUrl, expectedMessage) => {
+    test('opens the unavailable state', async () => {
+      await openNotifications([buildNotification({ deepLinkUrl })]);
 
-    await pressButton('Back to Groups');
+      await pressButton(NOTIFICATION_TITLE);
 
-    expect(getHeading('Groups')).toBeOnTheScreen();
+      expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    });
+
+    test('offers "Back to Groups"', async () => {
+      await openNotifications([buildNotification({ deepLinkUrl })]);
+      await pressButton(NOTIFICATION_TITLE);
+
+      await pressButton('Back to Groups');
+
+      expect(getHeading('Groups')).toBeOnTheScreen();
+    });
   });
 
   test('"Mark all as read" moves every notification to Earlier', async () => {

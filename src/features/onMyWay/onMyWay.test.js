@@ -16,7 +16,7 @@ import {
 
 const SAFETY_NOTICE = 'Never use the app while driving.';
 
-/** Opens a session that Maya is in, and that starts today at `localTime`. The clock is at 12:00. */
+/** Opens a session that starts today at `localTime`, with Maya confirmed. LAUNCH_TIME is 12:00. */
 function openSessionAt(localTime, sessionFields) {
   return launchOnSession({
     localStartDateTime: `2027-01-12T${localTime}`,
@@ -31,7 +31,7 @@ async function openSheet() {
   return app;
 }
 
-function buildRecord(userId, lateMinutes) {
+function buildOnMyWayRecord(userId, lateMinutes) {
   return {
     id: `session1_${userId}`,
     groupId: 'group1',
@@ -63,7 +63,7 @@ describe('button', () => {
     expect(getButton('On my way')).toBeOnTheScreen();
   });
 
-  test('stays until exactly the end time', async () => {
+  test('remains visible until exactly the end time', async () => {
     await openSessionAt('11:00');
     await advanceTime(30 * MINUTE_MS - 1);
     expect(getButton('On my way')).toBeOnTheScreen();
@@ -74,7 +74,7 @@ describe('button', () => {
   });
 
   test.each([
-    ['answered Maybe', { confirmedUserIds: [], maybeUserIds: ['maya'] }],
+    ['has a Maybe RSVP', { confirmedUserIds: [], maybeUserIds: ['maya'] }],
     ['is on the waitlist', { capacity: 2, confirmedUserIds: ['ben', 'omar'], waitlistedUserIds: ['maya'] }],
   ])('is hidden from a player who %s', async (description, sessionFields) => {
     await openSessionAt('12:30', sessionFields);
@@ -113,17 +113,25 @@ describe('sheet', () => {
     expect(screen.getByText('The group will see: “Maya Chen is running 10 min late”')).toBeOnTheScreen();
   });
 
-  test('sends the lateness and confirms with a toast', async () => {
+  test('sends the selected lateMinutes', async () => {
     const { api } = await openSheet();
     await pickOption('Lateness', '10 minutes late');
 
     await pressButton('Let the group know');
 
     expect(getRequests(api.sendOnMyWay)).toEqual([{ sessionId: 'session1', lateMinutes: 10 }]);
+  });
+
+  test('shows a confirmation toast after sending', async () => {
+    await openSheet();
+    await pickOption('Lateness', '10 minutes late');
+
+    await pressButton('Let the group know');
+
     expect(screen.getByText("The group knows you're on your way.")).toBeOnTheScreen();
   });
 
-  test('offline, asks for a connection and sends nothing', async () => {
+  test('offline, shows the offline error instead of sending', async () => {
     const app = await openSheet();
     await app.disconnectNetwork();
 
@@ -137,17 +145,17 @@ describe('sheet', () => {
 describe('after sending', () => {
   async function openSentState() {
     const app = await openSessionAt('12:30');
-    await app.addDocument('onMyWay', buildRecord('maya', 10));
+    await app.addDocument('onMyWay', buildOnMyWayRecord('maya', 10));
     return app;
   }
 
-  test('the button reads "Sent" and keeps the safety notice', async () => {
+  test('the button is labelled "Sent", with the safety notice', async () => {
     await openSentState();
 
     expect(getTexts(/^Sent|driving/)).toEqual(['Sent', SAFETY_NOTICE]);
   });
 
-  test('a press just short of 5 minutes explains the wait', async () => {
+  test('a press 1 ms before the 5-minute cooldown ends shows the remaining time', async () => {
     await openSentState();
     await advanceTime(5 * MINUTE_MS - 1);
 
@@ -170,7 +178,7 @@ describe('after sending', () => {
   test("the attendee list shows each player's lateness", async () => {
     const app = await openSentState();
 
-    await app.addDocument('onMyWay', buildRecord('ben', 0));
+    await app.addDocument('onMyWay', buildOnMyWayRecord('ben', 0));
 
     expect(getTexts(/^(Maya.*|Ben.*|On time|\d+ min late)$/)).toEqual([
       'Maya Chen (you)',
@@ -180,7 +188,7 @@ describe('after sending', () => {
     ]);
   });
 
-  test('the button returns when the server clears the record', async () => {
+  test('the button resets when the server deletes the record', async () => {
     const app = await openSentState();
 
     await app.deleteDocument('onMyWay', 'session1_maya');

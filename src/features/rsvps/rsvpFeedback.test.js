@@ -9,7 +9,7 @@ import {
   SESSION_LINK,
 } from '../../../test/support/app';
 
-test('a push banner waits until the toast about a rejected RSVP has been shown in full', async () => {
+test('a push banner is deferred until the toast of a rejected RSVP times out', async () => {
   const app = await launchApp();
   app.api.setRsvp.mockRejectedValue(buildRejection('session-cancelled'));
   await pressButton("I'm In");
@@ -21,7 +21,7 @@ test('a push banner waits until the toast about a rejected RSVP has been shown i
   expect(screen.getByText('Cancelled: Thursday')).toBeOnTheScreen();
 });
 
-test('a queued RSVP no longer counts as a session to answer', async () => {
+test('a session with a queued RSVP is excluded from the "to answer" count', async () => {
   const app = await launchApp();
   await app.disconnectNetwork();
   expect(getTexts(/to answer/)).toEqual(['1 to answer']);

@@ -17,9 +17,9 @@ import {
   QUERY_RETRY_DELAY_MS,
 } from '../../../test/support/app';
 
-// Each test answers from the "Up next" card on Groups.
+// Each test sets the RSVP from the "Up next" card on Groups.
 
-async function answerOffline(...buttonNames) {
+async function queueRsvpsOffline(...buttonNames) {
   const app = await launchApp();
   await app.disconnectNetwork();
   await pressButtons(...buttonNames);
@@ -27,13 +27,21 @@ async function answerOffline(...buttonNames) {
 }
 
 describe('online', () => {
-  test('a tap selects the button and gives a haptic before the server responds', async () => {
-    const { api, hapticService } = await launchApp();
+  test('a tap selects the button before the server responds', async () => {
+    const { api } = await launchApp();
     deferNextResponse(api.setRsvp);
 
     await pressButton("I'm In");
 
     expect(getButton("I'm In")).toBeSelected();
+  });
+
+  test('a tap triggers haptic feedback before the server responds', async () => {
+    const { api, hapticService } = await launchApp();
+    deferNextResponse(api.setRsvp);
+
+    await pressButton("I'm In");
+
     expect(hapticService.triggerLightImpact).toHaveBeenCalledTimes(1);
   });
 
@@ -47,7 +55,7 @@ describe('online', () => {
     expect(getButton("I'm In")).toBeSelected();
   });
 
-  test("a later answer from another phone replaces this phone's confirmed answer", async () => {
+  test("a later RSVP from another device replaces this device's confirmed RSVP", async () => {
     const app = await launchApp();
     app.api.setRsvp.mockResolvedValue({ status: 'in', waitlisted: false, revision: 2 });
     await pressButton("I'm In");
@@ -57,7 +65,7 @@ describe('online', () => {
     expect(getButton('Out')).toBeSelected();
   });
 
-  test('a tap on the selected answer sends nothing', async () => {
+  test('a tap on the selected status sends no request', async () => {
     const { api } = await launchApp({
       documents: { sessions: [buildSession({ confirmedUserIds: ['maya'] })] },
     });
@@ -67,7 +75,7 @@ describe('online', () => {
     expect(api.setRsvp).not.toHaveBeenCalled();
   });
 
-  test('says when the server put the user on the waitlist', async () => {
+  test('shows a toast when the response is waitlisted', async () => {
     const { api } = await launchApp();
     api.setRsvp.mockResolvedValue({ status: 'in', waitlisted: true, revision: 2 });
 
@@ -89,7 +97,7 @@ describe('online', () => {
 });
 
 describe('a second tap while the first is in flight', () => {
-  async function answerInThenOut() {
+  async function sendInThenOut() {
     const { api } = await launchApp();
     const firstResponse = deferNextResponse(api.setRsvp);
     deferNextResponse(api.setRsvp);
@@ -97,8 +105,8 @@ describe('a second tap while the first is in flight', () => {
     return { api, firstResponse };
   }
 
-  test('is sent at once, from the same device and with a higher sequenceNumber', async () => {
-    const { api } = await answerInThenOut();
+  test('is sent immediately, with the same deviceId and a higher sequenceNumber', async () => {
+    const { api } = await sendInThenOut();
 
     const requests = getRequests(api.setRsvp);
 
@@ -109,7 +117,7 @@ describe('a second tap while the first is in flight', () => {
   });
 
   test('stays selected when the first response arrives', async () => {
-    const { firstResponse } = await answerInThenOut();
+    const { firstResponse } = await sendInThenOut();
 
     await firstResponse.resolve({ status: 'in', waitlisted: false, revision: 2 });
 
@@ -117,7 +125,7 @@ describe('a second tap while the first is in flight', () => {
   });
 
   test('stops the retries of the first', async () => {
-    const { api, firstResponse } = await answerInThenOut();
+    const { api, firstResponse } = await sendInThenOut();
 
     await firstResponse.reject(buildNetworkError());
     await advanceTime(MINUTE_MS);
@@ -127,14 +135,14 @@ describe('a second tap while the first is in flight', () => {
 });
 
 describe('offline', () => {
-  test('an answer is tagged pending and does not change the headcount', async () => {
-    await answerOffline("I'm In");
+  test('an RSVP is shown as pending beside the unchanged headcount', async () => {
+    await queueRsvpsOffline("I'm In");
 
     expect(getTexts(/pending|maybe/)).toEqual(['0 in · 0 maybe · 0 out', 'pending']);
   });
 
-  test('after reconnecting, the counts update and the tag clears', async () => {
-    const app = await answerOffline('Out');
+  test('after reconnecting, the updated headcount replaces the pending state', async () => {
+    const app = await queueRsvpsOffline('Out');
     app.api.setRsvp.mockResolvedValue({ status: 'out', waitlisted: false, revision: 2 });
 
     await app.reconnectNetwork();
@@ -144,16 +152,16 @@ describe('offline', () => {
     expect(getTexts(/pending|maybe/)).toEqual(['0 in · 0 maybe · 1 out']);
   });
 
-  test('In, Out, In sends only the last answer', async () => {
-    const app = await answerOffline("I'm In", 'Out', "I'm In");
+  test('In, Out, In sends only the last RSVP', async () => {
+    const app = await queueRsvpsOffline("I'm In", 'Out', "I'm In");
 
     await app.reconnectNetwork();
 
     expect(getRequests(app.api.setRsvp)).toMatchObject([{ status: 'in', sequenceNumber: 3 }]);
   });
 
-  test('a queued answer is still shown after an offline restart', async () => {
-    const app = await answerOffline('Maybe');
+  test('a queued RSVP is still shown after an offline restart', async () => {
+    const app = await queueRsvpsOffline('Maybe');
 
     await app.restartApp({ isOffline: true });
 
@@ -161,8 +169,8 @@ describe('offline', () => {
     expect(screen.getByText('pending')).toBeOnTheScreen();
   });
 
-  test('an answer is sent at the next launch when the app is killed right after the tap', async () => {
-    const app = await answerOffline('Maybe');
+  test('an RSVP is sent at the next launch when the app is killed immediately after the tap', async () => {
+    const app = await queueRsvpsOffline('Maybe');
     deferNextResponse(app.api.setRsvp);
 
     await app.killAndRestartApp();
@@ -170,25 +178,36 @@ describe('offline', () => {
     expect(getRequests(app.api.setRsvp)).toMatchObject([{ status: 'maybe', sequenceNumber: 1 }]);
   });
 
-  test.each([
+  describe.each([
     ['session-cancelled', "Your answer for Thu, Jan 14, 6:30 PM wasn't saved. The session was cancelled."],
     ['session-ended', "Your answer for Thu, Jan 14, 6:30 PM wasn't saved. The session has ended."],
     [
       'not-group-member',
       "Your answer for Thu, Jan 14, 6:30 PM wasn't saved. You're no longer in this group.",
     ],
-  ])('a replay rejected with %s is dropped with a toast', async (errorCode, message) => {
-    const app = await answerOffline("I'm In");
-    app.api.setRsvp.mockRejectedValue(buildRejection(errorCode));
+  ])('a replay rejected with %s', (errorCode, expectedMessage) => {
+    test('shows a toast', async () => {
+      const app = await queueRsvpsOffline("I'm In");
+      app.api.setRsvp.mockRejectedValue(buildRejection(errorCode));
 
-    await app.reconnectNetwork();
+      await app.reconnectNetwork();
 
-    expect(screen.getByText(message)).toBeOnTheScreen();
-    expect(getButton("I'm In")).not.toBeSelected();
+      expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    });
+
+    test('deselects the button', async () => {
+      const app = await queueRsvpsOffline("I'm In");
+      app.api.setRsvp.mockRejectedValue(buildRejection(errorCode));
+      expect(getButton("I'm In")).toBeSelected();
+
+      await app.reconnectNetwork();
+
+      expect(getButton("I'm In")).not.toBeSelected();
+    });
   });
 
-  test('a queued answer does not replay under another account', async () => {
-    const app = await answerOffline("I'm In");
+  test('a queued RSVP does not replay under another account', async () => {
+    const app = await queueRsvpsOffline("I'm In");
 
     await app.setSignedInUserId('ben');
     await app.reconnectNetwork();
@@ -216,9 +235,9 @@ describe('retries', () => {
 
   test('the delay doubles after each failure', async () => {
     const { api } = await launchApp();
-    const attemptTimes = [];
+    const attemptOffsetsMs = [];
     api.setRsvp.mockImplementation(async () => {
-      attemptTimes.push(Date.now() - LAUNCH_TIME);
+      attemptOffsetsMs.push(Date.now() - LAUNCH_TIME);
       throw buildNetworkError();
     });
     await pressButton("I'm In");
@@ -227,7 +246,7 @@ describe('retries', () => {
       await advanceTime(1000);
     }
 
-    expect(attemptTimes).toEqual([0, 1000, 3000, 7000, 15000]);
+    expect(attemptOffsetsMs).toEqual([0, 1000, 3000, 7000, 15000]);
   });
 
   test('stop once the server has responded', async () => {
@@ -240,7 +259,7 @@ describe('retries', () => {
     expect(api.setRsvp).toHaveBeenCalledTimes(1);
   });
 
-  test('a return to the foreground retries without waiting', async () => {
+  test('a return to the foreground skips the retry delay', async () => {
     const app = await launchApp();
     app.api.setRsvp.mockRejectedValueOnce(buildNetworkError());
     await pressButton("I'm In");

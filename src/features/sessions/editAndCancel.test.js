@@ -23,12 +23,12 @@ describe('permissions', () => {
     ['an admin', 'maya', 'ben', ['Edit session', 'Cancel session']],
     ['the proposer', 'ben', 'maya', ['Edit session', 'Cancel session']],
     ['another member', 'ben', 'ben', []],
-  ])('the actions of %s', async (description, adminId, proposerId, actions) => {
+  ])('lists the actions permitted to %s', async (description, adminId, proposerId, expectedActions) => {
     await launchOnSession({ proposerId }, { memberships: buildRoster({ adminIds: [adminId] }) });
 
     await pressButton('Session options');
 
-    expect(getTexts(/^(Edit|Cancel) session$/)).toEqual(actions);
+    expect(getTexts(/^(Edit|Cancel) session$/)).toEqual(expectedActions);
   });
 });
 
@@ -39,7 +39,7 @@ describe('editing', () => {
     return app;
   }
 
-  test("sends only the changed field, and so keeps another admin's concurrent edit", async () => {
+  test("sends only the changed field after another admin's concurrent edit", async () => {
     const app = await openEditForm();
     await enterText('Note (optional)', 'Court 2');
     await app.replaceSession(buildSession({ durationMin: 60, revision: 2 }));
@@ -58,7 +58,7 @@ describe('editing', () => {
     expect(getRequests(api.updateSession)).toEqual([{ sessionId: 'session1', capacity: null }]);
   });
 
-  test('rejects a capacity below the confirmed count, and gives that count', async () => {
+  test('rejects a capacity below the confirmed count inline', async () => {
     await openEditForm({ capacity: 4, confirmedUserIds: ['ben', 'priya', 'omar'] });
 
     await pressControl('radio', '2');
@@ -67,7 +67,7 @@ describe('editing', () => {
     expect(getButton('Save changes')).toBeDisabled();
   });
 
-  test('cannot move the start into the past', async () => {
+  test('rejects a start in the past inline', async () => {
     await openEditForm({ localStartDateTime: '2027-01-12T18:00' });
 
     await pickStartTime('09:00');
@@ -75,9 +75,14 @@ describe('editing', () => {
     expect(screen.getByText('That time has passed. Choose a later one.')).toBeOnTheScreen();
   });
 
-  test('edits court time on a phone in another zone', async () => {
-    const { api } = await openEditForm(LONDON_START);
+  test('shows court time on a phone in another time zone', async () => {
+    await openEditForm(LONDON_START);
+
     expect(getButton('Start time: 11:00 PM')).toBeOnTheScreen();
+  });
+
+  test('sends court time from a phone in another time zone', async () => {
+    const { api } = await openEditForm(LONDON_START);
 
     await pickStartTime('22:00');
     await pressButton('Save changes');
@@ -156,7 +161,7 @@ describe('cancelling', () => {
     ]);
   });
 
-  test('a change of scope after a failure withdraws Retry', async () => {
+  test('a change of scope after a failure removes Retry', async () => {
     const { api } = await openCancelDialog({ seriesId: 'series1' });
     api.cancelSession.mockRejectedValueOnce(buildNetworkError());
     await pressControl('radio', 'This and following');
@@ -168,7 +173,7 @@ describe('cancelling', () => {
     expect(queryButton('Retry')).not.toBeOnTheScreen();
   });
 
-  test('keeps the reason after a failure', async () => {
+  test('retains the reason after a failure', async () => {
     const { api } = await openCancelDialog();
     api.cancelSession.mockRejectedValueOnce(buildNetworkError());
     await enterText('Reason (optional)', 'Courts flooded');

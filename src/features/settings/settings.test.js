@@ -62,7 +62,16 @@ describe('Settings', () => {
     expect(screen.getByRole('switch', { name })).not.toBeChecked();
   });
 
-  test('a toggle moves at once, and returns when its write fails', async () => {
+  test('a toggle updates optimistically', async () => {
+    const { api } = await openSettings();
+    deferNextResponse(api.updateNotificationSetting);
+
+    await pressControl('switch', 'Reminders');
+
+    expect(screen.getByRole('switch', { name: 'Reminders' })).not.toBeChecked();
+  });
+
+  test('a toggle reverts when its write fails', async () => {
     const { api } = await openSettings();
     const response = deferNextResponse(api.updateNotificationSetting);
     await pressControl('switch', 'Reminders');
@@ -73,12 +82,19 @@ describe('Settings', () => {
     expect(screen.getByRole('switch', { name: 'Reminders' })).toBeChecked();
   });
 
-  test('the Dark appearance applies to the screen and to native controls', async () => {
-    const { appearanceService } = await openSettings();
+  test('the Dark appearance applies to the screen', async () => {
+    await openSettings();
 
     await pressControl('radio', 'Dark');
 
     expect(getHeading('Settings')).toHaveStyle({ color: '#F6F7F3' });
+  });
+
+  test('the Dark appearance applies to native controls', async () => {
+    const { appearanceService } = await openSettings();
+
+    await pressControl('radio', 'Dark');
+
     expect(appearanceService.setAppearance).toHaveBeenLastCalledWith('dark');
   });
 
@@ -104,23 +120,35 @@ describe('account deletion', () => {
     return app;
   }
 
-  test('signs out after confirmation, and says so', async () => {
+  test('sends the request after confirmation', async () => {
     const { api } = await openDeleteAccount(['ben']);
 
     await pressButtons('Delete my account', 'Delete account');
 
     expect(api.deleteAccount).toHaveBeenCalledTimes(1);
+  });
+
+  test('ends on Sign-in with a confirmation toast', async () => {
+    await openDeleteAccount(['ben']);
+
+    await pressButtons('Delete my account', 'Delete account');
+
     expect(getTexts(/Email me|deleted/)).toEqual(['Email me a code', 'Your account has been deleted.']);
   });
 
-  test('is blocked for the last admin, whose group is listed', async () => {
+  test('lists the group of which the user is the last admin', async () => {
     await openDeleteAccount(['maya']);
 
     expect(screen.getByText('Tuesday Smash')).toBeOnTheScreen();
+  });
+
+  test('is blocked for the last admin', async () => {
+    await openDeleteAccount(['maya']);
+
     expect(getButton('Delete my account')).toBeDisabled();
   });
 
-  test('is unblocked by promoting a member in place', async () => {
+  test('is unblocked by promoting a member from the same screen', async () => {
     const app = await openDeleteAccount(['maya']);
 
     await pressButtons('Choose an admin for Tuesday Smash', 'Ben Okafor', 'Make admin');
@@ -129,7 +157,7 @@ describe('account deletion', () => {
     expect(getButton('Delete my account')).toBeEnabled();
   });
 
-  test('is unblocked by deleting the group in place', async () => {
+  test('is unblocked by deleting the group from the same screen', async () => {
     const app = await openDeleteAccount(['maya']);
 
     await pressButtons('Delete group Tuesday Smash', 'Delete group');
@@ -139,7 +167,7 @@ describe('account deletion', () => {
     expect(getButton('Delete my account')).toBeEnabled();
   });
 
-  test('keeps the user signed in when the server finds them to be a last admin', async () => {
+  test('shows a last-admin rejection instead of signing out', async () => {
     const { api } = await openDeleteAccount(['maya', 'ben']);
     api.deleteAccount.mockRejectedValueOnce(buildRejection('last-admin', { groupIds: ['group1'] }));
 
@@ -149,7 +177,7 @@ describe('account deletion', () => {
     expect(api.signOut).not.toHaveBeenCalled();
   });
 
-  test('on another phone signs this phone out', async () => {
+  test('on another device signs this device out', async () => {
     const app = await launchApp();
 
     await app.deleteDocument('users', 'maya');

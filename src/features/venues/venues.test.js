@@ -38,6 +38,12 @@ describe('list', () => {
     ]);
   });
 
+  test('shows a member the empty state when the group has no venues', async () => {
+    await openVenues({ venues: [], memberships: buildRoster({ adminIds: ['ben'] }) });
+
+    expect(getHeading('No venues yet')).toBeOnTheScreen();
+  });
+
   test('Directions opens the maps app at the address', async () => {
     const { linkService } = await openVenues();
 
@@ -46,7 +52,7 @@ describe('list', () => {
     expect(linkService.openMaps).toHaveBeenCalledWith('12 Quay Street');
   });
 
-  test('Directions says when there is no maps app', async () => {
+  test('Directions shows an error when openMaps rejects', async () => {
     const { linkService } = await openVenues();
     linkService.openMaps.mockRejectedValueOnce(new Error('No activity handles geo:'));
 
@@ -60,17 +66,16 @@ describe('form', () => {
   test.each([
     ['squash', 'Court notes (optional)'],
     ['tableTennis', 'Table notes (optional)'],
-  ])('in a %s group, has the field "%s"', async (sport, label) => {
+  ])('in a %s group, has the field "%s"', async (sport, expectedLabel) => {
     await openVenues({ groups: [buildGroup({ sport })] });
 
     await pressButton('Add venue');
 
-    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
   });
 
   test('a member adds the first venue from the empty state', async () => {
     const { api } = await openVenues({ venues: [], memberships: buildRoster({ adminIds: ['ben'] }) });
-    expect(getHeading('No venues yet')).toBeOnTheScreen();
     await pressButton('Add venue');
 
     await enterText('Venue name', ' Park Hall ');

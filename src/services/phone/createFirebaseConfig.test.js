@@ -6,7 +6,7 @@ test('maps the settings to Firebase options', () => {
   expect(createFirebaseConfig(SETTINGS)).toEqual({ apiKey: 'key1', projectId: 'project1', appId: 'app1' });
 });
 
-test('names every setting that is undefined or empty', () => {
+test('throws an error that lists every undefined or empty setting', () => {
   const settings = { ...SETTINGS, FIREBASE_API_KEY: undefined, FIREBASE_APP_ID: '' };
 
   expect(() => createFirebaseConfig(settings)).toThrow(

@@ -40,7 +40,7 @@ describe('getInitialUrl', () => {
     await expect(linkService.getInitialUrl()).resolves.toBe(SESSION_URL);
   });
 
-  test('does not repeat a press that a subscriber has received', async () => {
+  test('returns null for a press that a subscriber has already received', async () => {
     const linkService = createLinkService();
     linkService.onUrl(jest.fn());
     notifee.getInitialNotification.mockResolvedValueOnce(NOTIFICATION_DETAIL);

@@ -29,13 +29,13 @@ test.each([
   await expect(notificationService.getPermissionStatus()).resolves.toBe(expectedStatus);
 });
 
-test('returns the answer to the permission prompt', async () => {
+test('returns the status that results from the permission prompt', async () => {
   notifee.requestPermission.mockResolvedValueOnce({ authorizationStatus: AuthorizationStatus.DENIED });
 
   await expect(notificationService.requestPermission()).resolves.toBe('denied');
 });
 
-test('opens the system settings that hold the notification switch', async () => {
+test("opens the platform's notification settings", async () => {
   const expectedFunction = Platform.select({
     ios: Linking.openSettings,
     android: notifee.openNotificationSettings,
@@ -64,7 +64,7 @@ test('creates the Android channel that the notification uses', async () => {
   expect(notifee.displayNotification.mock.lastCall[0].android.channelId).toBe('groupUpdates');
 });
 
-test("keeps markup in users' text literal", async () => {
+test('displays markup in the title and body as literal text', async () => {
   const expectedText = Platform.select({ ios: '<b>A&B', android: '&lt;b&gt;A&amp;B' });
 
   await notificationService.displayNotification({ ...PUSH_PAYLOAD, title: '<b>A&B', body: '<b>A&B' });

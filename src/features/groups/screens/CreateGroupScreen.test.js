@@ -20,7 +20,7 @@ import {
 } from '../../../../test/support/app';
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
-const NAME_ERROR = 'Enter a name of 2 to 60 characters.';
+const NAME_ERROR_MESSAGE = 'Enter a name of 2 to 60 characters.';
 
 async function openCreateGroup({ sports = [] } = {}) {
   const app = await launchApp({
@@ -70,12 +70,12 @@ describe('sport', () => {
   test.each([
     [[], 'tennis'],
     [['badminton', 'tennis'], 'badminton'],
-  ])('with the preferred sports %j, starts on %s', async (sports, sport) => {
+  ])('with the preferred sports %j, defaults to %s', async (sports, expectedSport) => {
     const { api } = await openCreateGroup({ sports });
 
     await submitName('Tuesday Smash');
 
-    expect(getRequests(api.createGroup)).toMatchObject([{ sport }]);
+    expect(getRequests(api.createGroup)).toMatchObject([{ sport: expectedSport }]);
   });
 
   test('scrolls the preview to the sport chosen in the Picker', async () => {
@@ -93,16 +93,16 @@ describe('sport', () => {
     [1, 'pickleball'],
     [3, 'tableTennis'],
     [-1, 'tennis'],
-  ])('a swipe of the preview to page %i selects %s', async (pageIndex, sport) => {
+  ])('a swipe of the preview to page %i selects %s', async (pageIndex, expectedSport) => {
     const { api } = await openCreateGroup();
 
     await swipeCarousel(pageIndex);
     await submitName('Tuesday Smash');
 
-    expect(getRequests(api.createGroup)).toMatchObject([{ sport }]);
+    expect(getRequests(api.createGroup)).toMatchObject([{ sport: expectedSport }]);
   });
 
-  test('suggests a name that suits the sport', async () => {
+  test('shows the name placeholder of the selected sport', async () => {
     await openCreateGroup();
 
     await selectOption('Sport', 'Badminton');
@@ -120,7 +120,7 @@ describe('sport', () => {
 });
 
 describe('fields', () => {
-  test('states the join mode', async () => {
+  test('shows the join mode', async () => {
     await openCreateGroup();
 
     expect(screen.getByText('Admin approval')).toBeOnTheScreen();
@@ -132,30 +132,33 @@ describe('fields', () => {
     ['2 characters', '球友', false],
     ['60 emoji', '🎾'.repeat(60), false],
     ['61 characters', 'a'.repeat(61), true],
-  ])('validates a name of %s', async (description, name, disabled) => {
+  ])('validates a name of %s', async (description, name, isDisabled) => {
     await openCreateGroup();
 
     await enterText('Group name', name);
 
-    expect(screen.getByRole('button', { name: 'Create group', disabled })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Create group', disabled: isDisabled })).toBeOnTheScreen();
   });
 
-  test('counts an emoji as one character and ignores outer spaces', async () => {
+  test.each([
+    ['counts an emoji as one character', 'Aces 🎾'],
+    ['excludes leading and trailing spaces', ' Aces 🎾 '],
+  ])('the character counter %s', async (description, name) => {
     await openCreateGroup();
 
-    await enterText('Group name', ' Aces 🎾 ');
+    await enterText('Group name', name);
 
     expect(getTexts(/^\d+ \/ \d+$/)).toEqual(['6 / 60', '0 / 300']);
   });
 
-  test('reports a short name only after typing pauses', async () => {
+  test('reports a short name only after the 800 ms debounce', async () => {
     await openCreateGroup();
     await enterText('Group name', 'A');
-    expect(screen.queryByText(NAME_ERROR)).not.toBeOnTheScreen();
+    expect(screen.queryByText(NAME_ERROR_MESSAGE)).not.toBeOnTheScreen();
 
     await advanceTime(800);
 
-    expect(screen.getByText(NAME_ERROR)).toBeOnTheScreen();
+    expect(screen.getByText(NAME_ERROR_MESSAGE)).toBeOnTheScreen();
   });
 
   test('reports a short name when the field loses focus', async () => {
@@ -164,15 +167,22 @@ describe('fields', () => {
 
     await blurField('Group name');
 
-    expect(screen.getByText(NAME_ERROR)).toBeOnTheScreen();
+    expect(screen.getByText(NAME_ERROR_MESSAGE)).toBeOnTheScreen();
   });
 
-  test('reports an over-long description at once and keeps all of it', async () => {
+  test('reports a description of 301 characters immediately', async () => {
     await openCreateGroup();
 
     await enterText('Description (optional)', 'a'.repeat(301));
 
     expect(screen.getByText('Keep it to 300 characters.')).toBeOnTheScreen();
+  });
+
+  test('does not truncate a description of 301 characters', async () => {
+    await openCreateGroup();
+
+    await enterText('Description (optional)', 'a'.repeat(301));
+
     expect(screen.getByText('301 / 300')).toBeOnTheScreen();
   });
 });
@@ -196,7 +206,7 @@ describe('submit', () => {
     ]);
   });
 
-  test('opens the new group on its first steps, with the creator as admin', async () => {
+  test('opens the new group with the creator as admin', async () => {
     const app = await openCreateGroup();
 
     await submitName('Tuesday Smash');
@@ -204,6 +214,15 @@ describe('submit', () => {
     await app.addDocument('memberships', buildMembership({ role: 'admin' }));
 
     expect(screen.getByText("Squash · 1 member · You're an admin")).toBeOnTheScreen();
+  });
+
+  test('shows the first steps of the new group', async () => {
+    const app = await openCreateGroup();
+
+    await submitName('Tuesday Smash');
+    await app.addDocument('groups', buildGroup({ memberCount: 1 }));
+    await app.addDocument('memberships', buildMembership({ role: 'admin' }));
+
     expect(getHeading('Get your first game on')).toBeOnTheScreen();
   });
 

@@ -17,26 +17,46 @@ import {
 const PERMISSION_MESSAGE = "Notifications are off, so you won't be told about new sessions.";
 
 describe('group row', () => {
-  test('shows the sport, member count, next session, role, unanswered sessions and requests', async () => {
+  test('shows the sport and the member count, which excludes join requests', async () => {
     const request = buildMembership({ userId: 'noor', status: 'pending' });
+
     await launchApp({ documents: { memberships: [...buildRoster(), request] } });
 
-    const row = within(getButton('Tuesday Smash'));
-
-    expect(row.getByText('Squash · 4 members')).toBeOnTheScreen();
-    expect(row.getByText('Next: Thu, Jan 14, 6:30 PM')).toBeOnTheScreen();
-    expect(row.getByText('Admin')).toBeOnTheScreen();
-    expect(row.getByText('1 to answer')).toBeOnTheScreen();
-    expect(row.getByText('1 request')).toBeOnTheScreen();
+    expect(within(getButton('Tuesday Smash')).getByText('Squash · 4 members')).toBeOnTheScreen();
   });
 
-  test('says that nothing is planned once the only session is cancelled', async () => {
+  test('shows the start of the next session', async () => {
+    await launchApp();
+
+    expect(within(getButton('Tuesday Smash')).getByText('Next: Thu, Jan 14, 6:30 PM')).toBeOnTheScreen();
+  });
+
+  test('shows the admin role', async () => {
+    await launchApp();
+
+    expect(within(getButton('Tuesday Smash')).getByText('Admin')).toBeOnTheScreen();
+  });
+
+  test('shows the count of sessions without an RSVP', async () => {
+    await launchApp();
+
+    expect(within(getButton('Tuesday Smash')).getByText('1 to answer')).toBeOnTheScreen();
+  });
+
+  test('shows the count of join requests', async () => {
+    const request = buildMembership({ userId: 'noor', status: 'pending' });
+
+    await launchApp({ documents: { memberships: [...buildRoster(), request] } });
+
+    expect(within(getButton('Tuesday Smash')).getByText('1 request')).toBeOnTheScreen();
+  });
+
+  test('shows "Nothing planned yet" once the only session is cancelled', async () => {
     const app = await launchApp();
 
     await app.replaceSession(buildSession({ status: 'cancelled', revision: 2 }));
 
     expect(screen.getByText('Nothing planned yet')).toBeOnTheScreen();
-    expect(queryButton("I'm In")).not.toBeOnTheScreen();
   });
 
   test('lists a pending group last, with only its name', async () => {
@@ -57,6 +77,13 @@ describe('group row', () => {
     await pressButton('Tuesday Smash');
 
     expect(getTexts(/^(Sessions|Members|Venues)$/)).toEqual(['Sessions', 'Members', 'Venues']);
+  });
+
+  test('opens Group home on the Sessions tab', async () => {
+    await launchApp();
+
+    await pressButton('Tuesday Smash');
+
     expect(screen.getByRole('tab', { name: 'Sessions' })).toBeSelected();
   });
 });
@@ -77,12 +104,21 @@ describe('Up next', () => {
     expect(within(getButton(/^Up next/)).getByText('Tomorrow, 7:00 AM')).toBeOnTheScreen();
   });
 
-  test('takes an answer in one tap', async () => {
+  test('sends an RSVP with one tap', async () => {
     const { api } = await launchApp();
 
     await pressButton("I'm In");
 
     expect(getRequests(api.setRsvp)).toMatchObject([{ sessionId: 'session1', status: 'in' }]);
+  });
+
+  test('has no RSVP buttons once the only session is cancelled', async () => {
+    const app = await launchApp();
+    expect(getButton("I'm In")).toBeOnTheScreen();
+
+    await app.replaceSession(buildSession({ status: 'cancelled', revision: 2 }));
+
+    expect(queryButton("I'm In")).not.toBeOnTheScreen();
   });
 
   test('opens the session', async () => {
@@ -104,7 +140,7 @@ describe('notification permission', () => {
     expect(app.notificationService.requestPermission).toHaveBeenCalledTimes(1);
   });
 
-  test('is requested on a new phone whose account has a group', async () => {
+  test('is requested at first launch when the account has a group', async () => {
     const { notificationService } = await launchApp({ permissionStatus: 'undetermined' });
 
     expect(notificationService.requestPermission).toHaveBeenCalledTimes(1);

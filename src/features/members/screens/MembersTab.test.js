@@ -24,8 +24,8 @@ function openMembers({ adminIds, otherMemberships = [] } = {}) {
   return launchApp({ link: MEMBERS_LINK, documents: { memberships, sessions: [] } });
 }
 
-function buildPlayers(count) {
-  return buildList(count, number =>
+function buildMemberships(memberCount) {
+  return buildList(memberCount, number =>
     buildMembership({ userId: `user${number}`, displayName: `Player ${number}` }),
   );
 }
@@ -50,7 +50,7 @@ describe('requests', () => {
     expect(getRequests(api[callableName])).toEqual([{ groupId: 'group1', userId: 'noor' }]);
   });
 
-  test('"Approve all" leaves out a request that arrives behind its dialog', async () => {
+  test('"Approve all" excludes a request that arrives while its dialog is open', async () => {
     const app = await openMembers({ otherMemberships: [NOOR_REQUEST, ZOE_REQUEST] });
     await pressButton('Approve all');
     await app.addDocument(
@@ -63,7 +63,7 @@ describe('requests', () => {
     expect(getRequests(app.api.approveMembers)).toEqual([{ groupId: 'group1', userIds: ['noor', 'zoe'] }]);
   });
 
-  test('an approval past the member limit names the limit', async () => {
+  test('an approval over the member limit shows the limit error', async () => {
     const { api } = await openMembers({ otherMemberships: [NOOR_REQUEST] });
     api.approveMember.mockRejectedValueOnce(buildRejection('member-limit'));
 
@@ -72,7 +72,7 @@ describe('requests', () => {
     expect(screen.getByText('A group can have up to 1,000 members.')).toBeOnTheScreen();
   });
 
-  test('disappear when the admin is demoted', async () => {
+  test('are hidden when the admin is demoted', async () => {
     const app = await openMembers({ adminIds: ['maya', 'ben'], otherMemberships: [NOOR_REQUEST] });
     expect(screen.getByText('Noor Aziz')).toBeOnTheScreen();
 
@@ -94,21 +94,27 @@ describe('roster', () => {
     ]);
   });
 
-  test('gives a member no requests, codes or actions on others', async () => {
+  test('shows a member no join requests or invite codes', async () => {
     await openMembers({ adminIds: ['ben'], otherMemberships: [NOOR_REQUEST] });
 
     expect(getTexts(/Noor Aziz|Invite codes|Priya Nair/)).toEqual(['Priya Nair']);
+  });
+
+  test('shows a member no admin buttons', async () => {
+    await openMembers({ adminIds: ['ben'], otherMemberships: [NOOR_REQUEST] });
+
+    expect(screen.getByText('Priya Nair')).toBeOnTheScreen();
     expect(queryButton(/Priya Nair|Invite players/)).not.toBeOnTheScreen();
   });
 
-  test('keeps "Propose a session" on screen', async () => {
+  test('shows "Propose a session"', async () => {
     await openMembers();
 
     expect(getButton('Propose a session')).toBeOnTheScreen();
   });
 
-  test('searches 1,000 members without regard to case or accents', async () => {
-    await openMembers({ otherMemberships: [...buildPlayers(995), { ...ZOE_REQUEST, status: 'active' }] });
+  test('searches 1,000 members, ignoring case and accents', async () => {
+    await openMembers({ otherMemberships: [...buildMemberships(995), { ...ZOE_REQUEST, status: 'active' }] });
 
     await enterText('Search members', 'ABERG zoe');
 
@@ -116,7 +122,7 @@ describe('roster', () => {
   });
 
   test('"Show all" clears a search without matches', async () => {
-    await openMembers({ otherMemberships: buildPlayers(2) });
+    await openMembers({ otherMemberships: buildMemberships(2) });
     await enterText('Search members', 'xyz');
 
     await pressButton('Show all');
@@ -127,12 +133,14 @@ describe('roster', () => {
   test.each([
     ['Make admin', ['maya'], 'admin'],
     ['Remove admin role', ['maya', 'ben'], 'member'],
-  ])('"%s" sets the role after confirmation', async (label, adminIds, role) => {
+  ])('"%s" sets the role after confirmation', async (label, adminIds, expectedRole) => {
     const { api } = await openMembers({ adminIds });
 
     await pressButtons('Ben Okafor', label, label);
 
-    expect(getRequests(api.setMemberRole)).toEqual([{ groupId: 'group1', userId: 'ben', role }]);
+    expect(getRequests(api.setMemberRole)).toEqual([
+      { groupId: 'group1', userId: 'ben', role: expectedRole },
+    ]);
   });
 
   test('removes a member after confirmation', async () => {

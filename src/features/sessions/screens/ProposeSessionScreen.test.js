@@ -52,29 +52,36 @@ async function enterOtherNumber(fieldLabel, text) {
 }
 
 describe('fields', () => {
-  test.each([
+  describe.each([
     ['tennis', ['2', '4', '8'], ['60 min', '90 min', '2 hr', '3 hr']],
     ['pickleball', ['4', '8', '12'], ['45 min', '60 min', '90 min', '2 hr']],
     ['badminton', ['4', '8', '12'], ['60 min', '90 min', '2 hr', '3 hr']],
     ['tableTennis', ['2', '4', '8'], ['45 min', '60 min', '90 min', '2 hr']],
     ['squash', ['2', '4', '6'], ['45 min', '60 min', '90 min', '2 hr']],
-  ])('offers the shortcuts of %s', async (sport, capacities, durations) => {
-    await openProposeForm({ groups: [buildGroup({ sport })] });
+  ])('in a %s group', (sport, expectedCapacities, expectedDurations) => {
+    test('offers the capacity presets', async () => {
+      await openProposeForm({ groups: [buildGroup({ sport })] });
 
-    expect(getChipLabels('Capacity (optional)')).toEqual(['No limit', ...capacities, 'Other']);
-    expect(getChipLabels('Duration')).toEqual([...durations, 'Other']);
+      expect(getChipLabels('Capacity (optional)')).toEqual(['No limit', ...expectedCapacities, 'Other']);
+    });
+
+    test('offers the duration presets', async () => {
+      await openProposeForm({ groups: [buildGroup({ sport })] });
+
+      expect(getChipLabels('Duration')).toEqual([...expectedDurations, 'Other']);
+    });
   });
 
   test.each([
     ['Duration', '29', 'Sessions last between 30 minutes and 6 hours. Enter 30 to 360.'],
     ['Capacity (optional)', '65', 'Enter a number of players from 2 to 64.'],
     ['Repeat weekly', '27', 'Repeat for 2 to 26 weeks.'],
-  ])('%s rejects %s inline', async (fieldLabel, text, message) => {
+  ])('%s rejects %s inline', async (fieldLabel, text, expectedMessage) => {
     await openProposeForm();
 
     await enterOtherNumber(fieldLabel, text);
 
-    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(getButton('Propose session')).toBeDisabled();
   });
 
@@ -98,21 +105,34 @@ describe('fields', () => {
 });
 
 describe('venue', () => {
-  test('a venue added inline is selected, and the form keeps its input', async () => {
-    const app = await openProposeForm({ venues: [] });
-    app.api.createVenue.mockResolvedValue({ venueId: 'venue2' });
-    await enterText('Note (optional)', 'Bring a towel');
+  async function addVenueInline(app, venue) {
+    app.api.createVenue.mockResolvedValue({ venueId: venue.id });
     await pressButton('Add venue');
-    await enterText('Venue name', 'Park Hall');
+    await enterText('Venue name', venue.name);
     await pressButton('Save venue');
-    await app.addDocument('venues', buildVenue({ id: 'venue2', name: 'Park Hall' }));
+    await app.addDocument('venues', venue);
+  }
+
+  test('a venue added inline is selected', async () => {
+    const app = await openProposeForm({ venues: [] });
+    await addVenueInline(app, buildVenue({ id: 'venue2', name: 'Park Hall' }));
 
     await pressButton('Propose session');
 
-    expect(getRequests(app.api.createSession)).toMatchObject([{ venueId: 'venue2', note: 'Bring a towel' }]);
+    expect(getRequests(app.api.createSession)).toMatchObject([{ venueId: 'venue2' }]);
   });
 
-  test('a long list of venues is a Picker', async () => {
+  test('the form retains its input while a venue is added inline', async () => {
+    const app = await openProposeForm({ venues: [] });
+    await enterText('Note (optional)', 'Bring a towel');
+    await addVenueInline(app, buildVenue({ id: 'venue2', name: 'Park Hall' }));
+
+    await pressButton('Propose session');
+
+    expect(getRequests(app.api.createSession)).toMatchObject([{ note: 'Bring a towel' }]);
+  });
+
+  test('a list of 7 venues uses a Picker', async () => {
     const venues = buildList(7, number => buildVenue({ id: `venue${number}`, name: `Hall ${number}` }));
     const { api } = await openProposeForm({ venues });
 
@@ -157,10 +177,17 @@ describe('submit', () => {
     ]);
   });
 
-  test('sends a weekly series', async () => {
+  test('shows the weekday and last date of a weekly series', async () => {
+    await openProposeForm();
+
+    await pressControl('radio', '12 weeks');
+
+    expect(screen.getByText('Every Tuesday until Mar 30')).toBeOnTheScreen();
+  });
+
+  test('sends the weekCount of a weekly series', async () => {
     const { api } = await openProposeForm();
     await pressControl('radio', '12 weeks');
-    expect(screen.getByText('Every Tuesday until Mar 30')).toBeOnTheScreen();
 
     await pressButton('Propose session');
 
@@ -176,7 +203,7 @@ describe('submit', () => {
     expect(getHeading('Today, 6:00 PM')).toBeOnTheScreen();
   });
 
-  test('keeps its requestId for a second submit after a timeout', async () => {
+  test('reuses the requestId for a second submit after a timeout', async () => {
     const { api } = await openProposeForm();
     api.createSession.mockRejectedValue(buildNetworkError());
 
@@ -186,14 +213,22 @@ describe('submit', () => {
     expect(secondRequest.requestId).toBe(firstRequest.requestId);
   });
 
-  test('offline, asks for a connection and keeps the input', async () => {
+  test('offline, shows the offline error', async () => {
+    const app = await openProposeForm();
+    await app.disconnectNetwork();
+
+    await pressButton('Propose session');
+
+    expect(screen.getByText("You're offline. This needs a connection.")).toBeOnTheScreen();
+  });
+
+  test('offline, retains the input', async () => {
     const app = await openProposeForm();
     await enterText('Note (optional)', 'Bring a towel');
     await app.disconnectNetwork();
 
     await pressButton('Propose session');
 
-    expect(screen.getByText("You're offline. This needs a connection.")).toBeOnTheScreen();
     expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Bring a towel');
   });
 });
@@ -201,7 +236,7 @@ describe('submit', () => {
 describe('on a phone in another time zone', () => {
   const groups = [buildGroup({ timeZone: 'America/Los_Angeles' })];
 
-  test('names the zone and does not say "Today"', async () => {
+  test('shows the time zone label and omits "Today"', async () => {
     await openProposeForm({ groups });
 
     expect(getTexts(/Los Angeles time|Today/)).toEqual(['Los Angeles time']);
@@ -229,14 +264,18 @@ describe('on a phone in another time zone', () => {
 });
 
 test('"Play again" prefills the form for the next occurrence of the weekday', async () => {
-  const details = { durationMin: 45, capacity: 4, note: 'Court 2' };
-  const session = buildSession({ localStartDateTime: '2026-12-31T19:00', status: 'completed', ...details });
+  const sessionFields = { durationMin: 45, capacity: 4, note: 'Court 2' };
+  const session = buildSession({
+    localStartDateTime: '2026-12-31T19:00',
+    status: 'completed',
+    ...sessionFields,
+  });
   const { api } = await launchApp({ link: SESSION_LINK, documents: { sessions: [session] } });
   deferNextResponse(api.createSession);
 
   await pressButtons('Play again', 'Propose session');
 
   expect(getRequests(api.createSession)).toMatchObject([
-    { localStartDateTime: '2027-01-14T19:00', ...details },
+    { localStartDateTime: '2027-01-14T19:00', ...sessionFields },
   ]);
 });

@@ -19,7 +19,7 @@ import {
   queryButton,
 } from '../../../../test/support/app';
 
-const FULL_SESSION = { capacity: 2, confirmedUserIds: ['ben', 'priya'] };
+const FULL_SESSION_FIELDS = { capacity: 2, confirmedUserIds: ['ben', 'priya'] };
 
 describe('details', () => {
   test('shows the sport, time, duration, venue, note and proposer', async () => {
@@ -36,7 +36,7 @@ describe('details', () => {
     ]);
   });
 
-  test('names a proposer without a membership "Former member"', async () => {
+  test('shows a proposer without a membership as "Former member"', async () => {
     await launchOnSession({ proposerId: 'deletedUser' });
 
     expect(screen.getByText('Proposed by Former member')).toBeOnTheScreen();
@@ -49,7 +49,7 @@ describe('details', () => {
     expect(screen.getByText(/London time/)).toBeOnTheScreen();
   });
 
-  test('lists the players by answer, and those without one', async () => {
+  test('lists the players by RSVP status, then the non-respondents', async () => {
     await launchOnSession({ confirmedUserIds: ['ben'], maybeUserIds: ['maya'], outUserIds: ['omar'] });
 
     expect(getTexts(/^([A-Z][a-z ]+ · \d|Maya.*|Ben.*|Priya.*|Omar.*)$/)).toEqual([
@@ -64,23 +64,30 @@ describe('details', () => {
     ]);
   });
 
-  test('updates and announces the headcount when another player answers', async () => {
+  test('updates the headcount when another player responds', async () => {
     const app = await launchOnSession({ capacity: 8 });
 
     await app.replaceSession(buildSession({ capacity: 8, confirmedUserIds: ['ben'], revision: 2 }));
 
     expect(screen.getByText('1 in / 8 · 0 maybe · 0 out')).toBeOnTheScreen();
+  });
+
+  test('announces the updated headcount to screen readers', async () => {
+    const app = await launchOnSession({ capacity: 8 });
+
+    await app.replaceSession(buildSession({ capacity: 8, confirmedUserIds: ['ben'], revision: 2 }));
+
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('1 in / 8 · 0 maybe · 0 out');
   });
 
   test.each([
     [16, 16],
     [17, 1],
-  ])('the meter of capacity %i has %i segments', async (capacity, segmentCount) => {
+  ])('the meter of capacity %i has %i segments', async (capacity, expectedSegmentCount) => {
     await launchOnSession({ capacity });
 
     expect(screen.getByTestId('capacity-meter', { includeHiddenElements: true }).children).toHaveLength(
-      segmentCount,
+      expectedSegmentCount,
     );
   });
 
@@ -92,7 +99,7 @@ describe('details', () => {
     expect(screen.getByText('1 in · 0 maybe · 0 out')).toBeOnTheScreen();
   });
 
-  test('a cancellation shows its reason and closes RSVP and editing', async () => {
+  test('a cancellation shows its reason', async () => {
     const app = await launchOnSession();
 
     await app.replaceSession(
@@ -100,30 +107,52 @@ describe('details', () => {
     );
 
     expect(screen.getByText('Cancelled: Courts flooded')).toBeOnTheScreen();
+  });
+
+  test('a cancellation removes the RSVP and edit buttons', async () => {
+    const app = await launchOnSession();
+    expect(getButton("I'm In")).toBeOnTheScreen();
+
+    await app.replaceSession(
+      buildSession({ status: 'cancelled', cancelReason: 'Courts flooded', revision: 2 }),
+    );
+
     expect(queryButton(/I'm In|Edit session/)).not.toBeOnTheScreen();
   });
 
-  test('the end time closes RSVP and editing', async () => {
+  test('shows "Completed" at the end time', async () => {
     await launchOnSession({ localStartDateTime: '2027-01-12T11:30' });
 
     await advanceTime(HOUR_MS);
 
     expect(screen.getByText('Completed')).toBeOnTheScreen();
+  });
+
+  test('removes the RSVP and edit buttons at the end time', async () => {
+    await launchOnSession({ localStartDateTime: '2027-01-12T11:30' });
+    expect(getButton("I'm In")).toBeOnTheScreen();
+
+    await advanceTime(HOUR_MS);
+
     expect(queryButton(/I'm In|Edit session/)).not.toBeOnTheScreen();
   });
 });
 
 describe('waitlist', () => {
-  const sessionWithOwnSpot = { capacity: 2, confirmedUserIds: ['maya', 'ben'], waitlistedUserIds: ['omar'] };
-
-  test('a full session says before the tap that it has a waitlist', async () => {
-    await launchOnSession(FULL_SESSION);
+  test('a full session shows the waitlist hint before an RSVP', async () => {
+    await launchOnSession(FULL_SESSION_FIELDS);
 
     expect(screen.getByText("It's full. “I'm In” joins the waitlist.")).toBeOnTheScreen();
   });
 
-  test("shows the user's position until they are promoted", async () => {
-    const app = await launchOnSession({ ...FULL_SESSION, waitlistedUserIds: ['omar', 'maya'] });
+  test("shows the user's position", async () => {
+    await launchOnSession({ ...FULL_SESSION_FIELDS, waitlistedUserIds: ['omar', 'maya'] });
+
+    expect(screen.getByText('Waitlist #2')).toBeOnTheScreen();
+  });
+
+  test('shows a promoted user as confirmed', async () => {
+    const app = await launchOnSession({ ...FULL_SESSION_FIELDS, waitlistedUserIds: ['omar', 'maya'] });
     expect(screen.getByText('Waitlist #2')).toBeOnTheScreen();
 
     await app.replaceSession(buildSession({ capacity: 2, confirmedUserIds: ['omar', 'maya'], revision: 2 }));
@@ -135,23 +164,38 @@ describe('waitlist', () => {
   test.each([
     ['Keep my spot', []],
     ['Give up my spot', [{ status: 'out' }]],
-  ])('leaving while others wait asks first: "%s"', async (choice, requests) => {
-    const { api } = await launchOnSession(sessionWithOwnSpot);
+  ])(
+    'changing to Out with a non-empty waitlist requires confirmation: "%s"',
+    async (buttonName, expectedRequests) => {
+      const { api } = await launchOnSession({
+        capacity: 2,
+        confirmedUserIds: ['maya', 'ben'],
+        waitlistedUserIds: ['omar'],
+      });
 
-    await pressButtons('Out', choice);
+      await pressButtons('Out', buttonName);
 
-    expect(getRequests(api.setRsvp)).toMatchObject(requests);
-  });
+      expect(getRequests(api.setRsvp)).toMatchObject(expectedRequests);
+    },
+  );
 });
 
 describe('RSVP reminder', () => {
-  test('an admin sends it with one tap', async () => {
+  test('is sent by an admin with one tap', async () => {
     const { api } = await launchOnSession();
     api.sendRsvpReminder.mockResolvedValue({ recipientCount: 3 });
 
     await pressButton('Remind them');
 
     expect(getRequests(api.sendRsvpReminder)).toEqual([{ sessionId: 'session1' }]);
+  });
+
+  test('shows the recipient count after sending', async () => {
+    const { api } = await launchOnSession();
+    api.sendRsvpReminder.mockResolvedValue({ recipientCount: 3 });
+
+    await pressButton('Remind them');
+
     expect(screen.getByText(/^Reminded 3 members\./)).toBeOnTheScreen();
   });
 
@@ -170,7 +214,7 @@ describe('RSVP reminder', () => {
     expect(getTexts(/^(No answer yet|Remind)/)).toEqual(['No answer yet · 4']);
   });
 
-  test('is not offered when only the user has not answered', async () => {
+  test('is not offered when the user is the only non-respondent', async () => {
     await launchOnSession({ confirmedUserIds: ['ben', 'priya', 'omar'] });
 
     expect(getTexts(/^(No answer yet|Remind)/)).toEqual(['No answer yet · 1']);
@@ -179,7 +223,7 @@ describe('RSVP reminder', () => {
 
 describe('sharing', () => {
   test("shares the line-up with the players' names", async () => {
-    const { shareService } = await launchOnSession(FULL_SESSION);
+    const { shareService } = await launchOnSession(FULL_SESSION_FIELDS);
 
     await pressButtons('Session options', 'Share the line-up');
 
@@ -202,7 +246,7 @@ describe('sharing', () => {
   });
 });
 
-test('a long note goes below the RSVP buttons', async () => {
+test('a long note is rendered below the RSVP buttons', async () => {
   await launchOnSession({ note: 'x'.repeat(500) });
 
   expect(getTexts(/^(I'm In|Harbour Club)$/)).toEqual(["I'm In", 'Harbour Club']);

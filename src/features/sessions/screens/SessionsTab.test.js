@@ -27,7 +27,7 @@ describe('list', () => {
     await openSessions([
       buildSession({ id: 'past', localStartDateTime: '2027-01-11T19:00', status: 'completed' }),
       buildSession({ id: 'upcoming' }),
-      buildSession({ id: 'playing', localStartDateTime: '2027-01-12T11:30' }),
+      buildSession({ id: 'inProgress', localStartDateTime: '2027-01-12T11:30' }),
     ]);
 
     expect(getTexts(/^(Upcoming|Past|Playing now|Completed|.*\d\s[AP]M)$/)).toEqual([
@@ -49,13 +49,13 @@ describe('list', () => {
     expect(getTexts(/^(Upcoming|Past|Playing now|Completed)$/)).toEqual(['Past', 'Completed']);
   });
 
-  test('keeps a cancelled session listed, with its reason and no RSVP buttons', async () => {
+  test('lists a cancelled session with its reason in place of the RSVP buttons', async () => {
     await openSessions([buildSession({ status: 'cancelled', cancelReason: 'Courts flooded' })]);
 
     expect(getTexts(/Cancelled|flooded|I'm In/)).toEqual(['Cancelled', 'Courts flooded']);
   });
 
-  test('an unanswered session is answered from its card', async () => {
+  test('sends an RSVP from the card of a session without one', async () => {
     const { api } = await openSessions([buildSession()]);
 
     await pressButton('Maybe');
@@ -63,7 +63,7 @@ describe('list', () => {
     expect(getRequests(api.setRsvp)).toMatchObject([{ sessionId: 'session1', status: 'maybe' }]);
   });
 
-  test("an answered card shows the user's own answer", async () => {
+  test("a card shows the user's RSVP status", async () => {
     await openSessions([
       buildSession({ id: 'session1', confirmedUserIds: ['maya'] }),
       buildSession({ id: 'session2', outUserIds: ['maya'] }),
@@ -81,13 +81,13 @@ describe('list', () => {
   test.each([
     ['tennis', "Got a court? Propose a session and see who's in."],
     ['tableTennis', "Got a table? Propose a session and see who's in."],
-  ])("a member's empty state uses the wording of %s", async (sport, message) => {
+  ])("a member's empty state uses the wording of %s", async (sport, expectedMessage) => {
     await openSessions([], {
       groups: [buildGroup({ sport })],
       memberships: buildRoster({ adminIds: ['ben'] }),
     });
 
-    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 });
 
@@ -110,16 +110,27 @@ describe('past sessions', () => {
     expect(screen.getByText('Hall 21 · 90 min')).toBeOnTheScreen();
   });
 
-  test('can be retried after a failure', async () => {
-    const app = await launchApp({
+  function launchWithFailingFetch() {
+    return launchApp({
       link: GROUP_LINK,
       documents: {
         sessions: [buildSession({ localStartDateTime: '2027-01-11T19:00', status: 'completed' })],
       },
       api: { fetchPastSessions: () => Promise.reject(buildNetworkError()) },
     });
+  }
+
+  test('show an error when the fetch fails', async () => {
+    await launchWithFailingFetch();
+
     await advanceTime(QUERY_RETRY_DELAY_MS);
+
     expect(screen.getByText("Couldn't load past sessions.")).toBeOnTheScreen();
+  });
+
+  test('can be retried after a failure', async () => {
+    const app = await launchWithFailingFetch();
+    await advanceTime(QUERY_RETRY_DELAY_MS);
     app.restoreApiOperation('fetchPastSessions');
 
     await pressButton('Retry');
