@@ -15,9 +15,12 @@ const LAYERS = [
   ['App.js'],
   ['src/navigation', 'src/store'],
   ['src/features'],
+  ['src/forms'],
+  ['src/connection'],
   ['src/services'],
   ['src/api', 'src/components'],
-  ['src/theme', 'src/utils'],
+  ['src/hooks'],
+  ['src/theme', 'src/utils', 'src/sharedActions.js'],
   ['functions'],
 ];
 

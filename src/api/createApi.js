@@ -1,10 +1,9 @@
 import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 
-import { createCallables } from './createCallables';
-import { createDocumentWrites } from './createDocumentWrites';
 import { createFetches } from './createFetches';
 import { createSubscriptions } from './createSubscriptions';
+import { createCallables, createDocumentWrites } from './createWrites';
 
 /** Returns every server operation that the app uses. Values in and out are plain JSON. */
 export function createApi({ auth, firestore, functions }) {

@@ -1,5 +1,5 @@
 import { CardList } from './CardList';
-import { MenuRow } from './MenuRow';
+import { MenuRow } from './ListRow';
 import { Sheet } from './Sheet';
 
 /**

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
+import { TONES } from '../theme/colors';
 import { RADII, SIZES, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
-import { TONES } from '../theme/tones';
-import { forceLeftToRight } from '../utils/forceLeftToRight';
+import { forceLeftToRight } from '../utils/text';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -27,6 +27,18 @@ export function Banner({ icon, message, tone = 'neutral', action, style, ...rowP
         </Touchable>
       )}
     </Row>
+  );
+}
+
+/** Reports that one part of a screen failed to load. */
+export function RetryBanner({ message, onRetry }) {
+  return (
+    <Banner
+      tone="error"
+      icon="alert-circle-outline"
+      message={message}
+      action={{ label: 'Retry', onPress: onRetry }}
+    />
   );
 }
 

@@ -64,6 +64,18 @@ export function Button({
   );
 }
 
+/** A Button without a fill, for secondary actions beside text. */
+export function TextButton({ isDestructive = false, style, ...buttonProps }) {
+  return (
+    <Button
+      variant={isDestructive ? 'destructiveText' : 'text'}
+      size="small"
+      style={[styles.unpadded, style]}
+      {...buttonProps}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   button: {
     justifyContent: 'center',
@@ -79,4 +91,5 @@ const styles = StyleSheet.create({
   flexible: { flexGrow: 1, minWidth: '47%', paddingHorizontal: SPACING.xxs },
   label: { flexShrink: 1 },
   hidden: { opacity: 0 },
+  unpadded: { paddingHorizontal: 0 },
 });

@@ -1,5 +1,5 @@
-import { createStylesHook } from '../theme/createStylesHook';
 import { RADII, SPACING } from '../theme/metrics';
+import { createStylesHook } from '../theme/ThemeProvider';
 import { Stack } from './Stack';
 
 export function Card({ gap = 'sm', style, ...stackProps }) {

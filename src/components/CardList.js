@@ -1,8 +1,8 @@
 import { Children } from 'react';
 import { View } from 'react-native';
 
-import { createStylesHook } from '../theme/createStylesHook';
 import { RADII, SPACING } from '../theme/metrics';
+import { createStylesHook } from '../theme/ThemeProvider';
 
 /** One row's slice of a card, so that a virtualized list can draw a card of any length. */
 export function CardSegment({ isFirst, isLast, children }) {

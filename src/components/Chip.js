@@ -1,5 +1,5 @@
-import { createStylesHook } from '../theme/createStylesHook';
 import { RADII, SIZES, SPACING } from '../theme/metrics';
+import { createStylesHook } from '../theme/ThemeProvider';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { useIsCompactLayout } from '../utils/useIsCompactLayout';
+
+import { useIsCompactLayout } from '../hooks/accessibilityHooks';
 import { Chip } from './Chip';
 import { Row } from './Row';
 

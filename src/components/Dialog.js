@@ -3,9 +3,9 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStylesHook } from '../theme/createStylesHook';
 import { ANIMATION_DURATION_MS, RADII, SIZES, SPACING } from '../theme/metrics';
-import { forceLeftToRight } from '../utils/forceLeftToRight';
+import { createStylesHook } from '../theme/ThemeProvider';
+import { forceLeftToRight } from '../utils/text';
 import { Card } from './Card';
 import { Heading } from './Heading';
 import { IconTile } from './IconTile';

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../theme/metrics';
@@ -14,6 +15,43 @@ export function EmptyState({ art, icon, tone, title, message, action }) {
       <Heading variant="title" align="center" title={title} subtitle={message} style={styles.heading} />
       {action && <Button variant="secondary" style={styles.action} {...action} />}
     </Stack>
+  );
+}
+
+export function ErrorState({ title, message = 'Check your connection and try again.', onRetry }) {
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="error"
+      title={title}
+      message={message}
+      action={{ label: 'Retry', icon: 'refresh', onPress: () => onRetry() }}
+    />
+  );
+}
+
+export function NoResultsState({ onClear }) {
+  return (
+    <EmptyState
+      icon="magnify"
+      tone="neutral"
+      title="No matches"
+      message="Check the spelling or try fewer letters."
+      action={{ label: 'Show all', onPress: onClear }}
+    />
+  );
+}
+
+export function UnavailableState({ message }) {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="link-variant-off"
+      tone="neutral"
+      title="No longer available"
+      message={message}
+      action={{ label: 'Back to Groups', onPress: () => navigation.popToTop() }}
+    />
   );
 }
 

@@ -1,11 +1,20 @@
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '../hooks/accessibilityHooks';
+import { useIsSettled } from '../hooks/timeHooks';
 import { SPACING } from '../theme/metrics';
-import { useAnnouncement } from '../utils/useAnnouncement';
 import { Note } from './Note';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
+
+const ERROR_DELAY_MS = 800;
+
+/** Returns the error of a `useController` result. Incomplete input is not an error while it is being typed. */
+export function useFieldErrorMessage({ field, fieldState: { error, isTouched } }) {
+  const isTypingPaused = useIsSettled(field.value, ERROR_DELAY_MS);
+  return isTypingPaused || isTouched || error?.type === 'server' ? error?.message : undefined;
+}
 
 /** Wraps a control with its `label`, a `hint` or an `action` (a TextButton) beside it, and its `errorMessage` below. */
 export function Field({ label, hint, action, errorMessage, children }) {

@@ -1,5 +1,5 @@
-import { createStylesHook } from '../theme/createStylesHook';
 import { RADII, SIZES, SPACING } from '../theme/metrics';
+import { createStylesHook } from '../theme/ThemeProvider';
 import { Button } from './Button';
 
 /** The bottom padding that lets a list's last row scroll clear of the button. */

@@ -1,8 +1,7 @@
 import { ActivityIndicator, View } from 'react-native';
 
-import { createStylesHook } from '../theme/createStylesHook';
 import { RADII, SIZES } from '../theme/metrics';
-import { useTheme } from '../theme/ThemeProvider';
+import { createStylesHook, useTheme } from '../theme/ThemeProvider';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 

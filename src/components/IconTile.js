@@ -2,9 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPORTS } from '@courtfolk/functions/domain';
 
-import { SPORT_COLORS } from '../theme/colors';
+import { SPORT_COLORS, TONES } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
-import { TONES } from '../theme/tones';
 import { Icon } from './Icon';
 
 function Tile({ icon, size, backgroundColor, iconColor }) {

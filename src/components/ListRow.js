@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCompactLayout } from '../hooks/accessibilityHooks';
 import { SIZES, SPACING } from '../theme/metrics';
-import { useIsCompactLayout } from '../utils/useIsCompactLayout';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Stack } from './Stack';
@@ -54,6 +54,18 @@ export function ListRow({
     <View style={styles.row} {...containerProps}>
       {content}
     </View>
+  );
+}
+
+export function MenuRow({ label, icon, isDestructive, ...rowProps }) {
+  const color = isDestructive ? 'error' : 'text';
+  return (
+    <ListRow
+      leading={<Icon name={icon} size={24} color={color} />}
+      title={label}
+      titleColor={color}
+      {...rowProps}
+    />
   );
 }
 

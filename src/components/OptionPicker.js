@@ -1,7 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 
-import { createStylesHook } from '../theme/createStylesHook';
+import { createStylesHook } from '../theme/ThemeProvider';
 import { TEXT_STYLES } from '../theme/typography';
 
 /**

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
+import { TONES } from '../theme/colors';
 import { RADII, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
-import { TONES } from '../theme/tones';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';

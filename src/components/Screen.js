@@ -2,8 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStylesHook } from '../theme/createStylesHook';
-import { useTheme } from '../theme/ThemeProvider';
+import { SPACING } from '../theme/metrics';
+import { createStylesHook, useTheme } from '../theme/ThemeProvider';
+import { ScreenBody } from './ScreenBody';
+import { ScreenHeader } from './ScreenHeader';
 
 /** A screen's root. With `hasArtHeader`, its dark header extends under the status bar. */
 export function Screen({ hasArtHeader = false, children }) {
@@ -20,6 +22,29 @@ export function Screen({ hasArtHeader = false, children }) {
   );
 }
 
+/** An untitled screen with a back button, for content that is loading or gone. */
+export function PlaceholderScreen({ children }) {
+  return (
+    <Screen>
+      <ScreenHeader />
+      <ScreenBody>{children}</ScreenBody>
+    </Screen>
+  );
+}
+
+/** A required step: no header and no way back. */
+export function OnboardingScreen({ footer, children }) {
+  const styles = useStyles();
+  return (
+    <Screen>
+      <ScreenBody footer={footer} contentStyle={styles.onboardingContent}>
+        {children}
+      </ScreenBody>
+    </Screen>
+  );
+}
+
 const useStyles = createStylesHook(colors => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  onboardingContent: { paddingTop: SPACING.xl },
 }));

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStylesHook } from '../theme/createStylesHook';
 import { SPACING } from '../theme/metrics';
+import { createStylesHook } from '../theme/ThemeProvider';
 import { Stack } from './Stack';
 
 // Keeps a focused field's error message visible above the footer.

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
+import { useSearch } from '../hooks/useSearch';
 import { SPACING } from '../theme/metrics';
-import { useSearch } from '../utils/useSearch';
-import { NoResultsState } from './NoResultsState';
+import { NoResultsState } from './EmptyState';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 import { SearchInput } from './SearchInput';

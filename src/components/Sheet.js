@@ -2,8 +2,8 @@ import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStylesHook } from '../theme/createStylesHook';
 import { RADII, SIZES, SPACING } from '../theme/metrics';
+import { createStylesHook } from '../theme/ThemeProvider';
 import { Heading } from './Heading';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';

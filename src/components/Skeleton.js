@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
-import { createStylesHook } from '../theme/createStylesHook';
 import { RADII, SPACING } from '../theme/metrics';
+import { createStylesHook } from '../theme/ThemeProvider';
 import { Card } from './Card';
 import { CardList } from './CardList';
 import { Row } from './Row';

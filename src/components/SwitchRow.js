@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { createStylesHook } from '../theme/createStylesHook';
 import { ANIMATION_DURATION_MS, RADII } from '../theme/metrics';
+import { createStylesHook } from '../theme/ThemeProvider';
 import { ListRow } from './ListRow';
 
 const THUMB_SIZE = 24;

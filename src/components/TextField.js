@@ -1,14 +1,9 @@
 import { useController } from 'react-hook-form';
 
-import {
-  countCharacters,
-  normalizeMultilineText,
-  normalizeSingleLineText,
-} from '@courtfolk/functions/domain';
+import { countCharacters, normalizeMultilineText, normalizeSingleLineText } from '@courtfolk/functions/domain';
 
-import { Field } from './Field';
+import { Field, useFieldErrorMessage } from './Field';
 import { TextInput } from './TextInput';
-import { useFieldErrorMessage } from './useFieldErrorMessage';
 
 /**
  * A labelled TextInput bound to the field `name` of a react-hook-form `control`. `characterLimit` shows a

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { TextInput as NativeTextInput, View } from 'react-native';
 
-import { createStylesHook } from '../theme/createStylesHook';
 import { SIZES, SPACING } from '../theme/metrics';
-import { useTheme } from '../theme/ThemeProvider';
+import { createStylesHook, useTheme } from '../theme/ThemeProvider';
 import { TEXT_STYLES } from '../theme/typography';
 import { Icon } from './Icon';
 import { useFieldBoxStyle } from './useFieldBoxStyle';

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import { createStylesHook } from '../theme/createStylesHook';
 import { ANIMATION_DURATION_MS, SPACING } from '../theme/metrics';
-import { forceLeftToRight } from '../utils/forceLeftToRight';
-import { useKeyboardHeight } from '../utils/useKeyboardHeight';
+import { createStylesHook } from '../theme/ThemeProvider';
+import { forceLeftToRight } from '../utils/text';
 import { Banner } from './Banner';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
@@ -17,6 +17,11 @@ import { hideToast, removeAllToasts } from './toasts';
 const BOTTOM_OFFSET = 136;
 const SLIDE_ANIMATION = { type: 'timing', duration: ANIMATION_DURATION_MS };
 const NO_ANIMATION = { type: 'timing', duration: 0 };
+
+/** Returns 0 while the keyboard is closed. */
+function useKeyboardHeight() {
+  return useKeyboardState(keyboard => (keyboard.isVisible ? keyboard.height : 0));
+}
 
 function hideAndRun(callback) {
   hideToast();

@@ -1,5 +1,5 @@
-import { createStylesHook } from '../theme/createStylesHook';
 import { RADII, SIZES, SPACING } from '../theme/metrics';
+import { createStylesHook } from '../theme/ThemeProvider';
 
 /** Returns the style of the bordered box that text inputs, selects and code digits share. */
 export function useFieldBoxStyle({ isFocused = false, hasError = false }) {

@@ -1,13 +1,13 @@
 import { useSelector } from 'react-redux';
 
-import { useServerMonitor } from '../features/connection/hooks/useServerMonitor';
-import { MembershipSync } from '../features/groups/components/MembershipSync';
+import { useServerMonitor } from '../connection/useServerMonitor';
 import { selectMemberships } from '../features/groups/groupsSlice';
 import { useOwnMembershipsSubscription } from '../features/groups/hooks/useOwnMembershipsSubscription';
-import { useLatestNotificationsSubscription } from '../features/notifications/hooks/useLatestNotificationsSubscription';
+import { useLatestNotificationsSubscription } from '../features/notifications/hooks/useNotificationList';
 import { useProfileSubscription } from '../features/profile/hooks/useProfileSubscription';
 import { RsvpQueueSender } from '../features/rsvps/components/RsvpQueueSender';
 import { useTermsQuery } from '../features/terms/hooks/useTermsQuery';
+import { MembershipSync } from './MembershipSync';
 
 /** Runs the listeners and the RSVP queue for as long as `userId` is signed in. Renders nothing visible. */
 export function AccountSync({ userId }) {

@@ -1,18 +1,32 @@
 import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { ErrorState } from '../components/EmptyState';
 import { OverlayProvider } from '../components/Overlay';
 import { ToastHost } from '../components/ToastHost';
+import { useNetworkMonitor } from '../connection/useNetworkMonitor';
 import { useAuthListener } from '../features/auth/hooks/useAuthListener';
-import { cacheCleared } from '../features/connection/connectionSlice';
-import { useNetworkMonitor } from '../features/connection/hooks/useNetworkMonitor';
 import { useLinkListener } from '../features/links/hooks/useLinkListener';
 import { selectAppearance } from '../features/settings/settingsSlice';
 import { useServices } from '../services/ServicesContext';
-import { ThemeProvider } from '../theme/ThemeProvider';
-import { CrashScreen } from './CrashScreen';
+import { cacheCleared } from '../sharedActions';
+import { createStylesHook, ThemeProvider } from '../theme/ThemeProvider';
 import { RootNavigator } from './RootNavigator';
+
+function CrashScreen({ resetErrorBoundary }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.screen}>
+      <ErrorState
+        title="Something went wrong"
+        message="Your groups and answers are safe. Retry to load them again."
+        onRetry={resetErrorBoundary}
+      />
+    </View>
+  );
+}
 
 /** Everything that needs the restored store and outlives a screen. */
 export function AppShell() {
@@ -43,3 +57,7 @@ export function AppShell() {
     </ThemeProvider>
   );
 }
+
+const useStyles = createStylesHook(colors => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+}));

@@ -3,33 +3,34 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 
+import { AcceptTermsScreen } from '../features/account/screens/AcceptTermsScreen';
+import { AccountLoadingScreen } from '../features/account/screens/AccountLoadingScreen';
+import { ProfileSetupScreen } from '../features/account/screens/ProfileSetupScreen';
+import { selectAccountStage } from '../features/account/selectAccountStage';
 import { selectUserId } from '../features/auth/authSlice';
-import { AccountLoadingScreen } from '../features/auth/screens/AccountLoadingScreen';
 import { SignInCodeScreen } from '../features/auth/screens/SignInCodeScreen';
 import { SignInScreen } from '../features/auth/screens/SignInScreen';
-import { selectAccountStage } from '../features/auth/selectAccountStage';
+import { GroupHomeScreen } from '../features/groupHome/screens/GroupHomeScreen';
+import { GroupsScreen } from '../features/groupList/screens/GroupsScreen';
 import { GroupGate } from '../features/groups/components/GroupGate';
 import { CreateGroupScreen } from '../features/groups/screens/CreateGroupScreen';
 import { EditGroupScreen } from '../features/groups/screens/EditGroupScreen';
-import { GroupsScreen } from '../features/groups/screens/GroupsScreen';
 import { TimeZoneScreen } from '../features/groups/screens/TimeZoneScreen';
 import { JoinGroupScreen } from '../features/invites/screens/JoinGroupScreen';
 import { ChooseAdminScreen } from '../features/members/screens/ChooseAdminScreen';
 import { NotificationsScreen } from '../features/notifications/screens/NotificationsScreen';
 import { EditProfileScreen } from '../features/profile/screens/EditProfileScreen';
-import { ProfileSetupScreen } from '../features/profile/screens/ProfileSetupScreen';
+import { SessionScreen } from '../features/sessionDetail/screens/SessionScreen';
 import { EditSessionScreen } from '../features/sessions/screens/EditSessionScreen';
 import { ProposeSessionScreen } from '../features/sessions/screens/ProposeSessionScreen';
-import { SessionScreen } from '../features/sessions/screens/SessionScreen';
 import { DeleteAccountScreen } from '../features/settings/screens/DeleteAccountScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
-import { AcceptTermsScreen } from '../features/terms/screens/AcceptTermsScreen';
 import { ViewTermsScreen } from '../features/terms/screens/ViewTermsScreen';
 import { AddVenueScreen } from '../features/venues/screens/AddVenueScreen';
 import { EditVenueScreen } from '../features/venues/screens/EditVenueScreen';
 import { useTheme } from '../theme/ThemeProvider';
 import { AccountSync } from './AccountSync';
-import { GroupNavigator } from './GroupNavigator';
+import { LinkRouter } from './LinkRouter';
 
 const RootStack = createNativeStackNavigator();
 
@@ -79,7 +80,7 @@ export function RootNavigator() {
             <RootStack.Screen name="EditProfile" component={EditProfileScreen} />
             <RootStack.Screen name="ViewTerms" component={ViewTermsScreen} />
             <RootStack.Group screenLayout={renderGroupLayout}>
-              <RootStack.Screen name="Group" component={GroupNavigator} />
+              <RootStack.Screen name="Group" component={GroupHomeScreen} />
               <RootStack.Screen name="EditGroup" component={EditGroupScreen} />
               <RootStack.Screen name="TimeZone" component={TimeZoneScreen} />
               <RootStack.Screen name="AddVenue" component={AddVenueScreen} />
@@ -97,6 +98,7 @@ export function RootNavigator() {
           </RootStack.Group>
         )}
       </RootStack.Navigator>
+      {stage === 'ready' && <LinkRouter />}
       {userId && <AccountSync userId={userId} />}
     </NavigationContainer>
   );

@@ -1,8 +1,8 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 
-import { accountChanged, authReducer } from '../features/auth/authSlice';
-import { cacheCleared, connectionReducer, lastSyncReducer } from '../features/connection/connectionSlice';
+import { connectionReducer, lastSyncReducer } from '../connection/connectionSlice';
+import { authReducer } from '../features/auth/authSlice';
 import { groupNoticesReducer } from '../features/groups/groupNoticesSlice';
 import { groupsReducer } from '../features/groups/groupsSlice';
 import { linksReducer } from '../features/links/linksSlice';
@@ -15,6 +15,7 @@ import { sessionsReducer } from '../features/sessions/sessionsSlice';
 import { settingsReducer } from '../features/settings/settingsSlice';
 import { termsReducer } from '../features/terms/termsSlice';
 import { venuesReducer } from '../features/venues/venuesSlice';
+import { accountChanged, cacheCleared } from '../sharedActions';
 import { CACHE_PERSIST_CONFIG } from './cachePersistence';
 import { DEVICE_PERSIST_CONFIG } from './devicePersistence';
 

@@ -1,7 +1,10 @@
 import { createContext, useContext } from 'react';
-import { useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
 
-import { DARK_THEME, LIGHT_THEME } from './themes';
+import { DARK_COLORS, LIGHT_COLORS } from './colors';
+
+const LIGHT_THEME = { isDark: false, colors: LIGHT_COLORS };
+const DARK_THEME = { isDark: true, colors: DARK_COLORS };
 
 const ThemeContext = createContext(LIGHT_THEME);
 
@@ -14,4 +17,13 @@ export function ThemeProvider({ appearance, children }) {
 
 export function useTheme() {
   return useContext(ThemeContext);
+}
+
+/** Builds a style sheet for each theme once, and returns a hook that selects the current one. */
+export function createStylesHook(buildStyles) {
+  const lightStyles = StyleSheet.create(buildStyles(LIGHT_THEME.colors));
+  const darkStyles = StyleSheet.create(buildStyles(DARK_THEME.colors));
+  return function useStyles() {
+    return useTheme().isDark ? darkStyles : lightStyles;
+  };
 }

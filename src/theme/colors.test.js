@@ -1,7 +1,6 @@
 import { processColor } from 'react-native';
 
-import { AVATAR_COLORS, DARK_COLORS, LIGHT_COLORS, SPORT_COLORS } from './colors';
-import { TONES } from './tones';
+import { AVATAR_COLORS, DARK_COLORS, LIGHT_COLORS, SPORT_COLORS, TONES } from './colors';
 
 const MIN_CONTRAST_RATIO = 4.5;
 

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { SPORT_COLORS } from '../../theme/colors';
+import { RADII } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 
 const VIEW_BOX_WIDTH = 220;
@@ -66,6 +67,17 @@ export function CourtArt({ sport, width, hasBall = true, style }) {
   );
 }
 
+/** A whole court on a rounded tile of its sport's colour. */
+export function CourtTile({ sport, width = 168, style }) {
+  const tileStyle = { width, height: width * 0.75, backgroundColor: SPORT_COLORS[sport].background };
+  return (
+    <View style={[styles.tile, tileStyle, style]}>
+      <CourtArt sport={sport} width={width * 0.7} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   court: { transform: [{ rotate: '-24deg' }], pointerEvents: 'none' },
+  tile: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.sportCard },
 });

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { createStylesHook } from '../../theme/createStylesHook';
-import { CourtTile } from './CourtTile';
+import { createStylesHook } from '../../theme/ThemeProvider';
+import { CourtTile } from './CourtArt';
 
 /** Three overlapping court tiles. */
 export function CourtFan() {

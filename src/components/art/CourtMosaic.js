@@ -1,11 +1,10 @@
 import { View } from 'react-native';
 
-import { createStylesHook } from '../../theme/createStylesHook';
 import { RADII } from '../../theme/metrics';
-import { useTheme } from '../../theme/ThemeProvider';
+import { createStylesHook, useTheme } from '../../theme/ThemeProvider';
 import { Row } from '../Row';
 import { Stack } from '../Stack';
-import { CourtTile } from './CourtTile';
+import { CourtTile } from './CourtArt';
 import { FadeOverlay } from './FadeOverlay';
 
 const SPORT_ROWS = [

@@ -1,7 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { accountChanged } from '../auth/authSlice';
-import { membershipEnded } from './groupsSlice';
+import { accountChanged, membershipEnded } from '../../sharedActions';
 
 /** Creates a slice that holds one list per group id, set by `listReceived({ groupId, items })`. */
 export function createGroupListSlice(name) {

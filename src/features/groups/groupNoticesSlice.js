@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { accountChanged } from '../auth/authSlice';
-import { groupReceived, membershipEnded } from './groupsSlice';
+import { accountChanged, membershipEnded } from '../../sharedActions';
+import { groupReceived } from './groupsSlice';
 
 /** Remembers, by group id, why a group left the list, until the user dismisses the notice. */
 const groupNoticesSlice = createSlice({

@@ -1,6 +1,7 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 
-import { sortByText } from '../../utils/sortByText';
+import { membershipEnded } from '../../sharedActions';
+import { sortByText } from '../../utils/text';
 
 const RECENT_GROUP_COUNT = 3;
 
@@ -15,12 +16,6 @@ const groupsSlice = createSlice({
       }
       state.isLoaded = true;
     },
-    /** `reason` is 'removed', 'left', 'groupDeleted' or 'requestClosed'. Other slices purge the group too. */
-    membershipEnded(state, { payload: { groupId } }) {
-      delete state.membershipsByGroupId[groupId];
-      delete state.groupsById[groupId];
-      state.recentGroupIds = state.recentGroupIds.filter(id => id !== groupId);
-    },
     groupReceived(state, { payload: group }) {
       state.groupsById[group.id] = group;
     },
@@ -28,9 +23,16 @@ const groupsSlice = createSlice({
       state.recentGroupIds = [...new Set([groupId, ...state.recentGroupIds])].slice(0, RECENT_GROUP_COUNT);
     },
   },
+  extraReducers: builder => {
+    builder.addCase(membershipEnded, (state, { payload: { groupId } }) => {
+      delete state.membershipsByGroupId[groupId];
+      delete state.groupsById[groupId];
+      state.recentGroupIds = state.recentGroupIds.filter(id => id !== groupId);
+    });
+  },
 });
 
-export const { membershipsReceived, membershipEnded, groupReceived, groupOpened } = groupsSlice.actions;
+export const { membershipsReceived, groupReceived, groupOpened } = groupsSlice.actions;
 export const groupsReducer = groupsSlice.reducer;
 
 export const selectAreGroupsLoaded = state => state.cache.groups.isLoaded;

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { accountChanged } from '../auth/authSlice';
+import { accountChanged } from '../../sharedActions';
 
 const initialState = { pendingUrl: null };
 

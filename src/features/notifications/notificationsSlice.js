@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { membershipEnded } from '../groups/groupsSlice';
+import { membershipEnded } from '../../sharedActions';
 
 /** The notifications about a group that outlast the membership, because they say how it ended. */
 const MEMBERSHIP_END_TYPES = ['joinDeclined', 'memberRemoved', 'groupDeleted'];

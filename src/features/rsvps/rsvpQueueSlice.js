@@ -1,7 +1,6 @@
 import { createSlice, isAnyOf, nanoid } from '@reduxjs/toolkit';
 
-import { accountChanged } from '../auth/authSlice';
-import { membershipEnded } from '../groups/groupsSlice';
+import { accountChanged, membershipEnded } from '../../sharedActions';
 import { nextSessionsReceived, sessionsReceived, upcomingSessionsReceived } from '../sessions/sessionsSlice';
 
 // An entry is `{ sessionId, groupId, status, sequenceNumber, revision }`, with one entry per session.

@@ -2,8 +2,8 @@ import { createSelector, createSlice } from '@reduxjs/toolkit';
 
 import { isSessionOpen } from '@courtfolk/functions/domain';
 
+import { membershipEnded } from '../../sharedActions';
 import { selectUserId } from '../auth/authSlice';
-import { membershipEnded } from '../groups/groupsSlice';
 
 const RECENT_SESSION_COUNT = 20;
 

@@ -1,4 +1,6 @@
 import { Platform } from 'react-native';
+import BootSplash from 'react-native-bootsplash';
+import HapticFeedback from 'react-native-haptic-feedback';
 
 import { createApi } from '../../api/createApi';
 import { createPushService } from '../createPushService';
@@ -6,11 +8,17 @@ import { appearanceService } from './appearanceService';
 import { createLinkService } from './createLinkService';
 import { DateTimeDialog } from './DateTimeDialog';
 import { DateTimeSheet } from './DateTimeSheet';
-import { hapticService } from './hapticService';
 import { notificationService } from './notificationService';
 import { shareService } from './shareService';
-import { splashScreen } from './splashScreen';
 import { storage } from './storage';
+
+const splashScreen = {
+  hide: () => BootSplash.hide({ fade: true }),
+};
+
+const hapticService = {
+  triggerLightImpact: () => HapticFeedback.trigger('impactLight'),
+};
 
 /** Returns the `services` prop of App on a phone. An entry point calls it once, at module scope. */
 export function createPhoneServices({ firebaseClients, inviteBaseUrl }) {

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { showErrorToast } from '../../../components/toasts';
+import { showErrorToast, showToast } from '../../../components/toasts';
 import { useServices } from '../../../services/ServicesContext';
-import { applyTimeout } from '../../../utils/applyTimeout';
+import { applyTimeout } from '../../../utils/timing';
 
 const UNREGISTER_TIMEOUT_MS = 2000;
 
@@ -22,4 +22,9 @@ export function useSignOut({ onSuccess } = {}) {
     onError: () => showErrorToast("Couldn't sign you out.", () => mutation.mutate()),
   });
   return { signOut: () => mutation.mutate(), isPending: mutation.isPending };
+}
+
+/** Returns a function that signs out of a deleted account and says so. */
+export function useDeletedAccountSignOut() {
+  return useSignOut({ onSuccess: () => showToast('Your account has been deleted.') }).signOut;
 }

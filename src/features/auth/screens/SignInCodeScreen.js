@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import { SECOND_MS, SIGN_IN_CODE_COOLDOWN_MS, SIGN_IN_CODE_LENGTH } from '@courtfolk/functions/domain';
 
-import { Button } from '../../../components/Button';
+import { Button, TextButton } from '../../../components/Button';
 import { Field } from '../../../components/Field';
 import { Heading } from '../../../components/Heading';
 import { Row } from '../../../components/Row';
@@ -11,11 +11,10 @@ import { ScreenBody } from '../../../components/ScreenBody';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { TextButton } from '../../../components/TextButton';
 import { removeRetryToasts } from '../../../components/toasts';
+import { useApiMutation } from '../../../connection/useApiMutation';
+import { useCurrentTime } from '../../../hooks/timeHooks';
 import { useServices } from '../../../services/ServicesContext';
-import { useCurrentTime } from '../../../utils/useCurrentTime';
-import { useApiMutation } from '../../connection/hooks/useApiMutation';
 import { CodeInput } from '../components/CodeInput';
 
 function ResendButton({ email, onSent }) {

@@ -11,11 +11,11 @@ import { ScreenBody } from '../../../components/ScreenBody';
 import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
 import { showErrorToast } from '../../../components/toasts';
+import { useApiMutation } from '../../../connection/useApiMutation';
+import { SubmitButton } from '../../../forms/SubmitButton';
+import { useValidatedForm } from '../../../forms/useValidatedForm';
 import { useServices } from '../../../services/ServicesContext';
 import { SPACING } from '../../../theme/metrics';
-import { useApiMutation } from '../../connection/hooks/useApiMutation';
-import { SubmitButton } from '../../forms/SubmitButton';
-import { useValidatedForm } from '../../forms/useValidatedForm';
 
 export function SignInScreen({ navigation }) {
   const { api } = useServices();

@@ -1,16 +1,31 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { PlaceholderScreen } from '../../../components/PlaceholderScreen';
-import { UnavailableState } from '../../../components/UnavailableState';
+import { UnavailableState } from '../../../components/EmptyState';
+import { PlaceholderScreen } from '../../../components/Screen';
+import { LoadingState } from '../../../connection/LoadingState';
+import { useSubscription } from '../../../connection/useSubscription';
 import { useServices } from '../../../services/ServicesContext';
 import { selectUserId } from '../../auth/authSlice';
-import { LoadingState } from '../../connection/components/LoadingState';
-import { useSubscription } from '../../connection/hooks/useSubscription';
 import { GroupContext } from '../GroupContext';
 import { groupOpened, selectGroup, selectMembership } from '../groupsSlice';
-import { useCloseGroupScreens } from '../hooks/useCloseGroupScreens';
 import { PendingGroupScreen } from '../screens/PendingGroupScreen';
+
+/** When `shouldClose` becomes true, pops the lowest screen of `groupId` and every screen above it. */
+function useCloseGroupScreens(groupId, shouldClose) {
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (!shouldClose) {
+      return;
+    }
+    const { routes } = navigation.getState();
+    const lowestIndex = routes.findIndex(route => route.params?.groupId === groupId);
+    if (lowestIndex > 0) {
+      navigation.dispatch(StackActions.pop(routes.length - lowestIndex));
+    }
+  }, [navigation, groupId, shouldClose]);
+}
 
 /** Renders a group's screen for an active member, and otherwise the reason why not. */
 export function GroupGate({ groupId, children }) {

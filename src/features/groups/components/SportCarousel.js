@@ -9,8 +9,8 @@ import { Row } from '../../../components/Row';
 import { SportCard } from '../../../components/SportCard';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { createStylesHook } from '../../../theme/createStylesHook';
 import { RADII, SPACING } from '../../../theme/metrics';
+import { createStylesHook } from '../../../theme/ThemeProvider';
 
 const SIDE_INSET = 40;
 const CARD_GAP = SPACING.sm;

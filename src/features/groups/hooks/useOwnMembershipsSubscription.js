@@ -1,8 +1,8 @@
 import { useDispatch, useSelector } from 'react-redux';
 
+import { useSubscription } from '../../../connection/useSubscription';
 import { useServices } from '../../../services/ServicesContext';
 import { selectUserId } from '../../auth/authSlice';
-import { useSubscription } from '../../connection/hooks/useSubscription';
 import { membershipsReceived } from '../groupsSlice';
 
 /** Discovers the user's groups. MembershipSync then follows each one. */

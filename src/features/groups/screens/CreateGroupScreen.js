@@ -2,11 +2,11 @@ import { useSelector } from 'react-redux';
 
 import { groupSchema, SPORT_IDS } from '@courtfolk/functions/domain';
 
+import { FormScreen } from '../../../forms/FormScreen';
+import { useCreateRequest } from '../../../forms/useCreateRequest';
+import { useValidatedForm } from '../../../forms/useValidatedForm';
 import { useServices } from '../../../services/ServicesContext';
 import { getPhoneTimeZone } from '../../../utils/phoneTime';
-import { FormScreen } from '../../forms/FormScreen';
-import { useCreateRequest } from '../../forms/useCreateRequest';
-import { useValidatedForm } from '../../forms/useValidatedForm';
 import { selectProfile } from '../../profile/profileSlice';
 import { GroupFields } from '../components/GroupFields';
 

@@ -3,10 +3,10 @@ import { formatTimeZoneName, groupSchema, pickChangedFields } from '@courtfolk/f
 import { Field } from '../../../components/Field';
 import { Icon } from '../../../components/Icon';
 import { SelectButton } from '../../../components/SelectButton';
+import { useRouteResultField } from '../../../forms/fieldHooks';
+import { FormScreen } from '../../../forms/FormScreen';
+import { useValidatedForm } from '../../../forms/useValidatedForm';
 import { useServices } from '../../../services/ServicesContext';
-import { FormScreen } from '../../forms/FormScreen';
-import { useRouteResultField } from '../../forms/useRouteResultField';
-import { useValidatedForm } from '../../forms/useValidatedForm';
 import { GroupFields } from '../components/GroupFields';
 import { useGroup } from '../GroupContext';
 

@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { Button } from '../../../components/Button';
+import { Button, TextButton } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { ScreenBody } from '../../../components/ScreenBody';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { TextButton } from '../../../components/TextButton';
+import { OfflineBanner } from '../../../connection/OfflineBanner';
+import { RequestDialog } from '../../../connection/RequestDialog';
 import { useServices } from '../../../services/ServicesContext';
-import { OfflineBanner } from '../../connection/components/OfflineBanner';
-import { RequestDialog } from '../../connection/components/RequestDialog';
 
 export function PendingGroupScreen({ membership: { groupId, groupName } }) {
   const { api } = useServices();

@@ -6,7 +6,7 @@ import { formatTimeZoneName } from '@courtfolk/functions/domain';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { SearchScreen } from '../../../components/SearchScreen';
-import { sortByText } from '../../../utils/sortByText';
+import { sortByText } from '../../../utils/text';
 
 function getSearchText(zone) {
   return `${zone.id} ${zone.title} ${zone.subtitle} ${zone.alternativeName}`;

@@ -1,9 +1,14 @@
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+
 import { formatCount, formatInviteCode } from '@courtfolk/functions/domain';
 
 import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
-import { formatInviteExpiry } from '../formatInviteExpiry';
+
+export function formatInviteExpiry({ expiresAt }, currentTime) {
+  return expiresAt > currentTime ? `Expires in ${formatDistanceStrict(expiresAt, currentTime)}` : 'Expired';
+}
 
 export function InviteRow({ invite, currentTime, onPress }) {
   const usesText = invite.uses === 0 ? 'not used yet' : `used ${formatCount(invite.uses, 'time')}`;

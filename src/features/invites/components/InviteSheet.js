@@ -5,21 +5,19 @@ import QRCode from 'react-native-qrcode-svg';
 
 import { formatInviteCode, formatInviteMessage } from '@courtfolk/functions/domain';
 
-import { Button } from '../../../components/Button';
+import { Button, TextButton } from '../../../components/Button';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { TextButton } from '../../../components/TextButton';
 import { showErrorToast, showToast } from '../../../components/toasts';
+import { RequestDialog } from '../../../connection/RequestDialog';
+import { useCurrentTime } from '../../../hooks/timeHooks';
 import { useServices } from '../../../services/ServicesContext';
-import { createStylesHook } from '../../../theme/createStylesHook';
 import { RADII, SPACING } from '../../../theme/metrics';
-import { useTheme } from '../../../theme/ThemeProvider';
-import { useCurrentTime } from '../../../utils/useCurrentTime';
-import { RequestDialog } from '../../connection/components/RequestDialog';
+import { createStylesHook, useTheme } from '../../../theme/ThemeProvider';
 import { useGroup } from '../../groups/GroupContext';
-import { formatInviteExpiry } from '../formatInviteExpiry';
+import { formatInviteExpiry } from './InviteRow';
 
 export function InviteSheet({ invite, onClose }) {
   const styles = useStyles();

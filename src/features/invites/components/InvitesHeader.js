@@ -1,13 +1,13 @@
 import { useSelector } from 'react-redux';
 
+import { RetryBanner } from '../../../components/Banner';
+import { TextButton } from '../../../components/Button';
 import { CardList } from '../../../components/CardList';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { Note } from '../../../components/Note';
-import { RetryBanner } from '../../../components/RetryBanner';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { TextButton } from '../../../components/TextButton';
-import { selectIsOffline } from '../../connection/connectionSlice';
+import { selectIsOffline } from '../../../connection/connectionSlice';
 
 function InvitesStatus({ activeInvites, subscription, isCreating, createInvite }) {
   const isOffline = useSelector(selectIsOffline);

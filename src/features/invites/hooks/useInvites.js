@@ -3,10 +3,10 @@ import { useState } from 'react';
 
 import { DAY_MS } from '@courtfolk/functions/domain';
 
+import { useApiMutation } from '../../../connection/useApiMutation';
+import { useSubscription } from '../../../connection/useSubscription';
+import { useCurrentTime } from '../../../hooks/timeHooks';
 import { useServices } from '../../../services/ServicesContext';
-import { useCurrentTime } from '../../../utils/useCurrentTime';
-import { useApiMutation } from '../../connection/hooks/useApiMutation';
-import { useSubscription } from '../../connection/hooks/useSubscription';
 import { useGroup } from '../../groups/GroupContext';
 
 // A code is shared again only if its recipients still have this long to use it.

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { formatInviteCode, parseInviteCode, REQUEST_SCHEMAS } from '@courtfolk/functions/domain';
 
+import { TextButton } from '../../../components/Button';
 import { CardList } from '../../../components/CardList';
 import { Heading } from '../../../components/Heading';
 import { IconTile } from '../../../components/IconTile';
@@ -10,13 +11,12 @@ import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { ScreenBody } from '../../../components/ScreenBody';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { TextButton } from '../../../components/TextButton';
 import { TextField } from '../../../components/TextField';
 import { showErrorToast } from '../../../components/toasts';
+import { useApiMutation } from '../../../connection/useApiMutation';
+import { SubmitButton } from '../../../forms/SubmitButton';
+import { createFieldErrorHandlers, useValidatedForm } from '../../../forms/useValidatedForm';
 import { useServices } from '../../../services/ServicesContext';
-import { useApiMutation } from '../../connection/hooks/useApiMutation';
-import { SubmitButton } from '../../forms/SubmitButton';
-import { createFieldErrorHandlers, useValidatedForm } from '../../forms/useValidatedForm';
 
 const FIELDS_BY_ERROR_CODE = {
   'invite-not-found': 'code',

@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import { formatCount } from '@courtfolk/functions/domain';
 
-import { TextButton } from '../../../components/TextButton';
+import { TextButton } from '../../../components/Button';
+import { RequestDialog } from '../../../connection/RequestDialog';
 import { useServices } from '../../../services/ServicesContext';
-import { RequestDialog } from '../../connection/components/RequestDialog';
 import { useGroup } from '../../groups/GroupContext';
 
 export function ApproveAllButton({ requests }) {

@@ -5,10 +5,10 @@ import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { useApiMutation } from '../../../connection/useApiMutation';
 import { useServices } from '../../../services/ServicesContext';
 import { SPACING } from '../../../theme/metrics';
 import { formatTimeAgo } from '../../../utils/dateFormats';
-import { useApiMutation } from '../../connection/hooks/useApiMutation';
 
 export function JoinRequestRow({ request: { groupId, userId, displayName, requestedAt }, currentTime }) {
   const { api } = useServices();

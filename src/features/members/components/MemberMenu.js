@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { ActionSheet } from '../../../components/ActionSheet';
+import { RequestDialog } from '../../../connection/RequestDialog';
 import { useServices } from '../../../services/ServicesContext';
-import { RequestDialog } from '../../connection/components/RequestDialog';
 import { useGroup } from '../../groups/GroupContext';
 import { RoleDialog } from './RoleDialog';
 

@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 
 import { Avatar } from '../../../components/Avatar';
 import { ListRow } from '../../../components/ListRow';
-import { forceLeftToRight } from '../../../utils/forceLeftToRight';
+import { forceLeftToRight } from '../../../utils/text';
 import { selectUserId } from '../../auth/authSlice';
 import { FORMER_MEMBER_NAME } from '../membersSlice';
 

@@ -1,5 +1,5 @@
+import { RequestDialog } from '../../../connection/RequestDialog';
 import { useServices } from '../../../services/ServicesContext';
-import { RequestDialog } from '../../connection/components/RequestDialog';
 import { useGroup } from '../../groups/GroupContext';
 
 function getDialogTexts(role, displayName) {

@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 
-import { PlaceholderScreen } from '../../../components/PlaceholderScreen';
+import { PlaceholderScreen } from '../../../components/Screen';
 import { SearchScreen } from '../../../components/SearchScreen';
-import { LoadingState } from '../../connection/components/LoadingState';
+import { LoadingState } from '../../../connection/LoadingState';
 import { useGroup } from '../../groups/GroupContext';
 import { MemberRow } from '../components/MemberRow';
 import { RoleDialog } from '../components/RoleDialog';

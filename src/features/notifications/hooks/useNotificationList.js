@@ -1,11 +1,21 @@
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { NOTIFICATION_PAGE_SIZE } from '../../../api/querySizes';
+import { useSubscription } from '../../../connection/useSubscription';
 import { useServices } from '../../../services/ServicesContext';
 import { selectUserId } from '../../auth/authSlice';
-import { useSubscription } from '../../connection/hooks/useSubscription';
-import { selectNotifications } from '../notificationsSlice';
+import { notificationsReceived, selectNotifications } from '../notificationsSlice';
+
+export function useLatestNotificationsSubscription(userId) {
+  const { api } = useServices();
+  const dispatch = useDispatch();
+  useSubscription(
+    api.subscribeToNotifications,
+    { userId, limitCount: NOTIFICATION_PAGE_SIZE },
+    notifications => dispatch(notificationsReceived(notifications)),
+  );
+}
 
 /** Returns the unexpired `notifications` (undefined until loaded), starting from the cached first page. */
 export function useNotificationList(currentTime) {

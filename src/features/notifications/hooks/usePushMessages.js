@@ -4,11 +4,11 @@ import { AppState } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { showCardToast } from '../../../components/toasts';
+import { selectIsAuthenticated } from '../../../connection/connectionSlice';
 import { useServices } from '../../../services/ServicesContext';
 import { selectUserId } from '../../auth/authSlice';
-import { selectIsAuthenticated } from '../../connection/connectionSlice';
 import { getNotificationIcon } from '../getNotificationIcon';
-import { useOpenNotification } from './useOpenNotification';
+import { useOpenNotification } from './useNotificationActions';
 
 // GroupNotices reports these on Groups, where a banner would cover it.
 const TYPES_WITHOUT_BANNER = ['memberRemoved', 'groupDeleted'];

@@ -9,17 +9,17 @@ import { ScreenBody } from '../../../components/ScreenBody';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SectionList } from '../../../components/SectionList';
+import { LoadingState } from '../../../connection/LoadingState';
+import { OfflineBanner } from '../../../connection/OfflineBanner';
+import { useApiMutation } from '../../../connection/useApiMutation';
+import { useCurrentTime } from '../../../hooks/timeHooks';
 import { useServices } from '../../../services/ServicesContext';
 import { formatTimeAgo } from '../../../utils/dateFormats';
-import { forceLeftToRight } from '../../../utils/forceLeftToRight';
-import { useCurrentTime } from '../../../utils/useCurrentTime';
+import { forceLeftToRight } from '../../../utils/text';
 import { selectUserId } from '../../auth/authSlice';
-import { LoadingState } from '../../connection/components/LoadingState';
-import { OfflineBanner } from '../../connection/components/OfflineBanner';
-import { useApiMutation } from '../../connection/hooks/useApiMutation';
 import { getNotificationIcon } from '../getNotificationIcon';
+import { useOpenNotification } from '../hooks/useNotificationActions';
 import { useNotificationList } from '../hooks/useNotificationList';
-import { useOpenNotification } from '../hooks/useOpenNotification';
 
 function MarkAllReadButton() {
   const { api } = useServices();

@@ -1,22 +1,15 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import {
-  isOnMyWayUpdateAllowed,
-  isOnMyWayWindowOpen,
-  MINUTE_MS,
-  ON_MY_WAY_INTERVAL_MS,
-  SECOND_MS,
-} from '@courtfolk/functions/domain';
+import { isOnMyWayUpdateAllowed, isOnMyWayWindowOpen, MINUTE_MS, ON_MY_WAY_INTERVAL_MS, SECOND_MS } from '@courtfolk/functions/domain';
 
 import { Button } from '../../../components/Button';
 import { showToast } from '../../../components/toasts';
-import { useCurrentTime } from '../../../utils/useCurrentTime';
+import { useCurrentTime } from '../../../hooks/timeHooks';
 import { selectUserId } from '../../auth/authSlice';
 import { useOwnRsvp } from '../../rsvps/hooks/useOwnRsvp';
 import { selectOnMyWay } from '../../sessions/sessionsSlice';
-import { OnMyWaySheet } from './OnMyWaySheet';
-import { SafetyNotice } from './SafetyNotice';
+import { OnMyWaySheet, SafetyNotice } from './OnMyWaySheet';
 
 function SentButton({ sentAt, onUpdate }) {
   const currentTime = useCurrentTime(SECOND_MS);

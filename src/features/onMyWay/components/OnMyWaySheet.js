@@ -7,19 +7,23 @@ import { formatOnMyWayMessage, LATE_MINUTES_OPTIONS } from '@courtfolk/functions
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
+import { Note } from '../../../components/Note';
 import { OptionPicker } from '../../../components/OptionPicker';
 import { PickerSelect } from '../../../components/PickerSelect';
 import { Sheet } from '../../../components/Sheet';
 import { removeRetryToasts } from '../../../components/toasts';
+import { useApiMutation } from '../../../connection/useApiMutation';
 import { useServices } from '../../../services/ServicesContext';
-import { useApiMutation } from '../../connection/hooks/useApiMutation';
 import { selectProfile } from '../../profile/profileSlice';
-import { SafetyNotice } from './SafetyNotice';
 
 const LATENESS_OPTIONS = LATE_MINUTES_OPTIONS.map(value => ({
   value,
   label: value === 0 ? 'On time' : `${value} minutes late`,
 }));
+
+export function SafetyNotice() {
+  return <Note justify="center" icon="steering" message="Never use the app while driving." />;
+}
 
 export function OnMyWaySheet({ sessionId, initialLateMinutes, onClose }) {
   const { api } = useServices();

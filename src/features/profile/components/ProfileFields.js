@@ -1,11 +1,31 @@
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
+import { useSelector } from 'react-redux';
 
-import { SPORT_IDS, SPORTS, TEXT_LIMITS } from '@courtfolk/functions/domain';
+import { profileSchema, SPORT_IDS, SPORTS, TEXT_LIMITS } from '@courtfolk/functions/domain';
 
+import { Avatar } from '../../../components/Avatar';
 import { Chip } from '../../../components/Chip';
 import { Field } from '../../../components/Field';
 import { Row } from '../../../components/Row';
 import { TextField } from '../../../components/TextField';
+import { useValidatedForm } from '../../../forms/useValidatedForm';
+import { useServices } from '../../../services/ServicesContext';
+import { selectUserId } from '../../auth/authSlice';
+import { selectProfile } from '../profileSlice';
+
+/** Returns the `form` for ProfileFields and `saveProfile(values)`. */
+export function useProfileForm() {
+  const { api } = useServices();
+  const { id: userId, displayName, sports } = useSelector(selectProfile);
+  const form = useValidatedForm(profileSchema, { displayName, sports });
+  return { form, saveProfile: values => api.updateProfile({ userId, ...values }) };
+}
+
+export function ProfileAvatarPreview({ control }) {
+  const userId = useSelector(selectUserId);
+  const displayName = useWatch({ control, name: 'displayName' });
+  return <Avatar userId={userId} name={displayName} size={84} />;
+}
 
 export function ProfileFields({ control }) {
   const { value: sports, onChange: setSports } = useController({ control, name: 'sports' }).field;

@@ -1,9 +1,9 @@
 import { useDispatch, useSelector } from 'react-redux';
 
+import { useSubscription } from '../../../connection/useSubscription';
 import { useServices } from '../../../services/ServicesContext';
 import { selectUserId } from '../../auth/authSlice';
-import { useDeletedAccountSignOut } from '../../auth/hooks/useDeletedAccountSignOut';
-import { useSubscription } from '../../connection/hooks/useSubscription';
+import { useDeletedAccountSignOut } from '../../auth/hooks/useSignOut';
 import { profileReceived } from '../profileSlice';
 
 /** Keeps the profile current, and signs out when the account is deleted on this phone or another. */

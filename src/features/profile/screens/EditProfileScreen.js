@@ -1,8 +1,6 @@
 import { Row } from '../../../components/Row';
-import { FormScreen } from '../../forms/FormScreen';
-import { ProfileAvatarPreview } from '../components/ProfileAvatarPreview';
-import { ProfileFields } from '../components/ProfileFields';
-import { useProfileForm } from '../hooks/useProfileForm';
+import { FormScreen } from '../../../forms/FormScreen';
+import { ProfileAvatarPreview, ProfileFields, useProfileForm } from '../components/ProfileFields';
 
 export function EditProfileScreen({ navigation }) {
   const { form, saveProfile } = useProfileForm();

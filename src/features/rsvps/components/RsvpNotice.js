@@ -6,8 +6,8 @@ import { countFreeSpots } from '@courtfolk/functions/domain';
 import { Note } from '../../../components/Note';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
-import { useIsSettled } from '../../../utils/useIsSettled';
-import { selectIsOffline } from '../../connection/connectionSlice';
+import { selectIsOffline } from '../../../connection/connectionSlice';
+import { useIsSettled } from '../../../hooks/timeHooks';
 import { OwnRsvpPill } from './OwnRsvpPill';
 
 // An answer that the server confirms within this time never shows as pending.

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
-import { getRetryDelay } from '../../../utils/getRetryDelay';
-import { useForegroundEffect } from '../../../utils/useForegroundEffect';
-import { selectHasNetwork, selectIsAuthenticated, selectIsOffline } from '../../connection/connectionSlice';
+import { selectHasNetwork, selectIsAuthenticated, selectIsOffline } from '../../../connection/connectionSlice';
+import { useForegroundEffect } from '../../../hooks/timeHooks';
+import { getRetryDelay } from '../../../utils/timing';
+import { sendQueuedRsvp } from '../rsvpQueueListener';
 import { selectUnsentRsvps } from '../rsvpQueueSlice';
-import { sendQueuedRsvp } from '../sendQueuedRsvp';
 
 /** Sends `entry` with backoff for as long as it is mounted. */
 function EntrySender({ entry }) {

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { Row } from '../../../components/Row';
-import { createStylesHook } from '../../../theme/createStylesHook';
 import { ANIMATION_DURATION_MS, RADII } from '../../../theme/metrics';
+import { createStylesHook } from '../../../theme/ThemeProvider';
 
 const MAX_SEGMENT_COUNT = 16;
 

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { useSubscription } from '../../../connection/useSubscription';
 import { useServices } from '../../../services/ServicesContext';
-import { useSubscription } from '../../connection/hooks/useSubscription';
 import { onMyWayReceived, selectSession, sessionOpened, sessionsReceived } from '../sessionsSlice';
 
 /** Listens to one session and its "On my way" records. `session` is undefined until loaded. */

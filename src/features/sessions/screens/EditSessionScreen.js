@@ -3,9 +3,9 @@ import { useSelector } from 'react-redux';
 
 import { pickChangedFields, REQUEST_SCHEMAS } from '@courtfolk/functions/domain';
 
+import { FormScreen } from '../../../forms/FormScreen';
+import { useValidatedForm } from '../../../forms/useValidatedForm';
 import { useServices } from '../../../services/ServicesContext';
-import { FormScreen } from '../../forms/FormScreen';
-import { useValidatedForm } from '../../forms/useValidatedForm';
 import { VenuesGate } from '../../venues/components/VenuesGate';
 import { SeriesScopeField } from '../components/form/SeriesScopeField';
 import { SessionFields } from '../components/form/SessionFields';

@@ -3,20 +3,15 @@ import { useSelector } from 'react-redux';
 import { DEFAULT_DURATION_MIN, formatCount, sessionSchema } from '@courtfolk/functions/domain';
 
 import { showProtectedErrorToast } from '../../../components/toasts';
+import { FormScreen } from '../../../forms/FormScreen';
+import { useCreateRequest } from '../../../forms/useCreateRequest';
+import { useValidatedForm } from '../../../forms/useValidatedForm';
 import { useServices } from '../../../services/ServicesContext';
-import { FormScreen } from '../../forms/FormScreen';
-import { useCreateRequest } from '../../forms/useCreateRequest';
-import { useValidatedForm } from '../../forms/useValidatedForm';
 import { useGroup } from '../../groups/GroupContext';
 import { VenuesGate } from '../../venues/components/VenuesGate';
 import { RepeatField } from '../components/form/RepeatField';
 import { SessionFields } from '../components/form/SessionFields';
-import {
-  findStartErrors,
-  getDefaultStart,
-  getNextWeeklyStart,
-  SESSION_FIELDS_BY_ERROR_CODE,
-} from '../sessionFormRules';
+import { findStartErrors, getDefaultStart, getNextWeeklyStart, SESSION_FIELDS_BY_ERROR_CODE } from '../sessionFormRules';
 import { selectSession } from '../sessionsSlice';
 
 function getDefaultValues({ venues, templateSession, timeZone }) {

@@ -2,8 +2,8 @@ import { useSelector } from 'react-redux';
 
 import { CardList } from '../../../components/CardList';
 import { SwitchRow } from '../../../components/SwitchRow';
+import { useApiMutation } from '../../../connection/useApiMutation';
 import { useServices } from '../../../services/ServicesContext';
-import { useApiMutation } from '../../connection/hooks/useApiMutation';
 import { selectProfile } from '../../profile/profileSlice';
 
 const SETTINGS = [

@@ -5,8 +5,7 @@ import { Logo } from '../../../components/art/Logo';
 import { Avatar } from '../../../components/Avatar';
 import { CardList } from '../../../components/CardList';
 import { ChipGroup } from '../../../components/ChipGroup';
-import { ListRow } from '../../../components/ListRow';
-import { MenuRow } from '../../../components/MenuRow';
+import { ListRow, MenuRow } from '../../../components/ListRow';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { ScreenBody } from '../../../components/ScreenBody';
@@ -14,11 +13,11 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { useSignOutPrompt } from '../../auth/hooks/useSignOutPrompt';
-import { OfflineBanner } from '../../connection/components/OfflineBanner';
+import { OfflineBanner } from '../../../connection/OfflineBanner';
+import { useSignOutPrompt } from '../../account/components/SignOutPrompt';
 import { selectProfile } from '../../profile/profileSlice';
 import { NotificationSettings } from '../components/NotificationSettings';
-import { appearanceChanged, APPEARANCE_OPTIONS, selectAppearance } from '../settingsSlice';
+import { APPEARANCE_OPTIONS, appearanceChanged, selectAppearance } from '../settingsSlice';
 
 export function SettingsScreen({ navigation }) {
   const dispatch = useDispatch();

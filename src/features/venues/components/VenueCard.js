@@ -2,15 +2,14 @@ import { StyleSheet } from 'react-native';
 
 import { formatCount } from '@courtfolk/functions/domain';
 
+import { TextButton } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
-import { TextButton } from '../../../components/TextButton';
 import { SIZES, SPACING } from '../../../theme/metrics';
-import { useDirections } from '../hooks/useDirections';
-import { VenueRow } from './VenueRow';
+import { useDirections, VenueRow } from './VenueRow';
 
 export function VenueCard({ venue, sessionCount, canEdit, onOpenMenu }) {
   const openDirections = useDirections(venue);

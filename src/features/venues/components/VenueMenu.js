@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { getErrorCodeMessage } from '../../../api/errorMessages';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { RequestDialog } from '../../../connection/RequestDialog';
 import { useServices } from '../../../services/ServicesContext';
-import { RequestDialog } from '../../connection/components/RequestDialog';
 import { useGroup } from '../../groups/GroupContext';
 
 /** The actions on `venue`, which `sessionCount` upcoming sessions use. Navigating away closes it. */

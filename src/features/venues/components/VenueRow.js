@@ -1,5 +1,16 @@
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
+import { showErrorToast } from '../../../components/toasts';
+import { useServices } from '../../../services/ServicesContext';
+
+/** Returns a function that opens the phone's maps app at the address of `venue`. */
+export function useDirections(venue) {
+  const { linkService } = useServices();
+  return () =>
+    linkService
+      .openMaps(venue.address)
+      .catch(() => showErrorToast("Couldn't open a maps app on this phone."));
+}
 
 export function VenueRow({ venue, ...rowProps }) {
   return (

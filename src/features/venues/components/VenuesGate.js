@@ -1,5 +1,5 @@
-import { PlaceholderScreen } from '../../../components/PlaceholderScreen';
-import { LoadingState } from '../../connection/components/LoadingState';
+import { PlaceholderScreen } from '../../../components/Screen';
+import { LoadingState } from '../../../connection/LoadingState';
 import { useGroup } from '../../groups/GroupContext';
 import { useVenues } from '../hooks/useVenues';
 

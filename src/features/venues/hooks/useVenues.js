@@ -1,8 +1,8 @@
 import { useDispatch, useSelector } from 'react-redux';
 
+import { useSubscription } from '../../../connection/useSubscription';
 import { useServices } from '../../../services/ServicesContext';
-import { sortByText } from '../../../utils/sortByText';
-import { useSubscription } from '../../connection/hooks/useSubscription';
+import { sortByText } from '../../../utils/text';
 import { selectVenues, venuesReceived } from '../venuesSlice';
 
 /** Listens to the group's `venues`, sorted by name. They are undefined until loaded. */

@@ -1,9 +1,9 @@
 import { venueSchema } from '@courtfolk/functions/domain';
 
+import { FormScreen } from '../../../forms/FormScreen';
+import { useCreateRequest } from '../../../forms/useCreateRequest';
+import { useValidatedForm } from '../../../forms/useValidatedForm';
 import { useServices } from '../../../services/ServicesContext';
-import { FormScreen } from '../../forms/FormScreen';
-import { useCreateRequest } from '../../forms/useCreateRequest';
-import { useValidatedForm } from '../../forms/useValidatedForm';
 import { VenueFields } from '../components/VenueFields';
 
 /** With the param `resultRouteName`, returns the new `venueId` to that session form. */

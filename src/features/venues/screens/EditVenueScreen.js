@@ -1,8 +1,8 @@
 import { pickChangedFields, venueSchema } from '@courtfolk/functions/domain';
 
+import { FormScreen } from '../../../forms/FormScreen';
+import { useValidatedForm } from '../../../forms/useValidatedForm';
 import { useServices } from '../../../services/ServicesContext';
-import { FormScreen } from '../../forms/FormScreen';
-import { useValidatedForm } from '../../forms/useValidatedForm';
 import { VenueFields } from '../components/VenueFields';
 
 export function EditVenueScreen({ navigation, route }) {

@@ -2,12 +2,12 @@ import { useState } from 'react';
 
 import { addLocalDays, getLatestStartTime, getLocalDate, getLocalTime } from '@courtfolk/functions/domain';
 
+import { TextButton } from '../../../../components/Button';
 import { Field } from '../../../../components/Field';
-import { TextButton } from '../../../../components/TextButton';
+import { useCurrentTime } from '../../../../hooks/timeHooks';
 import { useServices } from '../../../../services/ServicesContext';
 import { formatLocalDateTime } from '../../../../utils/dateFormats';
 import { convertToPhoneDateTime, parsePhoneDateTime } from '../../../../utils/phoneTime';
-import { useCurrentTime } from '../../../../utils/useCurrentTime';
 import { DateStrip } from './DateStrip';
 
 /** Changes the date of the local date-time `value`, from a strip of days or the platform's calendar. */

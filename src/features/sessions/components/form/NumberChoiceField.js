@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
 import { ChipGroup } from '../../../../components/ChipGroup';
-import { Field } from '../../../../components/Field';
+import { Field, useFieldErrorMessage } from '../../../../components/Field';
 import { Text } from '../../../../components/Text';
 import { TextInput } from '../../../../components/TextInput';
-import { useFieldErrorMessage } from '../../../../components/useFieldErrorMessage';
 
 const OTHER_OPTION = { value: 'other', label: 'Other' };
 

@@ -2,8 +2,8 @@ import { useWatch } from 'react-hook-form';
 
 import { addLocalWeeks, sessionSchema } from '@courtfolk/functions/domain';
 
+import { useValidValue } from '../../../../forms/fieldHooks';
 import { formatLocalDateTime } from '../../../../utils/dateFormats';
-import { useValidValue } from '../../../forms/useValidValue';
 import { NumberChoiceField } from './NumberChoiceField';
 
 const WEEK_COUNT_OPTIONS = [

@@ -1,8 +1,8 @@
 import { sessionFields, SPORTS, TEXT_LIMITS } from '@courtfolk/functions/domain';
 
 import { TextField } from '../../../../components/TextField';
+import { useValidValue } from '../../../../forms/fieldHooks';
 import { formatDuration } from '../../../../utils/dateFormats';
-import { useValidValue } from '../../../forms/useValidValue';
 import { useGroup } from '../../../groups/GroupContext';
 import { formatCourtUse } from '../../sessionFormats';
 import { NumberChoiceField } from './NumberChoiceField';

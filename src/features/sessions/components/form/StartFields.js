@@ -6,10 +6,10 @@ import { formatTimeZoneName, getLocalDate, getLocalTime, sessionFields } from '@
 import { Field } from '../../../../components/Field';
 import { Icon } from '../../../../components/Icon';
 import { SelectButton } from '../../../../components/SelectButton';
+import { useValidValue } from '../../../../forms/fieldHooks';
 import { useServices } from '../../../../services/ServicesContext';
 import { formatLocalDateTime } from '../../../../utils/dateFormats';
 import { convertToPhoneDateTime, isPhoneInTimeZone, parsePhoneDateTime } from '../../../../utils/phoneTime';
-import { useValidValue } from '../../../forms/useValidValue';
 import { estimateLocalEnd } from '../../sessionFormRules';
 import { DateField } from './DateField';
 

@@ -1,13 +1,12 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 
-import { Button } from '../../../../components/Button';
+import { Button, TextButton } from '../../../../components/Button';
 import { Chip } from '../../../../components/Chip';
 import { Field } from '../../../../components/Field';
 import { Icon } from '../../../../components/Icon';
 import { PickerSelect } from '../../../../components/PickerSelect';
 import { Row } from '../../../../components/Row';
-import { TextButton } from '../../../../components/TextButton';
-import { useRouteResultField } from '../../../forms/useRouteResultField';
+import { useRouteResultField } from '../../../../forms/fieldHooks';
 
 const MAX_VENUE_CHIP_COUNT = 6;
 

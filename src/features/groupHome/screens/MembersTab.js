@@ -1,0 +1,113 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { NoResultsState } from '../../../components/EmptyState';
+import { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
+import { SearchInput } from '../../../components/SearchInput';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { SectionList } from '../../../components/SectionList';
+import { Stack } from '../../../components/Stack';
+import { LoadingState } from '../../../connection/LoadingState';
+import { useCurrentTime } from '../../../hooks/timeHooks';
+import { useSearch } from '../../../hooks/useSearch';
+import { SPACING } from '../../../theme/metrics';
+import { useGroup } from '../../groups/GroupContext';
+import { InviteRow } from '../../invites/components/InviteRow';
+import { InvitesHeader } from '../../invites/components/InvitesHeader';
+import { ApproveAllButton } from '../../members/components/ApproveAllButton';
+import { JoinRequestRow } from '../../members/components/JoinRequestRow';
+import { MemberMenu } from '../../members/components/MemberMenu';
+import { MemberRow } from '../../members/components/MemberRow';
+import { selectJoinRequests } from '../../members/joinRequestsSlice';
+import { getDisplayName } from '../../members/membersSlice';
+
+const MIN_MEMBER_COUNT_FOR_SEARCH = 6;
+
+/** Returns the join request and invite code sections of the Members tab, which only admins see. */
+function useAdminSections(invites) {
+  const { group, isAdmin } = useGroup();
+  const currentTime = useCurrentTime();
+  const requests = useSelector(state => selectJoinRequests(state, group.id));
+  if (!isAdmin) {
+    return [];
+  }
+
+  const requestsAction = requests.length > 1 && <ApproveAllButton requests={requests} />;
+  return [
+    requests.length > 0 && {
+      key: 'requests',
+      header: <SectionHeader title="Requests" count={requests.length} action={requestsAction} />,
+      items: requests,
+      // The key stops a recycled row from showing another request's spinner.
+      renderItem: request => <JoinRequestRow key={request.id} request={request} currentTime={currentTime} />,
+    },
+    {
+      key: 'invites',
+      header: <InvitesHeader invites={invites} />,
+      items: invites.activeInvites,
+      renderItem: invite => (
+        <InviteRow invite={invite} currentTime={currentTime} onPress={() => invites.openInvite(invite)} />
+      ),
+    },
+  ];
+}
+
+/** Puts the current user first, then the other admins. Each part keeps its alphabetical order. */
+function sortRoster(members, currentUserId) {
+  const otherMembers = members.filter(member => member.id !== currentUserId);
+  return [
+    ...members.filter(member => member.id === currentUserId),
+    ...otherMembers.filter(member => member.role === 'admin'),
+    ...otherMembers.filter(member => member.role !== 'admin'),
+  ];
+}
+
+export function MembersTab({ members, subscription, invites }) {
+  const { group, membership, isAdmin } = useGroup();
+  const [menuMember, setMenuMember] = useState(null);
+  const adminSections = useAdminSections(invites);
+  const roster = useMemo(() => sortRoster(members ?? [], membership.userId), [members, membership.userId]);
+  const { query, setQuery, results } = useSearch(roster, getDisplayName);
+
+  const rosterHeader = (
+    <>
+      <SectionHeader title="Members" count={group.memberCount} />
+      {(roster.length >= MIN_MEMBER_COUNT_FOR_SEARCH || query !== '') && (
+        <Stack style={styles.search}>
+          <SearchInput label="Search members" value={query} onChangeText={setQuery} />
+        </Stack>
+      )}
+      {!members && <LoadingState subject="members" shape="rows" subscription={subscription} />}
+      {members && results.length === 0 && <NoResultsState onClear={() => setQuery('')} />}
+    </>
+  );
+
+  function renderMember(member) {
+    const hasMenu = isAdmin && member.id !== membership.userId;
+    return (
+      <MemberRow
+        member={member}
+        actionIcon="dots-horizontal"
+        onPress={hasMenu ? () => setMenuMember(member) : undefined}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SectionList
+        sections={[
+          ...adminSections,
+          { key: 'members', header: rosterHeader, items: results, renderItem: renderMember },
+        ]}
+        bottomPadding={FLOATING_BUTTON_CLEARANCE}
+      />
+      {menuMember && <MemberMenu member={menuMember} onClose={() => setMenuMember(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginBottom: SPACING.sm },
+});

@@ -1,0 +1,121 @@
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { getSessionPhase, SPORTS } from '@courtfolk/functions/domain';
+
+import { CourtTile } from '../../../components/art/CourtArt';
+import { RetryBanner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
+import { Note } from '../../../components/Note';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { SectionList } from '../../../components/SectionList';
+import { Text } from '../../../components/Text';
+import { selectIsOffline } from '../../../connection/connectionSlice';
+import { LoadingState } from '../../../connection/LoadingState';
+import { useCurrentTime } from '../../../hooks/timeHooks';
+import { SPACING } from '../../../theme/metrics';
+import { useGroup } from '../../groups/GroupContext';
+import { SessionCard } from '../../rsvps/components/SessionCard';
+import { usePastSessions } from '../../sessions/hooks/usePastSessions';
+import { selectAreUpcomingSessionsLoaded, selectGroupSessions } from '../../sessions/sessionsSlice';
+import { FirstSteps } from '../components/FirstSteps';
+
+/** Loads the next page of the past sessions `query`, or says why it cannot. */
+function PastSessionsFooter({ query }) {
+  const isOffline = useSelector(selectIsOffline);
+  if (query.isSuccess && !query.hasNextPage) {
+    return null;
+  }
+  if (isOffline) {
+    return <Note justify="center" icon="cloud-off-outline" message="Earlier sessions need a connection." />;
+  }
+  if (query.isError && !query.isFetching) {
+    const retryFetch = () => (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch());
+    return <RetryBanner message="Couldn't load past sessions." onRetry={retryFetch} />;
+  }
+  return (
+    <Button
+      label="Show earlier sessions"
+      variant="secondary"
+      isLoading={query.isFetching}
+      onPress={() => query.fetchNextPage()}
+    />
+  );
+}
+
+/** Returns the `sessions` that have not ended, with those in progress first. */
+function listUpcomingSessions(sessions, currentTime) {
+  const isPlaying = session => getSessionPhase(session, currentTime) === 'playing';
+  return [
+    ...sessions.filter(isPlaying),
+    ...sessions.filter(session => session.endAt > currentTime && !isPlaying(session)),
+  ];
+}
+
+function NoUpcomingSessions({ hasHistory, invites }) {
+  const { group, isAdmin } = useGroup();
+  if (isAdmin && !hasHistory) {
+    return <FirstSteps invites={invites} />;
+  }
+  return (
+    <EmptyState
+      art={<CourtTile sport={group.sport} />}
+      title="Nothing planned yet"
+      message={`Got a ${SPORTS[group.sport].courtNoun}? Propose a session and see who's in.`}
+    />
+  );
+}
+
+export function SessionsTab({ subscription, invites }) {
+  const { group } = useGroup();
+  const currentTime = useCurrentTime();
+  const cachedSessions = useSelector(state => selectGroupSessions(state, group.id));
+  const isUpcomingLoaded = useSelector(state => selectAreUpcomingSessionsLoaded(state, group.id));
+  const upcomingSessions = listUpcomingSessions(cachedSessions, currentTime);
+  const { sessions: pastSessions, query: pastQuery } = usePastSessions(group.id, currentTime);
+  // With no session cached, the first past page decides which empty state applies.
+  const isLoading = !isUpcomingLoaded || (cachedSessions.length === 0 && pastQuery.isPending);
+  const isEmpty = !isLoading && upcomingSessions.length === 0;
+
+  const cardProps = {
+    hasSeparateCards: true,
+    renderItem: session => <SessionCard session={session} currentTime={currentTime} />,
+  };
+  const upcomingHeader = isEmpty ? (
+    <NoUpcomingSessions hasHistory={pastSessions.length > 0 || !pastQuery.isSuccess} invites={invites} />
+  ) : (
+    <SectionHeader title="Upcoming" />
+  );
+  const description = (
+    <Text variant="caption" color="textMuted" style={styles.description}>
+      {group.description}
+    </Text>
+  );
+
+  return (
+    <SectionList
+      sections={[
+        group.description !== '' && { key: 'description', header: description },
+        { key: 'upcoming', header: upcomingHeader, items: upcomingSessions, ...cardProps },
+        isLoading && {
+          key: 'loading',
+          header: <LoadingState subject="sessions" subscription={subscription} />,
+        },
+        pastSessions.length > 0 && {
+          key: 'past',
+          header: <SectionHeader title="Past" />,
+          items: pastSessions,
+          ...cardProps,
+        },
+        !isLoading && { key: 'footer', header: <PastSessionsFooter query={pastQuery} /> },
+      ]}
+      bottomPadding={FLOATING_BUTTON_CLEARANCE}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  description: { paddingTop: SPACING.md },
+});

@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { formatCount, getRsvp, isSessionOpen } from '@courtfolk/functions/domain';
+
+import { NEXT_SESSION_COUNT } from '../../../api/querySizes';
+import { IconTile, SportTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/ListRow';
+import { Pill } from '../../../components/Pill';
+import { Row } from '../../../components/Row';
+import { Text } from '../../../components/Text';
+import { SPACING } from '../../../theme/metrics';
+import { formatGroupSummary } from '../../groups/formatGroupSummary';
+import { selectGroup } from '../../groups/groupsSlice';
+import { selectJoinRequests } from '../../members/joinRequestsSlice';
+import { selectQueuedRsvp } from '../../rsvps/rsvpQueueSlice';
+import { formatForeignTimeZone, formatSessionStart, joinDetails } from '../../sessions/sessionFormats';
+import { selectGroupSessions, selectNextSessionIds } from '../../sessions/sessionsSlice';
+
+function formatNextSession(session, currentTime) {
+  if (!session) {
+    return 'Nothing planned yet';
+  }
+  if (session.startAt <= currentTime) {
+    return 'Playing now';
+  }
+  return joinDetails(
+    `Next: ${formatSessionStart(session, currentTime, 'date')}`,
+    formatForeignTimeZone(session),
+  );
+}
+
+function ActiveGroupRow({ group, membership, currentTime, onPress }) {
+  const requestCount = useSelector(state => selectJoinRequests(state, group.id).length);
+  const areSessionsLoaded = useSelector(state => selectNextSessionIds(state, group.id) !== undefined);
+  const nextSessions = useSelector(state => selectGroupSessions(state, group.id))
+    .filter(session => isSessionOpen(session, currentTime))
+    .slice(0, NEXT_SESSION_COUNT);
+  const unansweredCount = useSelector(
+    state =>
+      nextSessions.filter(
+        session =>
+          getRsvp(session, membership.userId).status === null && !selectQueuedRsvp(state, session.id),
+      ).length,
+  );
+  const isAdmin = membership.role === 'admin';
+
+  return (
+    <ListRow
+      leading={<SportTile sport={group.sport} />}
+      title={group.name}
+      subtitle={formatGroupSummary(group)}
+      badge={isAdmin && <Pill label="Admin" />}
+      hasChevron={!isAdmin}
+      onPress={onPress}
+    >
+      {areSessionsLoaded && (
+        <Text variant="caption" color="textMuted">
+          {formatNextSession(nextSessions[0], currentTime)}
+        </Text>
+      )}
+      {unansweredCount + requestCount > 0 && (
+        <Row gap="xxs" isWrapping style={styles.pills}>
+          {unansweredCount > 0 && <Pill tone="warning" label={`${unansweredCount} to answer`} />}
+          {requestCount > 0 && <Pill tone="info" label={formatCount(requestCount, 'request')} />}
+        </Row>
+      )}
+    </ListRow>
+  );
+}
+
+export function GroupRow({ membership, currentTime }) {
+  const navigation = useNavigation();
+  const group = useSelector(state => selectGroup(state, membership.groupId));
+  const isPending = membership.status === 'pending';
+
+  function openGroup() {
+    navigation.navigate('Group', { groupId: membership.groupId });
+  }
+
+  if (group && !isPending) {
+    return (
+      <ActiveGroupRow group={group} membership={membership} currentTime={currentTime} onPress={openGroup} />
+    );
+  }
+  return (
+    <ListRow
+      leading={
+        <IconTile icon={isPending ? 'timer-sand' : 'account-group-outline'} tone="neutral" size={52} />
+      }
+      title={membership.groupName}
+      subtitle={isPending ? 'Waiting for admin approval' : 'Loading…'}
+      hasChevron
+      onPress={openGroup}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pills: { marginTop: SPACING.xxs },
+});

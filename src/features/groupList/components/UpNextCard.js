@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { Pill } from '../../../components/Pill';
+import { Row } from '../../../components/Row';
+import { SportCard } from '../../../components/SportCard';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { SPACING } from '../../../theme/metrics';
+import { selectGroup } from '../../groups/groupsSlice';
+import { RsvpControls } from '../../rsvps/components/RsvpControls';
+import { formatForeignTimeZone, formatHeadcount, formatSessionStart, joinDetails } from '../../sessions/sessionFormats';
+import { selectUpNextSession } from '../../sessions/sessionsSlice';
+
+/** The user's next session in any group, answerable with one tap. */
+export function UpNextCard({ currentTime }) {
+  const navigation = useNavigation();
+  const windowWidth = useWindowDimensions().width;
+  const session = useSelector(state => selectUpNextSession(state, currentTime));
+  const group = useSelector(state => selectGroup(state, session?.groupId));
+  if (!group) {
+    return null;
+  }
+
+  const phaseLabel = session.startAt <= currentTime ? 'Playing now' : 'Up next';
+  return (
+    <SportCard sport={group.sport} courtWidth={windowWidth * 0.52} courtOverflow={0.48}>
+      <Touchable
+        accessibilityHint="Opens the session"
+        onPress={() => navigation.navigate('Session', { groupId: group.id, sessionId: session.id })}
+        style={styles.summary}
+      >
+        <Row>
+          <Pill tone="overlay" label={joinDetails(phaseLabel, group.name)} />
+        </Row>
+        <Text variant="title" color="onSport" style={styles.start}>
+          {formatSessionStart(session, currentTime, 'date')}
+        </Text>
+        <Text variant="caption" color="onSportMuted">
+          {joinDetails(formatForeignTimeZone(session), session.venue.name)}
+        </Text>
+        <Text variant="caption" color="onSportMuted">
+          {formatHeadcount(session)}
+        </Text>
+      </Touchable>
+      <RsvpControls key={session.id} session={session} isOnSport />
+    </SportCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The padding keeps the text clear of the court.
+  summary: { paddingRight: '30%' },
+  start: { marginTop: SPACING.md },
+});

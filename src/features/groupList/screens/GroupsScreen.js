@@ -1,0 +1,63 @@
+import { useSelector } from 'react-redux';
+
+import { CourtFan } from '../../../components/art/CourtFan';
+import { CardList } from '../../../components/CardList';
+import { EmptyState } from '../../../components/EmptyState';
+import { Screen } from '../../../components/Screen';
+import { ScreenBody } from '../../../components/ScreenBody';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Stack } from '../../../components/Stack';
+import { LoadingState } from '../../../connection/LoadingState';
+import { OfflineBanner } from '../../../connection/OfflineBanner';
+import { useCurrentTime } from '../../../hooks/timeHooks';
+import { selectAreGroupsLoaded, selectMemberships } from '../../groups/groupsSlice';
+import { useOwnMembershipsSubscription } from '../../groups/hooks/useOwnMembershipsSubscription';
+import { PermissionBanner } from '../../notifications/components/PermissionBanner';
+import { GroupNotices } from '../components/GroupNotices';
+import { GroupRow } from '../components/GroupRow';
+import { GroupsFooter } from '../components/GroupsFooter';
+import { GroupsHeader } from '../components/GroupsHeader';
+import { UpNextCard } from '../components/UpNextCard';
+
+function GroupsLoadingState() {
+  const subscription = useOwnMembershipsSubscription();
+  return <LoadingState subject="your groups" shape="rows" subscription={subscription} />;
+}
+
+export function GroupsScreen() {
+  const currentTime = useCurrentTime();
+  const memberships = useSelector(selectMemberships);
+  const isLoaded = useSelector(selectAreGroupsLoaded);
+  const hasGroups = memberships.length > 0;
+  const isEmpty = isLoaded && !hasGroups;
+
+  return (
+    <Screen>
+      <GroupsHeader currentTime={currentTime} />
+      <ScreenBody gap="sm" footer={<GroupsFooter isStacked={isEmpty} />}>
+        <OfflineBanner />
+        <GroupNotices />
+        <PermissionBanner shouldRequest={hasGroups} />
+        {!isLoaded && <GroupsLoadingState />}
+        {isEmpty && (
+          <EmptyState
+            art={<CourtFan />}
+            title="No groups yet"
+            message="Create a group or open an invite link."
+          />
+        )}
+        {hasGroups && (
+          <Stack>
+            <UpNextCard currentTime={currentTime} />
+            <SectionHeader title="Your groups" />
+            <CardList>
+              {memberships.map(membership => (
+                <GroupRow key={membership.groupId} membership={membership} currentTime={currentTime} />
+              ))}
+            </CardList>
+          </Stack>
+        )}
+      </ScreenBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { countFreeSpots, formatCount, isSessionOpen } from '@courtfolk/functions/domain';
+
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Pill } from '../../../components/Pill';
+import { Row } from '../../../components/Row';
+import { Text } from '../../../components/Text';
+import { useAnnouncement } from '../../../hooks/accessibilityHooks';
+import { FONT_FAMILIES } from '../../../theme/typography';
+import { OnMyWayButton } from '../../onMyWay/components/OnMyWayButton';
+import { RsvpControls } from '../../rsvps/components/RsvpControls';
+import { CapacityMeter } from '../../sessions/components/CapacityMeter';
+import { formatConfirmedCount, formatHeadcount, formatOtherCounts } from '../../sessions/sessionFormats';
+
+function AvailabilityPill({ session }) {
+  const freeSpotCount = countFreeSpots(session);
+  const waitlistCount = session.waitlistedUserIds.length;
+  if (freeSpotCount === Infinity) {
+    return null;
+  }
+  if (freeSpotCount > 0) {
+    return <Pill tone="success" label={`${formatCount(freeSpotCount, 'spot')} left`} />;
+  }
+  return <Pill tone="info" label={waitlistCount > 0 ? `${waitlistCount} on waitlist` : 'Full'} />;
+}
+
+/** The live headcount, with the RSVP buttons while the session is open and "Play again" afterwards. */
+export function HeadcountCard({ session, currentTime }) {
+  const navigation = useNavigation();
+  const isOpen = isSessionOpen(session, currentTime);
+  useAnnouncement(formatHeadcount(session));
+
+  function proposeAgain() {
+    navigation.navigate('ProposeSession', { groupId: session.groupId, templateSessionId: session.id });
+  }
+
+  return (
+    <Card>
+      <Row justify="space-between" isWrapping>
+        <Text variant="heading" style={styles.headcount}>
+          {formatConfirmedCount(session)}
+          <Text variant="heading" color="textMuted" style={styles.otherCounts}>
+            {` · ${formatOtherCounts(session)}`}
+          </Text>
+        </Text>
+        {isOpen && <AvailabilityPill session={session} />}
+      </Row>
+      {isOpen ? (
+        <>
+          <CapacityMeter session={session} />
+          <RsvpControls session={session} />
+          <OnMyWayButton session={session} currentTime={currentTime} />
+        </>
+      ) : (
+        <Button
+          label={session.status === 'cancelled' ? 'Propose another time' : 'Play again'}
+          icon="replay"
+          onPress={proposeAgain}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  headcount: { flexShrink: 1 },
+  otherCounts: { fontFamily: FONT_FAMILIES.medium },
+});

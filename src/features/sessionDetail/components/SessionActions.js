@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+
+import { canManageSession, isSessionOpen } from '@courtfolk/functions/domain';
+
+import { IconButton } from '../../../components/IconButton';
+import { MenuButton } from '../../../components/MenuButton';
+import { showErrorToast } from '../../../components/toasts';
+import { useApiMutation } from '../../../connection/useApiMutation';
+import { useServices } from '../../../services/ServicesContext';
+import { useGroup } from '../../groups/GroupContext';
+import { selectMemberNames } from '../../members/membersSlice';
+import { formatAbsoluteStart } from '../../sessions/sessionFormats';
+import { formatLineUp } from '../formatLineUp';
+import { CancelSessionDialog } from './CancelSessionDialog';
+
+/** The header buttons of an open session. */
+export function SessionActions({ session, currentTime }) {
+  const { api, shareService } = useServices();
+  const navigation = useNavigation();
+  const { group, membership } = useGroup();
+  const memberNames = useSelector(state => selectMemberNames(state, group.id));
+  const [isCancelling, setIsCancelling] = useState(false);
+  const canManage = canManageSession(session, membership);
+
+  const calendarExport = useApiMutation(api.exportSessionCalendar, {
+    onSuccess: ({ fileName, base64Content }) =>
+      shareService
+        .shareFile({ fileName, base64Content, mimeType: 'text/calendar' })
+        .catch(() => showErrorToast("Couldn't share the calendar file.")),
+  });
+
+  function shareLineUp() {
+    shareService
+      .shareText(formatLineUp({ session, group, memberNames }))
+      .catch(() => showErrorToast("Couldn't share the line-up.", shareLineUp));
+  }
+
+  if (!isSessionOpen(session, currentTime)) {
+    return null;
+  }
+
+  const editAction = {
+    label: 'Edit session',
+    icon: 'pencil-outline',
+    onPress: () => navigation.navigate('EditSession', { groupId: group.id, sessionId: session.id }),
+  };
+  const actions = [
+    memberNames && { label: 'Share the line-up', icon: 'share-variant-outline', onPress: shareLineUp },
+    {
+      label: 'Add to calendar',
+      icon: 'calendar-plus-outline',
+      onPress: () => calendarExport.submit({ sessionId: session.id }),
+    },
+    canManage && editAction,
+    canManage && {
+      label: 'Cancel session',
+      icon: 'calendar-remove-outline',
+      isDestructive: true,
+      onPress: () => setIsCancelling(true),
+    },
+  ];
+
+  return (
+    <>
+      {canManage && <IconButton variant="onSport" {...editAction} />}
+      <MenuButton
+        label="Session options"
+        title={formatAbsoluteStart(session)}
+        subtitle={session.venue.name}
+        actions={actions}
+        isLoading={calendarExport.isPending}
+      />
+      {isCancelling && <CancelSessionDialog session={session} onClose={() => setIsCancelling(false)} />}
+    </>
+  );
+}

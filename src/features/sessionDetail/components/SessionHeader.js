@@ -1,0 +1,37 @@
+import { SPORTS } from '@courtfolk/functions/domain';
+
+import { Pill } from '../../../components/Pill';
+import { Row } from '../../../components/Row';
+import { HEADER_MAX_FONT_SCALE, SportHeader } from '../../../components/SportHeader';
+import { Text } from '../../../components/Text';
+import { formatDuration, formatLocalDateTime } from '../../../utils/dateFormats';
+import { useGroup } from '../../groups/GroupContext';
+import { PhasePill } from '../../sessions/components/PhasePill';
+import { formatForeignTimeZone, formatSessionStart, getDayName, joinDetails } from '../../sessions/sessionFormats';
+import { SessionActions } from './SessionActions';
+
+export function SessionHeader({ session, currentTime }) {
+  const { group } = useGroup();
+  const { label: sportLabel, icon: sportIcon } = SPORTS[group.sport];
+  return (
+    <SportHeader sport={group.sport} actions={<SessionActions session={session} currentTime={currentTime} />}>
+      <Row isWrapping>
+        <Pill tone="overlay" icon={sportIcon} label={sportLabel} />
+        {session.seriesId && <Pill tone="overlay" icon="repeat" label="Weekly" />}
+        <PhasePill session={session} currentTime={currentTime} />
+      </Row>
+      <Text role="heading" variant="display" color="onSport">
+        {formatSessionStart(session, currentTime, 'weekday')}
+      </Text>
+      <Text variant="caption" color="onSportMuted" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
+        {joinDetails(
+          formatForeignTimeZone(session),
+          !getDayName(session, currentTime) && formatLocalDateTime(session.localStartDateTime, 'monthDay'),
+          formatDuration(session.durationMin),
+          `ends ${formatLocalDateTime(session.localEndDateTime, 'time')}`,
+          group.name,
+        )}
+      </Text>
+    </SportHeader>
+  );
+}

@@ -1,0 +1,43 @@
+import { useSelector } from 'react-redux';
+
+import { Avatar } from '../../../components/Avatar';
+import { CardList } from '../../../components/CardList';
+import { IconButton } from '../../../components/IconButton';
+import { ListRow } from '../../../components/ListRow';
+import { Text } from '../../../components/Text';
+import { FORMER_MEMBER_NAME, selectMemberNames } from '../../members/membersSlice';
+import { useDirections, VenueRow } from '../../venues/components/VenueRow';
+
+/** The venue, the note and the proposer. */
+export function SessionInfoCard({ session }) {
+  const { venue, note, proposerId } = session;
+  const openDirections = useDirections(venue);
+  const memberNames = useSelector(state => selectMemberNames(state, session.groupId));
+  const proposerName = memberNames?.[proposerId];
+  const proposerText = memberNames && `Proposed by ${proposerName ?? FORMER_MEMBER_NAME}`;
+
+  return (
+    <CardList>
+      <VenueRow
+        venue={venue}
+        trailing={
+          venue.address !== '' && <IconButton icon="directions" label="Directions" onPress={openDirections} />
+        }
+      >
+        {venue.notes !== '' && (
+          <Text variant="caption" color="textMuted">
+            {venue.notes}
+          </Text>
+        )}
+      </VenueRow>
+      {(note || proposerText) && (
+        <ListRow
+          leading={<Avatar userId={proposerId} name={proposerName} />}
+          title={note || proposerText}
+          titleVariant="body"
+          subtitle={note && proposerText}
+        />
+      )}
+    </CardList>
+  );
+}

@@ -1,0 +1,41 @@
+import { countFreeSpots, formatCount, SPORTS } from '@courtfolk/functions/domain';
+
+import { formatLocalDateTime } from '../../utils/dateFormats';
+import { FORMER_MEMBER_NAME } from '../members/membersSlice';
+import { formatAbsoluteStart, formatForeignTimeZone, joinDetails } from '../sessions/sessionFormats';
+
+function formatAvailability(session) {
+  const freeSpotCount = countFreeSpots(session);
+  if (freeSpotCount === Infinity) {
+    return 'Room for everyone.';
+  }
+  return freeSpotCount === 0
+    ? 'Full. You can join the waitlist.'
+    : `${formatCount(freeSpotCount, 'spot')} left.`;
+}
+
+/** Returns an open session's line-up as plain text for a chat. Dates are absolute, because it is read later. */
+export function formatLineUp({ session, group, memberNames }) {
+  const getName = userId => memberNames[userId] ?? FORMER_MEMBER_NAME;
+  const formatNameLine = (label, userIds) =>
+    userIds.length > 0 && `${label}: ${userIds.map(getName).join(', ')}`;
+  const timeRange = `${formatAbsoluteStart(session)} to ${formatLocalDateTime(session.localEndDateTime, 'time')}`;
+
+  const paragraphs = [
+    [
+      joinDetails(group.name, SPORTS[group.sport].label),
+      joinDetails(timeRange, formatForeignTimeZone(session)),
+      joinDetails(session.venue.name, session.venue.address),
+    ],
+    [
+      session.counts.in === 0 ? 'Nobody is in yet.' : `In (${session.counts.in}):`,
+      ...session.confirmedUserIds.map((userId, index) => `${index + 1}. ${getName(userId)}`),
+    ],
+    [
+      formatNameLine('Waitlist', session.waitlistedUserIds),
+      formatNameLine('Maybe', session.maybeUserIds),
+      formatAvailability(session),
+    ],
+  ];
+  return paragraphs.map(lines => lines.filter(Boolean).join('\n')).join('\n\n');
+}

@@ -1,0 +1,74 @@
+import { StyleSheet } from 'react-native';
+
+import { Banner } from '../../../components/Banner';
+import { UnavailableState } from '../../../components/EmptyState';
+import { PlaceholderScreen, Screen } from '../../../components/Screen';
+import { SectionList } from '../../../components/SectionList';
+import { Stack } from '../../../components/Stack';
+import { LoadingState } from '../../../connection/LoadingState';
+import { OfflineBanner } from '../../../connection/OfflineBanner';
+import { useCurrentTime } from '../../../hooks/timeHooks';
+import { SPACING } from '../../../theme/metrics';
+import { useLiveSession } from '../../sessions/hooks/useLiveSession';
+import { useAttendeeSections } from '../components/AttendeeList';
+import { HeadcountCard } from '../components/HeadcountCard';
+import { SessionHeader } from '../components/SessionHeader';
+import { SessionInfoCard } from '../components/SessionInfoCard';
+
+// More text than this above the RSVP buttons would push them off a small screen.
+const MAX_INFO_LENGTH_ABOVE_RSVP = 180;
+
+function SessionDetail({ session }) {
+  const currentTime = useCurrentTime();
+  const attendeeSections = useAttendeeSections(session, currentTime);
+  const { venue, note } = session;
+  const isInfoLong = (venue.name + venue.address + venue.notes + note).length > MAX_INFO_LENGTH_ABOVE_RSVP;
+
+  const summary = (
+    <Stack gap="sm" style={styles.summary}>
+      <OfflineBanner />
+      {session.status === 'cancelled' && (
+        <Banner
+          tone="error"
+          icon="calendar-remove-outline"
+          message={
+            session.cancelReason ? `Cancelled: ${session.cancelReason}` : 'This session was cancelled.'
+          }
+        />
+      )}
+      {!isInfoLong && <SessionInfoCard session={session} />}
+      <HeadcountCard session={session} currentTime={currentTime} />
+      {isInfoLong && <SessionInfoCard session={session} />}
+    </Stack>
+  );
+
+  return (
+    <Screen hasArtHeader>
+      <SessionHeader session={session} currentTime={currentTime} />
+      <SectionList ListHeaderComponent={summary} sections={attendeeSections} />
+    </Screen>
+  );
+}
+
+export function SessionScreen({ route }) {
+  const { session, isUnavailable, subscription } = useLiveSession(
+    route.params.groupId,
+    route.params.sessionId,
+  );
+  if (session && !isUnavailable) {
+    return <SessionDetail session={session} />;
+  }
+  return (
+    <PlaceholderScreen>
+      {isUnavailable ? (
+        <UnavailableState message="We can't find this session." />
+      ) : (
+        <LoadingState subject="this session" subscription={subscription} />
+      )}
+    </PlaceholderScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingTop: SPACING.sm },
+});

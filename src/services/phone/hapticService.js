@@ -1,5 +1,0 @@
-import HapticFeedback from 'react-native-haptic-feedback';
-
-export const hapticService = {
-  triggerLightImpact: () => HapticFeedback.trigger('impactLight'),
-};

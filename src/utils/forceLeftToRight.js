@@ -1,7 +1,0 @@
-const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff]/;
-const LEFT_TO_RIGHT_MARK = '\u200e';
-
-/** Keeps an English `sentence` in order when it starts or ends with a Hebrew or Arabic name. */
-export function forceLeftToRight(sentence) {
-  return RIGHT_TO_LEFT_PATTERN.test(sentence) ? LEFT_TO_RIGHT_MARK + sentence + LEFT_TO_RIGHT_MARK : sentence;
-}

@@ -1,7 +1,0 @@
-const INITIAL_DELAY_MS = 1000;
-const MAX_DELAY_MS = 30000;
-
-/** Returns the exponential backoff in ms after `failureCount` (1 or more) consecutive failures. */
-export function getRetryDelay(failureCount) {
-  return Math.min(INITIAL_DELAY_MS * 2 ** (failureCount - 1), MAX_DELAY_MS);
-}
