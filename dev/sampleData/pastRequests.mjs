@@ -1,7 +1,7 @@
 import { DAY_MS } from '../../functions/domain/index.js';
 import { createInProcessBackend } from '../createInProcessBackend.mjs';
 import { EMULATOR_PORTS, LOOPBACK_HOST } from '../devConfig.mjs';
-import { createFakeMailer } from '../fakes/createFakeMailer.mjs';
+import { createFakeMailer } from '../fakes/fakeSenders.mjs';
 import { firestore } from '../functions/adminClients.mjs';
 
 /** Older events are discarded, which keeps the sample users' notification lists short. */

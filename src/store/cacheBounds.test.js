@@ -1,6 +1,5 @@
 import { Buffer } from 'node:buffer';
 
-import { createFakeStorage } from '../../dev/fakes/createFakeStorage';
 import {
   buildGroup,
   buildList,
@@ -10,6 +9,7 @@ import {
   buildVenue,
   LAUNCH_TIME,
 } from '../../test/support/app/documents';
+import { createFakeStorage } from '../../test/support/fakes/createFakeStorage';
 import { groupOpened, groupReceived, membershipsReceived } from '../features/groups/groupsSlice';
 import { membersReceived } from '../features/members/membersSlice';
 import { notificationsReceived } from '../features/notifications/notificationsSlice';

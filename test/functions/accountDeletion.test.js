@@ -1,12 +1,10 @@
 import { findOrCreateUser } from '../../functions/src/auth/findOrCreateUser.js';
 import { createPushSender } from '../../functions/src/push/createPushSender.js';
-import { expectRejection } from '../support/server/expectRejection.js';
-import { failBatchCommit } from '../support/server/failBatchCommit.js';
-import { findOccurrences } from '../support/server/findOccurrences.js';
-import { readAllDocuments } from '../support/server/readAllDocuments.js';
-import { buildInvite, INVITE_CODE, seedDocuments, seedGroups } from '../support/server/seedData.js';
+import { expectRejection } from '../support/server/callOutcomes.js';
+import { buildStoredInvite, INVITE_CODE, seedDocuments, seedGroups } from '../support/server/seedData.js';
+import { findOccurrences, readAllDocuments } from '../support/server/serverState.js';
 import { buildSessionRequest, readSession, setRsvps } from '../support/server/sessionFixtures.js';
-import { setUpTestServer } from '../support/server/setUpTestServer.js';
+import { failBatchCommit, setUpTestServer } from '../support/server/setUpTestServer.js';
 
 const EMAIL = 'maya@example.com';
 const groupId = 'group1';
@@ -28,7 +26,7 @@ describe('a user with data in every collection', () => {
   let upcomingSessionId;
 
   async function joinGroups() {
-    await seedDocuments(server, buildInvite('AAAABBBB', { groupId: 'otherGroup' }));
+    await seedDocuments(server, buildStoredInvite('AAAABBBB', { groupId: 'otherGroup' }));
     await callAsUser('redeemInvite', { code: 'AAAABBBB' });
     await callAsUser('redeemInvite', { code: INVITE_CODE });
     await expectRejection(callAsUser('redeemInvite', { code: 'CCCCDDDD' }), 'invite-not-found');

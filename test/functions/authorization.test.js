@@ -1,7 +1,7 @@
 import { REQUEST_SCHEMAS } from '@courtfolk/functions/domain';
 
 import { buildValidRequests } from '../support/server/buildValidRequests.js';
-import { expectRejection } from '../support/server/expectRejection.js';
+import { expectRejection } from '../support/server/callOutcomes.js';
 import { seedGroups } from '../support/server/seedData.js';
 import { createTestSession } from '../support/server/sessionFixtures.js';
 import { setUpTestServer } from '../support/server/setUpTestServer.js';

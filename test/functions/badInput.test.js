@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { REQUEST_SCHEMAS } from '@courtfolk/functions/domain';
 
 import { buildValidRequests } from '../support/server/buildValidRequests.js';
-import { readAllDocuments } from '../support/server/readAllDocuments.js';
 import { seedGroups } from '../support/server/seedData.js';
+import { readAllDocuments } from '../support/server/serverState.js';
 import { buildSessionRequest, createTestSession } from '../support/server/sessionFixtures.js';
 import { setUpTestServer } from '../support/server/setUpTestServer.js';
 

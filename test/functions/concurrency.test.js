@@ -1,13 +1,13 @@
-import { listNotifications } from '../support/server/deliveries.js';
+import { settleCalls } from '../support/server/callOutcomes.js';
 import {
-  buildMembership,
+  buildStoredMembership,
   INVITE_CODE,
   seedDocuments,
   seedGroups,
   seedRepeatedDocuments,
 } from '../support/server/seedData.js';
+import { listNotifications } from '../support/server/serverState.js';
 import { buildSessionRequest } from '../support/server/sessionFixtures.js';
-import { settleCalls } from '../support/server/settleCalls.js';
 import { setUpTestServer } from '../support/server/setUpTestServer.js';
 
 const groupId = 'group1';
@@ -16,7 +16,7 @@ const server = setUpTestServer();
 
 beforeEach(async () => {
   await seedGroups(server);
-  await seedDocuments(server, buildMembership(groupId, 'member1', { role: 'admin' }));
+  await seedDocuments(server, buildStoredMembership(groupId, 'member1', { role: 'admin' }));
 });
 
 async function expectGroupCounts({ adminCount, memberCount }) {
@@ -77,7 +77,7 @@ describe('two admins at the same moment', () => {
   test('both approve a different request for the last free membership: one succeeds', async () => {
     await seedDocuments(server, {
       'groups/group1': { memberCount: 999 },
-      ...buildMembership(groupId, 'pending2', { status: 'pending' }),
+      ...buildStoredMembership(groupId, 'pending2', { status: 'pending' }),
     });
 
     const outcomes = await settleCalls([
@@ -113,7 +113,7 @@ test('a venue deleted while a session is proposed at it leaves no session withou
 });
 
 test('a user with 29 groups who creates one while joining another gets one of them', async () => {
-  await seedRepeatedDocuments(server, 29, index => buildMembership(`extra${index}`, 'removed1'));
+  await seedRepeatedDocuments(server, 29, index => buildStoredMembership(`extra${index}`, 'removed1'));
 
   const outcomes = await settleCalls([
     server.call('createGroup', 'removed1', {

@@ -1,4 +1,4 @@
-import { buildMembership, seedDocuments, seedGroups } from '../support/server/seedData.js';
+import { buildStoredMembership, seedDocuments, seedGroups } from '../support/server/seedData.js';
 import { setUpTestServer } from '../support/server/setUpTestServer.js';
 
 const server = setUpTestServer();
@@ -17,7 +17,7 @@ beforeEach(async () => {
 });
 
 test('copies the name to active and pending memberships', async () => {
-  await seedDocuments(server, buildMembership('otherGroup', 'member1', { status: 'pending' }));
+  await seedDocuments(server, buildStoredMembership('otherGroup', 'member1', { status: 'pending' }));
 
   await runTrigger('Maya', 'Maya Chen');
 

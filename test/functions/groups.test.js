@@ -1,17 +1,15 @@
 import { SPORT_IDS } from '@courtfolk/functions/domain';
 
-import { listNotifications, listPushedUserIds } from '../support/server/deliveries.js';
-import { expectRejection } from '../support/server/expectRejection.js';
-import { failBatchCommit } from '../support/server/failBatchCommit.js';
-import { findOccurrences } from '../support/server/findOccurrences.js';
+import { expectRejection } from '../support/server/callOutcomes.js';
 import {
-  buildMembership,
+  buildStoredMembership,
   seedExtraMembers,
   seedGroups,
   seedRepeatedDocuments,
 } from '../support/server/seedData.js';
+import { findOccurrences, listNotifications, listPushedUserIds } from '../support/server/serverState.js';
 import { createTestSession } from '../support/server/sessionFixtures.js';
-import { INITIAL_TIME, setUpTestServer } from '../support/server/setUpTestServer.js';
+import { failBatchCommit, INITIAL_TIME, setUpTestServer } from '../support/server/setUpTestServer.js';
 
 const server = setUpTestServer();
 
@@ -76,7 +74,7 @@ describe('createGroup', () => {
 
   test('allows 30 groups per user, pending requests included', async () => {
     await seedRepeatedDocuments(server, 28, index =>
-      buildMembership(`extra${index}`, 'member1', { status: 'pending' }),
+      buildStoredMembership(`extra${index}`, 'member1', { status: 'pending' }),
     );
     await createGroup({ requestId: 'request30' });
 

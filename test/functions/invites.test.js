@@ -1,16 +1,15 @@
 import { DAY_MS, HOUR_MS } from '@courtfolk/functions/domain';
 
-import { expectRejection } from '../support/server/expectRejection.js';
+import { expectRejection, settleCalls } from '../support/server/callOutcomes.js';
 import {
-  buildInvite,
-  buildMembership,
-  buildUser,
+  buildStoredInvite,
+  buildStoredMembership,
+  buildStoredUser,
   INVITE_CODE,
   seedDocuments,
   seedGroups,
   seedRepeatedDocuments,
 } from '../support/server/seedData.js';
-import { settleCalls } from '../support/server/settleCalls.js';
 import { setUpTestServer } from '../support/server/setUpTestServer.js';
 
 const server = setUpTestServer();
@@ -65,10 +64,10 @@ describe('createInvite', () => {
   });
 
   test('allows 20 active codes, not counting revoked or expired ones', async () => {
-    await seedRepeatedDocuments(server, 18, index => buildInvite(`active${index}`));
+    await seedRepeatedDocuments(server, 18, index => buildStoredInvite(`active${index}`));
     await seedDocuments(server, {
-      ...buildInvite('revoked', { revoked: true }),
-      ...buildInvite('expired', { expiresAt: new Date(server.getCurrentTime()) }),
+      ...buildStoredInvite('revoked', { revoked: true }),
+      ...buildStoredInvite('expired', { expiresAt: new Date(server.getCurrentTime()) }),
     });
     await createInvite();
 
@@ -166,7 +165,9 @@ describe('redeemInvite', () => {
     [29, 'success'],
     [30, 'group-limit'],
   ])('a user with %i groups: %s', async (groupCount, expectedOutcome) => {
-    await seedRepeatedDocuments(server, groupCount, index => buildMembership(`extra${index}`, 'removed1'));
+    await seedRepeatedDocuments(server, groupCount, index =>
+      buildStoredMembership(`extra${index}`, 'removed1'),
+    );
 
     expect(await settleCalls([redeemInvite('removed1')])).toEqual([expectedOutcome]);
   });
@@ -181,7 +182,7 @@ describe('redeemInvite', () => {
   });
 
   test('counts every use when 40 users redeem one code at once', async () => {
-    await seedRepeatedDocuments(server, 40, index => buildUser(`extra${index}`));
+    await seedRepeatedDocuments(server, 40, index => buildStoredUser(`extra${index}`));
 
     await Promise.all(Array.from({ length: 40 }, (value, index) => redeemInvite(`extra${index}`)));
 

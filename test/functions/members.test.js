@@ -1,15 +1,14 @@
-import { listNotifications } from '../support/server/deliveries.js';
-import { expectRejection } from '../support/server/expectRejection.js';
+import { expectRejection, settleCalls } from '../support/server/callOutcomes.js';
 import {
-  buildInvite,
-  buildMembership,
+  buildStoredInvite,
+  buildStoredMembership,
   INVITE_CODE,
   seedDocuments,
   seedGroups,
   seedRepeatedDocuments,
 } from '../support/server/seedData.js';
+import { listNotifications } from '../support/server/serverState.js';
 import { createFullSession, readSession } from '../support/server/sessionFixtures.js';
-import { settleCalls } from '../support/server/settleCalls.js';
 import { INITIAL_TIME, setUpTestServer } from '../support/server/setUpTestServer.js';
 
 const server = setUpTestServer();
@@ -70,7 +69,7 @@ describe('join requests', () => {
   test('approveMembers approves 200 requests at once', async () => {
     const userIds = Array.from({ length: 200 }, (value, index) => `extra${index}`);
     await seedRepeatedDocuments(server, 200, index =>
-      buildMembership('group1', userIds[index], { status: 'pending' }),
+      buildStoredMembership('group1', userIds[index], { status: 'pending' }),
     );
 
     expect(await callAsAdmin('approveMembers', { userIds })).toEqual({ approvedCount: 200 });
@@ -80,7 +79,7 @@ describe('join requests', () => {
   test('approveMembers approves nobody if the requests exceed the member limit', async () => {
     await seedDocuments(server, {
       'groups/group1': { memberCount: 999 },
-      ...buildMembership('group1', 'pending2', { status: 'pending' }),
+      ...buildStoredMembership('group1', 'pending2', { status: 'pending' }),
     });
 
     await expectRejection(
@@ -153,7 +152,7 @@ describe.each([
   });
 
   test('revokes only the codes that the member created', async () => {
-    await seedDocuments(server, buildInvite('AAAABBBB', { createdBy: 'member1' }));
+    await seedDocuments(server, buildStoredInvite('AAAABBBB', { createdBy: 'member1' }));
 
     await endMembership();
 

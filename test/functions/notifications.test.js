@@ -1,12 +1,12 @@
 import { DEFAULT_NOTIFICATION_SETTINGS } from '@courtfolk/functions/domain';
 
+import { INVITE_CODE, seedDocuments, seedGroups } from '../support/server/seedData.js';
 import {
   listEmailedUserIds,
   listNotifications,
   listNotifiedUserIds,
   listPushedUserIds,
-} from '../support/server/deliveries.js';
-import { INVITE_CODE, seedDocuments, seedGroups } from '../support/server/seedData.js';
+} from '../support/server/serverState.js';
 import { buildSessionRequest, createTestSession } from '../support/server/sessionFixtures.js';
 import { INITIAL_TIME, setUpTestServer } from '../support/server/setUpTestServer.js';
 

@@ -1,9 +1,8 @@
 import { MINUTE_MS } from '@courtfolk/functions/domain';
 
-import { expectRejection } from '../support/server/expectRejection.js';
+import { expectRejection, settleCalls } from '../support/server/callOutcomes.js';
 import { seedGroups } from '../support/server/seedData.js';
 import { createFullSession, setRsvps } from '../support/server/sessionFixtures.js';
-import { settleCalls } from '../support/server/settleCalls.js';
 import { setUpTestServer } from '../support/server/setUpTestServer.js';
 
 const server = setUpTestServer();

@@ -1,12 +1,12 @@
 import { HOUR_MS, MINUTE_MS } from '@courtfolk/functions/domain';
 
+import { seedExtraMembers, seedGroups } from '../support/server/seedData.js';
 import {
   listEmailedUserIds,
   listNotifications,
   listNotifiedUserIds,
   listPushedUserIds,
-} from '../support/server/deliveries.js';
-import { seedExtraMembers, seedGroups } from '../support/server/seedData.js';
+} from '../support/server/serverState.js';
 import { createTestSession } from '../support/server/sessionFixtures.js';
 import { setUpSmtpServer } from '../support/server/setUpSmtpServer.js';
 import { setUpTestServer } from '../support/server/setUpTestServer.js';

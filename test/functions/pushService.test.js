@@ -3,9 +3,9 @@ import { deleteApp, initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, getFirestore, waitForPendingWrites } from 'firebase/firestore';
 
 import { EMULATOR_PORTS, LOOPBACK_HOST } from '../../dev/devConfig.mjs';
-import { createFakeStorage } from '../../dev/fakes/createFakeStorage.js';
 import { createPushSender } from '../../functions/src/push/createPushSender.js';
 import { createPushService } from '../../src/services/createPushService.js';
+import { createFakeStorage } from '../support/fakes/createFakeStorage.js';
 import { setUpTestServer } from '../support/server/setUpTestServer.js';
 
 const server = setUpTestServer();

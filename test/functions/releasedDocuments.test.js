@@ -2,7 +2,7 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { RELEASED_MANIFEST } from '../support/releasedData.js';
-import { expectRejection } from '../support/server/expectRejection.js';
+import { expectRejection } from '../support/server/callOutcomes.js';
 import {
   buildDeletions,
   buildSessionChange,

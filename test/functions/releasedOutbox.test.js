@@ -1,6 +1,6 @@
 // Today's outbox trigger on the events that version 1 enqueued and did not finish.
 import { RELEASED_MANIFEST } from '../support/releasedData.js';
-import { listEmailedUserIds } from '../support/server/deliveries.js';
+import { listEmailedUserIds } from '../support/server/serverState.js';
 import {
   buildDeletions,
   buildSessionChange,

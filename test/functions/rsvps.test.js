@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@courtfolk/functions/domain';
 
-import { expectRejection } from '../support/server/expectRejection.js';
+import { expectRejection, settleCalls } from '../support/server/callOutcomes.js';
 import { seedExtraMembers, seedGroups } from '../support/server/seedData.js';
 import {
   createFullSession,
@@ -8,7 +8,6 @@ import {
   readSession,
   setRsvps,
 } from '../support/server/sessionFixtures.js';
-import { settleCalls } from '../support/server/settleCalls.js';
 import { setUpTestServer } from '../support/server/setUpTestServer.js';
 
 const server = setUpTestServer();

@@ -1,5 +1,5 @@
-import { listNotifications } from '../support/server/deliveries.js';
 import { seedGroups, seedRepeatedDocuments } from '../support/server/seedData.js';
+import { listNotifications } from '../support/server/serverState.js';
 import { createFullSession, readSession, setRsvps } from '../support/server/sessionFixtures.js';
 import { INITIAL_TIME, setUpTestServer } from '../support/server/setUpTestServer.js';
 

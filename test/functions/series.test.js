@@ -1,6 +1,6 @@
-import { listEmailedUserIds, listNotifications } from '../support/server/deliveries.js';
-import { expectRejection } from '../support/server/expectRejection.js';
+import { expectRejection } from '../support/server/callOutcomes.js';
 import { seedGroups, seedRepeatedDocuments } from '../support/server/seedData.js';
+import { listEmailedUserIds, listNotifications } from '../support/server/serverState.js';
 import {
   buildSessionRequest,
   createTestSeries,

@@ -1,4 +1,4 @@
-import { expectRejection } from '../support/server/expectRejection.js';
+import { expectRejection, settleCalls } from '../support/server/callOutcomes.js';
 import { seedDocuments, seedGroups, seedRepeatedDocuments } from '../support/server/seedData.js';
 import {
   buildSessionRequest,
@@ -6,7 +6,6 @@ import {
   createTestSession,
   readSession,
 } from '../support/server/sessionFixtures.js';
-import { settleCalls } from '../support/server/settleCalls.js';
 import { INITIAL_TIME, setUpTestServer } from '../support/server/setUpTestServer.js';
 
 const server = setUpTestServer();

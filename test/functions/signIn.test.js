@@ -1,8 +1,7 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@courtfolk/functions/domain';
 
-import { expectRejection } from '../support/server/expectRejection.js';
-import { findOccurrences } from '../support/server/findOccurrences.js';
-import { settleCalls } from '../support/server/settleCalls.js';
+import { expectRejection, settleCalls } from '../support/server/callOutcomes.js';
+import { findOccurrences } from '../support/server/serverState.js';
 import { setUpSmtpServer } from '../support/server/setUpSmtpServer.js';
 import { INITIAL_TIME, setUpTestServer } from '../support/server/setUpTestServer.js';
 

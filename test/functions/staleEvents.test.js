@@ -1,8 +1,8 @@
 // Triggers can run late and out of order. Each test changes the state again before the outbox is processed.
 import { MINUTE_MS } from '@courtfolk/functions/domain';
 
-import { listNotifications } from '../support/server/deliveries.js';
 import { INVITE_CODE, seedGroups } from '../support/server/seedData.js';
+import { listNotifications } from '../support/server/serverState.js';
 import { buildSessionRequest, createFullSession, setRsvps } from '../support/server/sessionFixtures.js';
 import { setUpTestServer } from '../support/server/setUpTestServer.js';
 

@@ -1,4 +1,4 @@
-import { expectRejection } from '../support/server/expectRejection.js';
+import { expectRejection } from '../support/server/callOutcomes.js';
 import { seedGroups } from '../support/server/seedData.js';
 import { setUpTestServer } from '../support/server/setUpTestServer.js';
 

@@ -1,7 +1,6 @@
-import { expectRejection } from '../support/server/expectRejection.js';
+import { expectRejection, settleCalls } from '../support/server/callOutcomes.js';
 import { seedGroups, seedRepeatedDocuments } from '../support/server/seedData.js';
 import { createTestSeries, createTestSession, readSession } from '../support/server/sessionFixtures.js';
-import { settleCalls } from '../support/server/settleCalls.js';
 import { setUpTestServer } from '../support/server/setUpTestServer.js';
 
 const server = setUpTestServer();

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { createFakePushService } from '../../../dev/fakes/createFakePushService';
-import { createFakeStorage } from '../../../dev/fakes/createFakeStorage';
+import { createFakeStorage } from '../fakes/createFakeStorage';
 
 function FakeDateTimePicker({ mode, ...pickerProps }) {
   return <View aria-label={`${mode} picker`} {...pickerProps} />;

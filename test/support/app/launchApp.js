@@ -5,7 +5,7 @@ import { cleanupAsync, render } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState } from 'react-native';
 
 import { App } from '../../../App';
-import { createFakeServer } from '../../../dev/fakes/createFakeServer';
+import { createFakeServer } from '../fakes/createFakeServer';
 import { advanceTime, runAndFlush } from './clock';
 import { createTestServices } from './createTestServices';
 import { buildDocuments, buildSession, LAUNCH_TIME, SESSION_LINK } from './documents';

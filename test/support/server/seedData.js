@@ -1,10 +1,17 @@
-import { DAY_MS, DEFAULT_NOTIFICATION_SETTINGS } from '@courtfolk/functions/domain';
+import { DAY_MS } from '@courtfolk/functions/domain';
 
+import {
+  buildDevice,
+  buildGroup,
+  buildInvite,
+  buildMembership,
+  buildUser,
+  buildVenue,
+  convertToStoredDocuments,
+} from '../documentBuilders.mjs';
 import { INITIAL_TIME } from './setUpTestServer.js';
 
 export const INVITE_CODE = 'K7QM4XPD';
-
-const GROUP_NAME = 'Tuesday Smash';
 
 export async function seedDocuments({ firestore }, fieldsByPath) {
   const batch = firestore.batch();
@@ -20,46 +27,33 @@ export function seedRepeatedDocuments(server, count, buildDocuments) {
   return seedDocuments(server, Object.assign({}, ...documentSets));
 }
 
+// Each `buildStored…` function returns fields by path, for seedDocuments.
+
 /** The user's email address is `<userId>@example.com`, and their device id is `<userId>-device`. */
-export function buildUser(userId) {
-  return {
-    [`users/${userId}`]: {
-      email: `${userId}@example.com`,
-      displayName: `Name of ${userId}`,
-      termsVersionAccepted: 0,
-      notificationSettings: DEFAULT_NOTIFICATION_SETTINGS,
-    },
-    [`devices/${userId}-device`]: { userId },
-  };
+export function buildStoredUser(userId) {
+  return convertToStoredDocuments({
+    users: [
+      buildUser({
+        id: userId,
+        displayName: `Name of ${userId}`,
+        sports: ['squash'],
+        termsVersionAccepted: 0,
+      }),
+    ],
+    devices: [buildDevice({ id: `${userId}-device`, userId })],
+  });
 }
 
-export function buildMembership(groupId, userId, fields) {
-  return {
-    [`memberships/${groupId}_${userId}`]: {
-      groupId,
-      groupName: GROUP_NAME,
-      userId,
-      displayName: 'Seeded name',
-      role: 'member',
-      status: 'active',
-      ...fields,
-    },
-  };
+export function buildStoredMembership(groupId, userId, fields) {
+  return convertToStoredDocuments({
+    memberships: [buildMembership({ groupId, userId, displayName: 'Seeded name', ...fields })],
+  });
 }
 
-export function buildInvite(code, fields) {
-  const expiresAt = new Date(INITIAL_TIME + 7 * DAY_MS);
-  return {
-    [`invites/${code}`]: {
-      code,
-      groupId: 'group1',
-      createdBy: 'admin1',
-      expiresAt,
-      revoked: false,
-      uses: 0,
-      ...fields,
-    },
-  };
+export function buildStoredInvite(code, fields) {
+  return convertToStoredDocuments({
+    invites: [buildInvite({ code, createdBy: 'admin1', expiresAt: INITIAL_TIME + 7 * DAY_MS, ...fields })],
+  });
 }
 
 /**
@@ -69,31 +63,27 @@ export function buildInvite(code, fields) {
  */
 export function seedGroups(server) {
   const memberIds = ['member1', 'member2', 'member3', 'member4'];
-  const group = {
-    name: GROUP_NAME,
-    sport: 'squash',
-    description: '',
-    timeZone: 'America/New_York',
-    deletedAt: null,
-  };
-  const venue = { groupId: 'group1', address: '', notes: '', createdBy: 'member1' };
   return seedDocuments(
     server,
     Object.assign(
-      {
-        'groups/group1': { ...group, memberCount: 5 },
-        'groups/otherGroup': { ...group, memberCount: 1 },
-        'venues/venue1': { ...venue, name: 'Harbour Club', address: '18 Mill Lane' },
-        'venues/venue2': { ...venue, name: 'Oak Park' },
-        'venues/otherVenue': { ...venue, name: 'Riverside', groupId: 'otherGroup', createdBy: 'nonMember' },
-      },
-      ...['admin1', ...memberIds, 'pending1', 'removed1', 'nonMember'].map(buildUser),
-      ...memberIds.map(userId => buildMembership('group1', userId)),
-      buildMembership('group1', 'admin1', { role: 'admin' }),
-      buildMembership('group1', 'pending1', { status: 'pending' }),
-      buildMembership('group1', 'removed1', { status: 'removed', removalReason: 'removed' }),
-      buildMembership('otherGroup', 'nonMember', { role: 'admin' }),
-      buildInvite(INVITE_CODE),
+      convertToStoredDocuments({
+        groups: [
+          buildGroup({ id: 'group1', memberCount: 5, createdBy: 'admin1' }),
+          buildGroup({ id: 'otherGroup', memberCount: 1, createdBy: 'nonMember' }),
+        ],
+        venues: [
+          buildVenue({ id: 'venue1', name: 'Harbour Club', address: '18 Mill Lane', createdBy: 'member1' }),
+          buildVenue({ id: 'venue2', name: 'Oak Park', address: '', createdBy: 'member1' }),
+          buildVenue({ id: 'otherVenue', name: 'Riverside', groupId: 'otherGroup', createdBy: 'nonMember' }),
+        ],
+      }),
+      ...['admin1', ...memberIds, 'pending1', 'removed1', 'nonMember'].map(buildStoredUser),
+      ...memberIds.map(userId => buildStoredMembership('group1', userId)),
+      buildStoredMembership('group1', 'admin1', { role: 'admin' }),
+      buildStoredMembership('group1', 'pending1', { status: 'pending' }),
+      buildStoredMembership('group1', 'removed1', { status: 'removed', removalReason: 'removed' }),
+      buildStoredMembership('otherGroup', 'nonMember', { role: 'admin' }),
+      buildStoredInvite(INVITE_CODE),
     ),
   );
 }
@@ -102,8 +92,8 @@ export function seedGroups(server) {
 export async function seedExtraMembers(server, count) {
   const userIds = Array.from({ length: count }, (value, index) => `extra${index}`);
   await seedRepeatedDocuments(server, count, index => ({
-    ...buildUser(userIds[index]),
-    ...buildMembership('group1', userIds[index]),
+    ...buildStoredUser(userIds[index]),
+    ...buildStoredMembership('group1', userIds[index]),
     'groups/group1': { memberCount: 5 + count },
   }));
   return userIds;

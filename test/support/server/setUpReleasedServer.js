@@ -1,8 +1,8 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { parseReleasedDocuments, RELEASED_MANIFEST } from '../releasedData.js';
-import { readAllDocuments } from './readAllDocuments.js';
 import { seedDocuments } from './seedData.js';
+import { readAllDocuments } from './serverState.js';
 import { setUpTestServer } from './setUpTestServer.js';
 
 export const RELEASED_DOCUMENTS = parseReleasedDocuments(

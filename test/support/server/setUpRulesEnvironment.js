@@ -4,8 +4,19 @@ import { join } from 'node:path';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { doc, setLogLevel, writeBatch } from 'firebase/firestore';
 
-import { createTestProjectId } from './createTestProjectId.js';
-import { buildMembership, buildUser } from './seedData.js';
+import {
+  buildGroup,
+  buildInvite,
+  buildNotification,
+  buildOnMyWay,
+  buildRsvp,
+  buildSession,
+  buildTerms,
+  buildVenue,
+  convertToStoredDocuments,
+} from '../documentBuilders.mjs';
+import { buildStoredMembership, buildStoredUser } from './seedData.js';
+import { createTestProjectId } from './setUpTestServer.js';
 
 /** Each is also that user's id, and describes their relation to group1. */
 const USER_ROLES = ['nonMember', 'pending', 'removed', 'admin', 'member'];
@@ -14,23 +25,23 @@ const groupId = 'group1';
 
 /** One document or more in every collection. The per-user documents belong to `member`. */
 export const SEEDED_DOCUMENTS = {
-  ...Object.assign({}, ...USER_ROLES.map(buildUser)),
-  ...buildMembership('otherGroup', 'nonMember', { role: 'admin' }),
-  ...buildMembership(groupId, 'pending', { status: 'pending' }),
-  ...buildMembership(groupId, 'removed', { status: 'removed', role: 'admin' }),
-  ...buildMembership(groupId, 'member'),
-  ...buildMembership(groupId, 'admin', { role: 'admin' }),
-  'groups/group1': { memberCount: 2, deletedAt: null },
-  'groups/otherGroup': { memberCount: 1, deletedAt: null },
-  'invites/K7QM4XPD': { groupId, revoked: false },
-  'venues/venue1': { groupId, createdBy: 'member' },
-  'sessions/session1': { groupId, proposerId: 'member', counts: { in: 1, maybe: 0, out: 0 } },
-  'rsvps/session1_member': { groupId, sessionId: 'session1', userId: 'member', waitlisted: true },
-  'onMyWay/session1_member': { groupId, sessionId: 'session1', userId: 'member' },
-  'users/member/notifications/notification1': { title: 'Cancelled', readAt: null },
+  ...Object.assign({}, ...USER_ROLES.map(buildStoredUser)),
+  ...buildStoredMembership('otherGroup', 'nonMember', { role: 'admin' }),
+  ...buildStoredMembership(groupId, 'pending', { status: 'pending' }),
+  ...buildStoredMembership(groupId, 'removed', { status: 'removed', role: 'admin' }),
+  ...buildStoredMembership(groupId, 'member'),
+  ...buildStoredMembership(groupId, 'admin', { role: 'admin' }),
+  ...convertToStoredDocuments({
+    groups: [buildGroup({ id: groupId }), buildGroup({ id: 'otherGroup' })],
+    invites: [buildInvite({ code: 'K7QM4XPD', createdBy: 'admin' })],
+    venues: [buildVenue({ createdBy: 'member' })],
+    sessions: [buildSession({ proposerId: 'member' })],
+    rsvps: [buildRsvp({ userId: 'member', waitlisted: true })],
+    onMyWay: [buildOnMyWay({ userId: 'member' })],
+    notifications: [buildNotification({ userId: 'member' })],
+    terms: [buildTerms({ version: 1 }), buildTerms({ version: 2 })],
+  }),
   'devices/member-device/messages/message1': { userId: 'member' },
-  'terms/1': { version: 1 },
-  'terms/2': { version: 2 },
   'outbox/event1': { groupId, userId: 'member' },
   'emailIndex/hash': { userId: 'member' },
   'signInCodes/hash': { codeHash: 'hash' },

@@ -1,12 +1,10 @@
+import { randomBytes } from 'node:crypto';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
-
-import { createFakeMailer } from '../../../dev/fakes/createFakeMailer.mjs';
-import { createFakePushSender } from '../../../dev/fakes/createFakePushSender.mjs';
+import { createFakeMailer, createFakePushSender } from '../../../dev/fakes/fakeSenders.mjs';
 import { getEmulatorFirestore } from '../../../dev/fakes/getEmulatorFirestore.mjs';
 import { createFunctions } from '../../../functions/src/createFunctions.js';
 import { parseSnapshot } from '../../../functions/src/database/reads.js';
-import { createTestProjectId } from './createTestProjectId.js';
 
 /** Monday, 7:00 AM in New York. Daylight saving starts there on March 14. */
 export const INITIAL_TIME = Date.parse('2027-03-01T12:00:00Z');
@@ -118,4 +116,22 @@ export function setUpTestServer() {
   });
 
   return server;
+}
+
+/** Makes the write batch with the zero-based `batchIndex`, counted from now, fail without writing. */
+export function failBatchCommit({ firestore }, batchIndex) {
+  const createBatch = firestore.batch.bind(firestore);
+  let nextIndex = 0;
+  jest.spyOn(firestore, 'batch').mockImplementation(() => {
+    const batch = createBatch();
+    if (nextIndex++ === batchIndex) {
+      batch.commit = () => Promise.reject(new Error('connection lost'));
+    }
+    return batch;
+  });
+}
+
+/** A separate project isolates a test file's data, and the Functions emulator runs no trigger for it. */
+export function createTestProjectId() {
+  return `demo-test-${randomBytes(6).toString('hex')}`;
 }

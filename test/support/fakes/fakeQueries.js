@@ -1,5 +1,5 @@
 // In-memory equivalents of the reads in src/api. Each takes the documents by collection and the parameters.
-import { NEXT_SESSION_COUNT, PAST_SESSION_PAGE_SIZE } from '../../src/api/querySizes';
+import { NEXT_SESSION_COUNT, PAST_SESSION_PAGE_SIZE } from '../../../src/api/querySizes';
 
 function filterByFields(documents, fields) {
   return documents.filter(item => Object.entries(fields).every(([name, value]) => item[name] === value));
