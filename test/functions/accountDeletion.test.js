@@ -73,7 +73,7 @@ describe('a user with data in every collection', () => {
     await expect(server.auth.getUser(userId)).rejects.toMatchObject({ code: 'auth/user-not-found' });
   }
 
-  test('the address remains nowhere, and the user id only as proposerId or createdBy', async () => {
+  test('the cleanup erases the account, except its id in proposerId and createdBy', async () => {
     await server.drainOutbox();
 
     await expectAccountErased();
@@ -85,20 +85,25 @@ describe('a user with data in every collection', () => {
     expect(await server.listDocuments('rateLimits')).toEqual([]);
   });
 
-  test('the waitlist advances in an upcoming session but not in an ended one', async () => {
+  test('the waitlist advances in an upcoming session', async () => {
     await server.drainOutbox();
 
     expect(await readSession(server, upcomingSessionId)).toMatchObject({
       confirmedUserIds: ['member1', 'member2'],
       counts: { in: 2 },
     });
+  });
+
+  test('the waitlist does not advance in an ended session', async () => {
+    await server.drainOutbox();
+
     expect(await readSession(server, endedSessionId)).toMatchObject({
       confirmedUserIds: ['member1'],
       counts: { in: 1 },
     });
   });
 
-  test('memberCount drops only where the user was active', async () => {
+  test('memberCount decreases only where the user was active', async () => {
     expect(await server.listDocuments('groups')).toMatchObject([
       { id: 'group1', memberCount: 5 },
       { id: 'otherGroup', memberCount: 1 },
@@ -111,7 +116,7 @@ describe('a user with data in every collection', () => {
     expect(invites.filter(invite => invite.createdBy === userId)).toMatchObject([{ revoked: true }]);
   });
 
-  test('a new account with the same address survives the pending cleanup', async () => {
+  test('a new account with the same address is not deleted by the pending cleanup', async () => {
     const newUserId = await findOrCreateUser(server, EMAIL);
 
     await server.drainOutbox();
@@ -165,7 +170,7 @@ describe('the last admin of two groups', () => {
     expect(await readAllDocuments(server)).toEqual(documentsBefore);
   });
 
-  test("can delete the account right after the groups, before the groups' cleanup", async () => {
+  test('can delete the account while the cleanup of the deleted groups is pending', async () => {
     await Promise.all(groupIds.map(id => callAsUser('deleteGroup', { groupId: id })));
 
     await callAsUser('deleteAccount', {});

@@ -36,7 +36,7 @@ test('exports the session with UTC times', async () => {
   );
 });
 
-test('an edit raises the sequence number under the same UID', async () => {
+test('an edit increments the sequence number under the same UID', async () => {
   await server.call('updateSession', 'member1', { sessionId, durationMin: 60 });
 
   expect(await exportLines()).toEqual(
@@ -56,7 +56,7 @@ test('a cancelled session is exported as cancelled', async () => {
   expect(await exportLines()).toEqual(expect.arrayContaining(['STATUS:CANCELLED', 'SEQUENCE:1']));
 });
 
-test('a note with iCalendar syntax stays text', async () => {
+test('a note with iCalendar syntax is escaped', async () => {
   await server.call('updateSession', 'member1', { sessionId, note: '🎾 a; b, c\nEND:VEVENT' });
 
   expect(await exportLines()).toContain('DESCRIPTION:🎾 a\\; b\\, c\\nEND:VEVENT');

@@ -31,7 +31,7 @@ async function expectGroupCounts({ adminCount, memberCount }) {
   expect(group.memberCount).toEqual(memberCount);
 }
 
-describe('two admins at the same moment', () => {
+describe('two admins acting concurrently', () => {
   const ACTIONS = {
     leaves: userId => server.call('leaveGroup', userId, { groupId }),
     'deletes their account': userId => server.call('deleteAccount', userId, {}),
@@ -61,7 +61,7 @@ describe('two admins at the same moment', () => {
     await expectGroupCounts({ adminCount: 1, memberCount: expect.any(Number) });
   });
 
-  test('both approve one request: it is counted and announced once', async () => {
+  test('both approve one request: it takes effect once', async () => {
     const request = { groupId, userId: 'pending1' };
 
     await Promise.all([
@@ -89,7 +89,7 @@ describe('two admins at the same moment', () => {
   });
 });
 
-test('a member who leaves while being removed is subtracted once', async () => {
+test('a member who leaves while being removed decrements memberCount once', async () => {
   await settleCalls([
     server.call('leaveGroup', 'member2', { groupId }),
     server.call('removeMember', 'admin1', { groupId, userId: 'member2' }),
@@ -112,7 +112,7 @@ test('a venue deleted while a session is proposed at it leaves no session withou
   ]).toContainEqual({ outcomes, hasVenue, sessionCount });
 });
 
-test('a user with 29 groups who creates one while joining another gets one of them', async () => {
+test('a user with 29 groups who creates one while joining another succeeds in only one', async () => {
   await seedRepeatedDocuments(server, 29, index => buildStoredMembership(`extra${index}`, 'removed1'));
 
   const outcomes = await settleCalls([

@@ -120,7 +120,7 @@ describe('updateGroup', () => {
 });
 
 describe('deleteGroup', () => {
-  const DELETION_NOTICE_FIELDS = ['notifications.deepLinkUrl', 'notifications.groupId'];
+  const DELETION_NOTIFICATION_FIELDS = ['notifications.deepLinkUrl', 'notifications.groupId'];
 
   beforeEach(async () => {
     const sessionId = await createTestSession(server, {
@@ -133,10 +133,15 @@ describe('deleteGroup', () => {
     await server.call('deleteGroup', 'admin1', { groupId: 'group1' });
   });
 
-  test('leaves nothing of the group except the notice of its deletion', async () => {
+  test('deletes everything that refers to the group, except the groupDeleted notifications', async () => {
     await server.drainOutbox();
 
-    expect(await findOccurrences(server, 'group1')).toEqual(DELETION_NOTICE_FIELDS);
+    expect(await findOccurrences(server, 'group1')).toEqual(DELETION_NOTIFICATION_FIELDS);
+  });
+
+  test("replaces a member's notifications of the group with groupDeleted", async () => {
+    await server.drainOutbox();
+
     expect(await listNotifications(server, 'member2')).toMatchObject([{ type: 'groupDeleted' }]);
   });
 
@@ -161,11 +166,11 @@ describe('deleteGroup', () => {
 
     await server.drainOutbox();
 
-    expect(await findOccurrences(server, 'group1')).toEqual(DELETION_NOTICE_FIELDS);
+    expect(await findOccurrences(server, 'group1')).toEqual(DELETION_NOTIFICATION_FIELDS);
     expect(listPushedUserIds(server)).toEqual(['member1', 'member2', 'member3', 'member4', 'pending1']);
   });
 
-  test('a retry after a failed push keeps the notice of the deletion', async () => {
+  test('a retry after a failed push keeps the groupDeleted notification', async () => {
     jest.spyOn(server.pushSender, 'send').mockRejectedValueOnce(new Error('push failed'));
     await expect(server.drainOutbox()).rejects.toThrow('push failed');
 

@@ -33,14 +33,18 @@ async function readUseCount() {
 }
 
 describe('createInvite', () => {
-  test('returns an unambiguous 8-character code that expires in 7 days', async () => {
+  test('returns an unambiguous 8-character code', async () => {
+    expect(await createInvite()).toMatchObject({ code: expect.stringMatching(/^[2-9A-HJKMNP-Z]{8}$/) });
+  });
+
+  test('returns a code that expires in 7 days', async () => {
     expect(await createInvite()).toEqual({
-      code: expect.stringMatching(/^[2-9A-HJKMNP-Z]{8}$/),
+      code: expect.any(String),
       expiresAt: Date.parse('2027-03-08T12:00:00Z'),
     });
   });
 
-  test('puts a digit in each half of the code', async () => {
+  test('includes a digit in each half of the code', async () => {
     const { code } = await createInvite();
 
     expect(code).toMatch(/^(?=.{0,3}\d).{4}(?=.{0,3}\d).{4}$/);
@@ -97,7 +101,7 @@ describe('revokeInvite', () => {
 });
 
 describe('redeemInvite', () => {
-  test('creates a pending request from a pasted link and counts the use', async () => {
+  test('creates a pending request from a pasted link', async () => {
     await redeemInvite('nonMember', ' https://example.com/invite/k7qm4xpd ');
 
     expect(await server.readDocument('memberships/group1_nonMember')).toMatchObject({
@@ -106,6 +110,11 @@ describe('redeemInvite', () => {
       displayName: 'Name of nonMember',
       groupName: 'Tuesday Smash',
     });
+  });
+
+  test('increments the use count', async () => {
+    await redeemInvite('nonMember');
+
     expect(await readUseCount()).toBe(1);
   });
 

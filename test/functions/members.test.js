@@ -32,10 +32,15 @@ async function readMemberCount() {
 }
 
 describe('join requests', () => {
-  test('approval activates the membership and raises memberCount', async () => {
+  test('approval activates the membership', async () => {
     await callAsAdmin('approveMember', { userId: 'pending1' });
 
     expect(await readMembership('pending1')).toMatchObject({ status: 'active', joinedAt: INITIAL_TIME });
+  });
+
+  test('approval increments memberCount', async () => {
+    await callAsAdmin('approveMember', { userId: 'pending1' });
+
     expect(await readMemberCount()).toBe(6);
   });
 
@@ -89,9 +94,14 @@ describe('join requests', () => {
     expect(await readMembership('pending1')).toMatchObject({ status: 'pending' });
   });
 
-  test('a declined user can ask again', async () => {
+  test('declineMember deletes the request', async () => {
     await callAsAdmin('declineMember', { userId: 'pending1' });
+
     expect(await readMembership('pending1')).toBeNull();
+  });
+
+  test('a declined user can send a new request', async () => {
+    await callAsAdmin('declineMember', { userId: 'pending1' });
 
     await server.call('redeemInvite', 'pending1', { code: INVITE_CODE });
 
@@ -115,7 +125,7 @@ describe('roles', () => {
     await expectRejection(callAsAdmin(name, fields), 'last-admin');
   });
 
-  test('the last admin can leave after promoting a member, and loses the role', async () => {
+  test('the last admin can leave as a plain member after promoting another', async () => {
     await callAsAdmin('setMemberRole', { userId: 'member1', role: 'admin' });
 
     await leaveGroup('admin1');
@@ -144,10 +154,15 @@ describe.each([
   ['left', () => leaveGroup('member1')],
   ['removed', () => callAsAdmin('removeMember', { userId: 'member1' })],
 ])('a membership that ends with the reason "%s"', (removalReason, endMembership) => {
-  test('is marked removed and leaves memberCount before any cleanup', async () => {
+  test('is marked removed before any cleanup', async () => {
     await endMembership();
 
     expect(await readMembership('member1')).toMatchObject({ status: 'removed', removalReason });
+  });
+
+  test('decrements memberCount before any cleanup', async () => {
+    await endMembership();
+
     expect(await readMemberCount()).toBe(4);
   });
 
@@ -162,17 +177,33 @@ describe.each([
     ]);
   });
 
-  test("frees the member's spot for the waitlist and keeps the session that they proposed", async () => {
+  test('promotes the first waitlisted player', async () => {
     const sessionId = await createFullSession(server);
 
     await endMembership();
     await server.drainOutbox();
 
     expect(await readSession(server, sessionId)).toMatchObject({
-      proposerId: 'member1',
       confirmedUserIds: ['member2', 'member3'],
       waitlistedUserIds: ['member4'],
     });
+  });
+
+  test('keeps the session that the member proposed', async () => {
+    const sessionId = await createFullSession(server);
+
+    await endMembership();
+    await server.drainOutbox();
+
+    expect(await readSession(server, sessionId)).toMatchObject({ proposerId: 'member1' });
+  });
+
+  test("deletes the member's RSVP", async () => {
+    const sessionId = await createFullSession(server);
+
+    await endMembership();
+    await server.drainOutbox();
+
     expect(await server.readDocument(`rsvps/${sessionId}_member1`)).toBeNull();
   });
 });

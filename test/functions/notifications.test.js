@@ -15,7 +15,7 @@ let sessionId;
 
 beforeEach(async () => {
   await seedGroups(server);
-  // member3 is waitlisted, and admin1 has not answered.
+  // member3 is waitlisted, and admin1 has no RSVP.
   const rsvps = { member1: 'in', member2: 'in', member3: 'in', member4: 'maybe' };
   sessionId = await createTestSession(server, { capacity: 2, rsvps });
 });
@@ -32,14 +32,14 @@ function callAsAdmin(name, fields) {
 const EVENTS = [
   {
     type: 'sessionCreated',
-    causeEvent: () => server.call('createSession', 'member1', buildSessionRequest()),
+    triggerEvent: () => server.call('createSession', 'member1', buildSessionRequest()),
     title: 'New session: Tue, Mar 2, 7:00 PM at Harbour Club',
     recipientIds: ['admin1', 'member2', 'member3', 'member4'],
     settingName: 'newSession',
   },
   {
     type: 'sessionChanged',
-    causeEvent: () => callOnSession('updateSession', 'member1', { localStartDateTime: '2027-03-02T18:00' }),
+    triggerEvent: () => callOnSession('updateSession', 'member1', { localStartDateTime: '2027-03-02T18:00' }),
     title: 'Changed: Tue, Mar 2, 6:00 PM at Harbour Club',
     recipientIds: ['member2', 'member3', 'member4'],
     emailedIds: ['member2', 'member3', 'member4'],
@@ -47,7 +47,7 @@ const EVENTS = [
   },
   {
     type: 'sessionCancelled',
-    causeEvent: () => callOnSession('cancelSession', 'member1'),
+    triggerEvent: () => callOnSession('cancelSession', 'member1'),
     title: 'Cancelled: Tue, Mar 2, 7:00 PM',
     recipientIds: ['admin1', 'member2', 'member3', 'member4'],
     emailedIds: ['member2', 'member3', 'member4'],
@@ -55,14 +55,14 @@ const EVENTS = [
   },
   {
     type: 'waitlistPromoted',
-    causeEvent: () => callOnSession('setRsvp', 'member2', { status: 'out' }),
+    triggerEvent: () => callOnSession('setRsvp', 'member2', { status: 'out' }),
     title: "A spot opened up. You're in for Tue, Mar 2, 7:00 PM",
     recipientIds: ['member3'],
     emailedIds: ['member3'],
   },
   {
     type: 'sessionReminder',
-    causeEvent: () => {
+    triggerEvent: () => {
       server.setTime('2027-03-02T22:00:00Z');
       return server.functions.sendDueReminders.run();
     },
@@ -72,14 +72,14 @@ const EVENTS = [
   },
   {
     type: 'rsvpReminder',
-    causeEvent: () => callOnSession('sendRsvpReminder', 'member1'),
+    triggerEvent: () => callOnSession('sendRsvpReminder', 'member1'),
     title: 'Are you in? Tue, Mar 2, 7:00 PM at Harbour Club',
     recipientIds: ['admin1'],
     settingName: 'reminders',
   },
   {
     type: 'onMyWay',
-    causeEvent: () => {
+    triggerEvent: () => {
       server.setTime('2027-03-02T23:30:00Z');
       return callOnSession('sendOnMyWay', 'member2', { lateMinutes: 10 });
     },
@@ -89,44 +89,44 @@ const EVENTS = [
   },
   {
     type: 'joinRequested',
-    causeEvent: () => server.call('redeemInvite', 'nonMember', { code: INVITE_CODE }),
+    triggerEvent: () => server.call('redeemInvite', 'nonMember', { code: INVITE_CODE }),
     title: 'Name of nonMember asked to join',
     recipientIds: ['admin1'],
   },
   {
     type: 'joinApproved',
-    causeEvent: () => callAsAdmin('approveMember', { userId: 'pending1' }),
+    triggerEvent: () => callAsAdmin('approveMember', { userId: 'pending1' }),
     title: 'Your request to join was approved',
     recipientIds: ['pending1'],
   },
   {
     type: 'joinDeclined',
-    causeEvent: () => callAsAdmin('declineMember', { userId: 'pending1' }),
+    triggerEvent: () => callAsAdmin('declineMember', { userId: 'pending1' }),
     title: 'Your request to join was declined',
     recipientIds: ['pending1'],
   },
   {
     type: 'memberRemoved',
-    causeEvent: () => callAsAdmin('removeMember', { userId: 'member4' }),
+    triggerEvent: () => callAsAdmin('removeMember', { userId: 'member4' }),
     title: 'An admin removed you from the group',
     recipientIds: ['member4'],
   },
   {
     type: 'adminPromoted',
-    causeEvent: () => callAsAdmin('setMemberRole', { userId: 'member4', role: 'admin' }),
+    triggerEvent: () => callAsAdmin('setMemberRole', { userId: 'member4', role: 'admin' }),
     title: "You're now an admin",
     recipientIds: ['member4'],
   },
   {
     type: 'groupDeleted',
-    causeEvent: () => callAsAdmin('deleteGroup'),
+    triggerEvent: () => callAsAdmin('deleteGroup'),
     title: 'An admin deleted the group',
     recipientIds: ['member1', 'member2', 'member3', 'member4', 'pending1'],
   },
 ];
 
-async function deliverEvent(causeEvent) {
-  await causeEvent();
+async function deliverEvent(triggerEvent) {
+  await triggerEvent();
   await server.drainOutbox();
 }
 
@@ -135,34 +135,42 @@ function disableSettings(userId, settingNames) {
   return seedDocuments(server, { [`users/${userId}`]: { notificationSettings } });
 }
 
-describe.each(EVENTS)('$type', ({ type, causeEvent, title, recipientIds, emailedIds = [], settingName }) => {
-  const [recipientId] = recipientIds;
+describe.each(EVENTS)(
+  '$type',
+  ({ type, triggerEvent, title, recipientIds, emailedIds = [], settingName }) => {
+    const [recipientId] = recipientIds;
 
-  test(`reaches only ${recipientIds.join(', ')}`, async () => {
-    await deliverEvent(causeEvent);
+    test(`has the title "${title}"`, async () => {
+      await deliverEvent(triggerEvent);
 
-    expect(await listNotifications(server, recipientId)).toMatchObject([{ type, title }]);
-    expect(await listNotifiedUserIds(server)).toEqual(recipientIds);
-    expect(listPushedUserIds(server)).toEqual(recipientIds);
-    expect(listEmailedUserIds(server)).toEqual(emailedIds);
-  });
+      expect(await listNotifications(server, recipientId)).toMatchObject([{ type, title }]);
+    });
 
-  test('is pushed with every unrelated toggle off', async () => {
-    const unrelatedNames = Object.keys(DEFAULT_NOTIFICATION_SETTINGS).filter(name => name !== settingName);
-    await disableSettings(recipientId, unrelatedNames);
+    test(`is delivered only to ${recipientIds.join(', ')}`, async () => {
+      await deliverEvent(triggerEvent);
 
-    await deliverEvent(causeEvent);
+      expect(await listNotifiedUserIds(server)).toEqual(recipientIds);
+      expect(listPushedUserIds(server)).toEqual(recipientIds);
+      expect(listEmailedUserIds(server)).toEqual(emailedIds);
+    });
 
-    expect(listPushedUserIds(server)).toContain(recipientId);
-  });
-});
+    test('is pushed with every unrelated toggle off', async () => {
+      const unrelatedNames = Object.keys(DEFAULT_NOTIFICATION_SETTINGS).filter(name => name !== settingName);
+      await disableSettings(recipientId, unrelatedNames);
+
+      await deliverEvent(triggerEvent);
+
+      expect(listPushedUserIds(server)).toContain(recipientId);
+    });
+  },
+);
 
 test.each(EVENTS.filter(({ settingName }) => settingName))(
   '$type is listed but not pushed with $settingName off',
-  async ({ causeEvent, recipientIds, settingName }) => {
+  async ({ triggerEvent, recipientIds, settingName }) => {
     await disableSettings(recipientIds[0], [settingName]);
 
-    await deliverEvent(causeEvent);
+    await deliverEvent(triggerEvent);
 
     expect(await listNotifiedUserIds(server)).toEqual(recipientIds);
     expect(listPushedUserIds(server)).toEqual(recipientIds.slice(1));
@@ -171,10 +179,10 @@ test.each(EVENTS.filter(({ settingName }) => settingName))(
 
 test.each(EVENTS.filter(({ emailedIds }) => emailedIds))(
   '$type is not emailed with urgentEmail off',
-  async ({ causeEvent, emailedIds }) => {
+  async ({ triggerEvent, emailedIds }) => {
     await disableSettings(emailedIds[0], ['urgentEmail']);
 
-    await deliverEvent(causeEvent);
+    await deliverEvent(triggerEvent);
 
     expect(listEmailedUserIds(server)).toEqual(emailedIds.slice(1));
   },
@@ -210,7 +218,7 @@ test.each([
   expect(await listNotifications(server, 'member2')).toMatchObject([{ body }]);
 });
 
-test('a player who answered Out is not told of a change', async () => {
+test('a player whose RSVP is "out" is not notified of a change', async () => {
   await callOnSession('setRsvp', 'member4', { status: 'out' });
 
   await deliverEvent(() => callOnSession('updateSession', 'member1', { venueId: 'venue2' }));
@@ -223,13 +231,13 @@ test.each([
   ['an RSVP that frees no spot', () => callOnSession('setRsvp', 'member4', { status: 'out' })],
   ['leaving the group', () => server.call('leaveGroup', 'member4', { groupId: 'group1' })],
   ['promoting an admin again', () => callAsAdmin('setMemberRole', { userId: 'admin1', role: 'admin' })],
-])('%s notifies nobody', async (description, causeEvent) => {
-  await deliverEvent(causeEvent);
+])('%s notifies nobody', async (description, triggerEvent) => {
+  await deliverEvent(triggerEvent);
 
   expect(await listNotifiedUserIds(server)).toEqual([]);
 });
 
-test('an admin who raises the capacity is not told of their own promotion', async () => {
+test('an admin who raises the capacity is not notified of their own promotion', async () => {
   await callOnSession('setRsvp', 'admin1', { status: 'in' });
 
   await deliverEvent(() => callOnSession('updateSession', 'admin1', { capacity: 4 }));
@@ -247,13 +255,19 @@ describe('an urgent email', () => {
     [email] = server.mailer.emails;
   });
 
-  test('gives the time, the venue and the way to turn these emails off', () => {
+  test('has the title and the group name as its subject', () => {
     expect(email.subject).toBe('Cancelled: Tue, Mar 2, 7:00 PM · Tuesday Smash');
+  });
+
+  test('contains the time and the venue', () => {
     expect(email.text).toContain('Tue, Mar 2, 7:00 PM to 8:30 PM\nHarbour Club, 18 Mill Lane');
+  });
+
+  test('explains how to disable urgent emails', () => {
     expect(email.text).toContain('turn these emails off in Settings');
   });
 
-  test("keeps a user's text as text", () => {
+  test("escapes a user's text only in the HTML part", () => {
     expect(email.html).toContain('&lt;b&gt;Rain&lt;/b&gt; &amp; wind');
     expect(email.text).toContain('<b>Rain</b> & wind');
   });

@@ -21,7 +21,7 @@ function sendOnMyWay(userId, lateMinutes = 10) {
 test.each([
   ['22:59:59.999', 'on-my-way-too-early'],
   ['23:00:00.000', 'success'],
-])('a notice at %s for a start at 24:00: %s', async (time, expectedOutcome) => {
+])('a request at %s for a start at 24:00: %s', async (time, expectedOutcome) => {
   server.setTime(`2027-03-02T${time}Z`);
 
   expect(await settleCalls([sendOnMyWay('member2')])).toEqual([expectedOutcome]);
@@ -29,18 +29,18 @@ test.each([
 
 test.each([
   ['a waitlisted player', 'member3'],
-  ['a member without an answer', 'admin1'],
+  ['a member without an RSVP', 'admin1'],
 ])('rejects %s', async (description, userId) => {
   await expectRejection(sendOnMyWay(userId), 'on-my-way-not-confirmed');
 });
 
-test('rejects a player who answered Maybe', async () => {
+test('rejects a player whose RSVP is "maybe"', async () => {
   await setRsvps(server, sessionId, { member2: 'maybe' });
 
   await expectRejection(sendOnMyWay('member2'), 'on-my-way-not-confirmed');
 });
 
-describe('after a notice', () => {
+describe('after a first request', () => {
   beforeEach(() => sendOnMyWay('member2', 10));
 
   test('rejects an update within 5 minutes', async () => {
@@ -65,7 +65,7 @@ describe('after a notice', () => {
     ]);
   });
 
-  test('the record is cleared when the player is no longer in', async () => {
+  test('the record is cleared when the player is no longer confirmed', async () => {
     await setRsvps(server, sessionId, { member2: 'maybe' });
 
     expect(await server.listDocuments('onMyWay')).toEqual([]);

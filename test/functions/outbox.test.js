@@ -32,20 +32,20 @@ async function expectSingleDelivery() {
 }
 
 describe('a repeated trigger', () => {
-  test('delivers once when it fires twice in a row', async () => {
+  test('delivers once when it runs twice sequentially', async () => {
     await server.processEvent(eventId);
     await server.processEvent(eventId);
 
     await expectSingleDelivery();
   });
 
-  test('delivers once when it fires twice concurrently', async () => {
+  test('delivers once when it runs twice concurrently', async () => {
     await Promise.allSettled([server.processEvent(eventId), server.processEvent(eventId)]);
 
     await expectSingleDelivery();
   });
 
-  test('takes over from a crashed run only after its lease expires', async () => {
+  test('acquires the lease of a crashed run only after it expires', async () => {
     const leaseExpiresAt = new Date(server.getCurrentTime() + 5 * MINUTE_MS);
     await server.firestore.doc(`outbox/${eventId}`).update({ leaseExpiresAt });
     await expect(server.processEvent(eventId)).rejects.toThrow('is leased');
@@ -56,7 +56,7 @@ describe('a repeated trigger', () => {
     await expectSingleDelivery();
   });
 
-  test('gives up on a notification after 12 hours', async () => {
+  test('discards a notification that is over 12 hours old', async () => {
     server.advanceTime(12 * HOUR_MS + 1);
 
     await server.processEvent(eventId);
@@ -98,7 +98,7 @@ describe('after the push sender throws', () => {
   });
 });
 
-test('a fan-out to 1,000 members that fails midway serves each member once', async () => {
+test('a fan-out to 1,000 members that fails midway delivers to each member once', async () => {
   const expectedUserIds = [...(await seedExtraMembers(server, 995)), ...RECIPIENT_IDS].sort();
   const { send } = server.pushSender;
   jest
@@ -118,7 +118,7 @@ describe('over SMTP', () => {
 
   beforeEach(() => server.startInstance({ mailer: smtp.createMailer() }));
 
-  test("no recipient sees another's address", async () => {
+  test('each recipient receives a separate email', async () => {
     await server.processEvent(eventId);
 
     expect(smtp.listRecipients()).toEqual(['member1@example.com', 'member2@example.com']);
@@ -127,7 +127,7 @@ describe('over SMTP', () => {
   test.each([
     ['a temporarily refused recipient', { 'member1@example.com': 451 }],
     ['a permanently refused sender', { 'sender@example.com': 550 }],
-  ])('%s is retried, and nobody gets the email twice', async (description, replyCodeByAddress) => {
+  ])('%s is retried, and no recipient receives a duplicate', async (description, replyCodeByAddress) => {
     smtp.replyCodeByAddress = replyCodeByAddress;
     await expect(server.processEvent(eventId)).rejects.toThrow('refused by the test');
     smtp.replyCodeByAddress = {};
@@ -147,13 +147,21 @@ describe('over SMTP', () => {
     expect(await server.listDocuments('outbox')).toEqual([]);
   });
 
-  test('a server that hangs keeps the event for a retry and does not stop the pushes', async () => {
+  test('an SMTP timeout keeps the event for a retry', async () => {
     server.startInstance({ mailer: smtp.createMailer({ timeoutMs: 200 }) });
-    smtp.isHanging = true;
+    smtp.isUnresponsive = true;
+
+    await expect(server.processEvent(eventId)).rejects.toThrow(AggregateError);
+
+    expect(await server.listDocuments('outbox')).toHaveLength(1);
+  });
+
+  test('an SMTP timeout does not block the pushes', async () => {
+    server.startInstance({ mailer: smtp.createMailer({ timeoutMs: 200 }) });
+    smtp.isUnresponsive = true;
 
     await expect(server.processEvent(eventId)).rejects.toThrow(AggregateError);
 
     expect(listPushedUserIds(server)).toEqual(RECIPIENT_IDS);
-    expect(await server.listDocuments('outbox')).toHaveLength(1);
   });
 });

@@ -46,14 +46,22 @@ test('registering twice creates one device', async () => {
   expect(await server.listDocuments('devices')).toMatchObject([{ userId: 'maya', platform: 'ios' }]);
 });
 
-test('a message is delivered and then deleted', async () => {
+test('a message is delivered to the handler', async () => {
   await pushService.register();
-  const [deviceId] = await listDeviceIds();
 
   const [payload] = await Promise.all([waitForMessage(), sendPush('notification1')]);
   await waitForPendingWrites(getFirestore(clientApp));
 
   expect(payload).toEqual({ notificationId: 'notification1', title: 'Cancelled' });
+});
+
+test('a delivered message is deleted', async () => {
+  await pushService.register();
+  const [deviceId] = await listDeviceIds();
+
+  await Promise.all([waitForMessage(), sendPush('notification1')]);
+  await waitForPendingWrites(getFirestore(clientApp));
+
   expect(await server.listDocuments(`devices/${deviceId}/messages`)).toEqual([]);
 });
 

@@ -28,17 +28,26 @@ describe('a session with free spots', () => {
     sessionId = await createTestSession(server, { capacity: 8 });
   });
 
-  test('an RSVP is stored with the counts and returns the new revision', async () => {
+  test('an RSVP returns its status and the new revision', async () => {
     expect(await setRsvp('member2', 'in')).toEqual({ status: 'in', waitlisted: false, revision: 2 });
+  });
+
+  test('an RSVP is stored', async () => {
+    await setRsvp('member2', 'in');
 
     expect(await readRsvp('member2')).toMatchObject({ groupId: 'group1', status: 'in', waitlisted: false });
+  });
+
+  test("an RSVP updates the session's counts in a new revision", async () => {
+    await setRsvp('member2', 'in');
+
     expect(await readSession(server, sessionId)).toMatchObject({
       counts: { in: 1, maybe: 0, out: 0 },
       revision: 2,
     });
   });
 
-  test('a new answer overwrites the previous one', async () => {
+  test('a new RSVP overwrites the previous one', async () => {
     await setRsvp('member2', 'in');
     await setRsvp('member2', 'maybe');
 
@@ -46,7 +55,7 @@ describe('a session with free spots', () => {
     expect((await readSession(server, sessionId)).counts).toEqual({ in: 0, maybe: 1, out: 0 });
   });
 
-  test('a repeated answer keeps the revision', async () => {
+  test('a repeated RSVP keeps the revision', async () => {
     await setRsvp('member2', 'in');
 
     expect(await setRsvp('member2', 'in')).toMatchObject({ revision: 2 });
@@ -58,14 +67,17 @@ describe('a session with free spots', () => {
     [{ deviceId: 'phone', sequenceNumber: 6 }, 'out'],
     [{ deviceId: 'tablet', sequenceNumber: 1 }, 'out'],
     [{}, 'out'],
-  ])('"out" with %j after "in" as number 5 of the phone leaves "%s"', async (deviceFields, status) => {
-    await setRsvp('member2', 'in', { deviceId: 'phone', sequenceNumber: 5 });
+  ])(
+    '"out" with %j after "in" with the phone\'s sequenceNumber 5 leaves "%s"',
+    async (deviceFields, status) => {
+      await setRsvp('member2', 'in', { deviceId: 'phone', sequenceNumber: 5 });
 
-    expect(await setRsvp('member2', 'out', deviceFields)).toMatchObject({ status });
-    expect(await readRsvp('member2')).toMatchObject({ status });
-  });
+      expect(await setRsvp('member2', 'out', deviceFields)).toMatchObject({ status });
+      expect(await readRsvp('member2')).toMatchObject({ status });
+    },
+  );
 
-  test('a repeated answer still advances the sequence number', async () => {
+  test('a repeated RSVP still advances the sequence number', async () => {
     await setRsvp('member2', 'in', { deviceId: 'phone', sequenceNumber: 1 });
     await setRsvp('member2', 'in', { deviceId: 'phone', sequenceNumber: 3 });
 
@@ -135,10 +147,15 @@ describe('a full session', () => {
     sessionId = await createFullSession(server);
   });
 
-  test('a new "in" is waitlisted and not counted', async () => {
+  test('a new "in" is waitlisted', async () => {
     expect(await setRsvp('admin1', 'in')).toMatchObject({ status: 'in', waitlisted: true });
 
     expect(await readRsvp('admin1')).toMatchObject({ status: 'in', waitlisted: true });
+  });
+
+  test('counts.in excludes a waitlisted RSVP', async () => {
+    await setRsvp('admin1', 'in');
+
     expect((await readSession(server, sessionId)).counts.in).toBe(2);
   });
 
@@ -149,7 +166,7 @@ describe('a full session', () => {
     expect(await readRsvp('member4')).toMatchObject({ waitlisted: true });
   });
 
-  test('a concurrent newcomer cannot take a freed spot', async () => {
+  test('a waitlisted player is promoted before a concurrent new "in"', async () => {
     await Promise.all([setRsvp('member1', 'out'), setRsvp('admin1', 'in')]);
 
     expect(await readSession(server, sessionId)).toMatchObject({
@@ -183,7 +200,7 @@ describe('sendRsvpReminder', () => {
     sessionId = await createTestSession(server, { rsvps: { member2: 'in', member3: 'out' } });
   });
 
-  test('counts the other active members without an answer', async () => {
+  test('counts the other active members without an RSVP', async () => {
     expect(await sendRsvpReminder('member1')).toEqual({ recipientCount: 2 });
   });
 
@@ -197,7 +214,7 @@ describe('sendRsvpReminder', () => {
     expect(await settleCalls([sendRsvpReminder('admin1')])).toEqual([expectedOutcome]);
   });
 
-  test('rejects when only the caller has not answered', async () => {
+  test('rejects when the caller is the only non-respondent', async () => {
     await setRsvps(server, sessionId, { admin1: 'maybe', member4: 'in' });
 
     await expectRejection(sendRsvpReminder('member1'), 'rsvp-reminder-no-recipients');

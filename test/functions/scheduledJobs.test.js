@@ -51,7 +51,7 @@ describe('sendDueReminders', () => {
     expect(await deliverReminders()).toHaveLength(1);
   });
 
-  test('tells a waitlisted player that they are on the waitlist', async () => {
+  test('uses the waitlist title for a waitlisted player', async () => {
     await runJobAt('sendDueReminders', '2027-03-02T22:00:00Z');
 
     expect(await deliverReminders('member3')).toMatchObject([
@@ -59,7 +59,7 @@ describe('sendDueReminders', () => {
     ]);
   });
 
-  test('skips a player who answered Out', async () => {
+  test('skips a player whose RSVP is "out"', async () => {
     await setRsvps(server, sessionId, { member4: 'out' });
 
     await runJobAt('sendDueReminders', '2027-03-02T22:00:00Z');
@@ -67,7 +67,7 @@ describe('sendDueReminders', () => {
     expect(await deliverReminders('member4')).toEqual([]);
   });
 
-  test('moving the start after a reminder arms another', async () => {
+  test('a start that changes after a reminder schedules a new reminder', async () => {
     await runJobAt('sendDueReminders', '2027-03-02T22:00:00Z');
     await server.drainOutbox();
     await moveStart('2027-03-03T19:00');
@@ -77,7 +77,7 @@ describe('sendDueReminders', () => {
     expect(await deliverReminders()).toHaveLength(2);
   });
 
-  test('a session moved to less than 2 hours ahead gets none', async () => {
+  test('a session moved to less than 2 hours ahead has no reminder', async () => {
     await moveStart('2027-03-01T08:59');
 
     await runJobAt('sendDueReminders', '2027-03-01T12:01:00Z');
@@ -85,7 +85,7 @@ describe('sendDueReminders', () => {
     expect(await deliverReminders()).toEqual([]);
   });
 
-  test('a cancelled session gets none', async () => {
+  test('a cancelled session has no reminder', async () => {
     await server.call('cancelSession', 'member1', { sessionId });
 
     await runJobAt('sendDueReminders', '2027-03-02T22:00:00Z');
@@ -133,7 +133,7 @@ describe('completeEndedSessions', () => {
     });
   });
 
-  test("one session's failure does not stop the others, on any page", async () => {
+  test('completes the remaining sessions of every page when one transaction fails', async () => {
     await seedEndedSessions(60);
     jest.spyOn(server.firestore, 'runTransaction').mockRejectedValueOnce(new Error('connection lost'));
 

@@ -40,7 +40,7 @@ describe('creating a series', () => {
     );
   });
 
-  test('gives all 26 weeks one seriesId', async () => {
+  test('assigns one seriesId to all 26 sessions', async () => {
     const { sessionId, sessionIds } = await createSeries({ weekCount: 26 });
 
     expect(await readFieldValues(sessionIds, 'seriesId')).toEqual(Array(26).fill(sessionId));
@@ -160,7 +160,7 @@ describe('a series of four weeks', () => {
   });
 });
 
-test('a player promoted in several weeks by one edit gets one email', async () => {
+test('a player promoted in several weeks by one edit receives one email', async () => {
   const rsvps = { member1: 'in', member2: 'in', member3: 'in' };
   const [sessionId] = await createTestSeries(server, { weekCount: 2, capacity: 2, rsvps });
 

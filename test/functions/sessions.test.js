@@ -70,11 +70,19 @@ describe('createSession', () => {
     await expectRejection(createSession({ venueId }), 'venue-not-found');
   });
 
-  test('a retry after the start has passed returns the same session and notifies once', async () => {
+  test('a retry after the start has passed returns the same session', async () => {
     const firstResponse = await createSession({ requestId: 'request1' });
     server.setTime('2027-03-03T00:01:00Z');
 
     expect(await createSession({ requestId: 'request1' })).toEqual(firstResponse);
+  });
+
+  test('a retry enqueues no second event', async () => {
+    await createSession({ requestId: 'request1' });
+    server.setTime('2027-03-03T00:01:00Z');
+
+    await createSession({ requestId: 'request1' });
+
     expect(await server.listDocuments('outbox')).toHaveLength(1);
   });
 
@@ -164,7 +172,7 @@ describe('updateSession', () => {
     expect(await server.readDocument(`rsvps/${sessionId}_member3`)).toMatchObject({ waitlisted: false });
   });
 
-  test('rejects a duration that would end a session in progress at once', async () => {
+  test('rejects a duration that would end a session in progress immediately', async () => {
     const sessionId = await createTestSession(server, { localStartDateTime: '2027-03-01T08:00' });
     server.setTime('2027-03-01T14:00:00Z');
 

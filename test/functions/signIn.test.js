@@ -64,7 +64,7 @@ describe('accounts', () => {
     },
   );
 
-  test('does not adopt an Auth user that another provider registered with the address', async () => {
+  test('does not reuse an Auth user that another provider registered with the address', async () => {
     const { uid } = await server.auth.createUser({ email: EMAIL });
 
     expect(await signIn(EMAIL)).not.toBe(uid);
@@ -158,10 +158,15 @@ describe('verifySignInCode', () => {
 });
 
 describe('requestSignInCode', () => {
-  test('stores neither the code nor the address', async () => {
+  test('does not store the code', async () => {
     const code = await requestCode();
 
     expect(await findOccurrences(server, `"${code}"`)).toEqual([]);
+  });
+
+  test('does not store the address', async () => {
+    await requestCode();
+
     expect(await findOccurrences(server, EMAIL)).toEqual([]);
   });
 
@@ -225,7 +230,7 @@ describe('over SMTP', () => {
     await expect(verifyCode(code)).resolves.toHaveProperty('token');
   });
 
-  test('a refused send is reported and starts no cooldown', async () => {
+  test('a send that fails with email-send-failed starts no cooldown', async () => {
     smtp.replyCodeByAddress = { [EMAIL]: 451 };
     await expectRejection(requestCodeOverSmtp(), 'email-send-failed');
     smtp.replyCodeByAddress = {};
@@ -245,8 +250,8 @@ describe('over SMTP', () => {
     await expect(verifyCode(code)).resolves.toHaveProperty('token');
   });
 
-  test('a server that hangs is reported and logged as a timeout', async () => {
-    smtp.isHanging = true;
+  test('an SMTP timeout is logged as the cause of the rejection', async () => {
+    smtp.isUnresponsive = true;
 
     await expectRejection(requestCodeOverSmtp({ timeoutMs: 200 }), 'email-send-failed');
 

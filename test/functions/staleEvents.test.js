@@ -21,28 +21,28 @@ async function deliverTitles(userId) {
   return (await listNotifications(server, userId)).map(({ title }) => title);
 }
 
-test('a session that is already cancelled is not announced as new', async () => {
+test('a session that is already cancelled has no sessionCreated notification', async () => {
   const response = await server.call('createSession', 'member1', buildSessionRequest());
   await server.call('cancelSession', 'member1', { sessionId: response.sessionId });
 
   expect(await deliverTitles('member2')).toEqual(['Cancelled: Tue, Mar 2, 7:00 PM']);
 });
 
-test('only the latest of two edits is announced', async () => {
+test('only the latest of two edits causes a notification', async () => {
   await server.call('updateSession', 'member1', { sessionId, localStartDateTime: '2027-03-02T18:00' });
   await server.call('updateSession', 'member1', { sessionId, venueId: 'venue2' });
 
   expect(await deliverTitles('member2')).toEqual(['Changed: Tue, Mar 2, 6:00 PM at Oak Park']);
 });
 
-test('a later edit of the note does not suppress the announcement of a move', async () => {
+test('a later edit of the note does not suppress the notification of a venue change', async () => {
   await server.call('updateSession', 'member1', { sessionId, venueId: 'venue2' });
   await server.call('updateSession', 'member1', { sessionId, note: 'Bring balls' });
 
   expect(await deliverTitles('member2')).toEqual(['Changed: Tue, Mar 2, 7:00 PM at Oak Park']);
 });
 
-test('a player who gave up the spot is not told of their promotion', async () => {
+test('a promoted player who has since changed to "out" is not notified', async () => {
   await setRsvps(server, sessionId, { member1: 'out', member3: 'out' });
 
   expect(await deliverTitles('member3')).toEqual([]);
@@ -56,14 +56,14 @@ test('a reminder for a start that has since moved is dropped', async () => {
   expect(await deliverTitles('member1')).toEqual([]);
 });
 
-test('a member who has since answered gets no RSVP reminder', async () => {
+test('a member who has since sent an RSVP receives no RSVP reminder', async () => {
   await server.call('sendRsvpReminder', 'member1', { sessionId });
   await setRsvps(server, sessionId, { admin1: 'out' });
 
   expect(await deliverTitles('admin1')).toEqual([]);
 });
 
-test('only the latest "On my way" is announced', async () => {
+test('only the latest "On my way" causes a notification', async () => {
   server.setTime('2027-03-02T23:30:00Z');
   await server.call('sendOnMyWay', 'member2', { sessionId, lateMinutes: 30 });
   server.advanceTime(5 * MINUTE_MS);
@@ -75,7 +75,7 @@ test('only the latest "On my way" is announced', async () => {
 test.each([
   ['updateSession', { venueId: 'venue2' }],
   ['cancelSession', {}],
-])('%s reaches nobody who has since left', async (name, fields) => {
+])('%s does not notify a member who has since left', async (name, fields) => {
   await server.call(name, 'member1', { sessionId, ...fields });
   const [event] = await server.listDocuments('outbox');
   await server.call('leaveGroup', 'member4', { groupId });
@@ -85,28 +85,28 @@ test.each([
   expect(await listNotifications(server, 'member4')).toEqual([]);
 });
 
-test('a withdrawn request is not announced to admins', async () => {
+test('admins are not notified of a withdrawn request', async () => {
   await server.call('redeemInvite', 'nonMember', { code: INVITE_CODE });
   await server.call('leaveGroup', 'nonMember', { groupId });
 
   expect(await deliverTitles('admin1')).toEqual([]);
 });
 
-test('a decline is not announced after the user has asked again', async () => {
+test('a declined user is not notified after sending a new request', async () => {
   await server.call('declineMember', 'admin1', { groupId, userId: 'pending1' });
   await server.call('redeemInvite', 'pending1', { code: INVITE_CODE });
 
   expect(await deliverTitles('pending1')).toEqual([]);
 });
 
-test('a promotion to admin is not announced after a demotion', async () => {
+test('a new admin is not notified after a demotion', async () => {
   await server.call('setMemberRole', 'admin1', { groupId, userId: 'member1', role: 'admin' });
   await server.call('setMemberRole', 'admin1', { groupId, userId: 'member1', role: 'member' });
 
   expect(await deliverTitles('member1')).toEqual([]);
 });
 
-test('a deleted group announces only its deletion', async () => {
+test('a deleted group sends only the groupDeleted notification', async () => {
   await server.call('createSession', 'member1', buildSessionRequest());
   await server.call('deleteGroup', 'admin1', { groupId });
 

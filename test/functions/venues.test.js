@@ -30,7 +30,7 @@ describe('createVenue', () => {
     });
   });
 
-  test('saves a name whose last emoji was cut in half', async () => {
+  test('saves a name that ends in an unpaired surrogate', async () => {
     const { venueId } = await createVenue({ name: 'Hall 🎾🎾'.slice(0, -1) });
 
     expect(await server.readDocument(`venues/${venueId}`)).toMatchObject({ name: 'Hall 🎾' });
@@ -59,22 +59,34 @@ describe('updateVenue', () => {
     return server.call('updateVenue', 'member1', { venueId: 'venue1', ...fields });
   }
 
-  test('updates the venue and its upcoming sessions, but not ended ones', async () => {
-    const [endedId, upcomingId] = await createTestSeries(server, { weekCount: 2 });
-    server.setTime('2027-03-04T12:00:00Z');
-
-    await updateVenue({ name: 'Harbour Arena' });
-
+  describe('a new name', () => {
     const expectedVenue = { name: 'Harbour Arena', address: '18 Mill Lane', notes: '' };
-    expect(await server.readDocument('venues/venue1')).toMatchObject(expectedVenue);
-    expect(await readSession(server, upcomingId)).toMatchObject({ venue: expectedVenue, revision: 2 });
-    expect(await readSession(server, endedId)).toMatchObject({
-      venue: { name: 'Harbour Club' },
-      revision: 1,
+    let endedId;
+    let upcomingId;
+
+    beforeEach(async () => {
+      [endedId, upcomingId] = await createTestSeries(server, { weekCount: 2 });
+      server.setTime('2027-03-04T12:00:00Z');
+      await updateVenue({ name: 'Harbour Arena' });
+    });
+
+    test('is stored in the venue', async () => {
+      expect(await server.readDocument('venues/venue1')).toMatchObject(expectedVenue);
+    });
+
+    test('is copied to an upcoming session', async () => {
+      expect(await readSession(server, upcomingId)).toMatchObject({ venue: expectedVenue, revision: 2 });
+    });
+
+    test('is not copied to an ended session', async () => {
+      expect(await readSession(server, endedId)).toMatchObject({
+        venue: { name: 'Harbour Club' },
+        revision: 1,
+      });
     });
   });
 
-  test('a request that changes nothing leaves the sessions alone', async () => {
+  test('a request that changes nothing does not write the sessions', async () => {
     const sessionId = await createTestSession(server);
 
     await updateVenue({ name: 'Harbour Club' });

@@ -27,7 +27,7 @@ function buildDelete(path) {
 }
 
 describe('documents that only the server writes', () => {
-  test.each([
+  describe.each([
     ['groups/group1', { memberCount: 99 }],
     ['memberships/group1_member', { role: 'admin' }],
     ['memberships/group1_pending', { status: 'active' }],
@@ -43,10 +43,14 @@ describe('documents that only the server writes', () => {
     ['signInCodes/hash', { failedAttemptCount: 0 }],
     ['signInEmails/email1', { expiresAt: null }],
     ['rateLimits/invite_member', { attemptTimes: [1] }],
-  ])('nobody can create, delete or update %s with %j', async (path, fields) => {
-    expect(await listAllowedRoles(buildSet(`${path}Copy`, SEEDED_DOCUMENTS[path]))).toEqual([]);
-    expect(await listAllowedRoles(buildDelete(path))).toEqual([]);
-    expect(await listAllowedRoles(buildUpdate(path, fields))).toEqual([]);
+  ])('%s', (path, fields) => {
+    test.each([
+      ['create a copy', buildSet(`${path}Copy`, SEEDED_DOCUMENTS[path])],
+      ['delete it', buildDelete(path)],
+      [`update it with ${JSON.stringify(fields)}`, buildUpdate(path, fields)],
+    ])('nobody can %s', async (description, runOperation) => {
+      expect(await listAllowedRoles(runOperation)).toEqual([]);
+    });
   });
 
   test('a non-member cannot create their own membership', async () => {
@@ -176,7 +180,7 @@ describe('devices', () => {
     expect(await listAllowedRoles(runOperation)).toEqual(['member']);
   });
 
-  test("a user cannot take over another user's device", async () => {
+  test("a user cannot overwrite another user's device", async () => {
     expect(await isAllowed('member', buildSet('devices/admin-device', device))).toBe(false);
   });
 
@@ -200,8 +204,11 @@ describe('devices', () => {
     expect(await isAllowed('member', buildDelete('devices/missing'))).toBe(true);
   });
 
-  test('nobody can create or change a message', async () => {
+  test('nobody can create a message', async () => {
     expect(await listAllowedRoles(buildSet(`${messagePath}Copy`, { userId: 'member' }))).toEqual([]);
+  });
+
+  test('nobody can update a message', async () => {
     expect(await listAllowedRoles(buildUpdate(messagePath, { title: 'Changed' }))).toEqual([]);
   });
 });

@@ -11,7 +11,7 @@ function createSmtpError(responseCode) {
 
 /**
  * Runs an SMTP server on a free loopback port. A test sets `replyCodeByAddress[address]` to refuse that sender
- * or recipient, or `isHanging` to withhold the greeting. Accepted messages are parsed into `emails`.
+ * or recipient, or `isUnresponsive` to withhold the greeting. Accepted messages are parsed into `emails`.
  */
 export function setUpSmtpServer() {
   const smtp = {
@@ -33,7 +33,7 @@ export function setUpSmtpServer() {
     disableReverseLookup: true,
     closeTimeout: 1,
     onConnect(session, callback) {
-      if (!smtp.isHanging) {
+      if (!smtp.isUnresponsive) {
         callback();
       }
     },
@@ -47,7 +47,7 @@ export function setUpSmtpServer() {
 
   beforeAll(() => once(smtpServer.listen(0, '127.0.0.1'), 'listening'));
   beforeEach(() => {
-    Object.assign(smtp, { emails: [], replyCodeByAddress: {}, isHanging: false });
+    Object.assign(smtp, { emails: [], replyCodeByAddress: {}, isUnresponsive: false });
   });
   afterAll(() => new Promise(resolve => smtpServer.close(resolve)));
 
