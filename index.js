@@ -4,6 +4,7 @@ import { FUNCTIONS_REGION } from '@courtfolk/functions/domain';
 
 import { App } from './App';
 import { createFirebaseClients } from './src/api/createFirebaseClients';
+import { consoleLogger } from './src/services/consoleLogger';
 import { authPersistence } from './src/services/phone/authPersistence';
 import { createFirebaseConfig } from './src/services/phone/createFirebaseConfig';
 import { createPhoneServices } from './src/services/phone/createPhoneServices';
@@ -14,6 +15,7 @@ const firebaseConfig = createFirebaseConfig({ FIREBASE_API_KEY, FIREBASE_PROJECT
 const services = createPhoneServices({
   firebaseClients: createFirebaseClients({ firebaseConfig, authPersistence }),
   inviteBaseUrl: `https://${FUNCTIONS_REGION}-${firebaseConfig.projectId}.cloudfunctions.net/invite`,
+  logger: consoleLogger,
 });
 
 registerRootElement(<App services={services} />);

@@ -31,8 +31,6 @@ export function isSessionEditable(session, currentTime) {
   return isSessionUpcoming(session, currentTime);
 }
 
-export const isSessionOpen = isSessionUpcoming;
-
 export function getLatestStartTime(currentTime) {
   return addYears(currentTime, 1).getTime();
 }

@@ -13,6 +13,7 @@ import {
 } from 'firebase/firestore';
 
 import { convertDocument } from './convertDocument';
+import { isRulesDenial } from './errors';
 import { PAST_SESSION_PAGE_SIZE } from './querySizes';
 
 /** One-time reads. Each rejects when the server cannot be reached. */
@@ -31,8 +32,16 @@ export function createFetches(firestore) {
       return terms;
     },
 
+    /** Returns null for a session that is deleted or in a group that the user has left. The rules deny both. */
     async fetchSession(sessionId) {
-      return convertDocument(await getDocFromServer(doc(firestore, 'sessions', sessionId)));
+      try {
+        return convertDocument(await getDocFromServer(doc(firestore, 'sessions', sessionId)));
+      } catch (error) {
+        if (isRulesDenial(error)) {
+          return null;
+        }
+        throw error;
+      }
     },
 
     /** Returns `{ sessions, nextCursor }`, newest first. `cursor` is null for the first page. */

@@ -1,8 +1,9 @@
 import { collection, doc, limit, onSnapshot, orderBy, query, Timestamp, where } from 'firebase/firestore';
 
-import { HOUR_MS, MAX_APPROVALS_PER_REQUEST } from '@courtfolk/functions/domain';
+import { HOUR_MS, MAX_APPROVALS_PER_REQUEST, parseUser } from '@courtfolk/functions/domain';
 
 import { convertDocument } from './convertDocument';
+import { isRulesDenial } from './errors';
 import { MAX_LISTED_UPCOMING_SESSIONS, NEXT_SESSION_COUNT } from './querySizes';
 
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
@@ -50,7 +51,8 @@ export function createSubscriptions(firestore) {
         onError,
       ),
 
-    subscribeToProfile: ({ userId }, observer) => subscribeToDocument(`users/${userId}`, observer),
+    subscribeToProfile: ({ userId }, { onData, onError }) =>
+      subscribeToDocument(`users/${userId}`, { onData: user => onData(user && parseUser(user)), onError }),
 
     subscribeToNotifications({ userId, limitCount }, observer) {
       const notifications = collection(firestore, 'users', userId, 'notifications');
@@ -109,7 +111,7 @@ export function createSubscriptions(firestore) {
 
     subscribeToSession({ sessionId }, { onData, onError }) {
       // The rules deny a session that does not exist, because they read its `groupId`.
-      const handleError = error => (error.code === 'permission-denied' ? onData(null) : onError(error));
+      const handleError = error => (isRulesDenial(error) ? onData(null) : onError(error));
       return subscribeToDocument(`sessions/${sessionId}`, { onData, onError: handleError });
     },
 

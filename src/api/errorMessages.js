@@ -15,6 +15,7 @@ import {
 } from '@courtfolk/functions/domain';
 
 import { formatLocalDateTime } from '../utils/dateFormats';
+import { getErrorCode, isConnectionError } from './errors';
 
 export const OFFLINE_MESSAGE = "You're offline. This needs a connection.";
 const UNREACHABLE_MESSAGE = "Couldn't reach Courtfolk. Check your connection.";
@@ -26,6 +27,7 @@ const formatNameMessage = ({ min, max }) => `Enter a name of ${min} to ${max} ch
 /** What users read for each `errorCode`: a string, or a function of the rejection's details. */
 const MESSAGES_BY_ERROR_CODE = {
   'invalid-request': "That didn't work. Update Courtfolk and try again.",
+  'server-error': 'Something went wrong on our side. Try again in a moment.',
   unauthenticated: UNREACHABLE_MESSAGE,
   'account-deleted': 'This account has been deleted.',
 
@@ -105,17 +107,8 @@ export function getErrorCodeMessage(errorCode, details = {}) {
   return localStartDateTime ? `${formatLocalDateTime(localStartDateTime, 'date')}: ${text}` : text;
 }
 
-/** Returns the server's reason for a rejection, or undefined for a network failure or timeout. */
-export function getErrorCode(error) {
-  return error.details?.errorCode;
-}
-
 export function getErrorMessage(error) {
-  const errorCode = getErrorCode(error);
-  return errorCode ? getErrorCodeMessage(errorCode, error.details) : UNREACHABLE_MESSAGE;
-}
-
-/** 'unauthenticated' is retryable because a failed token refresh causes it. */
-export function isRetryableError(error) {
-  return [undefined, 'unauthenticated', 'email-send-failed'].includes(getErrorCode(error));
+  return isConnectionError(error)
+    ? UNREACHABLE_MESSAGE
+    : getErrorCodeMessage(getErrorCode(error) ?? 'server-error', error.details);
 }

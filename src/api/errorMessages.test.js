@@ -1,9 +1,11 @@
 import { REQUEST_SCHEMAS } from '@courtfolk/functions/domain';
 
 import { STATUS_BY_ERROR_CODE } from '../../functions/src/callables/statusByErrorCode';
-import { getErrorCodeMessage, getErrorMessage, isRetryableError } from './errorMessages';
+import { getErrorCodeMessage, getErrorMessage } from './errorMessages';
+import { isRetryableError } from './errors';
 
 const FALLBACK_MESSAGE = "That didn't work. Update Courtfolk and try again.";
+const SERVER_ERROR_MESSAGE = 'Something went wrong on our side. Try again in a moment.';
 
 /** Returns the keys of the server's status table, and the codes that reject a field value. */
 function listServerErrorCodes() {
@@ -54,6 +56,7 @@ test.each([
 test.each([
   [undefined, true],
   [{ errorCode: 'unauthenticated' }, true],
+  [{ errorCode: 'server-error' }, true],
   [{ errorCode: 'session-ended' }, false],
 ])('an error with the details %j is retryable: %s', (details, expected) => {
   expect(isRetryableError({ details })).toBe(expected);
@@ -63,4 +66,15 @@ test("a rejection of one week in a series names that week's date", () => {
   const details = { errorCode: 'start-too-far', localStartDateTime: '2028-01-18T19:00' };
 
   expect(getErrorMessage({ details })).toBe('Tue, Jan 18: Sessions can start up to 1 year ahead.');
+});
+
+test.each([
+  [{ code: 'functions/internal' }, "Couldn't reach Courtfolk. Check your connection."],
+  [{ code: 'deadline-exceeded' }, "Couldn't reach Courtfolk. Check your connection."],
+  [{ code: 'auth/network-request-failed' }, "Couldn't reach Courtfolk. Check your connection."],
+  [{ code: 'functions/internal', details: { errorCode: 'server-error' } }, SERVER_ERROR_MESSAGE],
+  [{ code: 'permission-denied' }, SERVER_ERROR_MESSAGE],
+  [new TypeError('response is undefined'), SERVER_ERROR_MESSAGE],
+])('the error %j reads "%s"', (error, message) => {
+  expect(getErrorMessage(error)).toBe(message);
 });

@@ -18,7 +18,7 @@ export function EmptyState({ art, icon, tone, title, message, action }) {
   );
 }
 
-export function ErrorState({ title, message = 'Check your connection and try again.', onRetry }) {
+export function ErrorState({ title, message, onRetry }) {
   return (
     <EmptyState
       icon="alert-circle-outline"

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { useAnnouncement } from '../hooks/accessibilityHooks';
-import { useIsSettled } from '../hooks/timeHooks';
+import { useDebouncedValue } from '../hooks/timeHooks';
 import { SPACING } from '../theme/metrics';
 import { Note } from './Note';
 import { Row } from './Row';
@@ -12,7 +12,7 @@ const ERROR_DELAY_MS = 800;
 
 /** Returns the error of a `useController` result. Incomplete input is not an error while it is being typed. */
 export function useFieldErrorMessage({ field, fieldState: { error, isTouched } }) {
-  const isTypingPaused = useIsSettled(field.value, ERROR_DELAY_MS);
+  const isTypingPaused = useDebouncedValue(field.value, ERROR_DELAY_MS) === field.value;
   return isTypingPaused || isTouched || error?.type === 'server' ? error?.message : undefined;
 }
 

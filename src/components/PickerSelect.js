@@ -26,7 +26,7 @@ function WheelSelect({ valueText, leading, ...pickerProps }) {
   );
 }
 
-/** Android's closed Picker takes neither the app's font nor an icon, so it lies unseen over a SelectBox. */
+/** Android's closed Picker supports no custom font or icon, so it is a transparent overlay on a SelectBox. */
 function DialogSelect({ valueText, leading, ...pickerProps }) {
   return (
     <View>

@@ -22,7 +22,7 @@ export function Screen({ hasArtHeader = false, children }) {
   );
 }
 
-/** An untitled screen with a back button, for content that is loading or gone. */
+/** An untitled screen with a back button, for content that is loading or deleted. */
 export function PlaceholderScreen({ children }) {
   return (
     <Screen>
@@ -32,7 +32,7 @@ export function PlaceholderScreen({ children }) {
   );
 }
 
-/** A required step: no header and no way back. */
+/** A required onboarding step, without a header or a back button. */
 export function OnboardingScreen({ footer, children }) {
   const styles = useStyles();
   return (

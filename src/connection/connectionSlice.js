@@ -1,4 +1,4 @@
-import { createReducer, createSlice } from '@reduxjs/toolkit';
+import { createAction, createReducer, createSlice } from '@reduxjs/toolkit';
 
 import { accountChanged } from '../sharedActions';
 
@@ -31,6 +31,8 @@ const connectionSlice = createSlice({
 
 export const { networkChanged, serverReached, serverLost, authenticationChanged } = connectionSlice.actions;
 export const connectionReducer = connectionSlice.reducer;
+
+export const appForegrounded = createAction('connection/appForegrounded');
 
 export const lastSyncReducer = createReducer(null, builder => {
   builder.addCase(serverReached, (state, { payload: time }) => time);

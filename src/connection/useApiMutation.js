@@ -2,7 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useStore } from 'react-redux';
 
-import { getErrorCode, getErrorMessage, isRetryableError, OFFLINE_MESSAGE } from '../api/errorMessages';
+import { getErrorMessage, OFFLINE_MESSAGE } from '../api/errorMessages';
+import { getErrorCode, isRetryableError } from '../api/errors';
 import { removeRetryToasts, showErrorToast, showToast } from '../components/toasts';
 import { selectHasNetwork } from './connectionSlice';
 

@@ -1,17 +1,23 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'react-redux';
 
 import { useForegroundEffect } from '../hooks/timeHooks';
 import { useServices } from '../services/ServicesContext';
-import { networkChanged, selectHasNetwork } from './connectionSlice';
+import { appForegrounded, networkChanged, selectHasNetwork } from './connectionSlice';
 
 /** Reports network and foreground changes to the store, React Query and Firestore. */
 export function useNetworkMonitor() {
-  const { api } = useServices();
+  const { api, logger } = useServices();
   const store = useStore();
+
+  const restartConnection = useCallback(() => {
+    api
+      .restartConnection()
+      .catch(error => logger.logError('Restarting the Firestore connection failed', error));
+  }, [api, logger]);
 
   useEffect(() => {
     // The default reachability check polls a third-party URL.
@@ -24,14 +30,17 @@ export function useNetworkMonitor() {
       const hasSwitchedNetwork = previousType !== undefined && type !== previousType;
       previousType = type;
       if (hasNetwork && (hasSwitchedNetwork || !selectHasNetwork(store.getState()))) {
-        api.restartConnection();
+        restartConnection();
       }
       store.dispatch(networkChanged(hasNetwork));
       onlineManager.setOnline(hasNetwork);
     });
-  }, [api, store]);
+  }, [restartConnection, store]);
 
-  useForegroundEffect(() => api.restartConnection());
+  useForegroundEffect(() => {
+    restartConnection();
+    store.dispatch(appForegrounded());
+  });
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', appState =>

@@ -12,7 +12,7 @@ import { SubmitButton } from './SubmitButton';
 import { createFieldErrorHandlers } from './useValidatedForm';
 
 /**
- * Holds back navigation away from a form while `isDirty`, so that FormScreen can ask first.
+ * Blocks navigation away from a form while `isDirty`, so that FormScreen can ask first.
  * Call `allowExit` after a successful save.
  */
 function useDiscardGuard(isDirty) {

@@ -35,15 +35,15 @@ export function useCurrentTime(intervalMs = MINUTE_MS) {
   return currentTime;
 }
 
-/** Returns false from a change of `value` until it has stayed the same for `delayMs`. */
-export function useIsSettled(value, delayMs) {
-  const [settledValue, setSettledValue] = useState(value);
+/** Returns the latest `value` that stayed the same for `delayMs`. */
+export function useDebouncedValue(value, delayMs) {
+  const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
-    if (value === settledValue) {
+    if (value === debouncedValue) {
       return undefined;
     }
-    const timer = setTimeout(() => setSettledValue(value), delayMs);
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
     return () => clearTimeout(timer);
-  }, [value, settledValue, delayMs]);
-  return value === settledValue;
+  }, [value, debouncedValue, delayMs]);
+  return debouncedValue;
 }

@@ -1,29 +1,47 @@
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { useServerMonitor } from '../connection/useServerMonitor';
-import { selectMemberships } from '../features/groups/groupsSlice';
-import { useOwnMembershipsSubscription } from '../features/groups/hooks/useOwnMembershipsSubscription';
-import { useLatestNotificationsSubscription } from '../features/notifications/hooks/useNotificationList';
-import { useProfileSubscription } from '../features/profile/hooks/useProfileSubscription';
-import { RsvpQueueSender } from '../features/rsvps/components/RsvpQueueSender';
-import { useTermsQuery } from '../features/terms/hooks/useTermsQuery';
+import { AccountSubscriptionsContext, useFetch, useSubscription } from '../connection/useSubscription';
+import { useDeletedAccountSignOut } from '../features/auth/hooks/useSignOut';
+import { membershipsReceived, selectMemberships } from '../features/groups/groupsSlice';
+import { notificationsReceived, selectNotificationLimit } from '../features/notifications/notificationsSlice';
+import { profileReceived } from '../features/profile/profileSlice';
+import { termsReceived } from '../features/terms/termsSlice';
+import { useForegroundEffect } from '../hooks/timeHooks';
+import { useServices } from '../services/ServicesContext';
 import { MembershipSync } from './MembershipSync';
 
-/** Runs the listeners and the RSVP queue for as long as `userId` is signed in. Renders nothing visible. */
-export function AccountSync({ userId }) {
-  const memberships = useSelector(selectMemberships);
+/** Runs the reads that last as long as `userId` is signed in, and provides their status to `children`. */
+export function AccountSync({ userId, children }) {
+  const { api } = useServices();
+  const dispatch = useDispatch();
+  const signOutOfDeletedAccount = useDeletedAccountSignOut();
+  const ownMemberships = useSelector(selectMemberships);
+  const limitCount = useSelector(selectNotificationLimit);
   useServerMonitor(userId);
-  useProfileSubscription();
-  useTermsQuery();
-  useOwnMembershipsSubscription();
-  useLatestNotificationsSubscription(userId);
+
+  const profile = useSubscription(api.subscribeToProfile, { userId }, user =>
+    user ? dispatch(profileReceived(user)) : signOutOfDeletedAccount(),
+  );
+
+  const terms = useFetch(api.fetchCurrentTerms, {}, currentTerms => dispatch(termsReceived(currentTerms)));
+  useForegroundEffect(terms.retry);
+
+  // This query discovers the user's groups. MembershipSync then listens to each one.
+  const memberships = useSubscription(api.subscribeToOwnMemberships, { userId }, items =>
+    dispatch(membershipsReceived(items)),
+  );
+
+  const notifications = useSubscription(api.subscribeToNotifications, { userId, limitCount }, items =>
+    dispatch(notificationsReceived(items)),
+  );
 
   return (
-    <>
-      <RsvpQueueSender />
-      {memberships.map(membership => (
+    <AccountSubscriptionsContext value={{ profile, terms, memberships, notifications }}>
+      {children}
+      {ownMemberships.map(membership => (
         <MembershipSync key={membership.groupId} membership={membership} />
       ))}
-    </>
+    </AccountSubscriptionsContext>
   );
 }

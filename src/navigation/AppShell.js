@@ -30,7 +30,7 @@ function CrashScreen({ resetErrorBoundary }) {
 
 /** Everything that needs the restored store and outlives a screen. */
 export function AppShell() {
-  const { appearanceService, splashScreen } = useServices();
+  const { appearanceService, splashScreen, logger } = useServices();
   const dispatch = useDispatch();
   const appearance = useSelector(selectAppearance);
   useAuthListener();
@@ -48,7 +48,11 @@ export function AppShell() {
   return (
     <ThemeProvider appearance={appearance}>
       {/* A corrupt cached document would crash the screen again, so recovery discards the cache. */}
-      <ErrorBoundary FallbackComponent={CrashScreen} onReset={() => dispatch(cacheCleared())}>
+      <ErrorBoundary
+        FallbackComponent={CrashScreen}
+        onError={error => logger.logError('A screen crashed', error)}
+        onReset={() => dispatch(cacheCleared())}
+      >
         <OverlayProvider>
           <RootNavigator />
         </OverlayProvider>

@@ -2,25 +2,31 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useSelector, useStore } from 'react-redux';
 
+import { logUnexpectedError } from '../api/errors';
 import { selectAccountStage } from '../features/account/selectAccountStage';
 import { linkHandled, selectPendingUrl } from '../features/links/linksSlice';
 import { openLink } from '../features/links/openLink';
-import { useMarkOpened } from '../features/notifications/hooks/useNotificationActions';
+import { useMarkNotificationRead } from '../features/notifications/hooks/useNotificationActions';
 import { usePushMessages } from '../features/notifications/hooks/usePushMessages';
 import { selectNotifications } from '../features/notifications/notificationsSlice';
-import { useTermsQuery } from '../features/terms/hooks/useTermsQuery';
+import { termsReceived } from '../features/terms/termsSlice';
+import { useServices } from '../services/ServicesContext';
 
 function usePendingLink() {
+  const { api, logger } = useServices();
   const navigation = useNavigation();
   const store = useStore();
   const pendingUrl = useSelector(selectPendingUrl);
-  const termsQuery = useTermsQuery();
-  const markOpened = useMarkOpened();
+  const markNotificationRead = useMarkNotificationRead();
 
   const openPendingLink = useEffectEvent(async url => {
     openLink(navigation, url);
     // Newly published terms would replace the opened screen, so the link stays pending until they are checked.
-    await termsQuery.refetch({ cancelRefetch: false });
+    try {
+      store.dispatch(termsReceived(await api.fetchCurrentTerms()));
+    } catch (error) {
+      logUnexpectedError(logger, 'Fetching the terms failed', error);
+    }
     if (selectAccountStage(store.getState()) !== 'ready') {
       return;
     }
@@ -31,7 +37,7 @@ function usePendingLink() {
       ({ deepLinkUrl }) => deepLinkUrl === url,
     );
     if (notification) {
-      markOpened(notification);
+      markNotificationRead(notification);
     }
   });
 

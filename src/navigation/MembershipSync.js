@@ -30,7 +30,7 @@ export function MembershipSync({ membership }) {
     }
   });
 
-  useSubscription(api.subscribeToGroup, { groupId, isEnabled: isActive }, group => {
+  useSubscription(api.subscribeToGroup, isActive ? { groupId } : null, group => {
     if (group && !group.deletedAt) {
       dispatch(groupReceived(group));
     } else {
@@ -38,11 +38,11 @@ export function MembershipSync({ membership }) {
     }
   });
 
-  useSubscription(api.subscribeToNextSessions, { groupId, isEnabled: isActive }, sessions =>
+  useSubscription(api.subscribeToNextSessions, isActive ? { groupId } : null, sessions =>
     dispatch(receiveNextSessions(groupId, sessions)),
   );
 
-  useSubscription(api.subscribeToJoinRequests, { groupId, isEnabled: isAdmin }, items =>
+  useSubscription(api.subscribeToJoinRequests, isAdmin ? { groupId } : null, items =>
     dispatch(joinRequestsReceived({ groupId, items })),
   );
 

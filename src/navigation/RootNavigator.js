@@ -51,15 +51,13 @@ function useNavigationTheme() {
 }
 
 /** Only the screens of the user's account stage exist, so no link or back gesture can skip a step. */
-export function RootNavigator() {
-  const userId = useSelector(selectUserId);
+function StageNavigator() {
   const stage = useSelector(selectAccountStage);
-  const navigationTheme = useNavigationTheme();
   const isMotionReduced = useReducedMotion();
   const screenOptions = { headerShown: false, animation: isMotionReduced ? 'none' : 'default' };
 
   return (
-    <NavigationContainer key={userId} theme={navigationTheme}>
+    <>
       <RootStack.Navigator screenOptions={screenOptions}>
         {stage === 'signIn' && (
           <>
@@ -99,7 +97,22 @@ export function RootNavigator() {
         )}
       </RootStack.Navigator>
       {stage === 'ready' && <LinkRouter />}
-      {userId && <AccountSync userId={userId} />}
+    </>
+  );
+}
+
+export function RootNavigator() {
+  const userId = useSelector(selectUserId);
+  const navigationTheme = useNavigationTheme();
+  return (
+    <NavigationContainer key={userId} theme={navigationTheme}>
+      {userId ? (
+        <AccountSync userId={userId}>
+          <StageNavigator />
+        </AccountSync>
+      ) : (
+        <StageNavigator />
+      )}
     </NavigationContainer>
   );
 }

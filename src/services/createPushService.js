@@ -8,7 +8,7 @@ function getStorageKey(userId) {
  * The PushService without a vendor. It receives what the server's PushSender writes to
  * `devices/{deviceId}/messages`, and therefore works only while the app is in the foreground.
  */
-export function createPushService({ firebaseClients: { auth, firestore }, storage, platform }) {
+export function createPushService({ firebaseClients: { auth, firestore }, storage, platform, logger }) {
   const handlers = new Set();
   let stopListening = null;
 
@@ -19,13 +19,18 @@ export function createPushService({ firebaseClients: { auth, firestore }, storag
       if (expiresAt.toMillis() > Date.now()) {
         handlers.forEach(handler => handler({ notificationId, type, groupId, title, body, deepLinkUrl }));
       }
-      deleteDoc(message.ref).catch(error => console.warn(`Deleting ${message.ref.path} failed`, error));
+      deleteDoc(message.ref).catch(error => logger.logError(`Deleting ${message.ref.path} failed`, error));
     }
   }
 
   function endListener() {
     stopListening?.();
     stopListening = null;
+  }
+
+  function handleListenerError(error) {
+    logger.logError('The push listener failed', error);
+    endListener();
   }
 
   return {
@@ -40,7 +45,7 @@ export function createPushService({ firebaseClients: { auth, firestore }, storag
       await storage.setItem(getStorageKey(userId), deviceId);
 
       const messages = query(collection(devices, deviceId, 'messages'), where('userId', '==', userId));
-      stopListening ??= onSnapshot(messages, deliverMessages, endListener);
+      stopListening ??= onSnapshot(messages, deliverMessages, handleListenerError);
       try {
         await setDoc(doc(devices, deviceId), { userId, pushInterestIds: [deviceId], platform });
       } catch (error) {

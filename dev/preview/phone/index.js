@@ -7,6 +7,7 @@ import { createRoot } from 'react-dom/client';
 
 import { App } from '../../../App';
 import { createApi } from '../../../src/api/createApi';
+import { consoleLogger } from '../../../src/services/consoleLogger';
 import { createPushService } from '../../../src/services/createPushService';
 import { createEmulatorServices } from '../../connectEmulators';
 import { LOOPBACK_HOST } from '../../devConfig.mjs';
@@ -35,8 +36,9 @@ async function launchApp() {
     ...phone.services,
     api: createApi(firebaseClients),
     storage,
+    logger: consoleLogger,
     inviteBaseUrl,
-    pushService: createPushService({ firebaseClients, storage, platform: 'preview' }),
+    pushService: createPushService({ firebaseClients, storage, platform: 'preview', logger: consoleLogger }),
   };
   window.phoneControls = phone.controls;
   createRoot(document.getElementById('root')).render(

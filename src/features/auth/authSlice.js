@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 
 import { accountChanged } from '../../sharedActions';
 
-// The user id is stored because an offline cold start can hold Firebase Auth's first event for 60 s.
+// The user id is stored because an offline cold start can delay Firebase Auth's first event for 60 s.
 const authSlice = createSlice({
   name: 'auth',
   initialState: { userId: null },

@@ -1,8 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+import { NOTIFICATION_PAGE_SIZE } from '../../api/querySizes';
 import { membershipEnded } from '../../sharedActions';
 
-/** The notifications about a group that outlast the membership, because they say how it ended. */
+/** The notifications about a group that outlive the membership, because they say how it ended. */
 const MEMBERSHIP_END_TYPES = ['joinDeclined', 'memberRemoved', 'groupDeleted'];
 
 const notificationsSlice = createSlice({
@@ -23,7 +24,21 @@ const notificationsSlice = createSlice({
 export const { notificationsReceived } = notificationsSlice.actions;
 export const notificationsReducer = notificationsSlice.reducer;
 
-/** Returns the latest page, newest first, or null until loaded. */
+/** How many notifications the listener reads. It exceeds one page only while the list is open. */
+const notificationLimitSlice = createSlice({
+  name: 'notificationLimit',
+  initialState: NOTIFICATION_PAGE_SIZE,
+  reducers: {
+    notificationLimitChanged: (state, { payload: limitCount }) => limitCount,
+  },
+});
+
+export const { notificationLimitChanged } = notificationLimitSlice.actions;
+export const notificationLimitReducer = notificationLimitSlice.reducer;
+
+export const selectNotificationLimit = state => state.notificationLimit;
+
+/** Returns the listener's result, newest first, or null until loaded. */
 export const selectNotifications = state => state.cache.notifications;
 
 export function selectUnreadCount(state, currentTime) {

@@ -7,7 +7,7 @@ import { nextSessionsReceived, sessionsReceived, upcomingSessionsReceived } from
 // `revision` is null until the server has replied with the session revision that includes the RSVP.
 const initialState = { deviceId: null, sequenceNumber: 0, entries: [] };
 
-/** A confirmed entry stays until the cached session includes it, so the selected button never flickers back. */
+/** A confirmed entry stays until the cached session includes it, so the selected button never reverts. */
 function removeSyncedEntries(state, { payload: { sessions } }) {
   const isSynced = ({ sessionId, revision }) =>
     revision !== null && sessions.some(session => session.id === sessionId && session.revision >= revision);
@@ -23,7 +23,7 @@ const rsvpQueueSlice = createSlice({
     rsvpQueued: {
       prepare: rsvp => ({ payload: rsvp, meta: { newDeviceId: `device-${nanoid()}` } }),
       reducer(state, { payload: { sessionId, groupId, status }, meta }) {
-        // The id starts together with the sequence, so a restarted sequence is never taken for a replay.
+        // The id starts together with the sequence, so a restarted sequence is never treated as a replay.
         state.deviceId ??= meta.newDeviceId;
         state.sequenceNumber += 1;
         state.entries = [

@@ -2,7 +2,7 @@ import { countFreeSpots, formatCount, SPORTS } from '@courtfolk/functions/domain
 
 import { formatLocalDateTime } from '../../utils/dateFormats';
 import { FORMER_MEMBER_NAME } from '../members/membersSlice';
-import { formatAbsoluteStart, formatForeignTimeZone, joinDetails } from '../sessions/sessionFormats';
+import { formatAbsoluteStart, formatNonLocalTimeZone, joinDetails } from '../sessions/sessionFormats';
 
 function formatAvailability(session) {
   const freeSpotCount = countFreeSpots(session);
@@ -14,7 +14,7 @@ function formatAvailability(session) {
     : `${formatCount(freeSpotCount, 'spot')} left.`;
 }
 
-/** Returns an open session's line-up as plain text for a chat. Dates are absolute, because it is read later. */
+/** Returns an upcoming session's line-up as plain text for a chat. Dates are absolute, because it is read later. */
 export function formatLineUp({ session, group, memberNames }) {
   const getName = userId => memberNames[userId] ?? FORMER_MEMBER_NAME;
   const formatNameLine = (label, userIds) =>
@@ -24,7 +24,7 @@ export function formatLineUp({ session, group, memberNames }) {
   const paragraphs = [
     [
       joinDetails(group.name, SPORTS[group.sport].label),
-      joinDetails(timeRange, formatForeignTimeZone(session)),
+      joinDetails(timeRange, formatNonLocalTimeZone(session)),
       joinDetails(session.venue.name, session.venue.address),
     ],
     [

@@ -1,33 +1,39 @@
-import { isSessionOpen } from '@courtfolk/functions/domain';
+import { isSessionUpcoming } from '@courtfolk/functions/domain';
 
+import { logUnexpectedError } from '../../api/errors';
 import { NEXT_SESSION_COUNT } from '../../api/querySizes';
-import { nextSessionsReceived, selectGroupSessions, selectSession, sessionsReceived } from './sessionsSlice';
+import { nextSessionsReceived, selectSession, selectSessionsById, sessionsReceived } from './sessionsSlice';
 
 /**
  * A thunk that stores a group's next sessions. A cached session that belongs among them but is missing was
  * cancelled or moved, and the listener does not say which, so it is fetched again.
  */
 export function receiveNextSessions(groupId, sessions) {
-  return async (dispatch, getState, { api }) => {
+  return async (dispatch, getState, { api, logger }) => {
     dispatch(nextSessionsReceived({ groupId, sessions }));
 
     const receivedIds = sessions.map(session => session.id);
     const coveredUntil = sessions[NEXT_SESSION_COUNT - 1]?.startAt ?? Infinity;
-    const staleSessions = selectGroupSessions(getState(), groupId).filter(
+    const staleSessions = Object.values(selectSessionsById(getState())).filter(
       session =>
-        isSessionOpen(session, Date.now()) &&
+        session.groupId === groupId &&
+        isSessionUpcoming(session, Date.now()) &&
         session.startAt < coveredUntil &&
         !receivedIds.includes(session.id),
     );
 
-    // A failed fetch is repeated with the next snapshot, which a reconnection causes.
-    const results = await Promise.allSettled(staleSessions.map(session => api.fetchSession(session.id)));
-    // The group can have been purged from the cache in the meantime.
-    const refreshedSessions = results
-      .map(result => result.value)
-      .filter(session => session && selectSession(getState(), session.id));
-    if (refreshedSessions.length > 0) {
-      dispatch(sessionsReceived({ sessions: refreshedSessions }));
+    async function refreshSession({ id }) {
+      try {
+        const session = await api.fetchSession(id);
+        // The group can have been purged from the cache during the fetch.
+        if (session && selectSession(getState(), id)) {
+          dispatch(sessionsReceived({ sessions: [session] }));
+        }
+      } catch (error) {
+        // The next snapshot, which a reconnection causes, repeats the fetch.
+        logUnexpectedError(logger, `Fetching the session ${id} failed`, error);
+      }
     }
+    await Promise.all(staleSessions.map(refreshSession));
   };
 }

@@ -7,7 +7,7 @@ const DAY_NAME_BY_OFFSET = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 const SINGLES_PLAYER_COUNT = 2;
 const DOUBLES_PLAYER_COUNT = 4;
 
-function isPhoneOnCourtTime(session) {
+function hasPhoneUtcOffset(session) {
   return convertToPhoneDateTime(session.startAt) === session.localStartDateTime;
 }
 
@@ -16,9 +16,9 @@ export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
-/** Returns "New York time", or null if the phone's clock agrees with the court's. */
-export function formatForeignTimeZone(session) {
-  return isPhoneOnCourtTime(session) ? null : formatTimeZoneName(session.timeZone);
+/** Returns "New York time", or null if the phone has the session's UTC offset. */
+export function formatNonLocalTimeZone(session) {
+  return hasPhoneUtcOffset(session) ? null : formatTimeZoneName(session.timeZone);
 }
 
 /** Returns "Tue, Jan 19, 7:00 PM", or "Tue, 7:00 PM" when `dateFormat` is 'weekday'. */
@@ -26,10 +26,10 @@ export function formatAbsoluteStart({ localStartDateTime }, dateFormat = 'date')
   return `${formatLocalDateTime(localStartDateTime, dateFormat)}, ${formatLocalDateTime(localStartDateTime, 'time')}`;
 }
 
-/** Returns "Today", "Tomorrow" or "Yesterday" where the phone and the court share a clock, or undefined. */
+/** Returns "Today", "Tomorrow" or "Yesterday" if the phone has the session's UTC offset, or undefined. */
 export function getDayName(session, currentTime) {
   const dayOffset = countLocalDaysBetween(convertToPhoneDateTime(currentTime), session.localStartDateTime);
-  return isPhoneOnCourtTime(session) ? DAY_NAME_BY_OFFSET[dayOffset] : undefined;
+  return hasPhoneUtcOffset(session) ? DAY_NAME_BY_OFFSET[dayOffset] : undefined;
 }
 
 /** Like formatAbsoluteStart, but returns "Today, 6:30 PM" for a day that has a name. */

@@ -1,6 +1,11 @@
 import { buildSession, LAUNCH_TIME, LONDON_START } from '../../../test/support/app/documents';
 import { normalizeSpaces } from '../../../test/support/app/queries';
-import { formatCourtUse, formatForeignTimeZone, formatHeadcount, formatSessionStart } from './sessionFormats';
+import {
+  formatCourtUse,
+  formatNonLocalTimeZone,
+  formatHeadcount,
+  formatSessionStart,
+} from './sessionFormats';
 
 test.each([
   [null, '6 in · 2 maybe · 1 out'],
@@ -25,11 +30,11 @@ test.each([
   ['2027-01-19T19:00', null],
   ['2027-03-16T19:00', 'Lima time'],
 ])(
-  "formatForeignTimeZone names Lima only while its clock differs from the phone's (%s)",
+  "formatNonLocalTimeZone names Lima only while its clock differs from the phone's (%s)",
   (localStartDateTime, expected) => {
     const startAt = Date.parse(`${localStartDateTime}-05:00`);
 
-    expect(formatForeignTimeZone({ timeZone: 'America/Lima', localStartDateTime, startAt })).toBe(expected);
+    expect(formatNonLocalTimeZone({ timeZone: 'America/Lima', localStartDateTime, startAt })).toBe(expected);
   },
 );
 

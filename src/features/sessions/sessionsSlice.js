@@ -1,6 +1,6 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 
-import { isSessionOpen } from '@courtfolk/functions/domain';
+import { isSessionUpcoming } from '@courtfolk/functions/domain';
 
 import { membershipEnded } from '../../sharedActions';
 import { selectUserId } from '../auth/authSlice';
@@ -77,8 +77,8 @@ export const sessionsReducer = sessionsSlice.reducer;
 
 export const selectSession = (state, sessionId) => state.cache.sessions.sessionsById[sessionId];
 
-/** Returns undefined until loaded. */
-export const selectNextSessionIds = (state, groupId) => state.cache.sessions.nextIdsByGroupId[groupId];
+export const selectAreNextSessionsLoaded = (state, groupId) =>
+  groupId in state.cache.sessions.nextIdsByGroupId;
 
 export const selectAreUpcomingSessionsLoaded = (state, groupId) =>
   groupId in state.cache.sessions.upcomingIdsByGroupId;
@@ -87,20 +87,40 @@ export const selectAreUpcomingSessionsLoaded = (state, groupId) =>
 export const selectOnMyWay = (state, sessionId, userId) =>
   state.cache.sessions.onMyWayBySessionId[sessionId]?.[userId];
 
-const selectSessionsByStart = createSelector(
-  state => state.cache.sessions.sessionsById,
-  sessionsById => Object.values(sessionsById).sort((first, second) => first.startAt - second.startAt),
-);
+export const selectSessionsById = state => state.cache.sessions.sessionsById;
+export const selectRecentSessionIds = state => state.cache.sessions.recentSessionIds;
 
-/** Every cached session of the group, earliest first. */
+/** Returns the sessions of `sessionIds`, once each and earliest first. The stored cache can lack some. */
+export function listSessions(sessionsById, sessionIds) {
+  return [...new Set(sessionIds)]
+    .filter(id => id in sessionsById)
+    .map(id => sessionsById[id])
+    .sort((first, second) => first.startAt - second.startAt);
+}
+
+const selectNextIds = (state, groupId) => state.cache.sessions.nextIdsByGroupId[groupId];
+const selectUpcomingIds = (state, groupId) => state.cache.sessions.upcomingIdsByGroupId[groupId];
+
+/** The result of the group's subscribeToNextSessions. */
+export const selectNextSessions = createSelector([selectSessionsById, selectNextIds], listSessions);
+
+/**
+ * The result of the group's subscribeToUpcomingSessions, which keeps a session that ends while it runs.
+ * That listener runs only while the group is open, so offline the next sessions can be newer and are added.
+ */
 export const selectGroupSessions = createSelector(
-  [selectSessionsByStart, (state, groupId) => groupId],
-  (sessions, groupId) => sessions.filter(session => session.groupId === groupId),
+  [selectSessionsById, selectUpcomingIds, selectNextIds],
+  (sessionsById, upcomingIds = [], nextIds = []) => listSessions(sessionsById, [...upcomingIds, ...nextIds]),
 );
 
-/** The earliest open session of any group. One in progress comes first only if the user is in. */
+const selectAllNextSessions = createSelector(
+  [selectSessionsById, state => state.cache.sessions.nextIdsByGroupId],
+  (sessionsById, nextIdsByGroupId) => listSessions(sessionsById, Object.values(nextIdsByGroupId).flat()),
+);
+
+/** The earliest upcoming session of any group. One in progress comes first only if the user is confirmed. */
 export function selectUpNextSession(state, currentTime) {
-  const openSessions = selectSessionsByStart(state).filter(session => isSessionOpen(session, currentTime));
-  const isUserIn = session => session.confirmedUserIds.includes(selectUserId(state));
-  return openSessions.find(session => session.startAt > currentTime || isUserIn(session)) ?? openSessions[0];
+  const sessions = selectAllNextSessions(state).filter(session => isSessionUpcoming(session, currentTime));
+  const isUserConfirmed = session => session.confirmedUserIds.includes(selectUserId(state));
+  return sessions.find(session => session.startAt > currentTime || isUserConfirmed(session)) ?? sessions[0];
 }

@@ -21,12 +21,13 @@ const hapticService = {
 };
 
 /** Returns the `services` prop of App on a phone. An entry point calls it once, at module scope. */
-export function createPhoneServices({ firebaseClients, inviteBaseUrl }) {
+export function createPhoneServices({ firebaseClients, inviteBaseUrl, logger }) {
   return {
     api: createApi(firebaseClients),
     storage,
+    logger,
     inviteBaseUrl,
-    pushService: createPushService({ firebaseClients, storage, platform: Platform.OS }),
+    pushService: createPushService({ firebaseClients, storage, platform: Platform.OS, logger }),
     notificationService,
     linkService: createLinkService(),
     shareService,

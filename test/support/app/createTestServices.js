@@ -16,12 +16,13 @@ export function createTestServices({ api, storedItems, permissionStatus = 'grant
   return {
     api: Object.fromEntries(Object.entries(api).map(([name, operation]) => [name, jest.fn(operation)])),
     storage: createFakeStorage(storedItems),
+    logger: { logError: jest.fn() },
     inviteBaseUrl: 'https://example.com/invite',
     pushService: createFakePushService(),
     notificationService: {
       getPermissionStatus: createAsyncMock(permissionStatus),
       requestPermission: createAsyncMock('granted'),
-      openSettings: jest.fn(),
+      openSettings: createAsyncMock(),
       displayNotification: createAsyncMock(),
       clearNotifications: createAsyncMock(),
     },

@@ -50,7 +50,7 @@ export function createFakeServer(initialDocuments, initialUserId) {
   function createRequest(handleRequest) {
     return async request => {
       if (!isReachable) {
-        throw new Error('The fake server is unreachable');
+        throw Object.assign(new Error('The fake server is unreachable'), { code: 'unavailable' });
       }
       return handleRequest(request);
     };

@@ -8,8 +8,8 @@ import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { useSignOut } from '../../auth/hooks/useSignOut';
 import { selectUnsentRsvps } from '../../rsvps/rsvpQueueSlice';
 
-/** Returns `requestSignOut`, which asks first if RSVPs are still queued, and the `dialog` to render. */
-export function useSignOutPrompt() {
+/** Renders `children({ requestSignOut, isPending })`. `requestSignOut` asks first if RSVPs are still queued. */
+export function SignOutPrompt({ children }) {
   const { signOut, isPending } = useSignOut();
   const unsentCount = useSelector(state => selectUnsentRsvps(state).length);
   const [isPrompting, setIsPrompting] = useState(false);
@@ -31,15 +31,21 @@ export function useSignOutPrompt() {
     />
   );
 
-  return { requestSignOut: unsentCount > 0 ? () => setIsPrompting(true) : signOut, isPending, dialog };
+  const requestSignOut = unsentCount > 0 ? () => setIsPrompting(true) : signOut;
+  return (
+    <>
+      {children({ requestSignOut, isPending })}
+      {dialog}
+    </>
+  );
 }
 
 export function SignOutButton() {
-  const { requestSignOut, isPending, dialog } = useSignOutPrompt();
   return (
-    <>
-      <TextButton label="Sign out" isLoading={isPending} onPress={requestSignOut} />
-      {dialog}
-    </>
+    <SignOutPrompt>
+      {({ requestSignOut, isPending }) => (
+        <TextButton label="Sign out" isLoading={isPending} onPress={requestSignOut} />
+      )}
+    </SignOutPrompt>
   );
 }

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { logUnexpectedError } from '../../../api/errors';
 import { showErrorToast, showToast } from '../../../components/toasts';
 import { useServices } from '../../../services/ServicesContext';
 import { applyTimeout } from '../../../utils/timing';
@@ -8,13 +9,17 @@ const UNREGISTER_TIMEOUT_MS = 2000;
 
 /** Returns `{ signOut, isPending }`. useAuthListener then clears the cache and the RSVP queue. */
 export function useSignOut({ onSuccess } = {}) {
-  const { api, pushService, notificationService } = useServices();
+  const { api, pushService, notificationService, logger } = useServices();
   const mutation = useMutation({
     async mutationFn() {
-      // Unregistering fails offline and after an account deletion. Neither can keep the user signed in.
-      await Promise.allSettled([
-        applyTimeout(pushService.unregister(), UNREGISTER_TIMEOUT_MS),
-        notificationService.clearNotifications(),
+      // Neither failure can keep the user signed in.
+      await Promise.all([
+        applyTimeout(pushService.unregister(), UNREGISTER_TIMEOUT_MS).catch(error =>
+          logUnexpectedError(logger, 'Unregistering the device failed', error),
+        ),
+        notificationService
+          .clearNotifications()
+          .catch(error => logger.logError('Clearing system notifications failed', error)),
       ]);
       await api.signOut();
     },

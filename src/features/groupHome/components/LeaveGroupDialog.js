@@ -7,7 +7,7 @@ import { useServices } from '../../../services/ServicesContext';
 import { useGroup } from '../../groups/GroupContext';
 import { selectIsLastAdmin } from '../../members/membersSlice';
 
-/** Confirms leaving. For the last admin it explains why not, and offers the way out. */
+/** Confirms leaving. For the last admin it offers to promote a member or delete the group instead. */
 export function LeaveGroupDialog({ onDelete, onClose }) {
   const { api } = useServices();
   const navigation = useNavigation();

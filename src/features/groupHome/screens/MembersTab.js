@@ -24,15 +24,8 @@ import { getDisplayName } from '../../members/membersSlice';
 
 const MIN_MEMBER_COUNT_FOR_SEARCH = 6;
 
-/** Returns the join request and invite code sections of the Members tab, which only admins see. */
-function useAdminSections(invites) {
-  const { group, isAdmin } = useGroup();
-  const currentTime = useCurrentTime();
-  const requests = useSelector(state => selectJoinRequests(state, group.id));
-  if (!isAdmin) {
-    return [];
-  }
-
+/** Returns the join request and invite code sections of a SectionList. */
+function buildAdminSections({ requests, invites, currentTime }) {
   const requestsAction = requests.length > 1 && <ApproveAllButton requests={requests} />;
   return [
     requests.length > 0 && {
@@ -66,7 +59,9 @@ function sortRoster(members, currentUserId) {
 export function MembersTab({ members, subscription, invites }) {
   const { group, membership, isAdmin } = useGroup();
   const [menuMember, setMenuMember] = useState(null);
-  const adminSections = useAdminSections(invites);
+  const currentTime = useCurrentTime();
+  const requests = useSelector(state => selectJoinRequests(state, group.id));
+  const adminSections = isAdmin ? buildAdminSections({ requests, invites, currentTime }) : [];
   const roster = useMemo(() => sortRoster(members ?? [], membership.userId), [members, membership.userId]);
   const { query, setQuery, results } = useSearch(roster, getDisplayName);
 

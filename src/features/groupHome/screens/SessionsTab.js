@@ -22,25 +22,24 @@ import { usePastSessions } from '../../sessions/hooks/usePastSessions';
 import { selectAreUpcomingSessionsLoaded, selectGroupSessions } from '../../sessions/sessionsSlice';
 import { FirstSteps } from '../components/FirstSteps';
 
-/** Loads the next page of the past sessions `query`, or says why it cannot. */
-function PastSessionsFooter({ query }) {
+/** Loads the next page of `past` (a usePastSessions result), or says why it cannot. */
+function PastSessionsFooter({ past }) {
   const isOffline = useSelector(selectIsOffline);
-  if (query.isSuccess && !query.hasNextPage) {
+  if (past.isComplete) {
     return null;
   }
   if (isOffline) {
     return <Note justify="center" icon="cloud-off-outline" message="Earlier sessions need a connection." />;
   }
-  if (query.isError && !query.isFetching) {
-    const retryFetch = () => (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch());
-    return <RetryBanner message="Couldn't load past sessions." onRetry={retryFetch} />;
+  if (past.error) {
+    return <RetryBanner message="Couldn't load past sessions." onRetry={past.retry} />;
   }
   return (
     <Button
       label="Show earlier sessions"
       variant="secondary"
-      isLoading={query.isFetching}
-      onPress={() => query.fetchNextPage()}
+      isLoading={past.isFetching}
+      onPress={past.loadNextPage}
     />
   );
 }
@@ -71,12 +70,14 @@ function NoUpcomingSessions({ hasHistory, invites }) {
 export function SessionsTab({ subscription, invites }) {
   const { group } = useGroup();
   const currentTime = useCurrentTime();
-  const cachedSessions = useSelector(state => selectGroupSessions(state, group.id));
+  const sessions = useSelector(state => selectGroupSessions(state, group.id));
   const isUpcomingLoaded = useSelector(state => selectAreUpcomingSessionsLoaded(state, group.id));
-  const upcomingSessions = listUpcomingSessions(cachedSessions, currentTime);
-  const { sessions: pastSessions, query: pastQuery } = usePastSessions(group.id, currentTime);
-  // With no session cached, the first past page decides which empty state applies.
-  const isLoading = !isUpcomingLoaded || (cachedSessions.length === 0 && pastQuery.isPending);
+  const upcomingSessions = listUpcomingSessions(sessions, currentTime);
+  const isOffline = useSelector(selectIsOffline);
+  const past = usePastSessions(group.id, currentTime);
+  const isPastPending = !past.isLoaded && !past.error && !isOffline;
+  // With no session to list, the first past page decides which empty state applies.
+  const isLoading = !isUpcomingLoaded || (sessions.length + past.sessions.length === 0 && isPastPending);
   const isEmpty = !isLoading && upcomingSessions.length === 0;
 
   const cardProps = {
@@ -84,7 +85,7 @@ export function SessionsTab({ subscription, invites }) {
     renderItem: session => <SessionCard session={session} currentTime={currentTime} />,
   };
   const upcomingHeader = isEmpty ? (
-    <NoUpcomingSessions hasHistory={pastSessions.length > 0 || !pastQuery.isSuccess} invites={invites} />
+    <NoUpcomingSessions hasHistory={past.sessions.length > 0 || !past.isLoaded} invites={invites} />
   ) : (
     <SectionHeader title="Upcoming" />
   );
@@ -103,13 +104,13 @@ export function SessionsTab({ subscription, invites }) {
           key: 'loading',
           header: <LoadingState subject="sessions" subscription={subscription} />,
         },
-        pastSessions.length > 0 && {
+        past.sessions.length > 0 && {
           key: 'past',
           header: <SectionHeader title="Past" />,
-          items: pastSessions,
+          items: past.sessions,
           ...cardProps,
         },
-        !isLoading && { key: 'footer', header: <PastSessionsFooter query={pastQuery} /> },
+        !isLoading && { key: 'footer', header: <PastSessionsFooter past={past} /> },
       ]}
       bottomPadding={FLOATING_BUTTON_CLEARANCE}
     />

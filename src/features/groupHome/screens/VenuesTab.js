@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { canEditVenue, isSessionOpen, SPORTS } from '@courtfolk/functions/domain';
+import { canEditVenue, isSessionUpcoming, SPORTS } from '@courtfolk/functions/domain';
 
 import { CourtTile } from '../../../components/art/CourtArt';
 import { TextButton } from '../../../components/Button';
@@ -29,7 +29,7 @@ export function VenuesTab({ venues, subscription }) {
   };
 
   function countUpcomingSessions(venue) {
-    return sessions.filter(session => session.venueId === venue.id && isSessionOpen(session, currentTime))
+    return sessions.filter(session => session.venueId === venue.id && isSessionUpcoming(session, currentTime))
       .length;
   }
 

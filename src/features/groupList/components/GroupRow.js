@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { formatCount, getRsvp, isSessionOpen } from '@courtfolk/functions/domain';
+import { formatCount, getRsvp, isAcceptingRsvps, isSessionUpcoming } from '@courtfolk/functions/domain';
 
-import { NEXT_SESSION_COUNT } from '../../../api/querySizes';
 import { IconTile, SportTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
@@ -15,8 +14,8 @@ import { formatGroupSummary } from '../../groups/formatGroupSummary';
 import { selectGroup } from '../../groups/groupsSlice';
 import { selectJoinRequests } from '../../members/joinRequestsSlice';
 import { selectQueuedRsvp } from '../../rsvps/rsvpQueueSlice';
-import { formatForeignTimeZone, formatSessionStart, joinDetails } from '../../sessions/sessionFormats';
-import { selectGroupSessions, selectNextSessionIds } from '../../sessions/sessionsSlice';
+import { formatNonLocalTimeZone, formatSessionStart, joinDetails } from '../../sessions/sessionFormats';
+import { selectAreNextSessionsLoaded, selectNextSessions } from '../../sessions/sessionsSlice';
 
 function formatNextSession(session, currentTime) {
   if (!session) {
@@ -27,21 +26,23 @@ function formatNextSession(session, currentTime) {
   }
   return joinDetails(
     `Next: ${formatSessionStart(session, currentTime, 'date')}`,
-    formatForeignTimeZone(session),
+    formatNonLocalTimeZone(session),
   );
 }
 
 function ActiveGroupRow({ group, membership, currentTime, onPress }) {
   const requestCount = useSelector(state => selectJoinRequests(state, group.id).length);
-  const areSessionsLoaded = useSelector(state => selectNextSessionIds(state, group.id) !== undefined);
-  const nextSessions = useSelector(state => selectGroupSessions(state, group.id))
-    .filter(session => isSessionOpen(session, currentTime))
-    .slice(0, NEXT_SESSION_COUNT);
-  const unansweredCount = useSelector(
+  const areSessionsLoaded = useSelector(state => selectAreNextSessionsLoaded(state, group.id));
+  const nextSessions = useSelector(state => selectNextSessions(state, group.id)).filter(session =>
+    isSessionUpcoming(session, currentTime),
+  );
+  const missingRsvpCount = useSelector(
     state =>
       nextSessions.filter(
         session =>
-          getRsvp(session, membership.userId).status === null && !selectQueuedRsvp(state, session.id),
+          isAcceptingRsvps(session, currentTime) &&
+          getRsvp(session, membership.userId).status === null &&
+          !selectQueuedRsvp(state, session.id),
       ).length,
   );
   const isAdmin = membership.role === 'admin';
@@ -60,9 +61,9 @@ function ActiveGroupRow({ group, membership, currentTime, onPress }) {
           {formatNextSession(nextSessions[0], currentTime)}
         </Text>
       )}
-      {unansweredCount + requestCount > 0 && (
+      {missingRsvpCount + requestCount > 0 && (
         <Row gap="xxs" isWrapping style={styles.pills}>
-          {unansweredCount > 0 && <Pill tone="warning" label={`${unansweredCount} to answer`} />}
+          {missingRsvpCount > 0 && <Pill tone="warning" label={`${missingRsvpCount} to answer`} />}
           {requestCount > 0 && <Pill tone="info" label={formatCount(requestCount, 'request')} />}
         </Row>
       )}

@@ -10,10 +10,15 @@ import { Touchable } from '../../../components/Touchable';
 import { SPACING } from '../../../theme/metrics';
 import { selectGroup } from '../../groups/groupsSlice';
 import { RsvpControls } from '../../rsvps/components/RsvpControls';
-import { formatForeignTimeZone, formatHeadcount, formatSessionStart, joinDetails } from '../../sessions/sessionFormats';
+import {
+  formatHeadcount,
+  formatNonLocalTimeZone,
+  formatSessionStart,
+  joinDetails,
+} from '../../sessions/sessionFormats';
 import { selectUpNextSession } from '../../sessions/sessionsSlice';
 
-/** The user's next session in any group, answerable with one tap. */
+/** The user's next session in any group, with its RSVP buttons. */
 export function UpNextCard({ currentTime }) {
   const navigation = useNavigation();
   const windowWidth = useWindowDimensions().width;
@@ -38,7 +43,7 @@ export function UpNextCard({ currentTime }) {
           {formatSessionStart(session, currentTime, 'date')}
         </Text>
         <Text variant="caption" color="onSportMuted">
-          {joinDetails(formatForeignTimeZone(session), session.venue.name)}
+          {joinDetails(formatNonLocalTimeZone(session), session.venue.name)}
         </Text>
         <Text variant="caption" color="onSportMuted">
           {formatHeadcount(session)}

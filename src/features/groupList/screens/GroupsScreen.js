@@ -9,9 +9,9 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { Stack } from '../../../components/Stack';
 import { LoadingState } from '../../../connection/LoadingState';
 import { OfflineBanner } from '../../../connection/OfflineBanner';
+import { useAccountSubscriptions } from '../../../connection/useSubscription';
 import { useCurrentTime } from '../../../hooks/timeHooks';
 import { selectAreGroupsLoaded, selectMemberships } from '../../groups/groupsSlice';
-import { useOwnMembershipsSubscription } from '../../groups/hooks/useOwnMembershipsSubscription';
 import { PermissionBanner } from '../../notifications/components/PermissionBanner';
 import { GroupNotices } from '../components/GroupNotices';
 import { GroupRow } from '../components/GroupRow';
@@ -19,15 +19,11 @@ import { GroupsFooter } from '../components/GroupsFooter';
 import { GroupsHeader } from '../components/GroupsHeader';
 import { UpNextCard } from '../components/UpNextCard';
 
-function GroupsLoadingState() {
-  const subscription = useOwnMembershipsSubscription();
-  return <LoadingState subject="your groups" shape="rows" subscription={subscription} />;
-}
-
 export function GroupsScreen() {
   const currentTime = useCurrentTime();
   const memberships = useSelector(selectMemberships);
   const isLoaded = useSelector(selectAreGroupsLoaded);
+  const subscription = useAccountSubscriptions().memberships;
   const hasGroups = memberships.length > 0;
   const isEmpty = isLoaded && !hasGroups;
 
@@ -38,7 +34,7 @@ export function GroupsScreen() {
         <OfflineBanner />
         <GroupNotices />
         <PermissionBanner shouldRequest={hasGroups} />
-        {!isLoaded && <GroupsLoadingState />}
+        {!isLoaded && <LoadingState subject="your groups" shape="rows" subscription={subscription} />}
         {isEmpty && (
           <EmptyState
             art={<CourtFan />}

@@ -27,7 +27,7 @@ function useCloseGroupScreens(groupId, shouldClose) {
   }, [navigation, groupId, shouldClose]);
 }
 
-/** Renders a group's screen for an active member, and otherwise the reason why not. */
+/** Renders a group's screen for an active member, and otherwise a pending, loading or unavailable state. */
 export function GroupGate({ groupId, children }) {
   const { api } = useServices();
   const dispatch = useDispatch();
@@ -46,11 +46,11 @@ export function GroupGate({ groupId, children }) {
   }
   useCloseGroupScreens(groupId, hadMembership && !membership);
 
-  // Without a cached membership, only the server can tell a group just created from one that is gone.
+  // Without a cached membership, only the server can distinguish a new group from a deleted one.
   const [isUnavailable, setIsUnavailable] = useState(false);
   const subscription = useSubscription(
     api.subscribeToMembership,
-    { groupId, userId, isEnabled: !membership },
+    membership ? null : { groupId, userId },
     latestMembership => setIsUnavailable(!latestMembership || latestMembership.status === 'removed'),
   );
 

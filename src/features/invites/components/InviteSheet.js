@@ -10,10 +10,10 @@ import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { showErrorToast, showToast } from '../../../components/toasts';
+import { showToast } from '../../../components/toasts';
 import { RequestDialog } from '../../../connection/RequestDialog';
 import { useCurrentTime } from '../../../hooks/timeHooks';
-import { useServices } from '../../../services/ServicesContext';
+import { useErrorReporter, useServices } from '../../../services/ServicesContext';
 import { RADII, SPACING } from '../../../theme/metrics';
 import { createStylesHook, useTheme } from '../../../theme/ThemeProvider';
 import { useGroup } from '../../groups/GroupContext';
@@ -23,6 +23,7 @@ export function InviteSheet({ invite, onClose }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { api, inviteBaseUrl, shareService } = useServices();
+  const reportError = useErrorReporter();
   const { group } = useGroup();
   const currentTime = useCurrentTime();
   const [isRevoking, setIsRevoking] = useState(false);
@@ -37,7 +38,7 @@ export function InviteSheet({ invite, onClose }) {
   function shareInvite() {
     shareService
       .shareText(formatInviteMessage({ groupName: group.name, code, inviteUrl }))
-      .catch(() => showErrorToast("Couldn't share the invite.", shareInvite));
+      .catch(error => reportError(error, "Couldn't share the invite.", shareInvite));
   }
 
   if (isRevoking) {

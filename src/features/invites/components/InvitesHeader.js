@@ -27,7 +27,7 @@ function InvitesStatus({ activeInvites, subscription, isCreating, createInvite }
       )
     );
   }
-  if (subscription.hasError) {
+  if (subscription.error) {
     return <RetryBanner message="Couldn't load invite codes." onRetry={subscription.retry} />;
   }
   return (

@@ -1,5 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { DAY_MS } from '@courtfolk/functions/domain';
 
@@ -8,6 +9,7 @@ import { useSubscription } from '../../../connection/useSubscription';
 import { useCurrentTime } from '../../../hooks/timeHooks';
 import { useServices } from '../../../services/ServicesContext';
 import { useGroup } from '../../groups/GroupContext';
+import { invitesReceived, selectInvites } from '../invitesSlice';
 
 // A code is shared again only if its recipients still have this long to use it.
 const MIN_REMAINING_LIFETIME_MS = 2 * DAY_MS;
@@ -17,12 +19,13 @@ export function useInvites() {
   const { api } = useServices();
   const { group, isAdmin } = useGroup();
   const currentTime = useCurrentTime();
-  const [unrevokedInvites, setUnrevokedInvites] = useState();
+  const dispatch = useDispatch();
+  const unrevokedInvites = useSelector(state => selectInvites(state, group.id));
   const [openedInvite, setOpenedInvite] = useState(null);
   const subscription = useSubscription(
     api.subscribeToInvites,
-    { groupId: group.id, isEnabled: isAdmin },
-    setUnrevokedInvites,
+    isAdmin ? { groupId: group.id } : null,
+    items => dispatch(invitesReceived({ groupId: group.id, items })),
   );
   const creation = useApiMutation(api.createInvite, { onSuccess: invite => setOpenedInvite(invite) });
   const activeInvites = unrevokedInvites?.filter(invite => invite.expiresAt > currentTime);

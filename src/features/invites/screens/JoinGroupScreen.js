@@ -16,7 +16,7 @@ import { showErrorToast } from '../../../components/toasts';
 import { useApiMutation } from '../../../connection/useApiMutation';
 import { SubmitButton } from '../../../forms/SubmitButton';
 import { createFieldErrorHandlers, useValidatedForm } from '../../../forms/useValidatedForm';
-import { useServices } from '../../../services/ServicesContext';
+import { useErrorReporter, useServices } from '../../../services/ServicesContext';
 
 const FIELDS_BY_ERROR_CODE = {
   'invite-not-found': 'code',
@@ -33,6 +33,7 @@ function fillCodeField(form, text) {
 
 export function JoinGroupScreen({ navigation, route }) {
   const { api } = useServices();
+  const reportError = useErrorReporter();
   const form = useValidatedForm(REQUEST_SCHEMAS.redeemInvite, { code: '' });
   const redemption = useApiMutation(api.redeemInvite, {
     errorHandlers: createFieldErrorHandlers(form, FIELDS_BY_ERROR_CODE),
@@ -73,7 +74,12 @@ export function JoinGroupScreen({ navigation, route }) {
           autoCorrect={false}
           enterKeyHint="go"
           onSubmitEditing={redemption.isPending ? undefined : form.handleSubmit(redemption.submit)}
-          trailing={<TextButton label="Paste" onPress={pasteInvite} />}
+          trailing={
+            <TextButton
+              label="Paste"
+              onPress={() => pasteInvite().catch(error => reportError(error, "Couldn't read the clipboard."))}
+            />
+          }
         />
         <CardList>
           <ListRow

@@ -4,9 +4,9 @@ import { useDispatch } from 'react-redux';
 import { useServices } from '../../../services/ServicesContext';
 import { linkReceived } from '../linksSlice';
 
-/** Records links and notification taps, from a cold or warm start, for usePendingLink to open. */
+/** Records links and notification taps, from a cold or warm start, for LinkRouter to open. */
 export function useLinkListener() {
-  const { linkService } = useServices();
+  const { linkService, logger } = useServices();
   const dispatch = useDispatch();
 
   useEffect(() => {
@@ -15,7 +15,9 @@ export function useLinkListener() {
         dispatch(linkReceived(url));
       }
     }
-    linkService.getInitialUrl().then(recordLink);
+    linkService
+      .getInitialUrl()
+      .then(recordLink, error => logger.logError('Reading the launch link failed', error));
     return linkService.onUrl(recordLink);
-  }, [linkService, dispatch]);
+  }, [linkService, logger, dispatch]);
 }

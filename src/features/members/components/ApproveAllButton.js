@@ -10,7 +10,7 @@ import { useGroup } from '../../groups/GroupContext';
 export function ApproveAllButton({ requests }) {
   const { api } = useServices();
   const { group } = useGroup();
-  // Fixed at the tap, so that a request arriving behind the dialog is not approved unseen.
+  // Captured at the tap, so that a request that arrives while the dialog is open is not approved.
   const [userIds, setUserIds] = useState(null);
 
   return (

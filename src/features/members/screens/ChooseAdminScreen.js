@@ -9,7 +9,7 @@ import { RoleDialog } from '../components/RoleDialog';
 import { useMembers } from '../hooks/useMembers';
 import { getDisplayName } from '../membersSlice';
 
-/** Where the last admin hands over, before leaving the group or deleting their account. */
+/** Lets the last admin promote a member, before leaving the group or deleting their account. */
 export function ChooseAdminScreen({ navigation }) {
   const { group } = useGroup();
   const { members, subscription } = useMembers(group.id);

@@ -2,11 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { Banner } from '../../../components/Banner';
-import { useServices } from '../../../services/ServicesContext';
+import { useErrorReporter, useServices } from '../../../services/ServicesContext';
 
 /** Asks for notification permission once `shouldRequest` is true, and explains a denial. */
 export function PermissionBanner({ shouldRequest }) {
-  const { notificationService } = useServices();
+  const { notificationService, logger } = useServices();
+  const reportError = useErrorReporter();
   const { data: permissionStatus, refetch } = useQuery({
     queryKey: ['notificationPermission'],
     queryFn: () => notificationService.getPermissionStatus(),
@@ -16,9 +17,12 @@ export function PermissionBanner({ shouldRequest }) {
 
   useEffect(() => {
     if (shouldRequest && permissionStatus === 'undetermined') {
-      notificationService.requestPermission().then(() => refetch());
+      notificationService
+        .requestPermission()
+        .then(() => refetch())
+        .catch(error => logger.logError('Requesting notification permission failed', error));
     }
-  }, [shouldRequest, permissionStatus, notificationService, refetch]);
+  }, [shouldRequest, permissionStatus, notificationService, logger, refetch]);
 
   return (
     permissionStatus === 'denied' && (
@@ -29,7 +33,10 @@ export function PermissionBanner({ shouldRequest }) {
         action={{
           label: 'Settings',
           accessibilityLabel: 'Open notification settings',
-          onPress: () => notificationService.openSettings(),
+          onPress: () =>
+            notificationService
+              .openSettings()
+              .catch(error => reportError(error, "Couldn't open the phone's settings.")),
         }}
       />
     )

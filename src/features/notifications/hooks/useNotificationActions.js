@@ -6,18 +6,18 @@ import { useServices } from '../../../services/ServicesContext';
 import { selectUserId } from '../../auth/authSlice';
 import { openLink } from '../../links/openLink';
 
-/** Returns a function that marks an opened notification read. */
-export function useMarkOpened() {
+/** Returns a function that marks a notification read, unless it already is. */
+export function useMarkNotificationRead() {
   const { api } = useServices();
   const userId = useSelector(selectUserId);
   // A failure shows as the notification staying unread. A toast would interrupt the screen that was opened.
-  const markRead = useMutation({
+  const mutation = useMutation({
     mutationFn: id => api.markNotificationsRead({ userId, notificationIds: [id] }),
   });
 
   return ({ id, readAt }) => {
     if (!readAt) {
-      markRead.mutate(id);
+      mutation.mutate(id);
     }
   };
 }
@@ -25,9 +25,9 @@ export function useMarkOpened() {
 /** Returns a function that opens a notification's link and marks it read. */
 export function useOpenNotification() {
   const navigation = useNavigation();
-  const markOpened = useMarkOpened();
+  const markNotificationRead = useMarkNotificationRead();
   return notification => {
-    markOpened(notification);
+    markNotificationRead(notification);
     openLink(navigation, notification.deepLinkUrl);
   };
 }

@@ -15,7 +15,7 @@ const TYPES_WITHOUT_BANNER = ['memberRemoved', 'groupDeleted'];
 
 /** Registers this device, and shows each push as a banner or, in the background, a system notification. */
 export function usePushMessages() {
-  const { pushService, notificationService } = useServices();
+  const { pushService, notificationService, logger } = useServices();
   const userId = useSelector(selectUserId);
   const isAuthenticated = useSelector(selectIsAuthenticated);
   const openNotification = useOpenNotification();
@@ -38,7 +38,9 @@ export function usePushMessages() {
     shownIdsRef.current.add(id);
 
     if (AppState.currentState === 'background') {
-      notificationService.displayNotification(payload);
+      notificationService
+        .displayNotification(payload)
+        .catch(error => logger.logError('Displaying a system notification failed', error));
     } else if (!TYPES_WITHOUT_BANNER.includes(type)) {
       showCardToast({
         ...getNotificationIcon(type),

@@ -1,5 +1,7 @@
-import { useSelector } from 'react-redux';
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 
+import { NOTIFICATION_PAGE_SIZE } from '../../../api/querySizes';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
@@ -12,6 +14,7 @@ import { SectionList } from '../../../components/SectionList';
 import { LoadingState } from '../../../connection/LoadingState';
 import { OfflineBanner } from '../../../connection/OfflineBanner';
 import { useApiMutation } from '../../../connection/useApiMutation';
+import { useAccountSubscriptions } from '../../../connection/useSubscription';
 import { useCurrentTime } from '../../../hooks/timeHooks';
 import { useServices } from '../../../services/ServicesContext';
 import { formatTimeAgo } from '../../../utils/dateFormats';
@@ -19,7 +22,35 @@ import { forceLeftToRight } from '../../../utils/text';
 import { selectUserId } from '../../auth/authSlice';
 import { getNotificationIcon } from '../getNotificationIcon';
 import { useOpenNotification } from '../hooks/useNotificationActions';
-import { useNotificationList } from '../hooks/useNotificationList';
+import {
+  notificationLimitChanged,
+  selectNotificationLimit,
+  selectNotifications,
+} from '../notificationsSlice';
+
+/** Returns the unexpired `notifications`, which are undefined until loaded. */
+function useNotificationList(currentTime) {
+  const dispatch = useDispatch();
+  const storedNotifications = useSelector(selectNotifications);
+  const limitCount = useSelector(selectNotificationLimit);
+
+  useEffect(
+    () => () => {
+      dispatch(notificationLimitChanged(NOTIFICATION_PAGE_SIZE));
+    },
+    [dispatch],
+  );
+
+  function loadNextPage() {
+    if (storedNotifications.length >= limitCount) {
+      dispatch(notificationLimitChanged(limitCount + NOTIFICATION_PAGE_SIZE));
+    }
+  }
+
+  // Firestore deletes expired documents up to a day late.
+  const notifications = storedNotifications?.filter(({ expiresAt }) => expiresAt > currentTime);
+  return { notifications, loadNextPage };
+}
 
 function MarkAllReadButton() {
   const { api } = useServices();
@@ -38,7 +69,8 @@ function MarkAllReadButton() {
 export function NotificationsScreen({ navigation }) {
   const currentTime = useCurrentTime();
   const openNotification = useOpenNotification();
-  const { notifications, subscription, loadNextPage } = useNotificationList(currentTime);
+  const subscription = useAccountSubscriptions().notifications;
+  const { notifications, loadNextPage } = useNotificationList(currentTime);
 
   if (!notifications?.length) {
     return (

@@ -1,7 +1,13 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { isOnMyWayUpdateAllowed, isOnMyWayWindowOpen, MINUTE_MS, ON_MY_WAY_INTERVAL_MS, SECOND_MS } from '@courtfolk/functions/domain';
+import {
+  isOnMyWayUpdateAllowed,
+  isOnMyWayWindowOpen,
+  MINUTE_MS,
+  ON_MY_WAY_INTERVAL_MS,
+  SECOND_MS,
+} from '@courtfolk/functions/domain';
 
 import { Button } from '../../../components/Button';
 import { showToast } from '../../../components/toasts';
@@ -34,11 +40,11 @@ function SentButton({ sentAt, onUpdate }) {
 export function OnMyWayButton({ session, currentTime }) {
   const userId = useSelector(selectUserId);
   const ownRecord = useSelector(state => selectOnMyWay(state, session.id, userId));
-  const { hasSpot } = useOwnRsvp(session);
+  const { isConfirmed } = useOwnRsvp(session);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = () => setIsSheetOpen(true);
 
-  if (!hasSpot || !isOnMyWayWindowOpen(session, currentTime)) {
+  if (!isConfirmed || !isOnMyWayWindowOpen(session, currentTime)) {
     return null;
   }
   return (

@@ -6,7 +6,7 @@ const PILL_PROPS_BY_STATUS = {
   out: { tone: 'neutral', icon: 'close', label: "You're out" },
 };
 
-/** Summarises the result of useOwnRsvp. Without a `pendingIcon`, a pending answer shows its own icon. */
+/** Summarises the result of useOwnRsvp. Without a `pendingIcon`, a pending RSVP shows its own icon. */
 export function OwnRsvpPill({ ownRsvp: { status, isPending, waitlistPosition }, pendingIcon }) {
   if (isPending) {
     return <Pill tone="warning" icon={pendingIcon ?? PILL_PROPS_BY_STATUS[status].icon} label="pending" />;

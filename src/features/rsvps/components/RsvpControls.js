@@ -34,7 +34,7 @@ function getButtonAppearance({ status, icon, selectedIcon }, ownRsvp, variants) 
     : { icon: selectedIcon, variant: variants[status] };
 }
 
-/** I'm In / Maybe / Out for an open `session`. `isOnSport` styles them for a SportCard. */
+/** I'm In / Maybe / Out for a `session` that accepts RSVPs. `isOnSport` styles them for a SportCard. */
 export function RsvpControls({ session, isOnSport = false }) {
   const { hapticService } = useServices();
   const dispatch = useDispatch();
@@ -52,7 +52,7 @@ export function RsvpControls({ session, isOnSport = false }) {
     if (status === ownRsvp.status) {
       return;
     }
-    if (ownRsvp.hasSpot && session.waitlistedUserIds.length > 0) {
+    if (ownRsvp.isConfirmed && session.waitlistedUserIds.length > 0) {
       setStatusToConfirm(status);
     } else {
       queueRsvp(status);

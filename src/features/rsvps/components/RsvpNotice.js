@@ -7,16 +7,16 @@ import { Note } from '../../../components/Note';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { selectIsOffline } from '../../../connection/connectionSlice';
-import { useIsSettled } from '../../../hooks/timeHooks';
+import { useDebouncedValue } from '../../../hooks/timeHooks';
 import { OwnRsvpPill } from './OwnRsvpPill';
 
-// An answer that the server confirms within this time never shows as pending.
+// An RSVP that the server confirms within this time never shows as pending.
 const PENDING_DELAY_MS = 1000;
 
 /** The line under the RSVP buttons: pending, the waitlist position, or that the session is full. */
 export function RsvpNotice({ session, ownRsvp, color }) {
   const isOffline = useSelector(selectIsOffline);
-  const isSlow = useIsSettled(ownRsvp.isPending, PENDING_DELAY_MS);
+  const isSlow = useDebouncedValue(ownRsvp.isPending, PENDING_DELAY_MS);
 
   function renderPillNotice(message) {
     return (
@@ -38,7 +38,7 @@ export function RsvpNotice({ session, ownRsvp, color }) {
   if (ownRsvp.waitlistPosition) {
     return renderPillNotice("We'll tell you if a spot opens up.");
   }
-  if (countFreeSpots(session) === 0 && !ownRsvp.hasSpot) {
+  if (countFreeSpots(session) === 0 && !ownRsvp.isConfirmed) {
     return (
       <Note icon="information-outline" color={color} message="It's full. “I'm In” joins the waitlist." />
     );

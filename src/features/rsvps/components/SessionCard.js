@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { getSessionPhase, isSessionOpen } from '@courtfolk/functions/domain';
+import { getSessionPhase, isAcceptingRsvps, isSessionUpcoming } from '@courtfolk/functions/domain';
 
 import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
@@ -19,8 +19,8 @@ import { selectMemberNames } from '../../members/membersSlice';
 import { CapacityMeter } from '../../sessions/components/CapacityMeter';
 import { PhasePill } from '../../sessions/components/PhasePill';
 import {
-  formatForeignTimeZone,
   formatHeadcount,
+  formatNonLocalTimeZone,
   formatSessionStart,
   joinDetails,
 } from '../../sessions/sessionFormats';
@@ -63,13 +63,13 @@ function UnmemoizedSessionCard({ session, currentTime }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const ownRsvp = useOwnRsvp(session);
-  // The buttons stay after the first answer, so a mis-tap can be corrected and the list does not jump.
-  const [wasUnanswered] = useRecyclingState(ownRsvp.status === null, [session.id]);
+  // The buttons stay after the first RSVP, so a wrong tap can be corrected and the list does not jump.
+  const [hadNoRsvp] = useRecyclingState(ownRsvp.status === null, [session.id]);
   const phase = getSessionPhase(session, currentTime);
-  const isOpen = isSessionOpen(session, currentTime);
+  const isUpcoming = isSessionUpcoming(session, currentTime);
   const isCancelled = phase === 'cancelled';
-  const hasControls = isOpen && wasUnanswered;
-  const titleColor = isOpen ? 'text' : 'textMuted';
+  const hasControls = isAcceptingRsvps(session, currentTime) && hadNoRsvp;
+  const titleColor = isUpcoming ? 'text' : 'textMuted';
 
   return (
     <Card style={phase === 'playing' && styles.playing}>
@@ -90,7 +90,7 @@ function UnmemoizedSessionCard({ session, currentTime }) {
             </Row>
             <Text variant="caption" color="textMuted">
               {joinDetails(
-                formatForeignTimeZone(session),
+                formatNonLocalTimeZone(session),
                 session.venue.name,
                 formatDuration(session.durationMin),
                 session.seriesId && 'Weekly',
@@ -98,7 +98,7 @@ function UnmemoizedSessionCard({ session, currentTime }) {
             </Text>
           </Stack>
         </Row>
-        {isOpen && <CapacityMeter session={session} />}
+        {isUpcoming && <CapacityMeter session={session} />}
         <Row>
           <Text variant="caption" color="textMuted" style={styles.footerText}>
             {isCancelled ? session.cancelReason || 'This session is off.' : formatHeadcount(session)}

@@ -6,20 +6,20 @@ import { selectUserId } from '../../auth/authSlice';
 import { selectQueuedRsvp } from '../rsvpQueueSlice';
 
 /**
- * Returns the user's answer to `session`, with a queued tap laid over the server's record:
- * `status` (null if unanswered), `isPending`, `hasSpot` and `waitlistPosition`.
+ * Returns the user's RSVP to `session`, where a queue entry overrides the server's record:
+ * `status` (null without an RSVP), `isPending`, `isConfirmed` and `waitlistPosition`.
  */
 export function useOwnRsvp(session) {
   const userId = useSelector(selectUserId);
   const entry = useSelector(state => selectQueuedRsvp(state, session.id));
   const storedRsvp = getRsvp(session, userId);
   const status = entry?.status ?? storedRsvp.status;
-  // Only the server gives out spots and waitlist positions.
+  // Only the server confirms a player or assigns a waitlist position.
   const isStoredIn = status === 'in' && storedRsvp.status === 'in';
   return {
     status,
     isPending: entry !== undefined,
-    hasSpot: isStoredIn && storedRsvp.waitlistPosition === null,
+    isConfirmed: isStoredIn && storedRsvp.waitlistPosition === null,
     waitlistPosition: isStoredIn ? storedRsvp.waitlistPosition : null,
   };
 }

@@ -1,39 +1,40 @@
-import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 
-import { getRespondentIds, isSessionOpen } from '@courtfolk/functions/domain';
+import { getRespondentIds, isAcceptingRsvps, isSessionUpcoming } from '@courtfolk/functions/domain';
 
 import { SectionHeader } from '../../../components/SectionHeader';
+import { SectionList } from '../../../components/SectionList';
 import { LoadingState } from '../../../connection/LoadingState';
 import { useSubscription } from '../../../connection/useSubscription';
 import { useServices } from '../../../services/ServicesContext';
 import { formatTimeAgo } from '../../../utils/dateFormats';
 import { useMembers } from '../../members/hooks/useMembers';
+import { rsvpsReceived, selectRsvpTimes } from '../../rsvps/rsvpTimesSlice';
 import { AttendeeRow } from './AttendeeRow';
 import { RemindButton } from './RemindButton';
 
-/** Returns a SectionList section for each RSVP status that has players, and one for those yet to answer. */
-export function useAttendeeSections(session, currentTime) {
+/** Lists the players of each RSVP status and the members without an RSVP, below `header`. */
+export function AttendeeList({ session, currentTime, header }) {
   const { api } = useServices();
+  const dispatch = useDispatch();
   const { id: sessionId, groupId } = session;
   const { members, subscription } = useMembers(groupId);
-  const [answerTimes, setAnswerTimes] = useState({});
+  const rsvpTimesByUserId = useSelector(state => selectRsvpTimes(state, groupId, sessionId));
   useSubscription(api.subscribeToRsvps, { groupId, sessionId }, rsvps =>
-    setAnswerTimes(Object.fromEntries(rsvps.map(rsvp => [rsvp.userId, rsvp.updatedAt]))),
+    dispatch(rsvpsReceived({ groupId, sessionId, rsvps })),
   );
 
   if (!members) {
-    return [
+    const loadingSections = [
       { key: 'players', header: <SectionHeader title="Players" /> },
-      {
-        key: 'loading',
-        header: <LoadingState subject="players" shape="rows" subscription={subscription} />,
-      },
+      { key: 'loading', header: <LoadingState subject="players" shape="rows" subscription={subscription} /> },
     ];
+    return <SectionList ListHeaderComponent={header} sections={loadingSections} />;
   }
 
-  const isOpen = isSessionOpen(session, currentTime);
+  const isUpcoming = isSessionUpcoming(session, currentTime);
   const respondentIds = new Set(getRespondentIds(session));
-  const unansweredUserIds = members.map(member => member.id).filter(userId => !respondentIds.has(userId));
+  const nonRespondentIds = members.map(member => member.id).filter(userId => !respondentIds.has(userId));
   const lists = [
     { title: 'In', userIds: session.confirmedUserIds },
     { title: 'Waitlist', userIds: session.waitlistedUserIds, isNumbered: true },
@@ -41,18 +42,19 @@ export function useAttendeeSections(session, currentTime) {
     { title: 'Out', userIds: session.outUserIds },
     {
       title: 'No answer yet',
-      userIds: isOpen ? unansweredUserIds : [],
+      userIds: isAcceptingRsvps(session, currentTime) ? nonRespondentIds : [],
       action: (
-        <RemindButton session={session} unansweredUserIds={unansweredUserIds} currentTime={currentTime} />
+        <RemindButton session={session} nonRespondentIds={nonRespondentIds} currentTime={currentTime} />
       ),
     },
   ];
 
-  function formatAnswerTime(userId) {
-    return isOpen && userId in answerTimes && `Answered ${formatTimeAgo(answerTimes[userId], currentTime)}`;
+  function formatRsvpTime(userId) {
+    const rsvpTime = rsvpTimesByUserId?.[userId];
+    return isUpcoming && rsvpTime !== undefined && `Answered ${formatTimeAgo(rsvpTime, currentTime)}`;
   }
 
-  return lists
+  const sections = lists
     .filter(list => list.userIds.length > 0)
     .map(({ title, userIds, action, isNumbered }) => ({
       key: title,
@@ -63,10 +65,11 @@ export function useAttendeeSections(session, currentTime) {
           groupId={groupId}
           sessionId={sessionId}
           userId={id}
-          subtitle={formatAnswerTime(id)}
+          subtitle={formatRsvpTime(id)}
           waitlistPosition={isNumbered ? index + 1 : null}
-          showsLateness={isOpen}
+          showsLateness={isUpcoming}
         />
       ),
     }));
+  return <SectionList ListHeaderComponent={header} sections={sections} />;
 }

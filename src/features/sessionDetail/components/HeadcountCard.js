@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { countFreeSpots, formatCount, isSessionOpen } from '@courtfolk/functions/domain';
+import {
+  countFreeSpots,
+  formatCount,
+  isAcceptingRsvps,
+  isSessionUpcoming,
+} from '@courtfolk/functions/domain';
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -27,10 +32,10 @@ function AvailabilityPill({ session }) {
   return <Pill tone="info" label={waitlistCount > 0 ? `${waitlistCount} on waitlist` : 'Full'} />;
 }
 
-/** The live headcount, with the RSVP buttons while the session is open and "Play again" afterwards. */
+/** The live headcount, with the RSVP buttons while the session is upcoming and "Play again" afterwards. */
 export function HeadcountCard({ session, currentTime }) {
   const navigation = useNavigation();
-  const isOpen = isSessionOpen(session, currentTime);
+  const isUpcoming = isSessionUpcoming(session, currentTime);
   useAnnouncement(formatHeadcount(session));
 
   function proposeAgain() {
@@ -46,12 +51,12 @@ export function HeadcountCard({ session, currentTime }) {
             {` · ${formatOtherCounts(session)}`}
           </Text>
         </Text>
-        {isOpen && <AvailabilityPill session={session} />}
+        {isUpcoming && <AvailabilityPill session={session} />}
       </Row>
-      {isOpen ? (
+      {isUpcoming ? (
         <>
           <CapacityMeter session={session} />
-          <RsvpControls session={session} />
+          {isAcceptingRsvps(session, currentTime) && <RsvpControls session={session} />}
           <OnMyWayButton session={session} currentTime={currentTime} />
         </>
       ) : (

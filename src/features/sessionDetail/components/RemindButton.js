@@ -7,7 +7,7 @@ import { useServices } from '../../../services/ServicesContext';
 import { formatTimeAgo } from '../../../utils/dateFormats';
 import { useGroup } from '../../groups/GroupContext';
 
-export function RemindButton({ session, unansweredUserIds, currentTime }) {
+export function RemindButton({ session, nonRespondentIds, currentTime }) {
   const { api } = useServices();
   const { membership } = useGroup();
   const reminder = useApiMutation(api.sendRsvpReminder, {
@@ -15,7 +15,7 @@ export function RemindButton({ session, unansweredUserIds, currentTime }) {
       `Reminded ${formatCount(recipientCount, 'member')}. You can do it again in 12 hours.`,
   });
 
-  const hasRecipients = unansweredUserIds.some(userId => userId !== membership.userId);
+  const hasRecipients = nonRespondentIds.some(userId => userId !== membership.userId);
   if (!hasRecipients || !canManageSession(session, membership)) {
     return null;
   }

@@ -2,42 +2,42 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { canManageSession, isSessionOpen } from '@courtfolk/functions/domain';
+import { canManageSession, isSessionEditable, isSessionUpcoming } from '@courtfolk/functions/domain';
 
 import { IconButton } from '../../../components/IconButton';
 import { MenuButton } from '../../../components/MenuButton';
-import { showErrorToast } from '../../../components/toasts';
 import { useApiMutation } from '../../../connection/useApiMutation';
-import { useServices } from '../../../services/ServicesContext';
+import { useErrorReporter, useServices } from '../../../services/ServicesContext';
 import { useGroup } from '../../groups/GroupContext';
 import { selectMemberNames } from '../../members/membersSlice';
 import { formatAbsoluteStart } from '../../sessions/sessionFormats';
 import { formatLineUp } from '../formatLineUp';
 import { CancelSessionDialog } from './CancelSessionDialog';
 
-/** The header buttons of an open session. */
+/** The header buttons of an upcoming session. */
 export function SessionActions({ session, currentTime }) {
   const { api, shareService } = useServices();
+  const reportError = useErrorReporter();
   const navigation = useNavigation();
   const { group, membership } = useGroup();
   const memberNames = useSelector(state => selectMemberNames(state, group.id));
   const [isCancelling, setIsCancelling] = useState(false);
-  const canManage = canManageSession(session, membership);
+  const canManage = canManageSession(session, membership) && isSessionEditable(session, currentTime);
 
   const calendarExport = useApiMutation(api.exportSessionCalendar, {
     onSuccess: ({ fileName, base64Content }) =>
       shareService
         .shareFile({ fileName, base64Content, mimeType: 'text/calendar' })
-        .catch(() => showErrorToast("Couldn't share the calendar file.")),
+        .catch(error => reportError(error, "Couldn't share the calendar file.")),
   });
 
   function shareLineUp() {
     shareService
       .shareText(formatLineUp({ session, group, memberNames }))
-      .catch(() => showErrorToast("Couldn't share the line-up.", shareLineUp));
+      .catch(error => reportError(error, "Couldn't share the line-up.", shareLineUp));
   }
 
-  if (!isSessionOpen(session, currentTime)) {
+  if (!isSessionUpcoming(session, currentTime)) {
     return null;
   }
 

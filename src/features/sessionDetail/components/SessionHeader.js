@@ -7,7 +7,12 @@ import { Text } from '../../../components/Text';
 import { formatDuration, formatLocalDateTime } from '../../../utils/dateFormats';
 import { useGroup } from '../../groups/GroupContext';
 import { PhasePill } from '../../sessions/components/PhasePill';
-import { formatForeignTimeZone, formatSessionStart, getDayName, joinDetails } from '../../sessions/sessionFormats';
+import {
+  formatNonLocalTimeZone,
+  formatSessionStart,
+  getDayName,
+  joinDetails,
+} from '../../sessions/sessionFormats';
 import { SessionActions } from './SessionActions';
 
 export function SessionHeader({ session, currentTime }) {
@@ -25,7 +30,7 @@ export function SessionHeader({ session, currentTime }) {
       </Text>
       <Text variant="caption" color="onSportMuted" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
         {joinDetails(
-          formatForeignTimeZone(session),
+          formatNonLocalTimeZone(session),
           !getDayName(session, currentTime) && formatLocalDateTime(session.localStartDateTime, 'monthDay'),
           formatDuration(session.durationMin),
           `ends ${formatLocalDateTime(session.localEndDateTime, 'time')}`,

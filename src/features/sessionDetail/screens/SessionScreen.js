@@ -3,14 +3,13 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { UnavailableState } from '../../../components/EmptyState';
 import { PlaceholderScreen, Screen } from '../../../components/Screen';
-import { SectionList } from '../../../components/SectionList';
 import { Stack } from '../../../components/Stack';
 import { LoadingState } from '../../../connection/LoadingState';
 import { OfflineBanner } from '../../../connection/OfflineBanner';
 import { useCurrentTime } from '../../../hooks/timeHooks';
 import { SPACING } from '../../../theme/metrics';
 import { useLiveSession } from '../../sessions/hooks/useLiveSession';
-import { useAttendeeSections } from '../components/AttendeeList';
+import { AttendeeList } from '../components/AttendeeList';
 import { HeadcountCard } from '../components/HeadcountCard';
 import { SessionHeader } from '../components/SessionHeader';
 import { SessionInfoCard } from '../components/SessionInfoCard';
@@ -20,7 +19,6 @@ const MAX_INFO_LENGTH_ABOVE_RSVP = 180;
 
 function SessionDetail({ session }) {
   const currentTime = useCurrentTime();
-  const attendeeSections = useAttendeeSections(session, currentTime);
   const { venue, note } = session;
   const isInfoLong = (venue.name + venue.address + venue.notes + note).length > MAX_INFO_LENGTH_ABOVE_RSVP;
 
@@ -45,7 +43,7 @@ function SessionDetail({ session }) {
   return (
     <Screen hasArtHeader>
       <SessionHeader session={session} currentTime={currentTime} />
-      <SectionList ListHeaderComponent={summary} sections={attendeeSections} />
+      <AttendeeList session={session} currentTime={currentTime} header={summary} />
     </Screen>
   );
 }

@@ -15,7 +15,7 @@ import { selectGroup } from '../../groups/groupsSlice';
 import { useMembers } from '../../members/hooks/useMembers';
 import { selectIsLastAdmin } from '../../members/membersSlice';
 
-/** Loads the members of a group that the user administers. If they are its last admin, offers both ways out. */
+/** Loads the group's members. If the user is its last admin, offers to promote one or to delete the group. */
 export function LastAdminCard({ groupId }) {
   const navigation = useNavigation();
   const group = useSelector(state => selectGroup(state, groupId));

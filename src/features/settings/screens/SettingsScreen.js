@@ -14,7 +14,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { OfflineBanner } from '../../../connection/OfflineBanner';
-import { useSignOutPrompt } from '../../account/components/SignOutPrompt';
+import { SignOutPrompt } from '../../account/components/SignOutPrompt';
 import { selectProfile } from '../../profile/profileSlice';
 import { NotificationSettings } from '../components/NotificationSettings';
 import { APPEARANCE_OPTIONS, appearanceChanged, selectAppearance } from '../settingsSlice';
@@ -23,7 +23,6 @@ export function SettingsScreen({ navigation }) {
   const dispatch = useDispatch();
   const profile = useSelector(selectProfile);
   const appearance = useSelector(selectAppearance);
-  const signOutPrompt = useSignOutPrompt();
 
   return (
     <Screen>
@@ -62,12 +61,16 @@ export function SettingsScreen({ navigation }) {
             hasChevron
             onPress={() => navigation.navigate('ViewTerms')}
           />
-          <MenuRow
-            label={signOutPrompt.isPending ? 'Signing out…' : 'Sign out'}
-            icon="logout"
-            disabled={signOutPrompt.isPending}
-            onPress={signOutPrompt.requestSignOut}
-          />
+          <SignOutPrompt>
+            {({ requestSignOut, isPending }) => (
+              <MenuRow
+                label={isPending ? 'Signing out…' : 'Sign out'}
+                icon="logout"
+                disabled={isPending}
+                onPress={requestSignOut}
+              />
+            )}
+          </SignOutPrompt>
           <MenuRow
             label="Delete account"
             icon="trash-can-outline"
@@ -82,7 +85,6 @@ export function SettingsScreen({ navigation }) {
           </Text>
         </Row>
       </ScreenBody>
-      {signOutPrompt.dialog}
     </Screen>
   );
 }

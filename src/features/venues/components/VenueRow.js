@@ -1,15 +1,15 @@
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
-import { showErrorToast } from '../../../components/toasts';
-import { useServices } from '../../../services/ServicesContext';
+import { useErrorReporter, useServices } from '../../../services/ServicesContext';
 
 /** Returns a function that opens the phone's maps app at the address of `venue`. */
 export function useDirections(venue) {
   const { linkService } = useServices();
+  const reportError = useErrorReporter();
   return () =>
     linkService
       .openMaps(venue.address)
-      .catch(() => showErrorToast("Couldn't open a maps app on this phone."));
+      .catch(error => reportError(error, "Couldn't open a maps app on this phone."));
 }
 
 export function VenueRow({ venue, ...rowProps }) {

@@ -1,6 +1,6 @@
 import { NOTIFICATION_PAGE_SIZE } from '../api/querySizes';
 
-// Together with the small slices, these keep the stored cache under 2 MB at the product's limits.
+// Together with the small slices, these budgets keep the stored cache under 2 MB at the product's limits.
 const SESSIONS_BUDGET_BYTES = 700000;
 const MEMBERS_BUDGET_BYTES = 500000;
 const VENUES_BUDGET_BYTES = 200000;
@@ -22,7 +22,7 @@ function pickWithinBudget(source, keys, budgetBytes) {
   return picked;
 }
 
-function trimSessions(sessions, recentGroupIds) {
+export function trimSessions(sessions, { groups: { recentGroupIds } }) {
   const { sessionsById, nextIdsByGroupId, onMyWayBySessionId, recentSessionIds } = sessions;
   const upcomingIdsByGroupId = pickWithinBudget(sessions.upcomingIdsByGroupId, recentGroupIds, Infinity);
   const idsByPriority = [
@@ -40,19 +40,14 @@ function trimSessions(sessions, recentGroupIds) {
   };
 }
 
-/** Returns the part of the slice `sliceName` that is stored for offline use. */
-export function trimCacheSlice(slice, sliceName, cache) {
-  const { recentGroupIds } = cache.groups;
-  switch (sliceName) {
-    case 'sessions':
-      return trimSessions(slice, recentGroupIds);
-    case 'members':
-      return pickWithinBudget(slice, recentGroupIds, MEMBERS_BUDGET_BYTES);
-    case 'venues':
-      return pickWithinBudget(slice, recentGroupIds, VENUES_BUDGET_BYTES);
-    case 'notifications':
-      return slice && slice.slice(0, NOTIFICATION_PAGE_SIZE);
-    default:
-      return slice;
-  }
+export function trimMembers(members, cache) {
+  return pickWithinBudget(members, cache.groups.recentGroupIds, MEMBERS_BUDGET_BYTES);
+}
+
+export function trimVenues(venues, cache) {
+  return pickWithinBudget(venues, cache.groups.recentGroupIds, VENUES_BUDGET_BYTES);
+}
+
+export function trimNotifications(notifications) {
+  return notifications && notifications.slice(0, NOTIFICATION_PAGE_SIZE);
 }
