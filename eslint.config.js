@@ -24,15 +24,83 @@ const LAYERS = [
   ['functions'],
 ];
 
-const layerZones = LAYERS.flatMap((layer, layerIndex) =>
-  layer.map(target => ({
-    target,
-    from: LAYERS.slice(0, layerIndex + 1)
-      .flat()
-      .filter(source => source !== target),
-    message: 'Imports follow the order of LAYERS in eslint.config.js.',
-  })),
+/** The entries of each directory, top first. An entry imports only from later ones. */
+const IMPORT_ORDER = {
+  'src/features': [
+    // Screens that compose several features.
+    'groupList',
+    'groupHome',
+    'sessionDetail',
+    'settings',
+    'account',
+    // Features that each own one subject.
+    'notifications',
+    'links',
+    'onMyWay',
+    'rsvps',
+    'sessions',
+    'venues',
+    'invites',
+    'members',
+    'groups',
+    'terms',
+    'profile',
+    'auth',
+  ],
+  'functions/src': [
+    'createFunctions.js',
+    'outbox',
+    'notifications',
+    'account',
+    'auth',
+    'invites',
+    'groups',
+    'members',
+    'venues',
+    'sessions',
+    'rsvps',
+    'access',
+    'terms',
+    'callables',
+    'email',
+    'push',
+    'database',
+    'utils',
+  ],
+};
+
+/** Returns zones that forbid each path of `layers` to import from its own layer or an earlier one. */
+function createZones(layers, listName) {
+  return layers.flatMap((layer, layerIndex) =>
+    layer.map(target => ({
+      target,
+      from: layers
+        .slice(0, layerIndex + 1)
+        .flat()
+        .filter(source => source !== target),
+      message: `Imports follow the order of ${listName} in eslint.config.js.`,
+    })),
+  );
+}
+
+const orderZones = Object.entries(IMPORT_ORDER).flatMap(([directory, names]) =>
+  createZones(
+    names.map(name => [`${directory}/${name}`]),
+    'IMPORT_ORDER',
+  ),
 );
+
+/** No zone covers an entry that IMPORT_ORDER lacks, so each of its files is an error. */
+const unlistedEntryConfigs = Object.entries(IMPORT_ORDER).map(([directory, names]) => ({
+  files: [`${directory}/**/*.js`],
+  ignores: names.flatMap(name => [`${directory}/${name}`, `${directory}/${name}/**`]),
+  rules: {
+    'no-restricted-syntax': [
+      'error',
+      { selector: 'Program', message: `Add this entry of ${directory} to IMPORT_ORDER in eslint.config.js.` },
+    ],
+  },
+}));
 
 const serverZone = {
   target: ['App.js', 'index.js', 'src', 'functions/domain'],
@@ -87,9 +155,13 @@ module.exports = [
   {
     ignores: ['**/*.test.js'],
     rules: {
-      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: [...layerZones, serverZone] }],
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: __dirname, zones: [...createZones(LAYERS, 'LAYERS'), ...orderZones, serverZone] },
+      ],
     },
   },
+  ...unlistedEntryConfigs,
   {
     files: ['App.js', 'index.js', 'src/**/*.js', 'functions/domain/**/*.js', 'dev/phone/**/*.js'],
     ignores: ['**/*.test.js'],
