@@ -9,7 +9,7 @@ export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: './test/support/e2e/publishTestTerms.mjs',
   fullyParallel: true,
-  // The Functions emulator handles one request at a time, so more workers add only waiting.
+  // A test runs up to two phones, and they share the CPU with the emulators.
   workers: 2,
   forbidOnly: true,
   reporter: 'list',

@@ -10,8 +10,9 @@ export const EMULATOR_PORTS = {
   auth: emulators.auth.port,
   firestore: emulators.firestore.port,
   firestoreWebSocket: emulators.firestore.websocketPort,
-  functions: emulators.functions.port,
-  functionsInspector: 9339,
+  // Clients call dev/functions/functionsServer.mjs. The Functions emulator only forwards events to it.
+  functions: 5001,
+  eventForwarder: emulators.functions.port,
   eventarc: emulators.eventarc.port,
   tasks: emulators.tasks.port,
   hub: emulators.hub.port,
@@ -23,6 +24,7 @@ export const DEV_API_PORT = 5174;
 export const PREVIEW_PORT = 5173;
 export const METRO_PORT = 8081;
 
+export const FUNCTIONS_SERVER_URL = `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.functions}`;
 export const DEV_API_URL = `http://${LOOPBACK_HOST}:${DEV_API_PORT}`;
 export const PREVIEW_URL = `http://${LOOPBACK_HOST}:${PREVIEW_PORT}`;
 /** The same server under another origin, whose separate storage makes it a second phone. */

@@ -26,6 +26,8 @@ export async function startDevApi(scope, { emails }) {
   });
 
   const server = app.listen(DEV_API_PORT, LOOPBACK_HOST);
+  // Closing an idle connection races with a client's next request on it.
+  server.keepAliveTimeout = 0;
   await once(server, 'listening');
   scope.addCleanup(() => server.close());
 }

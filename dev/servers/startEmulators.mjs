@@ -1,13 +1,10 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { DEV_PROJECT_ID, EMULATOR_PORTS } from '../devConfig.mjs';
+import { DEV_PROJECT_ID } from '../devConfig.mjs';
 import { createTemporaryDirectory } from './createTemporaryDirectory.mjs';
-import { requireCommand, requireFreePorts } from './prerequisites.mjs';
+import { requireCommand } from './prerequisites.mjs';
 import { startServerProcess } from './startServerProcess.mjs';
-
-/** Matches the CLI's errors, and what the functions log apart from per-request debug records. */
-const RELEVANT_LINE_PATTERN = /^>(?!.*("severity":"DEBUG"|Debugger |nodejs\.org))|Error|Failed/;
 
 /** Returns variables that disable the CLI's update check, analytics, message of the day and metadata probe. */
 async function createOfflineEnvironment(scope) {
@@ -35,7 +32,6 @@ async function createOfflineEnvironment(scope) {
 export async function startEmulators(scope, { dataDirectory }) {
   requireCommand('java', 'Install Java 17 or later for the Firestore emulator.');
   const firebasePath = requireCommand('firebase', 'Install it with "npm install -g firebase-tools@14.27".');
-  await requireFreePorts(Object.values(EMULATOR_PORTS));
 
   console.log('Starting the Firebase emulators...');
   await startServerProcess(scope, {
@@ -46,12 +42,14 @@ export async function startEmulators(scope, { dataDirectory }) {
       '--config=firebase.dev.json',
       `--project=${DEV_PROJECT_ID}`,
       '--only=auth,firestore,functions',
-      // Runs all functions in one process. The default starts a process for each concurrent request.
-      `--inspect-functions=${EMULATOR_PORTS.functionsInspector}`,
       ...(dataDirectory ? [`--import=${dataDirectory}`, '--export-on-exit'] : []),
     ],
-    environment: await createOfflineEnvironment(scope),
+    environment: {
+      ...(await createOfflineEnvironment(scope)),
+      // The emulator starts a process for each concurrent event. This limits it to one for each trigger.
+      FUNCTIONS_EMULATOR_PARALLEL: '1',
+    },
     readyPattern: /All emulators ready/,
-    logPattern: RELEVANT_LINE_PATTERN,
+    logPattern: /Error|Failed/,
   });
 }
