@@ -5,6 +5,13 @@ import { createScreenQueries } from './createScreenQueries.mjs';
 /** Warnings from react-native-web about props that libraries pass and that phones support. */
 const PREVIEW_WARNING_PATTERNS = [/props\.pointerEvents is deprecated/];
 
+/**
+ * The Firestore SDK ends each stream with this beacon and never reads the response. The emulator responds with
+ * 400 if it has already closed that stream, and Chromium logs every 4xx response.
+ */
+const REJECTED_TERMINATE_BEACON_PATTERN =
+  /status of 400 \(Bad Request\) at \S+\.Firestore\/(Listen|Write)\/channel\?\S+&TYPE=terminate&/;
+
 const OFFLINE_MESSAGE_PATTERN =
   /ERR_INTERNET_DISCONNECTED|WebChannelConnection|Could not reach Cloud Firestore|cleardot\.gif/;
 const PREVIEW_FILE_PATTERN = /\/(app\.html|assets\/)/;
@@ -14,7 +21,8 @@ function collectProblems(page) {
   page.on('pageerror', error => problems.add(error.stack));
   page.on('console', message => {
     if (['error', 'warning'].includes(message.type())) {
-      problems.add(message.text());
+      // The message of a failed request does not contain its URL.
+      problems.add(`${message.text()} at ${message.location().url}`);
     }
   });
   page.on('request', request => {
@@ -29,7 +37,7 @@ function collectProblems(page) {
 export async function createPhone(context) {
   const page = await context.newPage();
   const problems = collectProblems(page);
-  const allowedPatterns = [...PREVIEW_WARNING_PATTERNS];
+  const allowedPatterns = [...PREVIEW_WARNING_PATTERNS, REJECTED_TERMINATE_BEACON_PATTERN];
 
   return {
     page,

@@ -1,7 +1,9 @@
 import { FUNCTIONS_REGION } from '../../../functions/domain/index.js';
 
 /** Chromium logs every 4xx response, which is how a callable rejects a request. */
-export const REJECTED_REQUEST_PATTERN = /the server responded with a status of 4\d\d/;
+export const REJECTED_REQUEST_PATTERN = new RegExp(
+  `responded with a status of 4\\d\\d .+/${FUNCTIONS_REGION}/`,
+);
 
 function interceptCallable(phone, functionName, handleRoute, options) {
   phone.allowConsoleMessage(/net::ERR_CONNECTION_(RESET|REFUSED)/);
