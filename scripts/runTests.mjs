@@ -5,10 +5,8 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-import { createTemporaryDirectory } from '../dev/servers/createTemporaryDirectory.mjs';
 import { startBuiltPreview } from '../dev/servers/previewServers.mjs';
-import { runScript } from '../dev/servers/runScript.mjs';
-import { SetupError } from '../dev/servers/SetupError.mjs';
+import { createTemporaryDirectory, runScript, SetupError } from '../dev/servers/runScript.mjs';
 import { startBackend } from '../dev/servers/startBackend.mjs';
 import { getChromiumLaunchOptions } from '../test/support/e2e/browserOptions.mjs';
 

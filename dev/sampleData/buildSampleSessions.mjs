@@ -17,7 +17,7 @@ const roundToQuarterHour = time => roundToNearestMinutes(time, { nearestTo: 15 }
 
 /**
  * Returns the sessions of each key of SAMPLE_GROUPS. `start` is a Date in this computer's time zone.
- * `laterCalls` are callable requests made after the `rsvps`, in order.
+ * `subsequentRequests` are callable requests made after the `rsvps`, in order.
  */
 export function buildSampleSessions(currentTime) {
   return {
@@ -32,7 +32,7 @@ export function buildSampleSessions(currentTime) {
           maybe: ['sofia', 'daniel'],
           out: ['kenji'],
         },
-        laterCalls: [
+        subsequentRequests: [
           { time: currentTime - 9 * MINUTE_MS, name: 'sendOnMyWay', caller: 'lena', lateMinutes: 0 },
           { time: currentTime - 2 * MINUTE_MS, name: 'sendOnMyWay', caller: 'omar', lateMinutes: 10 },
         ],
@@ -93,7 +93,7 @@ export function buildSampleSessions(currentTime) {
         venue: 'victoriaPark',
         details: { capacity: 4 },
         rsvps: { in: ['ben', 'maya', 'grace'] },
-        laterCalls: [
+        subsequentRequests: [
           {
             time: currentTime - 2 * DAY_MS,
             name: 'cancelSession',
@@ -108,7 +108,7 @@ export function buildSampleSessions(currentTime) {
         venue: 'victoriaPark',
         details: { durationMin: 120, capacity: 4, note: "I'll bring new balls." },
         rsvps: { in: ['ben', 'priya', 'theo', 'sofia', 'maya', 'daniel'], out: ['grace'] },
-        laterCalls: [{ time: currentTime - HOUR_MS, name: 'setRsvp', caller: 'theo', status: 'out' }],
+        subsequentRequests: [{ time: currentTime - HOUR_MS, name: 'setRsvp', caller: 'theo', status: 'out' }],
       },
       {
         start: setTimeOfDay(previousSunday(currentTime), '10:00'),

@@ -70,7 +70,7 @@ async function seedGroup(group, { userIds, currentTime }) {
 
 async function seedSession(session, { groupId, venueIds, userIds, currentTime }) {
   const startAt = session.start.getTime();
-  const { proposedAt = Math.min(startAt, currentTime) - PROPOSAL_LEAD_MS, laterCalls = [] } = session;
+  const { proposedAt = Math.min(startAt, currentTime) - PROPOSAL_LEAD_MS, subsequentRequests = [] } = session;
 
   const { sessionId } = await runAtTime(proposedAt, backend =>
     backend.callCreateFunction('createSession', userIds[session.proposer], {
@@ -85,7 +85,7 @@ async function seedSession(session, { groupId, venueIds, userIds, currentTime })
       await backend.setRsvps({ sessionId, status, userIds: userKeys.map(userKey => userIds[userKey]) });
     }
   });
-  for (const { time, name, caller, ...request } of laterCalls) {
+  for (const { time, name, caller, ...request } of subsequentRequests) {
     await runAtTime(time, backend => backend.callFunction(name, userIds[caller], { sessionId, ...request }));
   }
   return sessionId;

@@ -4,13 +4,13 @@ import { createServer } from 'node:net';
 import which from 'which';
 
 import { LOOPBACK_HOST } from '../devConfig.mjs';
-import { SetupError } from './SetupError.mjs';
+import { SetupError } from './runScript.mjs';
 
-/** Returns the path of `command`, or throws a SetupError that ends with `remedy`. */
-export function requireCommand(command, remedy) {
+/** Returns the path of `command`, or throws a SetupError that ends with `installHint`. */
+export function requireCommand(command, installHint) {
   const commandPath = which.sync(command, { nothrow: true });
   if (!commandPath) {
-    throw new SetupError(`Command "${command}" was not found. ${remedy}`);
+    throw new SetupError(`Command "${command}" was not found. ${installHint}`);
   }
   return commandPath;
 }

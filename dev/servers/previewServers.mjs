@@ -2,8 +2,8 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
 import { PREVIEW_PORT } from '../devConfig.mjs';
-import { createTemporaryDirectory } from './createTemporaryDirectory.mjs';
 import { requireFreePorts } from './prerequisites.mjs';
+import { createTemporaryDirectory } from './runScript.mjs';
 import { startServerProcess } from './startServerProcess.mjs';
 
 // Vite runs as a child process, because its API installs a SIGTERM handler that exits the process.

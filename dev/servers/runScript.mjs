@@ -1,7 +1,12 @@
-import { SetupError } from './SetupError.mjs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 const INTERRUPTED_EXIT_CODE = 130;
+
+/** A failure that the developer fixes outside the code. `runScript` prints its message without a stack. */
+export class SetupError extends Error {}
 
 function reportError(error) {
   console.error(error instanceof SetupError ? error.message : error);
@@ -35,4 +40,11 @@ export async function runScript(main) {
     }
   }
   process.exit();
+}
+
+/** Returns the path of an empty directory that is deleted when `scope` ends. */
+export async function createTemporaryDirectory(scope) {
+  const directory = await mkdtemp(path.join(tmpdir(), 'courtfolk-'));
+  scope.addCleanup(() => rm(directory, { recursive: true, force: true }));
+  return directory;
 }

@@ -2,8 +2,8 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { DEV_PROJECT_ID } from '../devConfig.mjs';
-import { createTemporaryDirectory } from './createTemporaryDirectory.mjs';
 import { requireCommand } from './prerequisites.mjs';
+import { createTemporaryDirectory } from './runScript.mjs';
 import { startServerProcess } from './startServerProcess.mjs';
 
 /** Returns variables that disable the CLI's update check, analytics, message of the day and metadata probe. */

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 
 import { DEV_PROJECT_ID } from '../devConfig.mjs';
-import { SetupError } from './SetupError.mjs';
+import { SetupError } from './runScript.mjs';
 
 const SOURCE_DIRECTORY = 'functions';
 const RELOAD_DEBOUNCE_MS = 300;

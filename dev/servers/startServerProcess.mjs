@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { stripVTControlCharacters } from 'node:util';
 
-import { SetupError } from './SetupError.mjs';
+import { SetupError } from './runScript.mjs';
 
 const RETAINED_LINE_COUNT = 15;
 

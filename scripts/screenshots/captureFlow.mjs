@@ -1,7 +1,7 @@
 import { auditControls } from '../../test/support/e2e/auditControls.mjs';
 import { PHONE_CONTEXT_OPTIONS, TEST_TIME_ZONE } from '../../test/support/e2e/browserOptions.mjs';
 import { createPhone } from '../../test/support/e2e/createPhone.mjs';
-import { waitForStableDocument } from './waitForStableDocument.mjs';
+import { waitForStableDocument } from './steps.mjs';
 
 async function openPhone(browser, { viewport = PHONE_CONTEXT_OPTIONS.viewport, timeZone = TEST_TIME_ZONE }) {
   const context = await browser.newContext({
@@ -29,7 +29,7 @@ async function captureScreen(page, { sceneName, colorScheme }) {
   return { sceneName, colorScheme, image, clockText, width: page.viewportSize().width };
 }
 
-/** Returns the scene's `captures`, or a `failure` with a picture of the screen on which a step failed. */
+/** Returns the scene's `captures`, or a `failure` with a screenshot of the screen on which a step failed. */
 async function captureScene({ name: sceneName, steps }, { phone, fixture, colorSchemes }) {
   try {
     for (const runStep of steps) {
@@ -52,10 +52,10 @@ export async function captureFlow({ scenes, fixture }, { browser, viewport, colo
   const failures = [];
 
   for (const scene of scenes) {
-    const earlierProblems = phone.getProblems();
+    const previousErrors = phone.getUnexpectedErrors();
     const result = await captureScene(scene, { phone, fixture, colorSchemes });
-    const newProblems = phone.getProblems().filter(problem => !earlierProblems.includes(problem));
-    failures.push(...newProblems.map(message => ({ sceneName: scene.name, message })));
+    const newErrors = phone.getUnexpectedErrors().filter(message => !previousErrors.includes(message));
+    failures.push(...newErrors.map(message => ({ sceneName: scene.name, message })));
     if (result.failure) {
       failures.push(result.failure);
       // The next scene would start from the wrong screen.

@@ -19,7 +19,7 @@ export function allowRejectedCallable() {
   return allowConsoleMessage(REJECTED_REQUEST_PATTERN);
 }
 
-/** Leaves each request to the callable unanswered. The server never receives it. */
+/** Leaves each request to `functionName` pending. The server never receives it. */
 export function suspendCallable(functionName) {
   return ({ page }) => page.route(`**/${functionName}`, () => {});
 }
@@ -28,7 +28,7 @@ export function failCallable(functionName) {
   return phone => dropNextRequest(phone, functionName);
 }
 
-/** Leaves each new Firestore read unanswered. Listeners that are already open stay connected. */
+/** Leaves each new Firestore read pending. Listeners that are already open stay connected. */
 export function suspendReads() {
   return ({ page }) =>
     page.route(FIRESTORE_LISTEN_PATTERN, async route => {

@@ -4,7 +4,7 @@ import { buildGroupDeepLink, buildSessionDeepLink } from '../../functions/domain
 
 const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
 
-/** Positions in the result of buildSampleSessions. */
+/** Indexes into the result of buildSampleSessions. */
 const SAMPLE_SESSIONS = {
   startingSoon: { groupKey: 'dinkDynasty', index: 0 },
   full: { groupKey: 'dinkDynasty', index: 2 },

@@ -1,4 +1,4 @@
-import { SetupError } from '../../dev/servers/SetupError.mjs';
+import { SetupError } from '../../dev/servers/runScript.mjs';
 import { ACCOUNT_SHEET } from './sheets/accountSheet.mjs';
 import { FEEDBACK_STATES_SHEET } from './sheets/feedbackStatesSheet.mjs';
 import { FORM_STATES_SHEET } from './sheets/formStatesSheet.mjs';

@@ -6,21 +6,34 @@ async function openAccountDeletion(phone) {
   await phone.tapButton('Delete account');
 }
 
-test('a deleted account loses its RSVP, and its session shows "Former member"', async ({ openPhone }) => {
-  const group = await createTestGroup({ memberNames: ['Ben Okafor'] });
-  const [ben] = group.members;
-  const session = await createTestSession(group, { proposer: ben, rsvps: { in: [ben] } });
-  const observerPhone = await openPhone({ user: group.admin, link: session.link });
-  const phone = await openPhone({ user: ben });
-  await expect(observerPhone.getText('Proposed by Ben Okafor')).toBeVisible();
+test.describe('deleting an account', () => {
+  let phone;
+  let observerPhone;
 
-  await openAccountDeletion(phone);
-  await phone.tapButton('Delete my account');
-  await phone.tapDialogButton('Delete your account?', 'Delete account');
+  test.beforeEach(async ({ openPhone }) => {
+    const group = await createTestGroup({ memberNames: ['Ben Okafor'] });
+    const [ben] = group.members;
+    const session = await createTestSession(group, { proposer: ben, rsvps: { in: [ben] } });
+    observerPhone = await openPhone({ user: group.admin, link: session.link });
+    phone = await openPhone({ user: ben });
+    await expect(observerPhone.getText('Proposed by Ben Okafor')).toBeVisible();
 
-  await expect(phone.getButton('Email me a code')).toBeVisible();
-  await expect(observerPhone.getText('Proposed by Former member')).toBeVisible();
-  await expect(observerPhone.getText('0 in · 0 maybe · 0 out')).toBeVisible();
+    await openAccountDeletion(phone);
+    await phone.tapButton('Delete my account');
+    await phone.tapDialogButton('Delete your account?', 'Delete account');
+  });
+
+  test('signs the user out', async () => {
+    await expect(phone.getButton('Email me a code')).toBeVisible();
+  });
+
+  test('shows "Former member" as the proposer of its session', async () => {
+    await expect(observerPhone.getText('Proposed by Former member')).toBeVisible();
+  });
+
+  test('removes its RSVP', async () => {
+    await expect(observerPhone.getText('0 in · 0 maybe · 0 out')).toBeVisible();
+  });
 });
 
 test('a last admin can delete their account only after choosing another admin', async ({ openPhone }) => {

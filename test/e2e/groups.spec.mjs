@@ -35,7 +35,9 @@ test("the shared link's page opens Join with the code in a running app", async (
   await expect(phone.getField('Invite code or link')).toHaveValue(formatInviteCode(code));
 });
 
-test('a member removed while viewing a session returns to Groups and is told why', async ({ openPhone }) => {
+test('a member removed while viewing a session returns to Groups with a removal notice', async ({
+  openPhone,
+}) => {
   const group = await createTestGroup({ memberNames: ['Ben Okafor'] });
   const session = await createTestSession(group, { rsvps: { in: group.members } });
   const memberPhone = await openPhone({ user: group.members[0], link: session.link });
@@ -64,19 +66,30 @@ test('the last admin leaves only after choosing another admin', async ({ openPho
   await expect(phone.getText('You left Dink Dynasty.')).toBeVisible();
 });
 
-test('deleting a group closes it for its members and deletes its sessions', async ({ openPhone }) => {
-  const group = await createTestGroup({ memberNames: ['Ben Okafor'] });
-  await createTestSession(group);
-  const adminPhone = await openPhone({ user: group.admin, link: group.link });
-  const memberPhone = await openPhone({ user: group.members[0], link: group.link });
-  await expect(memberPhone.getText('Riverside Courts · 90 min')).toBeVisible();
+test.describe('deleting a group', () => {
+  let group;
+  let adminPhone;
+  let memberPhone;
 
-  await chooseGroupOption(adminPhone, 'Delete group');
-  await adminPhone.tapDialogButton('Delete this group?', 'Delete group');
+  test.beforeEach(async ({ openPhone }) => {
+    group = await createTestGroup({ memberNames: ['Ben Okafor'] });
+    await createTestSession(group);
+    adminPhone = await openPhone({ user: group.admin, link: group.link });
+    memberPhone = await openPhone({ user: group.members[0], link: group.link });
+    await expect(memberPhone.getText('Riverside Courts · 90 min')).toBeVisible();
 
-  await expect(adminPhone.getText('No groups yet')).toBeVisible();
-  await expect(memberPhone.getText('Dink Dynasty was deleted.')).toBeVisible();
-  await expect.poll(() => countDocuments('sessions', 'groupId', group.id)).toBe(0);
+    await chooseGroupOption(adminPhone, 'Delete group');
+    await adminPhone.tapDialogButton('Delete this group?', 'Delete group');
+  });
+
+  test('removes it from every phone', async () => {
+    await expect(adminPhone.getText('No groups yet')).toBeVisible();
+    await expect(memberPhone.getText('Dink Dynasty was deleted.')).toBeVisible();
+  });
+
+  test('deletes its sessions', async () => {
+    await expect.poll(() => countDocuments('sessions', 'groupId', group.id)).toBe(0);
+  });
 });
 
 test.describe('deleting a venue', () => {
@@ -86,7 +99,7 @@ test.describe('deleting a venue', () => {
     await phone.tapButton('Delete venue');
   }
 
-  test('is refused with the reason while a session uses it', async ({ openPhone }) => {
+  test('is rejected with the reason while a session uses it', async ({ openPhone }) => {
     const group = await createTestGroup();
     await createTestSession(group);
     const phone = await openPhone({ user: group.admin, link: group.link });

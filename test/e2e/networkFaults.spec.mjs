@@ -20,7 +20,7 @@ const CONNECTION_FAULTS = [
   { timing: 'between commit and response', injectFault: dropNextResponse, committedGroupCount: 1 },
 ];
 
-async function openUnansweredSession(openPhone) {
+async function openSessionWithoutRsvps(openPhone) {
   const group = await createTestGroup({ memberNames: ['Ben Okafor'] });
   const session = await createTestSession(group);
   const phone = await openPhone({ user: group.admin, link: session.link });
@@ -46,7 +46,7 @@ for (const { timing, injectFault, committedGroupCount } of CONNECTION_FAULTS) {
     });
 
     test('an RSVP is resent and counted once', async ({ openPhone }) => {
-      const { phone } = await openUnansweredSession(openPhone);
+      const { phone } = await openSessionWithoutRsvps(openPhone);
       await injectFault(phone, 'setRsvp');
       const resendResponse = phone.page.waitForResponse('**/setRsvp');
 
@@ -59,11 +59,11 @@ for (const { timing, injectFault, committedGroupCount } of CONNECTION_FAULTS) {
   });
 }
 
-test.describe('when Functions are down and Firestore is up', () => {
-  test('the own RSVP stays pending while other RSVPs arrive, and is sent on recovery', async ({
+test.describe('when Functions are unreachable and Firestore is reachable', () => {
+  test('a queued RSVP stays pending across other RSVP updates until Functions recover', async ({
     openPhone,
   }) => {
-    const { phone, sessionId, otherMember } = await openUnansweredSession(openPhone);
+    const { phone, sessionId, otherMember } = await openSessionWithoutRsvps(openPhone);
     await blockFunctions(phone);
 
     await phone.tapButton("I'm In");

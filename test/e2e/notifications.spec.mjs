@@ -15,15 +15,16 @@ test.beforeEach(async ({ openPhone }) => {
 });
 
 test.describe("a new session's notification opens the session", () => {
-  test.beforeEach(() => createTestSession(group));
-
   test('from the foreground banner', async () => {
-    await phone.getToast('New session').click();
+    // The banner hides after a timeout, which can elapse before createTestSession resolves.
+    await Promise.all([createTestSession(group), phone.getToast('New session').click()]);
 
     await expect(phone.getText('Proposed by Maya Chen')).toBeVisible();
   });
 
   test('from the Notifications screen', async () => {
+    await createTestSession(group);
+
     // The banner covers the header until it hides itself.
     await phone.tapButton('Notifications, 2 unread');
     await phone.tapButton(/New session.+Dink Dynasty ·/);
@@ -32,6 +33,7 @@ test.describe("a new session's notification opens the session", () => {
   });
 
   test('from a system notification on a cold start', async () => {
+    await createTestSession(group);
     const { deepLinkUrl } = await waitForPush(member, 'sessionCreated');
 
     await phone.launchApp({ link: deepLinkUrl });
@@ -51,7 +53,7 @@ test('a push in the background becomes a system notification that opens the sess
   await expect(phone.getText('Proposed by Maya Chen')).toBeVisible();
 });
 
-test('a link to a session that does not exist says so', async () => {
+test('a link to a nonexistent session shows a not-found message', async () => {
   await phone.openLink(`${group.link}/sessions/missingSession`);
 
   await expect(phone.getText("We can't find this session.")).toBeVisible();

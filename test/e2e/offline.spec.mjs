@@ -25,7 +25,7 @@ test('a cold start without a network shows the cached group and session', async 
   await expect(phone.getText('1 in · 1 maybe · 0 out')).toBeVisible();
 });
 
-test('the latest queued RSVP survives the app being killed and is sent on reconnect', async () => {
+test('the latest RSVP queued before a restart is sent on reconnect', async () => {
   await phone.disconnectNetwork();
   await phone.tapButton('Maybe');
   await phone.tapButton('Out');

@@ -19,10 +19,11 @@ test.beforeEach(async () => {
   session = await createTestSession(group, { rsvps: { in: [ben] } });
 });
 
-test('an edited start time reaches a player who is in', async ({ openPhone }) => {
+test('an edited start time is delivered to a confirmed player', async ({ openPhone }) => {
   const adminPhone = await openPhone({ user: group.admin, link: session.link });
   const playerPhone = await openPhone({ user: ben, link: session.link });
   await waitForDeviceRegistration(ben);
+  await expect(playerPhone.getHeading(/7:00\sPM/)).toBeVisible();
 
   await adminPhone.tapButton('Edit session');
   await adminPhone.tapButton(/^Start time/);
@@ -34,16 +35,26 @@ test('an edited start time reaches a player who is in', async ({ openPhone }) =>
   await expect(playerPhone.getHeading(/8:15\sPM/)).toBeVisible();
 });
 
-test('a cancellation shows its reason to members and closes RSVPs', async ({ openPhone }) => {
-  const playerPhone = await openPhone({ user: ben, link: session.link });
-  const adminPhone = await openPhone({ user: group.admin, link: session.link });
+test.describe('a cancellation', () => {
+  let playerPhone;
 
-  await chooseSessionOption(adminPhone, 'Cancel session');
-  await adminPhone.fillField('Reason (optional)', 'Courts are wet');
-  await adminPhone.tapButton('Cancel session');
+  test.beforeEach(async ({ openPhone }) => {
+    playerPhone = await openPhone({ user: ben, link: session.link });
+    const adminPhone = await openPhone({ user: group.admin, link: session.link });
+    await expect(playerPhone.getButton("I'm In")).toBeVisible();
 
-  await expect(playerPhone.getText('Cancelled: Courts are wet')).toBeVisible();
-  await expect(playerPhone.getButton("I'm In")).toBeHidden();
+    await chooseSessionOption(adminPhone, 'Cancel session');
+    await adminPhone.fillField('Reason (optional)', 'Courts are wet');
+    await adminPhone.tapButton('Cancel session');
+  });
+
+  test('shows its reason to members', async () => {
+    await expect(playerPhone.getText('Cancelled: Courts are wet')).toBeVisible();
+  });
+
+  test('hides the RSVP buttons', async () => {
+    await expect(playerPhone.getButton("I'm In")).toBeHidden();
+  });
 });
 
 test('a member who did not propose the session cannot edit or cancel it', async ({ openPhone }) => {
@@ -69,7 +80,7 @@ test.describe('urgent changes by email', () => {
     });
   });
 
-  test('the Settings toggle turns the emails off', async ({ openPhone }) => {
+  test('the Settings toggle disables the emails', async ({ openPhone }) => {
     const phone = await openPhone({ user: ben });
     const readSetting = async () =>
       (await firestore.doc(`users/${ben.id}`).get()).get('notificationSettings.urgentEmail');

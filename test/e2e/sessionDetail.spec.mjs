@@ -14,7 +14,7 @@ test.beforeEach(async ({ openPhone }) => {
   adminPhone = await openPhone({ user: group.admin, link: session.link });
 });
 
-test('an admin reminds the members who have not answered, once', async ({ openPhone }) => {
+test('an RSVP reminder is pushed to a non-respondent', async ({ openPhone }) => {
   const memberPhone = await openPhone({ user: lena });
   await waitForDeviceRegistration(lena);
   await expect(adminPhone.getHeading('No answer yet · 1')).toBeVisible();
@@ -22,10 +22,16 @@ test('an admin reminds the members who have not answered, once', async ({ openPh
   await adminPhone.tapButton('Remind them');
 
   await expect(memberPhone.getToast(/Are you in\? .+ at Riverside Courts/)).toBeVisible();
+});
+
+test('sending an RSVP reminder hides the reminder button', async () => {
+  await adminPhone.tapButton('Remind them');
+
+  await expect(adminPhone.getText(/Reminded just now/)).toBeVisible();
   await expect(adminPhone.getButton('Remind them')).toBeHidden();
 });
 
-test('the shared line-up says when, where, who is in and the spots left', async () => {
+test('the shared line-up lists the time, venue, confirmed players and remaining capacity', async () => {
   await chooseSessionOption(adminPhone, 'Share the line-up');
 
   const { message } = await waitForSystemRequest(adminPhone, 'shareText');

@@ -28,7 +28,7 @@ test('stays signed in across a restart', async ({ openPhone }) => {
   await expect(phone.getButton('Copy code')).toBeVisible();
 });
 
-test('refuses a wrong code and then accepts the emailed one', async ({ openPhone }) => {
+test('accepts the emailed code after rejecting an incorrect code', async ({ openPhone }) => {
   const { email } = await createTestUser('Maya Chen');
   const phone = await openPhone();
   phone.allowConsoleMessage(REJECTED_REQUEST_PATTERN);
@@ -41,7 +41,7 @@ test('refuses a wrong code and then accepts the emailed one', async ({ openPhone
   await expect(phone.getHeading('Groups')).toBeVisible();
 });
 
-test('shows nothing of the previous account after signing out', async ({ openPhone }) => {
+test("clears the previous account's data on sign-out", async ({ openPhone }) => {
   const { admin } = await createTestGroup();
   const nextUser = await createTestUser('Noor Aziz');
   const phone = await openPhone({ user: admin });
@@ -55,7 +55,7 @@ test('shows nothing of the previous account after signing out', async ({ openPho
   await expect(phone.getText(/Dink Dynasty/)).toBeHidden();
 });
 
-test('carries an invite link through sign-in to a request and its approval', async ({ openPhone }) => {
+test('retains an invite link across sign-in and onboarding', async ({ openPhone }) => {
   const group = await createTestGroup();
   const code = await createTestInvite(group);
   const adminPhone = await openPhone({ user: group.admin, link: buildMembersDeepLink(group.id) });

@@ -1,5 +1,5 @@
 import { DAY_MS } from '../../functions/domain/index.js';
-import { readPushes, waitForDeviceRegistration } from '../support/e2e/deliveries.mjs';
+import { readPushes, waitForDeviceRegistration, waitForPush } from '../support/e2e/deliveries.mjs';
 import { expect, test } from '../support/e2e/fixtures.mjs';
 import {
   createTestGroup,
@@ -9,21 +9,32 @@ import {
 } from '../support/e2e/testData.mjs';
 import { chooseSessionOption } from '../support/e2e/userFlows.mjs';
 
-test('a session repeated for 4 weeks lists four sessions and sends one push', async ({ openPhone }) => {
-  const group = await createTestGroup({ memberNames: ['Omar Haddad'] });
-  const [omar] = group.members;
-  await createTestVenue(group);
-  const proposerPhone = await openPhone({ user: omar, link: group.link });
-  const adminPhone = await openPhone({ user: group.admin });
-  await waitForDeviceRegistration(group.admin);
+test.describe('proposing a four-week series', () => {
+  let group;
+  let adminPhone;
 
-  await proposerPhone.tapButton('Propose a session');
-  await proposerPhone.tapRadio('4 weeks');
-  await proposerPhone.tapButton('Propose session');
+  test.beforeEach(async ({ openPhone }) => {
+    group = await createTestGroup({ memberNames: ['Omar Haddad'] });
+    const [omar] = group.members;
+    await createTestVenue(group);
+    const proposerPhone = await openPhone({ user: omar, link: group.link });
+    adminPhone = await openPhone({ user: group.admin });
+    await waitForDeviceRegistration(group.admin);
 
-  await expect(adminPhone.getText('4 to answer')).toBeVisible();
-  await waitForEmptyOutbox(group.id);
-  expect(await readPushes(group.admin)).toMatchObject([{ body: 'Dink Dynasty · Weekly for 4 weeks' }]);
+    await proposerPhone.tapButton('Propose a session');
+    await proposerPhone.tapRadio('4 weeks');
+    await proposerPhone.tapButton('Propose session');
+  });
+
+  test('creates four sessions', async () => {
+    await expect(adminPhone.getText('4 to answer')).toBeVisible();
+  });
+
+  test('sends one push', async () => {
+    await waitForPush(group.admin, 'sessionCreated');
+    await waitForEmptyOutbox(group.id);
+    expect(await readPushes(group.admin)).toMatchObject([{ body: 'Dink Dynasty · Weekly for 4 weeks' }]);
+  });
 });
 
 test.describe('on the second session of a three-week series', () => {

@@ -2,8 +2,7 @@ import { useRef } from 'react';
 
 import { fetchEmails, fetchPushes } from '../../devApiClient.mjs';
 import { PhoneSection } from './PhoneSection';
-import { EmailRecord, PushRecord, SystemRequestRecord } from './records';
-import { RecordSection } from './RecordSection';
+import { EmailRecord, PushRecord, RecordSection, SystemRequestRecord } from './records';
 import { SignInSection } from './SignInSection';
 
 const APP_PATH = '/app.html';

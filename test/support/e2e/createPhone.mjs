@@ -1,5 +1,6 @@
 import { createSignInToken } from '../../../dev/devApiClient.mjs';
 import { LOOPBACK_HOST } from '../../../dev/devConfig.mjs';
+import { FUNCTIONS_REGION } from '../../../functions/domain/index.js';
 import { createScreenQueries } from './createScreenQueries.mjs';
 
 /** Warnings from react-native-web about props that libraries pass and that phones support. */
@@ -14,29 +15,30 @@ const REJECTED_TERMINATE_BEACON_PATTERN =
 
 const OFFLINE_MESSAGE_PATTERN =
   /ERR_INTERNET_DISCONNECTED|WebChannelConnection|Could not reach Cloud Firestore|cleardot\.gif/;
+const LISTEN_HANDSHAKE_PATTERN = /Firestore\/Listen\/channel\?.+&CVER=/;
 const PREVIEW_FILE_PATTERN = /\/(app\.html|assets\/)/;
 
-function collectProblems(page) {
-  const problems = new Set();
-  page.on('pageerror', error => problems.add(error.stack));
+function collectErrors(page) {
+  const errorMessages = new Set();
+  page.on('pageerror', error => errorMessages.add(error.stack));
   page.on('console', message => {
     if (['error', 'warning'].includes(message.type())) {
       // The message of a failed request does not contain its URL.
-      problems.add(`${message.text()} at ${message.location().url}`);
+      errorMessages.add(`${message.text()} at ${message.location().url}`);
     }
   });
   page.on('request', request => {
     if (new URL(request.url()).hostname !== LOOPBACK_HOST) {
-      problems.add(`Blocked a request to ${request.url()}`);
+      errorMessages.add(`Blocked a request to ${request.url()}`);
     }
   });
-  return problems;
+  return errorMessages;
 }
 
 /** Wraps a browser `context`, created with PHONE_CONTEXT_OPTIONS, as one phone with the app installed. */
 export async function createPhone(context) {
   const page = await context.newPage();
-  const problems = collectProblems(page);
+  const errorMessages = collectErrors(page);
   const allowedPatterns = [...PREVIEW_WARNING_PATTERNS, REJECTED_TERMINATE_BEACON_PATTERN];
 
   return {
@@ -79,7 +81,16 @@ export async function createPhone(context) {
       await context.setOffline(true);
     },
 
-    reconnectNetwork: () => context.setOffline(false),
+    /** Defers callables until the listeners are registered: the emulator can drop a commit concurrent with that. */
+    async reconnectNetwork() {
+      const listenResponse = page.waitForResponse(LISTEN_HANDSHAKE_PATTERN);
+      await page.route(`**/${FUNCTIONS_REGION}/*`, async route => {
+        await listenResponse;
+        await route.fallback();
+      });
+      await context.setOffline(false);
+      await listenResponse;
+    },
 
     async close() {
       // Closing the context alone fires no `pagehide`, on which the app ends its Firestore connection.
@@ -92,7 +103,7 @@ export async function createPhone(context) {
     },
 
     /** Returns the page errors, console errors and warnings, and blocked requests that were not allowed. */
-    getProblems: () =>
-      [...problems].filter(problem => !allowedPatterns.some(pattern => pattern.test(problem))),
+    getUnexpectedErrors: () =>
+      [...errorMessages].filter(message => !allowedPatterns.some(pattern => pattern.test(message))),
   };
 }

@@ -8,7 +8,7 @@ async function readDeviceIds(user) {
   return docs.map(({ id }) => id);
 }
 
-/** A push is sent only to the devices that are registered when its event is handled. */
+/** A push is sent only to the devices that are registered when its outbox event is processed. */
 export async function waitForDeviceRegistration(user) {
   await expect.poll(() => readDeviceIds(user)).not.toEqual([]);
 }

@@ -6,7 +6,7 @@ import { createPhone } from './createPhone.mjs';
 export { expect };
 
 export const test = baseTest.extend({
-  /** `openPhone({ user, link })` launches the app on a new phone. A problem on any phone fails the test. */
+  /** `openPhone({ user, link })` launches the app on a new phone. An unexpected error on any phone fails the test. */
   async openPhone({ browser }, provideFixture) {
     const phones = [];
 
@@ -22,8 +22,8 @@ export const test = baseTest.extend({
       return phone;
     });
 
-    const problems = phones.flatMap(phone => phone.getProblems());
+    const errorMessages = phones.flatMap(phone => phone.getUnexpectedErrors());
     await Promise.all(phones.map(phone => phone.close()));
-    expect(problems, 'unexpected console output').toEqual([]);
+    expect(errorMessages, 'unexpected console output').toEqual([]);
   },
 });

@@ -83,7 +83,7 @@ function getLocalStart(startsInMs) {
 
 /**
  * Creates a session, by default at a new venue "Riverside Courts" at 19:00 in three days. A negative
- * `startsInMs` creates a past session. `rsvps` maps a status to the users who answer it.
+ * `startsInMs` creates a past session. `rsvps` maps a status to the users who send that RSVP.
  */
 export async function createTestSession(
   group,
