@@ -4,7 +4,7 @@
  */
 export function auditControls() {
   const MIN_TARGET_SIZE = 44;
-  // FlashList lays its rows out at zero width until it has measured itself.
+  // A control that measures itself has a provisional size in its first frames.
   const STABLE_FRAME_COUNT = 10;
   const CONTROL_ROLES = ['button', 'checkbox', 'link', 'menuitem', 'radio', 'switch', 'tab'];
   const CONTROL_SELECTOR = ['a[href]', 'button', 'input', 'select', 'textarea']
