@@ -1,6 +1,10 @@
 import { useController } from 'react-hook-form';
 
-import { countCharacters, normalizeMultilineText, normalizeSingleLineText } from '@courtfolk/functions/domain';
+import {
+  countCharacters,
+  normalizeMultilineText,
+  normalizeSingleLineText,
+} from '@courtfolk/functions/domain';
 
 import { Field, useFieldErrorMessage } from './Field';
 import { TextInput } from './TextInput';

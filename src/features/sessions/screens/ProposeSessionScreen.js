@@ -11,7 +11,12 @@ import { useGroup } from '../../groups/GroupContext';
 import { VenuesGate } from '../../venues/components/VenuesGate';
 import { RepeatField } from '../components/form/RepeatField';
 import { SessionFields } from '../components/form/SessionFields';
-import { findStartErrors, getDefaultStart, getNextWeeklyStart, SESSION_FIELDS_BY_ERROR_CODE } from '../sessionFormRules';
+import {
+  findStartErrors,
+  getDefaultStart,
+  getNextWeeklyStart,
+  SESSION_FIELDS_BY_ERROR_CODE,
+} from '../sessionFormRules';
 import { selectSession } from '../sessionsSlice';
 
 function getDefaultValues({ venues, templateSession, timeZone }) {
