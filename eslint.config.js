@@ -161,6 +161,25 @@ module.exports = [
       ],
     },
   },
+  {
+    files: ['functions/src/**/*.js'],
+    ignores: ['**/*.test.js', 'functions/src/database/{collections,queries}.js'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'CallExpression[callee.property.name=/^collection(Group)?$/], CallExpression[callee.object.name="firestore"][callee.property.name="doc"]',
+          message: 'Use getCollection, so that the collection is listed for deletion.',
+        },
+        {
+          selector:
+            'CallExpression[callee.property.name="orderBy"], CallExpression[callee.property.name="where"][arguments.1.value!=/^(==|in)$/]',
+          message: 'Put a range filter or an order in database/queries.js, whose indexes are tested.',
+        },
+      ],
+    },
+  },
   ...unlistedEntryConfigs,
   {
     files: ['App.js', 'index.js', 'src/**/*.js', 'functions/domain/**/*.js', 'dev/phone/**/*.js'],

@@ -1,31 +1,19 @@
-import {
-  collection,
-  doc,
-  documentId,
-  getDocFromServer,
-  getDocsFromServer,
-  limit,
-  orderBy,
-  query,
-  startAfter,
-  Timestamp,
-  where,
-} from 'firebase/firestore';
+import { doc, getDocFromServer, getDocsFromServer } from 'firebase/firestore';
 
-import { convertDocument } from './convertDocument';
 import { isRulesDenial } from './errors';
-import { PAST_SESSION_PAGE_SIZE } from './querySizes';
+import { convertDocument, convertQuery } from './firestoreConversion';
+import { FETCH_QUERIES, PAST_SESSION_PAGE_SIZE } from './queries';
 
 /** One-time reads. Each rejects when the server cannot be reached. */
 export function createFetches(firestore) {
-  async function fetchDocuments(collectionName, constraints) {
-    const snapshot = await getDocsFromServer(query(collection(firestore, collectionName), ...constraints));
+  async function fetchDocuments(description) {
+    const snapshot = await getDocsFromServer(convertQuery(firestore, description));
     return snapshot.docs.map(convertDocument);
   }
 
   return {
     async fetchCurrentTerms() {
-      const [terms] = await fetchDocuments('terms', [orderBy('version', 'desc'), limit(1)]);
+      const [terms] = await fetchDocuments(FETCH_QUERIES.fetchCurrentTerms());
       if (!terms) {
         throw new Error('The terms collection is empty; run `npm run terms:publish`');
       }
@@ -45,15 +33,8 @@ export function createFetches(firestore) {
     },
 
     /** Returns `{ sessions, nextCursor }`, newest first. `cursor` is null for the first page. */
-    async fetchPastSessions({ groupId, cursor }) {
-      const sessions = await fetchDocuments('sessions', [
-        where('groupId', '==', groupId),
-        where('endAt', '<=', Timestamp.now()),
-        orderBy('endAt', 'desc'),
-        orderBy(documentId(), 'desc'),
-        ...(cursor ? [startAfter(Timestamp.fromMillis(cursor.endAt), cursor.id)] : []),
-        limit(PAST_SESSION_PAGE_SIZE),
-      ]);
+    async fetchPastSessions(parameters) {
+      const sessions = await fetchDocuments(FETCH_QUERIES.fetchPastSessions(parameters));
       return { sessions, nextCursor: sessions[PAST_SESSION_PAGE_SIZE - 1] ?? null };
     },
   };

@@ -1,4 +1,4 @@
-import { NOTIFICATION_PAGE_SIZE } from '../api/querySizes';
+import { NOTIFICATION_PAGE_SIZE } from '../api/queries';
 
 // Together with the small slices, these budgets keep the stored cache under 2 MB at the product's limits.
 const SESSIONS_BUDGET_BYTES = 700000;

@@ -4,7 +4,7 @@ import { SLICES } from './slices';
 
 /** Raising it requires a tested migration in createDevicePersistConfig. */
 const DEVICE_VERSION = 1;
-/** Raise it when the shape of a cached document or slice changes, which discards the stored cache. */
+/** Raising it discards the stored cache, so an added field gets a default in its slice's `parse` instead. */
 const CACHE_VERSION = 1;
 const CACHE_WRITE_INTERVAL_MS = 100;
 

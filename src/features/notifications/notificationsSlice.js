@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { NOTIFICATION_PAGE_SIZE } from '../../api/querySizes';
+import { NOTIFICATION_PAGE_SIZE } from '../../api/queries';
 import { membershipEnded } from '../../sharedActions';
 
 /** The notifications about a group that outlive the membership, because they say how it ended. */

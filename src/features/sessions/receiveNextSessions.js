@@ -1,7 +1,7 @@
 import { isSessionUpcoming } from '@courtfolk/functions/domain';
 
 import { logUnexpectedError } from '../../api/errors';
-import { NEXT_SESSION_COUNT } from '../../api/querySizes';
+import { NEXT_SESSION_COUNT } from '../../api/queries';
 import { nextSessionsReceived, selectSession, selectSessionsById, sessionsReceived } from './sessionsSlice';
 
 /**

@@ -1,10 +1,8 @@
+import mapValues from 'lodash/mapValues';
+
 import { REQUEST_SCHEMAS, validateInput } from '@courtfolk/functions/domain';
 
-import { FETCH_QUERIES, SUBSCRIPTION_QUERIES } from './fakeQueries';
-
-function mapValues(source, convertValue) {
-  return Object.fromEntries(Object.entries(source).map(([key, value]) => [key, convertValue(value)]));
-}
+import { FAKE_FETCHES, FAKE_SUBSCRIPTIONS } from './fakeQueries';
 
 /**
  * Returns an in-memory `api` with the operations of createApi, and functions that control it.
@@ -99,8 +97,8 @@ export function createFakeServer(initialDocuments, initialUserId) {
 
   const api = {
     ...mapValues(REQUEST_SCHEMAS, createCallable),
-    ...mapValues(SUBSCRIPTION_QUERIES, createSubscription),
-    ...mapValues(FETCH_QUERIES, runQuery => createRequest(parameters => runQuery(documents, parameters))),
+    ...mapValues(FAKE_SUBSCRIPTIONS, createSubscription),
+    ...mapValues(FAKE_FETCHES, runQuery => createRequest(parameters => runQuery(documents, parameters))),
     subscribeToServerConnection: (parameters, { onData }) => subscribeToValue(() => isReachable, onData),
     subscribeToUserId: onUserId => subscribeToValue(() => signedInUserId, onUserId),
     // A fake token is the user id.

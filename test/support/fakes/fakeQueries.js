@@ -1,54 +1,71 @@
-// In-memory equivalents of the reads in src/api. Each takes the documents by collection and the parameters.
-import { NEXT_SESSION_COUNT, PAST_SESSION_PAGE_SIZE } from '../../../src/api/querySizes';
+// Runs the reads of src/api/queries.js on arrays of documents by collection.
 
-function filterByFields(documents, fields) {
-  return documents.filter(item => Object.entries(fields).every(([name, value]) => item[name] === value));
-}
+import mapValues from 'lodash/mapValues';
+import orderBy from 'lodash/orderBy';
 
-function findById(documents, id) {
-  return documents.find(item => item.id === id) ?? null;
-}
+import { applyDocumentDefaults } from '@courtfolk/functions/domain';
 
-function sortByField(documents, fieldName) {
-  return [...documents].sort((first, second) => first[fieldName] - second[fieldName]);
-}
+import {
+  DOCUMENT_ID_FIELD,
+  DOCUMENT_SUBSCRIPTIONS,
+  FETCH_QUERIES,
+  PAST_SESSION_PAGE_SIZE,
+  QUERY_SUBSCRIPTIONS,
+} from '../../../src/api/queries.js';
 
-export const SUBSCRIPTION_QUERIES = {
-  subscribeToProfile: ({ users }, { userId }) => findById(users, userId),
-  subscribeToNotifications: ({ notifications }, { userId, limitCount }) =>
-    sortByField(filterByFields(notifications, { userId }), 'createdAt').reverse().slice(0, limitCount),
-  subscribeToOwnMemberships: ({ memberships }, { userId }) =>
-    filterByFields(memberships, { userId }).filter(membership => membership.status !== 'removed'),
-  subscribeToMembership: ({ memberships }, { groupId, userId }) =>
-    findById(memberships, `${groupId}_${userId}`),
-  subscribeToGroup: ({ groups }, { groupId }) => findById(groups, groupId),
-  subscribeToMembers: ({ memberships }, { groupId }) =>
-    filterByFields(memberships, { groupId, status: 'active' }),
-  subscribeToJoinRequests: ({ memberships }, { groupId }) =>
-    filterByFields(memberships, { groupId, status: 'pending' }),
-  subscribeToInvites: ({ invites }, { groupId }) =>
-    sortByField(filterByFields(invites, { groupId, revoked: false }), 'expiresAt').reverse(),
-  subscribeToVenues: ({ venues }, { groupId }) => filterByFields(venues, { groupId }),
-  subscribeToNextSessions: ({ sessions }, { groupId }) =>
-    sortByField(filterByFields(sessions, { groupId, status: 'scheduled' }), 'startAt').slice(
-      0,
-      NEXT_SESSION_COUNT,
-    ),
-  subscribeToUpcomingSessions: ({ sessions }, { groupId }) =>
-    sortByField(filterByFields(sessions, { groupId }), 'endAt').filter(({ endAt }) => endAt > Date.now()),
-  subscribeToSession: ({ sessions }, { sessionId }) => findById(sessions, sessionId),
-  subscribeToRsvps: ({ rsvps }, { sessionId }) => filterByFields(rsvps, { sessionId }),
-  subscribeToOnMyWay: ({ onMyWay }, { sessionId }) => filterByFields(onMyWay, { sessionId }),
+// An instant is a number in a document and a Date in a filter, which compare as numbers.
+const OPERATORS = {
+  '==': (stored, value) => stored === value,
+  '>': (stored, value) => stored > value,
+  '>=': (stored, value) => stored >= value,
+  '<': (stored, value) => stored < value,
+  '<=': (stored, value) => stored <= value,
+  in: (stored, values) => values.includes(stored),
 };
 
-export const FETCH_QUERIES = {
-  fetchCurrentTerms: ({ terms }) => sortByField(terms, 'version').pop(),
-  fetchSession: ({ sessions }, sessionId) => findById(sessions, sessionId),
-  fetchPastSessions({ sessions }, { groupId, cursor }) {
-    const page = sortByField(filterByFields(sessions, { groupId }), 'endAt')
-      .filter(({ endAt }) => (cursor ? endAt < cursor.endAt : endAt <= Date.now()))
-      .reverse()
-      .slice(0, PAST_SESSION_PAGE_SIZE);
-    return { sessions: page, nextCursor: page[PAST_SESSION_PAGE_SIZE - 1] ?? null };
+/** A document of a user's subcollection names that user in `userId`. */
+function listCollection(documents, collectionPath) {
+  const [rootId, userId, subcollectionId] = collectionPath.split('/');
+  const collectionId = subcollectionId ?? rootId;
+  return documents[collectionId]
+    .filter(item => userId === undefined || item.userId === userId)
+    .map(item => applyDocumentDefaults(collectionId, item));
+}
+
+function readDocument(documents, path) {
+  const [collectionId, id] = path.split('/');
+  return listCollection(documents, collectionId).find(item => item.id === id) ?? null;
+}
+
+/** `startAfterValues` must end in a document id. */
+function runQuery(documents, { collectionPath, filters = [], orders = [], startAfterValues, limitCount }) {
+  const results = orderBy(
+    listCollection(documents, collectionPath).filter(item =>
+      filters.every(([field, operator, value]) => OPERATORS[operator](item[field], value)),
+    ),
+    orders.map(([field]) => (field === DOCUMENT_ID_FIELD ? 'id' : field)),
+    orders.map(([, direction]) => direction),
+  );
+  const startIndex = results.findIndex(({ id }) => id === startAfterValues?.at(-1)) + 1;
+  return results.slice(startIndex).slice(0, limitCount);
+}
+
+export const FAKE_SUBSCRIPTIONS = {
+  ...mapValues(
+    DOCUMENT_SUBSCRIPTIONS,
+    getPath => (documents, parameters) => readDocument(documents, getPath(parameters)),
+  ),
+  ...mapValues(
+    QUERY_SUBSCRIPTIONS,
+    describeQuery => (documents, parameters) => runQuery(documents, describeQuery(parameters)),
+  ),
+};
+
+export const FAKE_FETCHES = {
+  fetchCurrentTerms: documents => runQuery(documents, FETCH_QUERIES.fetchCurrentTerms())[0],
+  fetchSession: (documents, sessionId) => readDocument(documents, `sessions/${sessionId}`),
+  fetchPastSessions(documents, parameters) {
+    const sessions = runQuery(documents, FETCH_QUERIES.fetchPastSessions(parameters));
+    return { sessions, nextCursor: sessions[PAST_SESSION_PAGE_SIZE - 1] ?? null };
   },
 };

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { NOTIFICATION_PAGE_SIZE } from '../../../api/querySizes';
+import { NOTIFICATION_PAGE_SIZE } from '../../../api/queries';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';

@@ -1,0 +1,109 @@
+// The app's reads as plain data, which Firestore, the screen tests' server and the index test all interpret.
+// A query is `{ collectionPath, filters, orders, limitCount, startAfterValues }`, where a filter is
+// `[fieldPath, operator, value]` and an order is `[fieldPath, direction]`.
+
+import {
+  HOUR_MS,
+  MAX_APPROVALS_PER_REQUEST,
+  MAX_UPCOMING_SESSIONS_PER_GROUP,
+} from '@courtfolk/functions/domain';
+
+export const NEXT_SESSION_COUNT = 5;
+export const PAST_SESSION_PAGE_SIZE = 20;
+export const NOTIFICATION_PAGE_SIZE = 30;
+export const DOCUMENT_ID_FIELD = '__name__';
+
+// Cancelled sessions stay listed but do not count toward the group's limit.
+const MAX_LISTED_UPCOMING_SESSIONS = 2 * MAX_UPCOMING_SESSIONS_PER_GROUP;
+
+/** A bound that stays the same for an hour lets Firestore serve equal queries from one listener. */
+function getStartOfHour() {
+  return new Date(Math.floor(Date.now() / HOUR_MS) * HOUR_MS);
+}
+
+/** The rules allow a query of group data only if it filters on `groupId`. */
+function buildGroupQuery(collectionPath, groupId, { filters = [], ...options } = {}) {
+  return { collectionPath, filters: [['groupId', '==', groupId], ...filters], ...options };
+}
+
+/** Each entry becomes an `api` subscription to the document at that path. */
+export const DOCUMENT_SUBSCRIPTIONS = {
+  subscribeToProfile: ({ userId }) => `users/${userId}`,
+  subscribeToMembership: ({ groupId, userId }) => `memberships/${groupId}_${userId}`,
+  subscribeToGroup: ({ groupId }) => `groups/${groupId}`,
+  subscribeToSession: ({ sessionId }) => `sessions/${sessionId}`,
+};
+
+/** Each entry becomes an `api` subscription to that query. */
+export const QUERY_SUBSCRIPTIONS = {
+  subscribeToNotifications: ({ userId, limitCount }) => ({
+    collectionPath: `users/${userId}/notifications`,
+    orders: [['createdAt', 'desc']],
+    limitCount,
+  }),
+
+  subscribeToOwnMemberships: ({ userId }) => ({
+    collectionPath: 'memberships',
+    filters: [
+      ['userId', '==', userId],
+      ['status', 'in', ['pending', 'active']],
+    ],
+  }),
+
+  subscribeToMembers: ({ groupId }) =>
+    buildGroupQuery('memberships', groupId, { filters: [['status', '==', 'active']] }),
+
+  subscribeToJoinRequests: ({ groupId }) =>
+    buildGroupQuery('memberships', groupId, {
+      filters: [['status', '==', 'pending']],
+      orders: [['requestedAt', 'asc']],
+      limitCount: MAX_APPROVALS_PER_REQUEST,
+    }),
+
+  subscribeToInvites: ({ groupId }) =>
+    buildGroupQuery('invites', groupId, {
+      filters: [
+        ['revoked', '==', false],
+        ['expiresAt', '>', getStartOfHour()],
+      ],
+      orders: [['expiresAt', 'desc']],
+    }),
+
+  subscribeToVenues: ({ groupId }) => buildGroupQuery('venues', groupId),
+
+  subscribeToNextSessions: ({ groupId }) =>
+    buildGroupQuery('sessions', groupId, {
+      filters: [['status', '==', 'scheduled']],
+      orders: [['startAt', 'asc']],
+      limitCount: NEXT_SESSION_COUNT,
+    }),
+
+  subscribeToUpcomingSessions: ({ groupId }) =>
+    buildGroupQuery('sessions', groupId, {
+      filters: [['endAt', '>', getStartOfHour()]],
+      orders: [['endAt', 'asc']],
+      limitCount: MAX_LISTED_UPCOMING_SESSIONS,
+    }),
+
+  subscribeToRsvps: ({ groupId, sessionId }) =>
+    buildGroupQuery('rsvps', groupId, { filters: [['sessionId', '==', sessionId]] }),
+
+  subscribeToOnMyWay: ({ groupId, sessionId }) =>
+    buildGroupQuery('onMyWay', groupId, { filters: [['sessionId', '==', sessionId]] }),
+};
+
+/** The queries of createFetches. */
+export const FETCH_QUERIES = {
+  fetchCurrentTerms: () => ({ collectionPath: 'terms', orders: [['version', 'desc']], limitCount: 1 }),
+
+  fetchPastSessions: ({ groupId, cursor }) =>
+    buildGroupQuery('sessions', groupId, {
+      filters: [['endAt', '<=', new Date()]],
+      orders: [
+        ['endAt', 'desc'],
+        [DOCUMENT_ID_FIELD, 'desc'],
+      ],
+      startAfterValues: cursor && [new Date(cursor.endAt), cursor.id],
+      limitCount: PAST_SESSION_PAGE_SIZE,
+    }),
+};
