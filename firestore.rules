@@ -44,9 +44,13 @@ service cloud.firestore {
     }
 
     match /users/{userId} {
-      // 1-40 code points, trimmed, without control characters. size() would count an emoji twice.
+      // What normalizeSingleLineText returns, with 1-40 code points: trimmed, free of control, zero-width and
+      // direction override characters, and not only blank ones. size() would count an emoji twice.
       function isValidDisplayName(name) {
-        return name is string && name.matches('[^\\p{Cc}]{1,40}') && name == name.trim();
+        return name is string
+          && name == name.trim()
+          && name.matches('[^\\p{Cc}\\p{Zl}\\p{Zp}\\x{ad}\\x{200b}\\x{202a}-\\x{202e}\\x{2060}-\\x{2069}\\x{feff}]{1,40}')
+          && !name.matches('[\\p{Z}\\p{Cf}\\x{34f}\\x{115f}\\x{1160}\\x{2800}\\x{3164}\\x{fe00}-\\x{fe0f}\\x{ffa0}]*');
       }
 
       function isValidSportList(sports) {

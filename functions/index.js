@@ -3,7 +3,10 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { defineInt, defineSecret, defineString } from 'firebase-functions/params';
 
-import { DEFAULT_MAX_SIGN_IN_CODES_PER_HOUR } from './domain/index.js';
+import {
+  DEFAULT_MAX_SIGN_IN_CODES_PER_HOUR,
+  DEFAULT_MAX_SIGN_IN_CODES_PER_IP_PER_HOUR,
+} from './domain/index.js';
 import { createFunctions } from './src/createFunctions.js';
 import { createSmtpMailer } from './src/email/createSmtpMailer.js';
 import { createPushSender } from './src/push/createPushSender.js';
@@ -16,6 +19,10 @@ const emailFromAddress = defineString('EMAIL_FROM_ADDRESS', {
 const maxSignInCodesPerHour = defineInt('MAX_SIGN_IN_CODES_PER_HOUR', {
   description: 'Sign-in emails per hour, over all addresses',
   default: DEFAULT_MAX_SIGN_IN_CODES_PER_HOUR,
+});
+const maxSignInCodesPerIpPerHour = defineInt('MAX_SIGN_IN_CODES_PER_IP_PER_HOUR', {
+  description: 'Sign-in emails per hour from one IP address. Keep it well under the total.',
+  default: DEFAULT_MAX_SIGN_IN_CODES_PER_IP_PER_HOUR,
 });
 const rsvpMinInstances = defineInt('RSVP_MIN_INSTANCES', {
   description: 'Instances of setRsvp kept warm. 1 avoids cold starts and is billed while idle.',
@@ -75,6 +82,7 @@ export const {
   getCurrentTime: Date.now,
   getSignInCodeSecret: () => requireSetting(signInCodeSecret),
   getMaxSignInCodesPerHour: () => requireSetting(maxSignInCodesPerHour),
+  getMaxSignInCodesPerIpPerHour: () => requireSetting(maxSignInCodesPerIpPerHour),
   deployOptions: {
     requestSignInCode: { secrets: [smtpUrl, signInCodeSecret] },
     verifySignInCode: { secrets: [signInCodeSecret] },

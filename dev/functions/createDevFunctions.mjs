@@ -1,4 +1,7 @@
-import { DEFAULT_MAX_SIGN_IN_CODES_PER_HOUR } from '../../functions/domain/index.js';
+import {
+  DEFAULT_MAX_SIGN_IN_CODES_PER_HOUR,
+  DEFAULT_MAX_SIGN_IN_CODES_PER_IP_PER_HOUR,
+} from '../../functions/domain/index.js';
 import { createFunctions } from '../../functions/src/createFunctions.js';
 import { createSmtpMailer } from '../../functions/src/email/createSmtpMailer.js';
 import { createPushSender } from '../../functions/src/push/createPushSender.js';
@@ -30,5 +33,6 @@ export function createDevFunctions({ getCurrentTime, mailer = localMailer }) {
     getCurrentTime,
     getSignInCodeSecret: () => 'emulator-sign-in-code-secret',
     getMaxSignInCodesPerHour: () => DEFAULT_MAX_SIGN_IN_CODES_PER_HOUR,
+    getMaxSignInCodesPerIpPerHour: () => DEFAULT_MAX_SIGN_IN_CODES_PER_IP_PER_HOUR,
   });
 }

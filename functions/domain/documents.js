@@ -8,7 +8,15 @@ export function parseUser(user) {
   };
 }
 
-const PARSERS_BY_COLLECTION_ID = { users: parseUser };
+export function parseSession(session) {
+  return { lastEdits: {}, ...session };
+}
+
+const PARSERS_BY_COLLECTION_ID = {
+  users: parseUser,
+  sessions: parseSession,
+  rsvps: rsvp => ({ revision: 0, ...rsvp }),
+};
 
 /** Returns the stored `fields` of a document in `collectionId`, with the defaults of those that it lacks. */
 export function applyDocumentDefaults(collectionId, fields) {

@@ -1,3 +1,4 @@
+export * from './conflicts.js';
 export * from './documents.js';
 export * from './fieldSchemas.js';
 export * from './invites.js';
@@ -9,6 +10,7 @@ export * from './onMyWay.js';
 export * from './permissions.js';
 export * from './requestSchemas.js';
 export * from './rsvps.js';
+export * from './series.js';
 export * from './sessions.js';
 export * from './sports.js';
 export * from './text.js';

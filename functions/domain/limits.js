@@ -12,6 +12,10 @@ export const TEXT_LIMITS = {
   cancelReason: { min: 0, max: 200 },
 };
 
+/** Checked before normalization, whose time is quadratic in a run of combining marks. In UTF-16 code units. */
+export const MAX_INPUT_TEXT_LENGTH = 5000;
+export const MAX_INPUT_ARRAY_LENGTH = 200;
+
 export const MIN_DURATION_MIN = 30;
 export const MAX_DURATION_MIN = 360;
 export const DEFAULT_DURATION_MIN = 90;
@@ -25,6 +29,7 @@ export const SIGN_IN_CODE_COOLDOWN_MS = 30 * SECOND_MS;
 export const MAX_SIGN_IN_ATTEMPTS = 5;
 export const MAX_SIGN_IN_CODES_PER_EMAIL_PER_HOUR = 5;
 export const DEFAULT_MAX_SIGN_IN_CODES_PER_HOUR = 2000;
+export const DEFAULT_MAX_SIGN_IN_CODES_PER_IP_PER_HOUR = 200;
 
 export const MAX_FAILED_INVITE_CODES_PER_HOUR = 10;
 export const MAX_GROUPS_PER_USER = 30;
@@ -33,3 +38,9 @@ export const MAX_APPROVALS_PER_REQUEST = 200;
 export const MAX_ACTIVE_INVITES_PER_GROUP = 20;
 export const MAX_VENUES_PER_GROUP = 100;
 export const MAX_UPCOMING_SESSIONS_PER_GROUP = 200;
+export const MAX_JOIN_REQUESTS_PER_DAY = 3;
+export const MAX_PENDING_REQUESTS_PER_GROUP = 1000;
+/** Proposals and edits of a time or venue, per user and group, by role. */
+export const MAX_SCHEDULE_CHANGES_PER_HOUR = { member: 20, admin: 100 };
+/** Keeps an edit of a series within Firestore's 10 MiB per commit. */
+export const MAX_PROMOTIONS_PER_EDIT = 2000;

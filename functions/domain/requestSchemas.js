@@ -19,6 +19,7 @@ import { LATE_MINUTES_OPTIONS } from './onMyWay.js';
 import { RSVP_STATUSES } from './rsvps.js';
 
 const requestIdSchema = string().strict().required().max(128);
+const baseRevisionSchema = number().strict().integer().min(0).max(Number.MAX_SAFE_INTEGER);
 const seriesScopeSchema = string().oneOf(['single', 'following']).default('single');
 
 const groupRequestSchema = object({ groupId: documentIdSchema });
@@ -27,8 +28,7 @@ const inviteRequestSchema = object({ code: inviteCodeSchema });
 const venueRequestSchema = object({ venueId: documentIdSchema });
 const sessionRequestSchema = object({ sessionId: documentIdSchema });
 
-/** The request schema of every callable, by callable name. */
-export const REQUEST_SCHEMAS = {
+const SCHEMAS_BY_CALLABLE = {
   requestSignInCode: object({ email: emailSchema }),
   verifySignInCode: object({ email: emailSchema, code: signInCodeSchema }),
   deleteAccount: object({}),
@@ -38,13 +38,18 @@ export const REQUEST_SCHEMAS = {
   deleteGroup: groupRequestSchema,
   leaveGroup: groupRequestSchema,
 
-  createInvite: groupRequestSchema.shape({ requestId: requestIdSchema.optional() }),
+  createInvite: groupRequestSchema,
   revokeInvite: inviteRequestSchema,
   redeemInvite: inviteRequestSchema,
 
   approveMember: memberRequestSchema,
   approveMembers: groupRequestSchema.shape({
-    userIds: array(documentIdSchema).strict().required().min(1).max(MAX_APPROVALS_PER_REQUEST),
+    userIds: array(documentIdSchema)
+      .strict()
+      .required()
+      .min(1)
+      .max(MAX_APPROVALS_PER_REQUEST)
+      .meta({ errorCode: 'invalid-approval-list' }),
   }),
   declineMember: memberRequestSchema,
   removeMember: memberRequestSchema,
@@ -55,7 +60,11 @@ export const REQUEST_SCHEMAS = {
   deleteVenue: venueRequestSchema,
 
   createSession: sessionSchema.shape({ requestId: requestIdSchema, groupId: documentIdSchema }),
-  updateSession: sessionRequestSchema.shape({ ...sessionFields, scope: seriesScopeSchema }),
+  updateSession: sessionRequestSchema.shape({
+    ...sessionFields,
+    scope: seriesScopeSchema,
+    baseRevision: baseRevisionSchema,
+  }),
   cancelSession: sessionRequestSchema.shape({
     cancelReason: cancelReasonSchema.default(''),
     scope: seriesScopeSchema,
@@ -66,6 +75,7 @@ export const REQUEST_SCHEMAS = {
   setRsvp: sessionRequestSchema
     .shape({
       status: string().strict().required().oneOf(RSVP_STATUSES),
+      baseRevision: baseRevisionSchema,
       deviceId: documentIdSchema.optional(),
       sequenceNumber: number().strict().integer().min(0).max(Number.MAX_SAFE_INTEGER),
     })
@@ -78,3 +88,11 @@ export const REQUEST_SCHEMAS = {
     lateMinutes: createIntegerSchema('invalid-request').required().oneOf(LATE_MINUTES_OPTIONS),
   }),
 };
+
+/** The request schema of every callable, by name. Each accepts a `requestId`, which makes a retry safe. */
+export const REQUEST_SCHEMAS = Object.fromEntries(
+  Object.entries(SCHEMAS_BY_CALLABLE).map(([name, schema]) => [
+    name,
+    schema.shape({ requestId: schema.fields.requestId ?? requestIdSchema.optional() }),
+  ]),
+);

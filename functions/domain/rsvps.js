@@ -21,12 +21,12 @@ export function getRsvp(session, userId) {
 }
 
 export function getRespondentIds(session) {
-  return [
-    ...session.confirmedUserIds,
-    ...session.waitlistedUserIds,
-    ...session.maybeUserIds,
-    ...session.outUserIds,
-  ];
+  return [...getInOrMaybeUserIds(session), ...session.outUserIds];
+}
+
+/** Includes the waitlist. */
+export function getInOrMaybeUserIds(session) {
+  return [...session.confirmedUserIds, ...session.waitlistedUserIds, ...session.maybeUserIds];
 }
 
 /** Returns Infinity for a session without a capacity. */

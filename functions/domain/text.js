@@ -6,6 +6,7 @@ const NON_PRINTING_PATTERN =
 // Captures a complete pair. Half of one, left by a truncated emoji, cannot be stored as UTF-8.
 const SURROGATE_PATTERN = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
 const BLANK_PATTERN = /^(\u034f|[\ufe00-\ufe0f]|[\s\u115f\u1160\u200c-\u200f\u2800\u3164\uffa0])*$/;
+const LINE_BREAK_PATTERN = /\r\n|[\r\v\f\u2028\u2029]/g;
 const DIRECTION_MARK_PATTERN = /[\u200e\u200f]/g;
 const CODE_SEPARATOR_PATTERN = /[\s\u2010-\u2015\u2212-]/g;
 const COMBINING_ACCENT_PATTERN = /[\u0300-\u036f]/g;
@@ -24,7 +25,7 @@ export function normalizeMultilineText(text) {
     .replace(NON_PRINTING_PATTERN, '')
     .replace(SURROGATE_PATTERN, '$1')
     .normalize('NFC');
-  return BLANK_PATTERN.test(printableText) ? '' : printableText.replace(/\r\n?/g, '\n').trim();
+  return BLANK_PATTERN.test(printableText) ? '' : printableText.replace(LINE_BREAK_PATTERN, '\n').trim();
 }
 
 export function normalizeSingleLineText(text) {

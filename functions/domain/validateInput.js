@@ -1,18 +1,34 @@
 import { ValidationError } from 'yup';
 
+import { MAX_INPUT_ARRAY_LENGTH, MAX_INPUT_TEXT_LENGTH } from './limits.js';
+
 const DEFAULT_ERROR_CODE = 'invalid-request';
 
-/** yup's cast throws a TypeError on a key such as "constructor" and on a value such as `{ toString: 1 }`. */
-function findShapeError(schema, input) {
+function isBoundedPrimitive(value) {
+  return typeof value === 'string' ? value.length <= MAX_INPUT_TEXT_LENGTH : Object(value) !== value;
+}
+
+function isBoundedValue(value) {
+  return Array.isArray(value)
+    ? value.length <= MAX_INPUT_ARRAY_LENGTH && value.every(isBoundedPrimitive)
+    : isBoundedPrimitive(value);
+}
+
+function buildFieldError(schema, field, message) {
+  return { field, errorCode: schema.fields[field]?.meta()?.errorCode ?? DEFAULT_ERROR_CODE, message };
+}
+
+/** Runs before yup, whose cast is slow on a large value and throws on a key such as "constructor". */
+function findShapeErrors(schema, input) {
   const declaredFields = Object.keys(schema.fields);
-  if (Object.keys(input).some(field => !declaredFields.includes(field))) {
-    return `input must be an object with no fields other than [${declaredFields.join(', ')}]`;
+  if (typeof input !== 'object' || Object.keys(input).some(field => !declaredFields.includes(field))) {
+    const message = `input must be an object with no fields other than [${declaredFields.join(', ')}]`;
+    return [buildFieldError(schema, '', message)];
   }
-  const values = Object.values(input).flat(Infinity);
-  if (values.some(value => value && typeof value.toString !== 'function')) {
-    return 'input must not contain an object that overrides toString';
-  }
-  return null;
+  const bounds = `a primitive of at most ${MAX_INPUT_TEXT_LENGTH} characters, or an array of at most ${MAX_INPUT_ARRAY_LENGTH}`;
+  return declaredFields
+    .filter(field => !isBoundedValue(input[field]))
+    .map(field => buildFieldError(schema, field, `${field} must be ${bounds}`));
 }
 
 /**
@@ -21,9 +37,9 @@ function findShapeError(schema, input) {
  * unless that array is empty.
  */
 export function validateInput(schema, input) {
-  const shapeError = findShapeError(schema, input ?? {});
-  if (shapeError !== null) {
-    return { values: null, errors: [{ field: '', errorCode: DEFAULT_ERROR_CODE, message: shapeError }] };
+  const shapeErrors = findShapeErrors(schema, input ?? {});
+  if (shapeErrors.length > 0) {
+    return { values: null, errors: shapeErrors };
   }
 
   try {
@@ -32,11 +48,7 @@ export function validateInput(schema, input) {
     if (!ValidationError.isError(error)) {
       throw error;
     }
-    const errors = error.inner.map(({ path, message }) => ({
-      field: path,
-      errorCode: schema.fields[path]?.meta()?.errorCode ?? DEFAULT_ERROR_CODE,
-      message,
-    }));
+    const errors = error.inner.map(({ path, message }) => buildFieldError(schema, path, message));
     return { values: null, errors };
   }
 }

@@ -48,7 +48,7 @@ test.each([
   ['createSession', 'weekCount', 27, 'invalid-week-count'],
   ['sendOnMyWay', 'lateMinutes', 20, 'invalid-request'],
   ['sendOnMyWay', 'lateMinutes', '30', null],
-  ['approveMembers', 'userIds', [], 'invalid-request'],
+  ['approveMembers', 'userIds', [], 'invalid-approval-list'],
   ['requestSignInCode', 'email', "maya.o'neil+club@example.co.uk", null],
   ['requestSignInCode', 'email', 'o’neil@example.com', null],
   ['requestSignInCode', 'email', 'maya..chen@example.com', 'invalid-email'],
@@ -78,4 +78,25 @@ test.each([
   const result = validateInput(REQUEST_SCHEMAS.setRsvp, { sessionId: 'session1', status: 'in', ...fields });
 
   expect(result).toMatchObject({ values: null, errors: [{ errorCode: 'invalid-request' }] });
+});
+
+test('rejects oversized text without normalizing it', () => {
+  const normalizeSpy = jest.spyOn(String.prototype, 'normalize');
+
+  const { errors } = validateInput(REQUEST_SCHEMAS.requestSignInCode, {
+    email: `a${'\u0301\u0316'.repeat(50000)}`,
+  });
+
+  expect(errors).toMatchObject([{ field: 'email', errorCode: 'invalid-email' }]);
+  expect(normalizeSpy).not.toHaveBeenCalled();
+  normalizeSpy.mockRestore();
+});
+
+test('rejects an oversized array without validating its items', () => {
+  const { errors } = validateInput(REQUEST_SCHEMAS.approveMembers, {
+    groupId: 'group1',
+    userIds: Array(50000).fill('/'),
+  });
+
+  expect(errors).toMatchObject([{ field: 'userIds', errorCode: 'invalid-approval-list' }]);
 });

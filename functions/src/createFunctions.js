@@ -10,6 +10,7 @@ import { syncDisplayName } from './account/syncDisplayName.js';
 import { requestSignInCode } from './auth/requestSignInCode.js';
 import { verifySignInCode } from './auth/signInCodes.js';
 import { createCallable } from './callables/createCallable.js';
+import { withRequestReceipt } from './callables/requestReceipts.js';
 import { deleteGroup } from './groups/groupDeletion.js';
 import { createGroup, updateGroup } from './groups/groupDetails.js';
 import { createInvite, revokeInvite } from './invites/inviteCodes.js';
@@ -32,40 +33,52 @@ import { createVenue, deleteVenue, updateVenue } from './venues/venueHandlers.js
 /** Callables that need no signed-in user. */
 const PUBLIC_HANDLERS = { requestSignInCode, verifySignInCode };
 
-/** Callables that run in one transaction per request. */
-const TRANSACTION_HANDLERS = {
+/** Callables that run in one transaction, and whose repetition succeeds and changes nothing. */
+const IDEMPOTENT_HANDLERS = {
   deleteAccount,
   createGroup,
   updateGroup,
-  deleteGroup,
-  leaveGroup,
   createInvite,
   revokeInvite,
   approveMember,
+  createVenue,
+  updateVenue,
+  createSession,
+  updateSession,
+  exportSessionCalendar,
+};
+
+/** Callables that run in one transaction, and that only a receipt makes safe to retry. */
+const RECEIPT_HANDLERS = {
+  deleteGroup,
+  leaveGroup,
   approveMembers,
   declineMember,
   removeMember,
   setMemberRole,
-  createVenue,
-  updateVenue,
   deleteVenue,
-  createSession,
-  updateSession,
   cancelSession,
   sendRsvpReminder,
-  exportSessionCalendar,
   sendOnMyWay,
 };
 
 const SCHEDULE_OPTIONS = { schedule: 'every 1 minutes', timeoutSeconds: 300 };
 
+function wrapInTransaction(handler) {
+  return (callableContext, request) =>
+    runCallerTransaction(callableContext, context => handler(context, request));
+}
+
 function createCallables(services, getOptions) {
   const definitions = [
     ...Object.entries(PUBLIC_HANDLERS).map(([name, handler]) => ({ name, handler, isPublic: true })),
-    ...Object.entries(TRANSACTION_HANDLERS).map(([name, handler]) => ({
+    ...Object.entries(IDEMPOTENT_HANDLERS).map(([name, handler]) => ({
       name,
-      handler: (callableContext, request) =>
-        runCallerTransaction(callableContext, context => handler(context, request)),
+      handler: wrapInTransaction(handler),
+    })),
+    ...Object.entries(RECEIPT_HANDLERS).map(([name, handler]) => ({
+      name,
+      handler: wrapInTransaction(withRequestReceipt(name, handler)),
     })),
     { name: 'redeemInvite', handler: redeemInvite },
     // High concurrency keeps a burst of RSVPs on one instance, where they share transactions.
@@ -81,7 +94,8 @@ function createCallables(services, getOptions) {
 
 /**
  * Returns every deployed function by name. The entry point supplies `firestore`, `auth`, `mailer`,
- * `pushSender`, `getCurrentTime`, `getSignInCodeSecret` and `getMaxSignInCodesPerHour`.
+ * `pushSender`, `getCurrentTime`, `getSignInCodeSecret`, `getMaxSignInCodesPerHour` and
+ * `getMaxSignInCodesPerIpPerHour`.
  * `deployOptions` maps a function name to further options, such as its secrets.
  */
 export function createFunctions({ deployOptions = {}, logger = functionsLogger, ...dependencies }) {

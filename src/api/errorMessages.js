@@ -1,10 +1,14 @@
 import {
   formatCount,
   MAX_ACTIVE_INVITES_PER_GROUP,
+  MAX_APPROVALS_PER_REQUEST,
   MAX_CAPACITY,
   MAX_FAILED_INVITE_CODES_PER_HOUR,
   MAX_GROUPS_PER_USER,
+  MAX_JOIN_REQUESTS_PER_DAY,
   MAX_MEMBERS_PER_GROUP,
+  MAX_PENDING_REQUESTS_PER_GROUP,
+  MAX_PROMOTIONS_PER_EDIT,
   MAX_SIGN_IN_ATTEMPTS,
   MAX_SIGN_IN_CODES_PER_EMAIL_PER_HOUR,
   MAX_UPCOMING_SESSIONS_PER_GROUP,
@@ -34,7 +38,12 @@ const MESSAGES_BY_ERROR_CODE = {
   'invalid-email': 'Enter an email address, like maya@example.com.',
   'invalid-sign-in-code': 'Enter the 6 digits from the email.',
   'invalid-display-name': formatNameMessage(TEXT_LIMITS.displayName),
-  'email-send-failed': "We couldn't send the email. Check the address and try again.",
+  'email-send-failed': ({ isAddressRefused }) =>
+    isAddressRefused
+      ? "We couldn't deliver to that address. Check it and try again."
+      : "We're having trouble sending email. Try again in a moment.",
+  'sign-in-code-network-limit': ({ maxCount }) =>
+    `This network can ask for ${maxCount} codes an hour. Try mobile data, or try again later.`,
   'sign-in-code-cooldown': 'We just sent you a code. You can ask for another after 30 seconds.',
   'sign-in-code-email-limit': `You can get ${MAX_SIGN_IN_CODES_PER_EMAIL_PER_HOUR} codes an hour. Try again later.`,
   'sign-in-code-total-limit': "We've reached our hourly limit for sign-in emails. Try again later.",
@@ -55,6 +64,9 @@ const MESSAGES_BY_ERROR_CODE = {
   'member-limit': `A group can have up to ${formatCount(MAX_MEMBERS_PER_GROUP, 'member')}.`,
   'member-not-found': "They're no longer in this group.",
   'join-request-not-found': 'That request was withdrawn or already answered.',
+  'invalid-approval-list': `You can approve up to ${MAX_APPROVALS_PER_REQUEST} requests at a time.`,
+  'join-request-limit': `You can ask to join a group ${MAX_JOIN_REQUESTS_PER_DAY} times a day. Try again tomorrow.`,
+  'pending-request-limit': `This group has ${formatCount(MAX_PENDING_REQUESTS_PER_GROUP, 'request')} waiting, which is the limit. Try again later.`,
 
   'invalid-invite-code': 'Enter the link or its 8-character code. Codes never use 0, O, 1, I or L.',
   'invite-not-found': "We can't find that code. Check it and try again.",
@@ -87,6 +99,12 @@ const MESSAGES_BY_ERROR_CODE = {
     `${confirmedCount} players are already in, so the capacity can't be lower.`,
   'session-not-found': 'This session is no longer available.',
   'session-limit': `A group can have up to ${MAX_UPCOMING_SESSIONS_PER_GROUP} upcoming sessions.`,
+  'schedule-change-limit': ({ maxCount }) =>
+    `You can propose or move sessions ${maxCount} times an hour in a group. Try again later.`,
+  'promotion-limit': `One change can move up to ${formatCount(MAX_PROMOTIONS_PER_EDIT, 'player')} off the waitlists. Change fewer weeks at a time.`,
+  'edit-conflict': 'Someone else changed this while you were editing.',
+  'session-changed': 'The time or venue changed after you answered.',
+  'rsvp-conflict': 'You have answered again since, and that answer stands.',
   'session-cancelled': 'The session was cancelled.',
   'session-ended': 'The session has ended.',
   'not-session-manager': 'Only an admin or the person who proposed this session can do that.',

@@ -1,6 +1,7 @@
+import mapValues from 'lodash/mapValues';
 import { array, number, object, string } from 'yup';
 
-import { documentIdSchema, parseUser, RSVP_STATUSES } from '@courtfolk/functions/domain';
+import { documentIdSchema, parseSession, parseUser, RSVP_STATUSES } from '@courtfolk/functions/domain';
 
 import { connectionReducer, lastSyncReducer } from '../connection/connectionSlice';
 import { authReducer } from '../features/auth/authSlice';
@@ -87,6 +88,7 @@ export const SLICES = {
         recentSessionIds: array().required(),
       }),
       trim: trimSessions,
+      parse: slice => ({ ...slice, sessionsById: mapValues(slice.sessionsById, parseSession) }),
     },
     notifications: { reducer: notificationsReducer, schema: array(), trim: trimNotifications },
     lastSync: { reducer: lastSyncReducer, schema: number() },

@@ -61,3 +61,18 @@ test('a note with iCalendar syntax is escaped', async () => {
 
   expect(await exportLines()).toContain('DESCRIPTION:🎾 a\\; b\\, c\\nEND:VEVENT');
 });
+
+async function exportText() {
+  const { base64Content } = await server.call('exportSessionCalendar', 'member2', { sessionId });
+  return Buffer.from(base64Content, 'base64').toString();
+}
+
+test('ends the last line with CRLF', async () => {
+  expect(await exportText()).toMatch(/END:VCALENDAR\r\n$/);
+});
+
+test('writes a stored vertical tab or form feed as a line break', async () => {
+  await server.firestore.doc(`sessions/${sessionId}`).update({ note: 'One\vTwo\fThree' });
+
+  expect(await exportLines()).toContain('DESCRIPTION:One\\nTwo\\nThree');
+});

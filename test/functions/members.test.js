@@ -151,9 +151,9 @@ describe('roles', () => {
 });
 
 describe.each([
-  ['left', () => leaveGroup('member1')],
-  ['removed', () => callAsAdmin('removeMember', { userId: 'member1' })],
-])('a membership that ends with the reason "%s"', (removalReason, endMembership) => {
+  ['left', () => leaveGroup('member1'), false],
+  ['removed', () => callAsAdmin('removeMember', { userId: 'member1' }), true],
+])('a membership that ends with the reason "%s"', (removalReason, endMembership, areCodesRevoked) => {
   test('is marked removed before any cleanup', async () => {
     await endMembership();
 
@@ -166,13 +166,13 @@ describe.each([
     expect(await readMemberCount()).toBe(4);
   });
 
-  test('revokes only the codes that the member created', async () => {
+  test(`revokes the member's own codes: ${areCodesRevoked}, and no others`, async () => {
     await seedDocuments(server, buildStoredInvite('AAAABBBB', { createdBy: 'member1' }));
 
     await endMembership();
 
     expect(await server.listDocuments('invites')).toMatchObject([
-      { createdBy: 'member1', revoked: true },
+      { createdBy: 'member1', revoked: areCodesRevoked },
       { createdBy: 'admin1', revoked: false },
     ]);
   });

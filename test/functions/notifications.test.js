@@ -122,6 +122,7 @@ const EVENTS = [
     triggerEvent: () => callAsAdmin('deleteGroup'),
     title: 'An admin deleted the group',
     recipientIds: ['member1', 'member2', 'member3', 'member4', 'pending1'],
+    emailedIds: ['member1', 'member2', 'member3', 'member4'],
   },
 ];
 

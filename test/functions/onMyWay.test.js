@@ -71,6 +71,14 @@ describe('after a first request', () => {
     expect(await server.listDocuments('onMyWay')).toEqual([]);
   });
 
+  test('answering Out and In again does not reset the interval', async () => {
+    await server.call('updateSession', 'member1', { sessionId, capacity: null });
+    await setRsvps(server, sessionId, { member2: 'out' });
+    await setRsvps(server, sessionId, { member2: 'in' });
+
+    await expectRejection(sendOnMyWay('member2'), 'on-my-way-cooldown');
+  });
+
   test('the record is cleared when the player leaves the group', async () => {
     await server.call('leaveGroup', 'member2', { groupId: 'group1' });
     await server.drainOutbox();

@@ -4,7 +4,6 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { RELEASED_MANIFEST } from '../support/releasedData.js';
 import { expectRejection } from '../support/server/callOutcomes.js';
 import {
-  buildDeletions,
   buildSessionChange,
   expectOnlyChanges,
   RECORDED_AT,
@@ -34,7 +33,7 @@ describe('RSVPs', () => {
         counts: { in: 2, maybe: 1, out: 1 },
       }),
       [`rsvps/${imminent}_${ben}`]: { status: 'out', sequenceNumber: 20, updatedAt: RECORDED_AT },
-      [`rsvps/${imminent}_${omar}`]: { waitlisted: false, updatedAt: RECORDED_AT },
+      [`rsvps/${imminent}_${omar}`]: { waitlisted: false },
       [`onMyWay/${imminent}_${ben}`]: null,
     });
   });
@@ -92,7 +91,7 @@ describe('sessions', () => {
         counts: { in: 3, maybe: 0, out: 0 },
         calendarSequence: 1,
       }),
-      [`rsvps/${week1}_${omar}`]: { waitlisted: false, updatedAt: RECORDED_AT },
+      [`rsvps/${week1}_${omar}`]: { waitlisted: false },
     });
   });
 
@@ -206,9 +205,6 @@ describe('sign-in', () => {
   test('keeps the profile and its notification settings', async () => {
     await verifyCode();
 
-    await expectOnlyChanges(
-      server,
-      buildDeletions(path => path.startsWith('signInCodes/')),
-    );
+    await expectOnlyChanges(server, {});
   });
 });

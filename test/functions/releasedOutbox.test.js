@@ -5,7 +5,6 @@ import {
   buildDeletions,
   buildSessionChange,
   expectOnlyChanges,
-  RECORDED_AT,
   RELEASED_DOCUMENTS,
   setUpReleasedServer,
 } from '../support/server/setUpReleasedServer.js';
@@ -131,7 +130,7 @@ describe('a pending cleanup', () => {
       [`rsvps/${week2}_${liam}`]: null,
       ...buildDeletions(path => path.startsWith(`users/${liam}/notifications/`)),
       ...buildSessionChange(week2, { confirmedUserIds: [ben, priya], waitlistedUserIds: [] }),
-      [`rsvps/${week2}_${priya}`]: { waitlisted: false, updatedAt: RECORDED_AT },
+      [`rsvps/${week2}_${priya}`]: { waitlisted: false },
     });
   });
 

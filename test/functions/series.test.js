@@ -97,20 +97,39 @@ describe('a series of four weeks', () => {
     expect(await readFieldValues(sessionIds, 'durationMin')).toEqual([90, 60, 90, 90]);
   });
 
-  test('"following" moves each later session by the same number of days to the new court time', async () => {
-    await server.call('updateSession', 'member1', {
-      sessionId: sessionIds[3],
-      localStartDateTime: '2027-03-24T12:00',
+  test.each([
+    ['2027-03-10T19:00', ['2027-03-10T19:00', '2027-03-17T19:00', '2027-03-24T12:00']],
+    ['2027-03-11T18:30', ['2027-03-11T18:30', '2027-03-16T18:30', '2027-03-25T18:30']],
+    ['2027-03-10T18:30', ['2027-03-10T18:30', '2027-03-17T18:30', '2027-03-24T18:30']],
+  ])(
+    '"following" from a week on Thursday at 19:00 to %s gives %j',
+    async (localStartDateTime, expectedStarts) => {
+      await server.call('updateSession', 'member1', {
+        sessionId: sessionIds[1],
+        localStartDateTime: '2027-03-11T19:00',
+      });
+      await server.call('updateSession', 'member1', {
+        sessionId: sessionIds[3],
+        localStartDateTime: '2027-03-25T12:00',
+      });
+
+      await updateFollowing(sessionIds[1], { localStartDateTime });
+
+      expect(await readFieldValues(sessionIds, 'localStartDateTime')).toEqual([
+        '2027-03-02T19:00',
+        ...expectedStarts,
+      ]);
+    },
+  );
+
+  test('"following" leaves the week of a cancelled session empty', async () => {
+    await server.call('cancelSession', 'member1', { sessionId: sessionIds[2] });
+
+    await updateFollowing(sessionIds[1], { localStartDateTime: '2027-03-10T19:00' });
+
+    expect(await readSession(server, sessionIds[3])).toMatchObject({
+      localStartDateTime: '2027-03-24T19:00',
     });
-
-    await updateFollowing(sessionIds[1], { localStartDateTime: '2027-03-11T18:30' });
-
-    expect(await readFieldValues(sessionIds, 'localStartDateTime')).toEqual([
-      '2027-03-02T19:00',
-      '2027-03-11T18:30',
-      '2027-03-18T18:30',
-      '2027-03-26T18:30',
-    ]);
   });
 
   test('a retried "following" move does not shift the series again', async () => {

@@ -49,6 +49,7 @@ describe('createSession', () => {
       status: 'scheduled',
       cancelReason: '',
       lastRsvpReminderAt: null,
+      lastEdits: {},
       calendarSequence: 0,
       revision: 1,
       updatedAt: INITIAL_TIME,

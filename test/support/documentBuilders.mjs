@@ -132,6 +132,7 @@ export function buildSession(fields) {
     outUserIds: [],
     seriesId: null,
     lastRsvpReminderAt: null,
+    lastEdits: {},
     remindAt: null,
     calendarSequence: 0,
     revision: 1,

@@ -29,7 +29,7 @@ export async function requireSessionAccess(context, sessionId) {
   return { session, ...(await requireGroupMember(context, session.groupId)) };
 }
 
-/** Returns the session if it is editable and the caller is its proposer or an admin. */
+/** Returns `{ session, membership }` if the session is editable and the caller is its proposer or an admin. */
 export async function requireManageableSession(context, sessionId) {
   const { session, membership } = await requireSessionAccess(context, sessionId);
   if (!canManageSession(session, membership)) {
@@ -39,5 +39,5 @@ export async function requireManageableSession(context, sessionId) {
   if (!isSessionEditable(session, context.currentTime)) {
     throw createSessionClosedRejection(session);
   }
-  return session;
+  return { session, membership };
 }

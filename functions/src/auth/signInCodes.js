@@ -7,16 +7,24 @@ import { getSignInCodeRef } from '../database/references.js';
 import { runTransaction } from '../database/transactions.js';
 import { findOrCreateUser } from './findOrCreateUser.js';
 
-/** The hash is keyed, because an unkeyed hash of six digits can be reversed by enumeration. */
-export function hashSignInCode({ getSignInCodeSecret }, email, code) {
-  return createHmac('sha256', getSignInCodeSecret()).update(`${email}:${code}`).digest('hex');
+/** An unkeyed hash of six digits or of an IP address can be reversed by enumeration. */
+export function hashWithSecret({ getSignInCodeSecret }, text) {
+  return createHmac('sha256', getSignInCodeSecret()).update(text).digest('hex');
 }
 
-/** Consumes a correct code, or counts the failed attempt. Returns `{ isCorrect, remainingAttemptCount }`. */
+export function hashSignInCode(context, email, code) {
+  return hashWithSecret(context, `${email}:${code}`);
+}
+
+/**
+ * Marks a correct code as used, or counts the failed attempt. Returns `{ isCorrect, remainingAttemptCount }`.
+ * A used code is accepted again only from the request that used it, whose response can have been lost.
+ */
 async function checkSignInCode(context, { email, code }) {
-  const { transaction, currentTime } = context;
+  const { transaction, requestId, currentTime } = context;
   const storedCode = await readDocument(context, getSignInCodeRef(context, email));
-  if (storedCode === null || currentTime >= storedCode.expiresAt) {
+  const isUsedByOtherRequest = storedCode?.isUsed && storedCode.verifyRequestId !== requestId;
+  if (storedCode === null || currentTime >= storedCode.expiresAt || isUsedByOtherRequest) {
     throw createRejection('sign-in-code-expired', 'email has no unused, unexpired code');
   }
   if (storedCode.failedAttemptCount >= MAX_SIGN_IN_ATTEMPTS) {
@@ -25,7 +33,11 @@ async function checkSignInCode(context, { email, code }) {
 
   const codeHash = hashSignInCode(context, email, code);
   if (timingSafeEqual(Buffer.from(codeHash), Buffer.from(storedCode.codeHash))) {
-    transaction.delete(storedCode.ref);
+    transaction.update(storedCode.ref, {
+      isUsed: true,
+      verifyRequestId: requestId ?? null,
+      sendRequestId: null,
+    });
     return { isCorrect: true };
   }
   const failedAttemptCount = storedCode.failedAttemptCount + 1;

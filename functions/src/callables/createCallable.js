@@ -33,11 +33,17 @@ function reportUnexpectedError({ logger }, name, error) {
 
 /** Returns a callable that authenticates (unless `isPublic`), validates, then calls `handler(context, request)`. */
 export function createCallable({ services, name, options, handler, isPublic }) {
-  return onCall(options, async ({ auth, data }) => {
+  return onCall(options, async ({ auth, data, rawRequest }) => {
     try {
       const callerId = isPublic ? null : authenticateCaller(auth);
-      const request = parseRequest(REQUEST_SCHEMAS[name], data);
-      const context = { ...services, callerId, currentTime: services.getCurrentTime() };
+      const { requestId, ...request } = parseRequest(REQUEST_SCHEMAS[name], data);
+      const context = {
+        ...services,
+        callerId,
+        requestId,
+        rawRequest,
+        currentTime: services.getCurrentTime(),
+      };
       return (await handler(context, request)) ?? {};
     } catch (error) {
       throw error instanceof HttpsError ? error : reportUnexpectedError(services, name, error);

@@ -10,6 +10,12 @@ export function queryRecentSignInEmails({ firestore, currentTime }) {
   return getCollection(firestore, 'signInEmails').where('expiresAt', '>', new Date(currentTime));
 }
 
+export function queryRecentSignInRequests({ firestore, currentTime }, networkHash) {
+  return getCollection(firestore, 'signInRequests')
+    .where('networkHash', '==', networkHash)
+    .where('expiresAt', '>', new Date(currentTime));
+}
+
 export function queryCurrentMemberships({ firestore }, userId) {
   return getCollection(firestore, 'memberships')
     .where('userId', '==', userId)

@@ -20,6 +20,11 @@ export function parseSnapshot(snapshot) {
   };
 }
 
+/** Returns `context` for reads that take no lock, and so contend with no other transaction. */
+export function withoutTransaction(context) {
+  return { ...context, transaction: null };
+}
+
 /** Reads all `refs` in one round trip and returns the documents in the same order. */
 export async function readDocuments({ firestore, transaction }, refs) {
   if (refs.length === 0) {

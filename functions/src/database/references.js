@@ -64,3 +64,7 @@ export function getSignInRateLimitRef({ firestore }, email) {
 export function getInviteRateLimitRef({ firestore }, userId) {
   return getCollection(firestore, 'rateLimits').doc(`invite_${userId}`);
 }
+
+export function getRateLimitRef({ firestore }, keys) {
+  return getCollection(firestore, 'rateLimits').doc(deriveDocumentId(...keys));
+}

@@ -4,6 +4,12 @@ import { SECOND_MS } from '../../domain/index.js';
 
 // Nodemailer's defaults are up to 10 minutes, far longer than a user waits for a sign-in code.
 const DEFAULT_TIMEOUT_MS = 8 * SECOND_MS;
+const MIN_PERMANENT_SMTP_CODE = 500;
+
+/** A 5xx reply to any other command, such as a failed login, is a fault of the sender and is retried. */
+export function isAddressRefused(error) {
+  return error.command === 'RCPT TO' && error.responseCode >= MIN_PERMANENT_SMTP_CODE;
+}
 
 /** The settings are getters because a deployed function can read its secrets only while it handles a request. */
 export function createSmtpMailer({ getSmtpUrl, getFromAddress, timeoutMs = DEFAULT_TIMEOUT_MS }) {

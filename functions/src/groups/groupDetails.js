@@ -15,8 +15,8 @@ function assertTimeZoneExists(timeZone) {
   }
 }
 
-export async function createGroup(context, { requestId, ...fields }) {
-  const { transaction, callerId, currentTime } = context;
+export async function createGroup(context, fields) {
+  const { transaction, callerId, requestId, currentTime } = context;
   assertTimeZoneExists(fields.timeZone);
 
   const groupId = deriveDocumentId(callerId, requestId);
@@ -55,7 +55,11 @@ export async function updateGroup(context, { groupId, ...fields }) {
     assertTimeZoneExists(changes.timeZone);
   }
   if ('name' in changes) {
-    const membershipsQuery = getCollection(firestore, 'memberships').where('groupId', '==', groupId).select();
+    // A former member can read their own membership, so it keeps the name that they knew.
+    const membershipsQuery = getCollection(firestore, 'memberships')
+      .where('groupId', '==', groupId)
+      .where('status', 'in', ['pending', 'active'])
+      .select();
     const memberships = await readQuery(context, membershipsQuery);
     memberships.forEach(({ ref }) => transaction.update(ref, { groupName: changes.name }));
   }

@@ -24,8 +24,8 @@ async function generateUnusedCode(context) {
 }
 
 /** Repeating a `requestId` returns the invite that it created. */
-export async function createInvite(context, { groupId, requestId = null }) {
-  const { transaction, callerId, currentTime } = context;
+export async function createInvite(context, { groupId }) {
+  const { transaction, callerId, requestId = null, currentTime } = context;
   await requireGroupAdmin(context, groupId);
   const activeInvites = await readQuery(context, queryActiveInvites(context, groupId));
   const existingInvite = requestId && activeInvites.find(invite => invite.requestId === requestId);

@@ -1,33 +1,48 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { MAX_FAILED_INVITE_CODES_PER_HOUR } from '../../domain/index.js';
+import { DAY_MS, MAX_FAILED_INVITE_CODES_PER_HOUR, MAX_JOIN_REQUESTS_PER_DAY } from '../../domain/index.js';
 import { isGroupAvailable, readGroupAccess } from '../access/groupAccess.js';
 import { runCallerTransaction } from '../access/userAccess.js';
 import { createRejection } from '../callables/createRejection.js';
-import { readRateLimit, recordAttempt } from '../database/rateLimits.js';
+import { recordAttempt, requireMemberRateLimit, requireRateLimit } from '../callables/rateLimits.js';
 import { parseSnapshot } from '../database/reads.js';
 import { getInviteRateLimitRef, getInviteRef, getMembershipRef } from '../database/references.js';
 import { enqueueEvent } from '../database/transactions.js';
 import { buildJoinRequest } from '../members/joinRequests.js';
-import { enforceGroupLimit, enforceMemberLimit } from '../members/membershipLimits.js';
+import {
+  enforceGroupLimit,
+  enforceMemberLimit,
+  enforcePendingRequestLimit,
+} from '../members/membershipLimits.js';
 
-async function createJoinRequest(context, group, invite) {
+async function createJoinRequest(context, { group, invite, previousMembership }) {
   const { transaction, callerId } = context;
   enforceMemberLimit(group, 1);
+  const rateLimit = await requireMemberRateLimit(context, group.id, {
+    keys: ['joinRequest'],
+    maxCount: MAX_JOIN_REQUESTS_PER_DAY,
+    windowMs: DAY_MS,
+    errorCode: 'join-request-limit',
+  });
+  await enforcePendingRequestLimit(context, group.id);
   await enforceGroupLimit(context);
 
-  transaction.set(getMembershipRef(context, group.id, callerId), buildJoinRequest(context, group));
+  recordAttempt(context, rateLimit);
+  transaction.set(getMembershipRef(context, group.id, callerId), {
+    ...buildJoinRequest(context, group),
+    ...(previousMembership?.removalReason === 'removed' && { wasRemoved: true }),
+  });
   transaction.update(invite.ref, { uses: FieldValue.increment(1) });
   enqueueEvent(context, { type: 'joinRequested', groupId: group.id, userId: callerId });
 }
 
 /** Returns `{ response }`, or the `{ errorCode, reason }` of a code that cannot be redeemed. */
 async function attemptRedemption(context, code) {
-  const rateLimit = await readRateLimit(context, getInviteRateLimitRef(context, context.callerId));
-  if (rateLimit.attemptTimes.length >= MAX_FAILED_INVITE_CODES_PER_HOUR) {
-    const message = `caller sent ${MAX_FAILED_INVITE_CODES_PER_HOUR} failed codes in the last hour`;
-    throw createRejection('invite-attempt-limit', message);
-  }
+  const rateLimit = await requireRateLimit(context, {
+    ref: getInviteRateLimitRef(context, context.callerId),
+    maxCount: MAX_FAILED_INVITE_CODES_PER_HOUR,
+    errorCode: 'invite-attempt-limit',
+  });
 
   function recordFailure(errorCode, reason) {
     recordAttempt(context, rateLimit);
@@ -54,7 +69,7 @@ async function attemptRedemption(context, code) {
     return recordFailure('invite-expired', 'has expired');
   }
 
-  await createJoinRequest(context, group, invite);
+  await createJoinRequest(context, { group, invite, previousMembership: membership });
   return { response: { groupId: group.id, groupName: group.name, status: 'pending' } };
 }
 

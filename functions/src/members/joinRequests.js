@@ -1,3 +1,5 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
 import { requireGroupAdmin } from '../access/groupAccess.js';
 import { readMembership, readMemberships } from '../access/membershipReads.js';
 import { createRejection } from '../callables/createRejection.js';
@@ -30,7 +32,11 @@ function activateMemberships(context, group, memberships) {
   enforceMemberLimit(group, memberships.length);
 
   for (const { ref } of memberships) {
-    transaction.update(ref, { status: 'active', joinedAt: new Date(currentTime) });
+    transaction.update(ref, {
+      status: 'active',
+      joinedAt: new Date(currentTime),
+      wasRemoved: FieldValue.delete(),
+    });
   }
   transaction.update(group.ref, { memberCount: group.memberCount + memberships.length });
   enqueueEvent(context, {
@@ -51,15 +57,24 @@ export async function approveMember(context, { groupId, userId }) {
   activateMemberships(context, group, [membership]);
 }
 
-/** Skips the `userIds` whose request is no longer pending. */
+/** Skips the `userIds` whose request is no longer pending, or who were removed from the group before. */
 export async function approveMembers(context, { groupId, userIds }) {
   const { group } = await requireGroupAdmin(context, groupId);
   const memberships = await readMemberships(context, groupId, userIds);
-  const joinRequests = memberships.filter(({ status }) => status === 'pending');
+  const joinRequests = memberships.filter(({ status, wasRemoved }) => status === 'pending' && !wasRemoved);
   if (joinRequests.length > 0) {
     activateMemberships(context, group, joinRequests);
   }
   return { approvedCount: joinRequests.length };
+}
+
+/** A user who was removed before returns to that state, so that their next request is marked too. */
+export function closeJoinRequest({ transaction }, { ref, wasRemoved }) {
+  if (wasRemoved) {
+    transaction.update(ref, { status: 'removed', removalReason: 'removed' });
+  } else {
+    transaction.delete(ref);
+  }
 }
 
 export async function declineMember(context, { groupId, userId }) {
@@ -67,6 +82,6 @@ export async function declineMember(context, { groupId, userId }) {
   const membership = await readMembership(context, groupId, userId);
   assertJoinRequestPending(membership, userId);
 
-  context.transaction.delete(membership.ref);
+  closeJoinRequest(context, membership);
   enqueueEvent(context, { type: 'joinDeclined', groupId, userId });
 }

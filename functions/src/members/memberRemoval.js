@@ -1,27 +1,31 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { getRespondentIds } from '../../domain/index.js';
 import { assertGroupMember, readGroupAccess, requireGroupAdmin } from '../access/groupAccess.js';
 import { readMembership, requireActiveMembership } from '../access/membershipReads.js';
 import { getCollection } from '../database/collections.js';
-import { deleteDocuments, processDocuments } from '../database/pagination.js';
+import { deleteDocuments } from '../database/pagination.js';
 import { queryActiveInvites, queryUnendedSessions } from '../database/queries.js';
-import { readQuery } from '../database/reads.js';
-import { getGroupRef, getUserRef } from '../database/references.js';
+import { readDocuments, readQuery } from '../database/reads.js';
+import { getGroupRef, getRsvpRef, getUserRef } from '../database/references.js';
 import { enqueueEvent } from '../database/transactions.js';
 import { removeFormerMemberRsvp } from '../rsvps/removeFormerMemberRsvp.js';
+import { throwIfAnyRejected } from '../utils/batches.js';
 import { requireOtherAdmin } from './adminRoles.js';
+import { closeJoinRequest } from './joinRequests.js';
 
 async function readOwnInvites(context, { groupId, userId }) {
   const invites = await readQuery(context, queryActiveInvites(context, groupId));
   return invites.filter(({ createdBy }) => createdBy === userId);
 }
 
-/** Ends active `memberships` and revokes the invite codes that their users created. */
+/** Ends active `memberships`. A removal also revokes the invite codes that their users created. */
 export async function deactivateMemberships(context, memberships, removalReason) {
   const { transaction } = context;
   await requireOtherAdmin(context, memberships);
-  const invites = await Promise.all(memberships.map(membership => readOwnInvites(context, membership)));
+  const removedMemberships = removalReason === 'removed' ? memberships : [];
+  const invites = await Promise.all(
+    removedMemberships.map(membership => readOwnInvites(context, membership)),
+  );
 
   invites.flat().forEach(({ ref }) => transaction.update(ref, { revoked: true }));
   for (const { ref, groupId } of memberships) {
@@ -41,7 +45,7 @@ async function endMembership(context, membership) {
 export async function leaveGroup(context, { groupId }) {
   const { group, membership } = await readGroupAccess(context, groupId);
   if (membership?.status === 'pending') {
-    context.transaction.delete(membership.ref);
+    closeJoinRequest(context, membership);
     return;
   }
   assertGroupMember({ group, membership }, groupId);
@@ -60,13 +64,17 @@ export async function cleanUpRemovedMember(context, { id: eventId, groupId, user
     return;
   }
 
-  // The sessions that had not ended at the removal, however late this runs.
-  const sessionsQuery = queryUnendedSessions({ ...context, currentTime: createdAt }, groupId);
-  await processDocuments(sessionsQuery, async session => {
-    if (getRespondentIds(session).includes(userId)) {
-      await removeFormerMemberRsvp(context, { groupId, sessionId: session.id, userId });
-    }
-  });
+  // The sessions that had not ended at the removal, however late this runs. They are read in one query, because
+  // an edit can move a session from a later page to an earlier one.
+  const sessionsQuery = queryUnendedSessions({ ...context, currentTime: createdAt }, groupId).select();
+  const sessions = await readQuery(context, sessionsQuery);
+  const rsvps = await readDocuments(
+    context,
+    sessions.map(({ id }) => getRsvpRef(context, id, userId)),
+  );
+  throwIfAnyRejected(
+    await Promise.allSettled(rsvps.filter(Boolean).map(rsvp => removeFormerMemberRsvp(context, rsvp))),
+  );
 
   // On a retry, this event's own notification can already exist.
   const notifications = getCollection(getUserRef(context, userId), 'notifications');

@@ -1,7 +1,11 @@
-import { MAX_GROUPS_PER_USER, MAX_MEMBERS_PER_GROUP } from '../../domain/index.js';
+import {
+  MAX_GROUPS_PER_USER,
+  MAX_MEMBERS_PER_GROUP,
+  MAX_PENDING_REQUESTS_PER_GROUP,
+} from '../../domain/index.js';
 import { createRejection } from '../callables/createRejection.js';
-import { queryCurrentMemberships } from '../database/queries.js';
-import { countDocuments } from '../database/reads.js';
+import { queryCurrentMemberships, queryJoinRequests } from '../database/queries.js';
+import { countDocuments, withoutTransaction } from '../database/reads.js';
 
 /**
  * Counts outside the transaction, so that users who join at the same moment lock no shared query. The write to
@@ -9,9 +13,8 @@ import { countDocuments } from '../database/reads.js';
  */
 export async function enforceGroupLimit(context) {
   const { transaction, caller, currentTime } = context;
-  const contextWithoutTransaction = { ...context, transaction: null };
   const membershipCount = await countDocuments(
-    contextWithoutTransaction,
+    withoutTransaction(context),
     queryCurrentMemberships(context, caller.id),
   );
   if (membershipCount >= MAX_GROUPS_PER_USER) {
@@ -25,5 +28,13 @@ export function enforceMemberLimit(group, addedMemberCount) {
   if (memberCount > MAX_MEMBERS_PER_GROUP) {
     const message = `memberCount must be at most ${MAX_MEMBERS_PER_GROUP}, would be ${memberCount}`;
     throw createRejection('member-limit', message);
+  }
+}
+
+/** The count can exceed the limit by the number of requests in flight. */
+export async function enforcePendingRequestLimit(context, groupId) {
+  const pendingCount = await countDocuments(withoutTransaction(context), queryJoinRequests(context, groupId));
+  if (pendingCount >= MAX_PENDING_REQUESTS_PER_GROUP) {
+    throw createRejection('pending-request-limit', `group ${groupId} has ${pendingCount} pending requests`);
   }
 }

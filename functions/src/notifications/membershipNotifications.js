@@ -23,8 +23,9 @@ export async function composeJoinApproved(context, { groupId, recipientIds }) {
 }
 
 export async function composeJoinDeclined(context, { groupId, userId }) {
-  const newerMembership = await readMembership(context, groupId, userId);
-  return newerMembership
+  const membership = await readMembership(context, groupId, userId);
+  const hasAskedAgain = membership !== null && membership.status !== 'removed';
+  return hasAskedAgain
     ? null
     : buildGroupNotification(groupId, [userId], 'Your request to join was declined');
 }
@@ -43,6 +44,9 @@ export async function composeMemberRemoved(context, { groupId, userId }) {
     : null;
 }
 
-export function composeGroupDeleted(context, { groupId, recipientIds }) {
-  return buildGroupNotification(groupId, recipientIds, 'An admin deleted the group');
+export function composeGroupDeleted(context, { groupId, recipientIds, playerIds = [] }) {
+  return {
+    ...buildGroupNotification(groupId, recipientIds, 'An admin deleted the group'),
+    email: { recipientIds: playerIds, sessions: [] },
+  };
 }

@@ -7,20 +7,27 @@ function describeSession({ localStartDateTime, localEndDateTime, venue }) {
   return `${timeRange}\n${formatVenue(venue)}`;
 }
 
-export function renderUrgentEmail({ title, body, groupName, sessions }) {
+function describeSessions(sessions) {
+  if (sessions.length === 0) {
+    return ['All its upcoming sessions are cancelled.'];
+  }
   const nextStep =
     sessions[0].status === 'cancelled'
       ? "Open Courtfolk to see what's next."
       : "Can't make it? Change your answer in Courtfolk.";
+  return [
+    ...sessions.map(describeSession),
+    `Times are ${formatTimeZoneName(sessions[0].timeZone)}. ${nextStep}`,
+  ];
+}
+
+/** `sessions` is empty for a deleted group. */
+export function renderUrgentEmail({ title, body, groupName, sessions }) {
   return renderEmail({
     subject: `${title} · ${groupName}`,
     heading: title,
-    paragraphs: [
-      body,
-      ...sessions.map(describeSession),
-      `Times are ${formatTimeZoneName(sessions[0].timeZone)}. ${nextStep}`,
-    ],
+    paragraphs: [body, ...describeSessions(sessions)],
     footer:
-      "You're getting this because you answered I'm In or Maybe. You can turn these emails off in Settings in Courtfolk.",
+      "You're getting this because you answered for a session. You can turn these emails off in Settings in Courtfolk.",
   });
 }

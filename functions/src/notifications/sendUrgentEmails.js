@@ -1,14 +1,9 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
+import { isAddressRefused } from '../email/createSmtpMailer.js';
 import { splitIntoChunks, throwIfAnyRejected } from '../utils/batches.js';
 
 const MAX_CONCURRENT_EMAILS = 5;
-const MIN_PERMANENT_SMTP_CODE = 500;
-
-/** A 5xx reply to any other command, such as a failed login, is a fault of the sender and is retried. */
-function isAddressRefused(error) {
-  return error.command === 'RCPT TO' && error.responseCode >= MIN_PERMANENT_SMTP_CODE;
-}
 
 /** Resolves to the user's id once no further attempt is needed. */
 async function sendEmail({ mailer, logger }, user, message) {

@@ -1,4 +1,11 @@
-import { buildSessionDeepLink, formatOnMyWayMessage, isSessionUpcoming } from '../../domain/index.js';
+import {
+  buildSessionDeepLink,
+  countLocalDaysBetween,
+  formatOnMyWayMessage,
+  getInOrMaybeUserIds,
+  getRespondentIds,
+  isSessionUpcoming,
+} from '../../domain/index.js';
 import {
   filterActiveMemberIds,
   readActiveMemberIds,
@@ -22,25 +29,26 @@ async function readUpcomingSessions(context, sessionIds) {
   return sessions.filter(session => isSessionUpcoming(session, context.currentTime));
 }
 
-function getInOrMaybeUserIds(sessions) {
-  return sessions.flatMap(session => [
-    ...session.confirmedUserIds,
-    ...session.waitlistedUserIds,
-    ...session.maybeUserIds,
-  ]);
-}
-
 function formatDatesAndVenue(sessions) {
   return `${formatSessionDates(sessions)} at ${sessions[0].venue.name}`;
 }
 
-function describeChange(session, { previousStart, previousDurationMin, previousVenueName }) {
+function describeChange(session, change) {
+  const { name, address } = session.venue;
+  const { previousStart, previousDurationMin, previousVenueName, previousAddress = address } = change;
   const descriptions = [
     session.localStartDateTime !== previousStart && `Was ${formatCourtDateTime(previousStart)}`,
-    session.venue.name !== previousVenueName && `Moved from ${previousVenueName}`,
+    name !== previousVenueName && `Moved from ${previousVenueName}`,
+    name === previousVenueName && address !== previousAddress && `New address: ${address || 'none given'}`,
     session.durationMin !== previousDurationMin && `Now ends at ${formatCourtTime(session.localEndDateTime)}`,
   ];
   return descriptions.filter(Boolean).join(' · ');
+}
+
+/** A player who could not make the old day can be free on the new one. */
+function getAffectedUserIds(session, { previousStart }) {
+  const isSameDay = countLocalDaysBetween(previousStart, session.localStartDateTime) === 0;
+  return isSameDay ? getInOrMaybeUserIds(session) : getRespondentIds(session);
 }
 
 export async function composeSessionCreated(context, { groupId, sessionIds }) {
@@ -56,16 +64,21 @@ export async function composeSessionCreated(context, { groupId, sessionIds }) {
   };
 }
 
-export async function composeSessionChanged(context, { groupId, changesBySessionId }) {
+export async function composeSessionChanged(context, { groupId, changesBySessionId, isForAllMembers }) {
   const upcomingSessions = await readUpcomingSessions(context, Object.keys(changesBySessionId));
-  // A session with another schedule key was edited again, and that edit has its own event.
+  // A session with another schedule key was edited again, and that edit's event describes both.
   const sessions = upcomingSessions.filter(
     session => getScheduleKey(session) === changesBySessionId[session.id].scheduleKey,
   );
   if (sessions.length === 0) {
     return null;
   }
-  const recipientIds = await filterActiveMemberIds(context, groupId, getInOrMaybeUserIds(sessions));
+  const affectedIds = sessions.flatMap(session =>
+    getAffectedUserIds(session, changesBySessionId[session.id]),
+  );
+  const recipientIds = isForAllMembers
+    ? await readActiveMemberIds(context, groupId)
+    : await filterActiveMemberIds(context, groupId, affectedIds);
   return {
     recipientIds,
     title: `Changed: ${formatDatesAndVenue(sessions)}`,
@@ -85,7 +98,7 @@ export async function composeSessionCancelled(context, { groupId, sessionIds }) 
     title: `Cancelled: ${formatSessionDates(sessions)}`,
     detail: sessions[0].cancelReason,
     deepLinkUrl: buildSessionDeepLink(groupId, sessions[0].id),
-    email: { recipientIds: getInOrMaybeUserIds(sessions), sessions },
+    email: { recipientIds: sessions.flatMap(getInOrMaybeUserIds), sessions },
   };
 }
 

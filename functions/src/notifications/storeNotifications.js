@@ -1,16 +1,21 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { NOTIFICATION_LIFETIME_MS } from '../../domain/index.js';
-import { readDocuments } from '../database/reads.js';
-import { getNotificationRef, getUserRef } from '../database/references.js';
+import { isGroupAvailable } from '../access/groupAccess.js';
+import { readDocument, readDocuments } from '../database/reads.js';
+import { getGroupRef, getNotificationRef, getUserRef } from '../database/references.js';
 import { runTransaction } from '../database/transactions.js';
 import { splitIntoChunks } from '../utils/batches.js';
 
 const USERS_PER_TRANSACTION = 250;
 
-/** Reads the users in the transaction, so nothing is written under an account that is being deleted. */
+/** Reads the group and the users in the transaction, so nothing is written for one that is being deleted. */
 async function storeChunk(context, { event, userIds, content }) {
   const { transaction } = context;
+  const group = await readDocument(context, getGroupRef(context, event.groupId));
+  if (!isGroupAvailable(group) && event.type !== 'groupDeleted') {
+    return [];
+  }
   const userRefs = userIds.map(userId => getUserRef(context, userId));
   const users = (await readDocuments(context, userRefs)).filter(Boolean);
 

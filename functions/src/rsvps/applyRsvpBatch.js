@@ -1,7 +1,8 @@
-import { applyRsvp, getRsvp, isAcceptingRsvps } from '../../domain/index.js';
+import { applyRsvp, getRsvp, getRsvpConflictCode, isAcceptingRsvps } from '../../domain/index.js';
 import { assertGroupMember } from '../access/groupAccess.js';
 import { assertSessionExists, createSessionClosedRejection } from '../access/sessionAccess.js';
 import { assertUserExists } from '../access/userAccess.js';
+import { createRejection } from '../callables/createRejection.js';
 import { readDocuments } from '../database/reads.js';
 import {
   getGroupRef,
@@ -52,37 +53,55 @@ function isSuperseded({ deviceId, sequenceNumber }, latestRsvp) {
   );
 }
 
-/** Returns the session's `changes` (empty if no status changed) and each player's last effective answer. */
+/**
+ * Applies the entries without an `error` in order. Returns the session's `changes`, each player's last
+ * effective answer, and the `errors` by entry index.
+ */
 function applyRequests(session, entries) {
   const answersByPlayerId = new Map();
   let changes = {};
-  for (const { request, storedRsvp } of entries) {
+
+  function applyRequest({ request, storedRsvp }) {
     const { playerId, actorId, status, deviceId, sequenceNumber } = request;
-    if (isSuperseded(request, answersByPlayerId.get(playerId) ?? storedRsvp)) {
-      continue;
-    }
-    answersByPlayerId.set(playerId, { playerId, actorId, deviceId, sequenceNumber });
     const currentSession = { ...session, ...changes };
-    if (getRsvp(currentSession, playerId).status !== status) {
+    const currentStatus = getRsvp(currentSession, playerId).status;
+    const latestAnswer = answersByPlayerId.get(playerId) ?? storedRsvp;
+    if (isSuperseded(request, latestAnswer)) {
+      return null;
+    }
+    const errorCode = getRsvpConflictCode(currentSession, request, latestAnswer);
+    if (errorCode !== null) {
+      const message = `baseRevision ${request.baseRevision} precedes a conflicting change of session ${session.id}`;
+      return createRejection(errorCode, message, { status: currentStatus, revision: session.revision });
+    }
+
+    // The same status from another device takes a revision too, so that an older tap conflicts with it.
+    const isNewAnswer = status !== currentStatus || deviceId !== latestAnswer?.deviceId;
+    if (isNewAnswer) {
       changes = applyRsvp(currentSession, { userId: playerId, status });
     }
+    const revision = isNewAnswer ? session.revision + 1 : latestAnswer.revision;
+    answersByPlayerId.set(playerId, { playerId, actorId, deviceId, sequenceNumber, revision });
+    return null;
   }
-  return { changes, answers: [...answersByPlayerId.values()] };
+
+  const errors = entries.map(entry => entry.error ?? applyRequest(entry));
+  return { changes, answers: [...answersByPlayerId.values()], errors };
 }
 
 /** Applies `batch.requests` to one session in order. Returns `{ response }` or `{ error }` for each. */
 export async function applyRsvpBatch(context, batch) {
   const { session, entries } = await readBatch(context, batch);
-  const acceptedEntries = entries.filter(({ error }) => !error);
-  if (acceptedEntries.length === 0) {
+  if (entries.every(({ error }) => error)) {
     return entries;
   }
 
-  const [updatedSession] = commitAttendance(context, [
-    { session, ...applyRequests(session, acceptedEntries) },
-  ]);
+  const { changes, answers, errors } = applyRequests(session, entries);
+  const [updatedSession] = commitAttendance(context, [{ session, changes, answers }]);
   const { revision } = updatedSession;
-  return entries.map(({ request, error }) =>
-    error ? { error } : { response: { ...getRsvpFields(updatedSession, request.playerId), revision } },
+  return entries.map(({ request }, index) =>
+    errors[index]
+      ? { error: errors[index] }
+      : { response: { ...getRsvpFields(updatedSession, request.playerId), revision } },
   );
 }

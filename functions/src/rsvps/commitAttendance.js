@@ -16,7 +16,6 @@ function writeRsvp(context, session, { playerId, ...answerFields }) {
     userId: playerId,
     ...getRsvpFields(session, playerId),
     ...answerFields,
-    updatedAt: new Date(context.currentTime),
   };
   context.transaction.set(getRsvpRef(context, session.id, playerId), rsvp, { merge: true });
 }
@@ -46,13 +45,15 @@ function writeSessionUpdate(context, { session, changes, answers = [] }) {
     writeSessionRevision(context, session, changes);
   }
   promotedIds.forEach(playerId => writeRsvp(context, updatedSession, { playerId }));
-  answers.forEach(answer => writeRsvp(context, updatedSession, answer));
+  const revision = hasChanges ? session.revision + 1 : session.revision;
+  const updatedAt = new Date(context.currentTime);
+  answers.forEach(answer => writeRsvp(context, updatedSession, { revision, updatedAt, ...answer }));
   for (const playerId of excludeIds(getRespondentIds(session), getRespondentIds(updatedSession))) {
     context.transaction.delete(getRsvpRef(context, session.id, playerId));
   }
   clearOnMyWay(context, session, changes);
 
-  return { ...updatedSession, revision: hasChanges ? session.revision + 1 : session.revision };
+  return { ...updatedSession, revision };
 }
 
 /** Notifies each promoted player once, also when one edit promotes them in several sessions. */

@@ -24,8 +24,14 @@ export function createSetRsvpHandler(services) {
     return runTransaction(services, context => applyRsvpBatch(context, { groupId, sessionId, requests }));
   });
 
-  return async function setRsvp({ callerId }, { sessionId, status, deviceId = null, sequenceNumber = null }) {
-    const request = { actorId: callerId, playerId: callerId, status, deviceId, sequenceNumber };
+  return async function setRsvp({ callerId }, { sessionId, ...fields }) {
+    const request = {
+      actorId: callerId,
+      playerId: callerId,
+      deviceId: null,
+      sequenceNumber: null,
+      ...fields,
+    };
     const { response, error } = await submitRequest(sessionId, request);
     if (error) {
       throw error;

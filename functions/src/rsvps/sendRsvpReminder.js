@@ -7,7 +7,7 @@ import { enqueueEvent } from '../database/transactions.js';
 
 export async function sendRsvpReminder(context, { sessionId }) {
   const { callerId, currentTime } = context;
-  const session = await requireManageableSession(context, sessionId);
+  const { session } = await requireManageableSession(context, sessionId);
   if (!isRsvpReminderAllowed(session, currentTime)) {
     const message = `lastRsvpReminderAt is less than ${RSVP_REMINDER_INTERVAL_MS} ms ago`;
     throw createRejection('rsvp-reminder-cooldown', message);

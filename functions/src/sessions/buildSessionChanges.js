@@ -1,18 +1,26 @@
 import {
   applyCapacity,
   buildVenueSummary,
+  countLocalDaysBetween,
   isCapacityAllowed,
   MINUTE_MS,
   pickChangedFields,
+  recordEdits,
 } from '../../domain/index.js';
 import { createRejection } from '../callables/createRejection.js';
+import { addCalendarSequence } from '../database/sessionWrites.js';
 import { buildEndFields, buildStartFields, resolveStartTime } from './sessionSchedule.js';
 
 function deriveScheduleChanges(session, changes, currentTime) {
   const { localStartDateTime, durationMin, timeZone } = { ...session, ...changes };
   if ('localStartDateTime' in changes) {
     const startAt = resolveStartTime(localStartDateTime, timeZone, currentTime);
-    return { ...buildStartFields(startAt, currentTime), ...buildEndFields(startAt, durationMin, timeZone) };
+    const isSameDay = countLocalDaysBetween(session.localStartDateTime, localStartDateTime) === 0;
+    return {
+      ...buildStartFields(startAt, currentTime),
+      ...buildEndFields(startAt, durationMin, timeZone),
+      lastRsvpReminderAt: isSameDay ? session.lastRsvpReminderAt : null,
+    };
   }
   if (session.startAt + durationMin * MINUTE_MS <= currentTime) {
     throw createRejection(
@@ -36,15 +44,19 @@ function deriveAttendance(session, capacity) {
 }
 
 /**
- * Returns the `fields` that differ from `session`, with the fields derived from them.
+ * Returns the `fields` that differ from `session` with the fields derived from them, or null if none differs.
  * `venue` is the document of `fields.venueId`.
  */
-export function buildSessionChanges(session, { fields, venue, currentTime }) {
+export function buildSessionChanges({ currentTime, requestId }, session, { fields, venue }) {
   const changes = pickChangedFields(session, fields);
-  return {
+  if (Object.keys(changes).length === 0) {
+    return null;
+  }
+  return addCalendarSequence(session, {
     ...changes,
     ...deriveScheduleChanges(session, changes, currentTime),
     ...('venueId' in changes && { venue: buildVenueSummary(venue) }),
     ...('capacity' in changes && deriveAttendance(session, changes.capacity)),
-  };
+    lastEdits: recordEdits(session, Object.keys(changes), requestId),
+  });
 }

@@ -4,8 +4,9 @@ import { enqueueEvent } from '../database/transactions.js';
 import { readSessionsInScope } from './sessionSeries.js';
 
 export async function cancelSession(context, { sessionId, cancelReason, scope }) {
-  const firstSession = await requireManageableSession(context, sessionId);
-  const sessions = await readSessionsInScope(context, firstSession, scope);
+  const { session: firstSession } = await requireManageableSession(context, sessionId);
+  const plan = await readSessionsInScope(context, firstSession, { scope });
+  const sessions = plan.map(({ session }) => session);
 
   for (const session of sessions) {
     const changes = addCalendarSequence(session, { status: 'cancelled', cancelReason, remindAt: null });

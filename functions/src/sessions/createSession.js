@@ -7,10 +7,12 @@ import {
 import { requireGroupMember } from '../access/groupAccess.js';
 import { requireGroupVenue } from '../access/venueAccess.js';
 import { createRejection } from '../callables/createRejection.js';
+import { recordAttempt } from '../callables/rateLimits.js';
 import { queryUpcomingSessions } from '../database/queries.js';
 import { countDocuments, readDocument } from '../database/reads.js';
 import { deriveDocumentId, getSessionRef } from '../database/references.js';
 import { enqueueEvent } from '../database/transactions.js';
+import { requireScheduleChangeLimit } from './scheduleChanges.js';
 import { buildEndFields, buildStartFields, resolveStartTime } from './sessionSchedule.js';
 import { readSeries } from './sessionSeries.js';
 
@@ -42,20 +44,25 @@ function buildSession({ callerId, currentTime }, { request, group, venue, series
     status: 'scheduled',
     cancelReason: '',
     lastRsvpReminderAt: null,
+    lastEdits: {},
     calendarSequence: 0,
     revision: 1,
     updatedAt: new Date(currentTime),
   };
 }
 
+export function deriveSessionId({ callerId, requestId }, groupId, weekIndex) {
+  return deriveDocumentId(callerId, requestId, groupId, weekIndex);
+}
+
 /** Creates one session per week. It reads no other member: the outbox trigger finds the recipients. */
 export async function createSession(context, request) {
   const { transaction, callerId } = context;
-  const { requestId, groupId, venueId, weekCount } = request;
-  const { group } = await requireGroupMember(context, groupId);
+  const { groupId, venueId, weekCount } = request;
+  const { group, membership } = await requireGroupMember(context, groupId);
 
   const sessionIds = Array.from({ length: weekCount }, (value, weekIndex) =>
-    deriveDocumentId(callerId, requestId, groupId, weekIndex),
+    deriveSessionId(context, groupId, weekIndex),
   );
   const existingSession = await readDocument(context, getSessionRef(context, sessionIds[0]));
   if (existingSession) {
@@ -65,6 +72,7 @@ export async function createSession(context, request) {
 
   const venue = await requireGroupVenue(context, groupId, venueId);
   await enforceSessionLimit(context, groupId, weekCount);
+  recordAttempt(context, await requireScheduleChangeLimit(context, membership));
 
   const seriesId = weekCount > 1 ? sessionIds[0] : null;
   sessionIds.forEach((sessionId, weekIndex) => {

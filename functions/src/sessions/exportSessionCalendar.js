@@ -1,6 +1,6 @@
 import { ICalCalendar, ICalEventStatus } from 'ical-generator';
 
-import { buildSessionDeepLink, getLocalDate, SPORTS } from '../../domain/index.js';
+import { buildSessionDeepLink, getLocalDate, normalizeMultilineText, SPORTS } from '../../domain/index.js';
 import { requireSessionAccess } from '../access/sessionAccess.js';
 import { formatVenue } from './sessionFormatting.js';
 
@@ -17,13 +17,14 @@ export async function exportSessionCalendar(context, { sessionId }) {
     end: new Date(session.endAt),
     summary: `${SPORTS[group.sport].label} with ${group.name}`,
     location: formatVenue(session.venue),
-    description: [session.note, session.venue.notes].filter(Boolean).join('\n\n') || null,
+    description: normalizeMultilineText(`${session.note}\n\n${session.venue.notes}`) || null,
     url: buildSessionDeepLink(group.id, sessionId),
     status: session.status === 'cancelled' ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
   });
 
   return {
     fileName: `courtfolk-${getLocalDate(session.localStartDateTime)}.ics`,
-    base64Content: Buffer.from(calendar.toString()).toString('base64'),
+    // RFC 5545 ends every line with CRLF. The library omits the last one.
+    base64Content: Buffer.from(`${calendar}\r\n`).toString('base64'),
   };
 }

@@ -1,5 +1,4 @@
 import {
-  isOnMyWayUpdateAllowed,
   isOnMyWayWindowOpen,
   isSessionUpcoming,
   ON_MY_WAY_INTERVAL_MS,
@@ -7,7 +6,7 @@ import {
 } from '../../domain/index.js';
 import { createSessionClosedRejection, requireSessionAccess } from '../access/sessionAccess.js';
 import { createRejection } from '../callables/createRejection.js';
-import { readDocument } from '../database/reads.js';
+import { recordAttempt, requireMemberRateLimit } from '../callables/rateLimits.js';
 import { getOnMyWayRef } from '../database/references.js';
 import { enqueueEvent } from '../database/transactions.js';
 
@@ -24,13 +23,16 @@ export async function sendOnMyWay(context, { sessionId, lateMinutes }) {
     throw createRejection('on-my-way-too-early', `startAt is more than ${ON_MY_WAY_WINDOW_MS} ms away`);
   }
 
-  const recordRef = getOnMyWayRef(context, sessionId, caller.id);
-  const previousRecord = await readDocument(context, recordRef);
-  if (previousRecord && !isOnMyWayUpdateAllowed(previousRecord.sentAt, currentTime)) {
-    throw createRejection('on-my-way-cooldown', `sentAt is less than ${ON_MY_WAY_INTERVAL_MS} ms ago`);
-  }
+  // Kept apart from the record, which answering Out deletes. A new start begins a new interval.
+  const rateLimit = await requireMemberRateLimit(context, group.id, {
+    keys: ['onMyWay', sessionId, session.startAt],
+    maxCount: 1,
+    windowMs: ON_MY_WAY_INTERVAL_MS,
+    errorCode: 'on-my-way-cooldown',
+  });
 
-  transaction.set(recordRef, {
+  recordAttempt(context, rateLimit);
+  transaction.set(getOnMyWayRef(context, sessionId, caller.id), {
     groupId: group.id,
     sessionId,
     userId: caller.id,

@@ -1,4 +1,4 @@
-import { isSessionEditable } from '../../domain/index.js';
+import { planFollowingSessions } from '../../domain/index.js';
 import { querySeriesSessions } from '../database/queries.js';
 import { readQuery } from '../database/reads.js';
 
@@ -9,11 +9,12 @@ export async function readSeries(context, session) {
     : readQuery(context, querySeriesSessions(context, session.seriesId));
 }
 
-/** Returns `session`, followed by the later editable sessions of its series if `scope` is 'following'. */
-export async function readSessionsInScope(context, session, scope) {
+/** Returns the `{ session, localStartDateTime }` of `session`, and of the later weeks if `scope` is 'following'. */
+export async function readSessionsInScope(
+  context,
+  session,
+  { scope, localStartDateTime = session.localStartDateTime },
+) {
   const series = scope === 'following' ? await readSeries(context, session) : [];
-  const laterSessions = series.filter(
-    candidate => candidate.startAt > session.startAt && isSessionEditable(candidate, context.currentTime),
-  );
-  return [session, ...laterSessions];
+  return planFollowingSessions(session, { series, localStartDateTime, currentTime: context.currentTime });
 }

@@ -1,64 +1,51 @@
-import { addLocalDays, countLocalDaysBetween } from '../../domain/index.js';
+import { findConflictingFields, getPromotedUserIds, MAX_PROMOTIONS_PER_EDIT } from '../../domain/index.js';
 import { requireManageableSession } from '../access/sessionAccess.js';
 import { requireGroupVenue } from '../access/venueAccess.js';
-import { addCalendarSequence } from '../database/sessionWrites.js';
-import { enqueueEvent } from '../database/transactions.js';
+import { createRejection } from '../callables/createRejection.js';
 import { commitAttendance } from '../rsvps/commitAttendance.js';
 import { buildSessionChanges } from './buildSessionChanges.js';
-import { getScheduleKey } from './sessionSchedule.js';
+import { deriveSessionId } from './createSession.js';
+import { announceScheduleChanges } from './scheduleChanges.js';
 import { readSessionsInScope } from './sessionSeries.js';
 
-/** A later session of a series takes the new wall-clock time and keeps its distance in days from the first. */
-function shiftFieldsToSession(fields, firstSession, session) {
-  if (fields.localStartDateTime === undefined) {
-    return fields;
+function assertNoConflict({ requestId }, session, { fields, baseRevision }) {
+  const fieldNames = findConflictingFields(session, fields, { baseRevision, requestId });
+  if (fieldNames.length > 0) {
+    const message = `[${fieldNames.join(', ')}] changed after baseRevision ${baseRevision}`;
+    throw createRejection('edit-conflict', message, { fieldNames, revision: session.revision });
   }
-  const dayOffset = countLocalDaysBetween(firstSession.localStartDateTime, session.localStartDateTime);
-  return { ...fields, localStartDateTime: addLocalDays(fields.localStartDateTime, dayOffset) };
 }
 
-function enqueueScheduleChange(context, edits) {
-  const scheduleEdits = edits
-    .map(({ session, changes }) => ({ session, scheduleKey: getScheduleKey({ ...session, ...changes }) }))
-    .filter(({ session, scheduleKey }) => scheduleKey !== getScheduleKey(session));
-  if (scheduleEdits.length === 0) {
-    return;
+function enforcePromotionLimit(edits) {
+  const promotionCount = edits.flatMap(({ session, changes }) =>
+    getPromotedUserIds(session, { ...session, ...changes }),
+  ).length;
+  if (promotionCount > MAX_PROMOTIONS_PER_EDIT) {
+    const message = `an edit can promote ${MAX_PROMOTIONS_PER_EDIT} players, would promote ${promotionCount}`;
+    throw createRejection('promotion-limit', message);
   }
-  enqueueEvent(context, {
-    type: 'sessionChanged',
-    groupId: scheduleEdits[0].session.groupId,
-    actorId: context.callerId,
-    changesBySessionId: Object.fromEntries(
-      scheduleEdits.map(({ session, scheduleKey }) => [
-        session.id,
-        {
-          scheduleKey,
-          previousStart: session.localStartDateTime,
-          previousDurationMin: session.durationMin,
-          previousVenueName: session.venue.name,
-        },
-      ]),
-    ),
+}
+
+export async function updateSession(context, { sessionId, scope, baseRevision, ...fields }) {
+  const { session: firstSession, membership } = await requireManageableSession(context, sessionId);
+  const { groupId } = firstSession;
+  assertNoConflict(context, firstSession, { fields, baseRevision });
+  const venue = fields.venueId && (await requireGroupVenue(context, groupId, fields.venueId));
+  const plan = await readSessionsInScope(context, firstSession, {
+    scope,
+    localStartDateTime: fields.localStartDateTime,
   });
-}
 
-export async function updateSession(context, { sessionId, scope, ...fields }) {
-  const { callerId, currentTime } = context;
-  const firstSession = await requireManageableSession(context, sessionId);
-  const venue = fields.venueId && (await requireGroupVenue(context, firstSession.groupId, fields.venueId));
-  const sessions = await readSessionsInScope(context, firstSession, scope);
+  const edits = plan
+    .map(({ session, localStartDateTime }) => ({
+      session,
+      changes: buildSessionChanges(context, session, { fields: { ...fields, localStartDateTime }, venue }),
+    }))
+    .filter(({ changes }) => changes !== null);
+  enforcePromotionLimit(edits);
 
-  const edits = sessions
-    .map(session => {
-      const sessionFields = shiftFieldsToSession(fields, firstSession, session);
-      return {
-        session,
-        changes: buildSessionChanges(session, { fields: sessionFields, venue, currentTime }),
-      };
-    })
-    .filter(({ changes }) => Object.keys(changes).length > 0)
-    .map(({ session, changes }) => ({ session, changes: addCalendarSequence(session, changes) }));
-
-  commitAttendance(context, edits, { actorId: callerId });
-  enqueueScheduleChange(context, edits);
+  // An edit under the proposal's own requestId corrects it, so it concerns everyone who was told of it.
+  const isForAllMembers = sessionId === deriveSessionId(context, groupId, 0);
+  await announceScheduleChanges(context, edits, { membership, isForAllMembers });
+  commitAttendance(context, edits, { actorId: context.callerId });
 }

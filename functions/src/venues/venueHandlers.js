@@ -3,6 +3,7 @@ import {
   canEditVenue,
   MAX_VENUES_PER_GROUP,
   pickChangedFields,
+  recordEdits,
 } from '../../domain/index.js';
 import { requireGroupAdmin, requireGroupMember } from '../access/groupAccess.js';
 import { requireVenue } from '../access/venueAccess.js';
@@ -12,9 +13,10 @@ import { queryUpcomingSessionsAtVenue } from '../database/queries.js';
 import { countDocuments, readDocument, readQuery } from '../database/reads.js';
 import { deriveDocumentId, getVenueRef } from '../database/references.js';
 import { addCalendarSequence, writeSessionRevision } from '../database/sessionWrites.js';
+import { announceScheduleChanges } from '../sessions/scheduleChanges.js';
 
-export async function createVenue(context, { requestId, groupId, ...fields }) {
-  const { firestore, transaction, callerId } = context;
+export async function createVenue(context, { groupId, ...fields }) {
+  const { firestore, transaction, callerId, requestId } = context;
   await requireGroupMember(context, groupId);
 
   const venueId = deriveDocumentId(callerId, requestId, groupId);
@@ -47,10 +49,17 @@ export async function updateVenue(context, { venueId, ...fields }) {
 
   const sessions = await readQuery(context, queryUpcomingSessionsAtVenue(context, venueId));
   const venueSummary = buildVenueSummary({ ...venue, ...changes });
+  const editedFieldNames = 'address' in changes ? ['venueAddress'] : [];
+  const edits = sessions.map(session => ({
+    session,
+    changes: addCalendarSequence(session, {
+      venue: venueSummary,
+      lastEdits: recordEdits(session, editedFieldNames),
+    }),
+  }));
+  await announceScheduleChanges(context, edits, { membership });
   context.transaction.update(venue.ref, changes);
-  sessions.forEach(session =>
-    writeSessionRevision(context, session, addCalendarSequence(session, { venue: venueSummary })),
-  );
+  edits.forEach(edit => writeSessionRevision(context, edit.session, edit.changes));
 }
 
 export async function deleteVenue(context, { venueId }) {

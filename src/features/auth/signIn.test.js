@@ -65,7 +65,7 @@ describe('email', () => {
 
   test.each([
     ["Couldn't reach Courtfolk. Check your connection.", buildNetworkError()],
-    ["We couldn't send the email. Check the address and try again.", buildRejection('email-send-failed')],
+    ["We're having trouble sending email. Try again in a moment.", buildRejection('email-send-failed')],
   ])('offers Retry in the toast "%s"', async (expectedMessage, error) => {
     const { api } = await launchApp({ userId: null });
     api.requestSignInCode.mockRejectedValueOnce(error);

@@ -56,6 +56,7 @@ export function setUpTestServer() {
         getCurrentTime: server.getCurrentTime,
         getSignInCodeSecret: () => 'test-secret',
         getMaxSignInCodesPerHour: () => 2000,
+        getMaxSignInCodesPerIpPerHour: () => 200,
         ...dependencies,
       });
     },

@@ -1,0 +1,25 @@
+import { addLocalWeeks, getLocalDate, getLocalTime } from './localDateTime.js';
+import { isSessionEditable } from './sessions.js';
+
+/**
+ * Returns the `{ session, localStartDateTime }` of each session that "This and following" covers when
+ * `firstSession` moves to `localStartDateTime`. `series` holds its sessions of every status, in any order.
+ * A new date puts each later week on that weekday and keeps its time. A new time keeps its date.
+ */
+export function planFollowingSessions(firstSession, { series, localStartDateTime, currentTime }) {
+  const isDateChanged = getLocalDate(localStartDateTime) !== getLocalDate(firstSession.localStartDateTime);
+  const isTimeChanged = getLocalTime(localStartDateTime) !== getLocalTime(firstSession.localStartDateTime);
+  const laterSessions = series
+    .filter(({ startAt }) => startAt > firstSession.startAt)
+    .sort((first, second) => first.startAt - second.startAt);
+
+  // A cancelled session is counted before it is left out, so that its week stays empty.
+  return [firstSession, ...laterSessions]
+    .map((session, weekIndex) => {
+      const weeklyStart = addLocalWeeks(localStartDateTime, weekIndex);
+      const date = getLocalDate(isDateChanged ? weeklyStart : session.localStartDateTime);
+      const time = getLocalTime(isTimeChanged ? weeklyStart : session.localStartDateTime);
+      return { session, localStartDateTime: `${date}T${time}` };
+    })
+    .filter(({ session }) => isSessionEditable(session, currentTime));
+}

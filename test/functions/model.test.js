@@ -1,0 +1,105 @@
+// Runs seeded rounds of concurrent operations on several instances, and checks the invariants after each round.
+
+import fc from 'fast-check';
+
+import { getRespondentIds, MINUTE_MS } from '@courtfolk/functions/domain';
+
+import { generateOperation } from '../support/server/modelOperations.js';
+import { buildStoredMembership, seedDocuments, seedGroups } from '../support/server/seedData.js';
+import { createTestSeries } from '../support/server/sessionFixtures.js';
+import { setUpTestServer } from '../support/server/setUpTestServer.js';
+
+const SEEDS = [1, 2, 3, 4];
+const ROUND_COUNT = 8;
+const OPERATIONS_PER_ROUND = 6;
+const INSTANCE_COUNT = 3;
+const TEST_TIMEOUT_MS = 4 * MINUTE_MS;
+
+const server = setUpTestServer();
+
+async function readState() {
+  const [group, memberships, sessions, rsvps, onMyWayRecords] = await Promise.all([
+    server.readDocument('groups/group1'),
+    ...['memberships', 'sessions', 'rsvps', 'onMyWay'].map(server.listDocuments),
+  ]);
+  const members = memberships.filter(({ groupId, status }) => groupId === 'group1' && status === 'active');
+  return { group, members, sessions, rsvps, onMyWayRecords };
+}
+
+function expectCountsToMatchArrays(session) {
+  expect(session.counts).toEqual({
+    in: session.confirmedUserIds.length,
+    maybe: session.maybeUserIds.length,
+    out: session.outUserIds.length,
+  });
+}
+
+function expectRsvpsToMatchArrays(session, rsvps) {
+  const storedAnswers = rsvps
+    .filter(({ sessionId }) => sessionId === session.id)
+    .map(({ userId, status, waitlisted }) => `${userId}: ${waitlisted ? 'waitlisted' : status}`);
+  const listedAnswers = [
+    ...session.confirmedUserIds.map(userId => `${userId}: in`),
+    ...session.waitlistedUserIds.map(userId => `${userId}: waitlisted`),
+    ...session.maybeUserIds.map(userId => `${userId}: maybe`),
+    ...session.outUserIds.map(userId => `${userId}: out`),
+  ];
+  expect(storedAnswers.sort()).toEqual(listedAnswers.sort());
+}
+
+function expectSpotsToBeFilled({ capacity, counts, waitlistedUserIds }) {
+  expect(counts.in).toBe(Math.min(capacity ?? Infinity, counts.in + waitlistedUserIds.length));
+}
+
+function expectInvariants({ group, members, sessions, rsvps, onMyWayRecords }) {
+  const memberIds = members.map(({ userId }) => userId);
+  expect(members.map(({ role }) => role)).toContain('admin');
+  expect(group.memberCount).toBe(members.length);
+  for (const session of sessions) {
+    const onMyWayUserIds = onMyWayRecords
+      .filter(({ sessionId }) => sessionId === session.id)
+      .map(({ userId }) => userId);
+    expectCountsToMatchArrays(session);
+    expectRsvpsToMatchArrays(session, rsvps);
+    expect(memberIds).toEqual(expect.arrayContaining(getRespondentIds(session)));
+    expect(session.confirmedUserIds).toEqual(expect.arrayContaining(onMyWayUserIds));
+  }
+  sessions.filter(({ status }) => status === 'scheduled').forEach(expectSpotsToBeFilled);
+}
+
+test.each(SEEDS)(
+  'the invariants hold for seed %i',
+  async seed => {
+    await seedGroups(server);
+    await seedDocuments(server, buildStoredMembership('group1', 'member1', { role: 'admin' }));
+    const rsvps = { member2: 'in', member3: 'in', member4: 'in' };
+    const sessionIds = await createTestSeries(server, {
+      localStartDateTime: '2027-03-01T07:30',
+      weekCount: 3,
+      capacity: 2,
+      rsvps,
+    });
+    const instances = Array.from({ length: INSTANCE_COUNT }, () => {
+      server.startInstance();
+      return server.functions;
+    });
+    const round = fc.array(generateOperation(sessionIds), {
+      minLength: OPERATIONS_PER_ROUND,
+      maxLength: OPERATIONS_PER_ROUND,
+    });
+
+    for (const operations of fc.sample(round, { seed, numRuns: ROUND_COUNT, unbiased: true })) {
+      await Promise.allSettled(
+        operations.map(({ name, callerId, data }, index) => {
+          server.functions = instances[index % INSTANCE_COUNT];
+          return server.call(name, callerId, data);
+        }),
+      );
+      await server.drainOutbox();
+
+      expect(server.logger.error).not.toHaveBeenCalled();
+      expectInvariants(await readState());
+    }
+  },
+  TEST_TIMEOUT_MS,
+);

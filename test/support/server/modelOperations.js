@@ -1,0 +1,53 @@
+import fc from 'fast-check';
+
+import { INVITE_CODE } from './seedData.js';
+
+const groupId = 'group1';
+const userId = fc.constantFrom('admin1', 'member1', 'member2', 'member3', 'member4', 'pending1');
+const adminId = fc.constantFrom('admin1', 'member1');
+
+function defineOperation(weight, name, callerId, fields) {
+  return {
+    weight,
+    arbitrary: fc.record({
+      name: fc.constant(name),
+      callerId,
+      data: fc.record(fields, { noNullPrototype: true }),
+    }),
+  };
+}
+
+/** Returns a generator of `{ name, callerId, data }` calls on group1 and its `sessionIds`. */
+export function generateOperation(sessionIds) {
+  const sessionId = fc.constantFrom(...sessionIds);
+  const group = { groupId: fc.constant(groupId) };
+  const scope = fc.constantFrom('single', 'following');
+  return fc.oneof(
+    defineOperation(24, 'setRsvp', userId, {
+      sessionId,
+      status: fc.constantFrom('in', 'in', 'in', 'maybe', 'out'),
+      baseRevision: fc.constantFrom(undefined, undefined, 3),
+    }),
+    defineOperation(4, 'updateSession', adminId, {
+      sessionId,
+      scope,
+      capacity: fc.constantFrom(2, 3, 4, null),
+    }),
+    defineOperation(2, 'updateSession', adminId, {
+      sessionId,
+      localStartDateTime: fc.constantFrom('2027-03-01T07:45', '2027-03-20T19:00'),
+    }),
+    defineOperation(1, 'cancelSession', adminId, { sessionId }),
+    defineOperation(2, 'sendOnMyWay', userId, { sessionId, lateMinutes: fc.constant(5) }),
+    defineOperation(2, 'leaveGroup', userId, group),
+    defineOperation(2, 'removeMember', adminId, { ...group, userId }),
+    defineOperation(2, 'setMemberRole', adminId, {
+      ...group,
+      userId,
+      role: fc.constantFrom('admin', 'member'),
+    }),
+    defineOperation(3, 'redeemInvite', userId, { code: fc.constant(INVITE_CODE) }),
+    defineOperation(3, 'approveMember', adminId, { ...group, userId }),
+    defineOperation(1, 'deleteAccount', userId, {}),
+  );
+}
