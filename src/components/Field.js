@@ -7,6 +7,7 @@ import { Note } from './Note';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { useReveal } from './useReveal';
 
 const ERROR_DELAY_MS = 800;
 
@@ -18,9 +19,10 @@ export function useFieldErrorMessage({ field, fieldState: { error, isTouched } }
 
 /** Wraps a control with its `label`, a `hint` or an `action` (a TextButton) beside it, and its `errorMessage` below. */
 export function Field({ label, hint, action, errorMessage, children }) {
+  const { ref, revealView } = useReveal();
   useAnnouncement(errorMessage);
   return (
-    <Stack gap="xs" style={action && styles.withAction}>
+    <Stack ref={ref} gap="xs" style={action && styles.withAction}>
       {label && (
         <Row justify="space-between" isWrapping>
           <Text variant="label" color="textMuted">
@@ -35,7 +37,15 @@ export function Field({ label, hint, action, errorMessage, children }) {
         </Row>
       )}
       {children}
-      {errorMessage && <Note role="alert" icon="alert-circle-outline" color="error" message={errorMessage} />}
+      {errorMessage && (
+        <Note
+          role="alert"
+          icon="alert-circle-outline"
+          color="error"
+          message={errorMessage}
+          onLayout={revealView}
+        />
+      )}
     </Stack>
   );
 }
