@@ -14,7 +14,7 @@ export const NOTIFICATION_PAGE_SIZE = 30;
 export const DOCUMENT_ID_FIELD = '__name__';
 
 // Cancelled sessions stay listed but do not count toward the group's limit.
-const MAX_LISTED_UPCOMING_SESSIONS = 2 * MAX_UPCOMING_SESSIONS_PER_GROUP;
+export const MAX_LISTED_UPCOMING_SESSIONS = 2 * MAX_UPCOMING_SESSIONS_PER_GROUP;
 
 /** A bound that stays the same for an hour lets Firestore serve equal queries from one listener. */
 function getStartOfHour() {
@@ -84,6 +84,19 @@ export const QUERY_SUBSCRIPTIONS = {
       orders: [['endAt', 'asc']],
       limitCount: MAX_LISTED_UPCOMING_SESSIONS,
     }),
+
+  subscribeToUncancelledSessions: ({ groupId }) =>
+    buildGroupQuery('sessions', groupId, {
+      filters: [
+        ['status', 'in', ['scheduled', 'completed']],
+        ['endAt', '>', getStartOfHour()],
+      ],
+      orders: [['endAt', 'asc']],
+      limitCount: MAX_LISTED_UPCOMING_SESSIONS,
+    }),
+
+  subscribeToSeries: ({ groupId, seriesId }) =>
+    buildGroupQuery('sessions', groupId, { filters: [['seriesId', '==', seriesId]] }),
 
   subscribeToRsvps: ({ groupId, sessionId }) =>
     buildGroupQuery('rsvps', groupId, { filters: [['sessionId', '==', sessionId]] }),

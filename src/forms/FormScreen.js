@@ -41,22 +41,25 @@ function useDiscardGuard(isDirty) {
 /**
  * A screen that passes the values of `form` to `sendRequest`, and asks before an edited form is discarded.
  * `onSuccess(response)` navigates away. A rejection in `fieldsByErrorCode` shows beside that field.
+ * `errorHandlers` are those of useApiMutation.
  */
 export function FormScreen({
   title,
   submitLabel,
+  footerBanner,
   footerNote,
   form,
   canSubmit,
   sendRequest,
   fieldsByErrorCode = {},
+  errorHandlers,
   successMessage,
   onSuccess,
   children,
 }) {
   const discardGuard = useDiscardGuard(useFormState({ control: form.control }).isDirty);
   const mutation = useApiMutation(sendRequest, {
-    errorHandlers: createFieldErrorHandlers(form, fieldsByErrorCode),
+    errorHandlers: { ...createFieldErrorHandlers(form, fieldsByErrorCode), ...errorHandlers },
     getSuccessMessage: () => successMessage,
     onSuccess(response) {
       discardGuard.allowExit();
@@ -66,6 +69,7 @@ export function FormScreen({
 
   const footer = (
     <>
+      {footerBanner}
       {footerNote && (
         <Text variant="caption" color="textMuted" align="center">
           {footerNote}

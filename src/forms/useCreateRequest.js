@@ -1,21 +1,29 @@
 import { nanoid } from '@reduxjs/toolkit';
+import isEmpty from 'lodash/isEmpty';
+import pickBy from 'lodash/pickBy';
 import { useState } from 'react';
+
+import { useUnansweredAttempts } from './useUnansweredAttempts';
 
 /**
  * Returns a form's `sendRequest`. It keeps one `requestId`, so a double submit or a retry creates one document.
- * An attempt whose response was lost can have created it with earlier values, so after an edit
- * `updateDocument(response, values)` applies the current ones.
+ * An unanswered attempt can have created it with earlier values, so `updateDocument(response, request)` then
+ * receives the fields that differ, with the same `requestId`.
  */
 export function useCreateRequest(createDocument, updateDocument) {
   const [requestId] = useState(nanoid);
-  const [submittedValues] = useState(() => new Set());
+  const { unansweredAttempts, runAttempt } = useUnansweredAttempts();
 
-  return async values => {
-    submittedValues.add(JSON.stringify(values));
+  async function createAndUpdate(values) {
     const response = await createDocument({ ...values, requestId });
-    if (submittedValues.size > 1) {
-      await updateDocument(response, values);
+    const changedFields = pickBy(values, (value, name) =>
+      unansweredAttempts.some(attempt => attempt[name] !== value),
+    );
+    if (!isEmpty(changedFields)) {
+      await updateDocument(response, { ...changedFields, requestId });
     }
     return response;
-  };
+  }
+
+  return values => runAttempt(values, () => createAndUpdate(values));
 }

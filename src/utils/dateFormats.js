@@ -16,6 +16,7 @@ const FORMATTERS = {
   monthDay: createFormatter({ month: 'short', day: 'numeric' }),
   monthYear: createFormatter({ month: 'long', year: 'numeric' }),
   date: createFormatter({ weekday: 'short', month: 'short', day: 'numeric' }),
+  dateWithYear: createFormatter({ weekday: 'short', month: 'short', day: 'numeric', year: 'numeric' }),
   longDate: createFormatter({ month: 'long', day: 'numeric', year: 'numeric' }),
 };
 

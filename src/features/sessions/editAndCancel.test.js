@@ -33,6 +33,8 @@ describe('permissions', () => {
 });
 
 describe('editing', () => {
+  const BASE_REQUEST = { sessionId: 'session1', baseRevision: 1, requestId: expect.any(String) };
+
   async function openEditForm(sessionFields) {
     const app = await launchOnSession(sessionFields);
     await pressButton('Edit session');
@@ -46,7 +48,7 @@ describe('editing', () => {
 
     await pressButton('Save changes');
 
-    expect(getRequests(app.api.updateSession)).toEqual([{ sessionId: 'session1', note: 'Court 2' }]);
+    expect(getRequests(app.api.updateSession)).toEqual([{ ...BASE_REQUEST, note: 'Court 2' }]);
   });
 
   test('clears the capacity of a session in progress', async () => {
@@ -55,7 +57,7 @@ describe('editing', () => {
     await pressControl('radio', 'No limit');
     await pressButton('Save changes');
 
-    expect(getRequests(api.updateSession)).toEqual([{ sessionId: 'session1', capacity: null }]);
+    expect(getRequests(api.updateSession)).toEqual([{ ...BASE_REQUEST, capacity: null }]);
   });
 
   test('rejects a capacity below the confirmed count inline', async () => {
@@ -88,7 +90,7 @@ describe('editing', () => {
     await pressButton('Save changes');
 
     expect(getRequests(api.updateSession)).toEqual([
-      { sessionId: 'session1', localStartDateTime: '2027-01-12T22:00' },
+      { ...BASE_REQUEST, localStartDateTime: '2027-01-12T22:00' },
     ]);
   });
 
@@ -110,7 +112,7 @@ describe('editing', () => {
     await pressButton('Save changes');
 
     expect(getRequests(api.updateSession)).toEqual([
-      { sessionId: 'session1', durationMin: 60, scope: 'following' },
+      { ...BASE_REQUEST, durationMin: 60, scope: 'following' },
     ]);
   });
 

@@ -1,5 +1,6 @@
 import {
   addLocalDays,
+  getLocalTime,
   addLocalMinutes,
   addLocalWeeks,
   countLocalDaysBetween,
@@ -9,6 +10,7 @@ import {
   getStartErrorCode,
   HOUR_MS,
   isCapacityAllowed,
+  isSessionUpcoming,
   MINUTE_MS,
 } from '@courtfolk/functions/domain';
 
@@ -68,4 +70,45 @@ export function findCapacityErrors(capacity, session) {
   return isCapacityAllowed(session, capacity)
     ? []
     : [{ field: 'capacity', errorCode: 'capacity-below-confirmed', details }];
+}
+
+/** The form edits the date and the time apart. The one that still equals `baseSession`'s follows `latestSession`. */
+export function rebaseStart(localStartDateTime, baseSession, latestSession) {
+  const [date, time] = [getLocalDate, getLocalTime].map(getPart => {
+    const isEdited = getPart(localStartDateTime) !== getPart(baseSession.localStartDateTime);
+    return getPart(isEdited ? localStartDateTime : latestSession.localStartDateTime);
+  });
+  return `${date}T${time}`;
+}
+
+/** Returns the upcoming `sessions` at the proposal's venue that overlap any of its weeks. */
+export function findOverlappingSessions(sessions, proposal, currentTime) {
+  const { venueId, localStartDateTime, durationMin, weekCount = 1 } = proposal;
+  const starts = Array.from({ length: weekCount }, (value, weekIndex) =>
+    addLocalWeeks(localStartDateTime, weekIndex),
+  );
+  const isOverlapping = session =>
+    starts.some(
+      start =>
+        start < session.localEndDateTime && session.localStartDateTime < addLocalMinutes(start, durationMin),
+    );
+  return sessions.filter(
+    session =>
+      session.venueId === venueId && isSessionUpcoming(session, currentTime) && isOverlapping(session),
+  );
+}
+
+/** Returns the one of `sessions` (earliest first) that a repeat of `templateSession` would duplicate, if any. */
+export function findNextSession(sessions, templateSession, currentTime) {
+  const { seriesId, startAt, localStartDateTime } = templateSession;
+  const repeat = {
+    ...templateSession,
+    localStartDateTime: getNextWeeklyStart(localStartDateTime, currentTime),
+  };
+  const isLaterWeek = session =>
+    seriesId !== null &&
+    session.seriesId === seriesId &&
+    session.startAt > startAt &&
+    isSessionUpcoming(session, currentTime);
+  return sessions.find(isLaterWeek) ?? findOverlappingSessions(sessions, repeat, currentTime)[0];
 }

@@ -1,4 +1,10 @@
-import { countLocalDaysBetween, formatCount, formatTimeZoneName, SPORTS } from '@courtfolk/functions/domain';
+import {
+  countLocalDaysBetween,
+  formatCount,
+  formatTimeZoneName,
+  parseLocalDateTime,
+  SPORTS,
+} from '@courtfolk/functions/domain';
 
 import { formatLocalDateTime } from '../../utils/dateFormats';
 import { convertToPhoneDateTime } from '../../utils/phoneTime';
@@ -32,12 +38,21 @@ export function getDayName(session, currentTime) {
   return hasPhoneUtcOffset(session) ? DAY_NAME_BY_OFFSET[dayOffset] : undefined;
 }
 
-/** Like formatAbsoluteStart, but returns "Today, 6:30 PM" for a day that has a name. */
+/** Like formatAbsoluteStart, but returns "Today, 6:30 PM" for a day that has a name, and dates an earlier year. */
 export function formatSessionStart(session, currentTime, dateFormat) {
   const dayName = getDayName(session, currentTime);
-  return dayName
-    ? `${dayName}, ${formatLocalDateTime(session.localStartDateTime, 'time')}`
-    : formatAbsoluteStart(session, dateFormat);
+  if (dayName) {
+    return `${dayName}, ${formatLocalDateTime(session.localStartDateTime, 'time')}`;
+  }
+  const isEarlierYear =
+    parseLocalDateTime(session.localStartDateTime).getUTCFullYear() < new Date(currentTime).getFullYear();
+  return formatAbsoluteStart(session, isEarlierYear ? 'dateWithYear' : dateFormat);
+}
+
+/** Returns "2 sessions: Tue, Jan 19 · Tue, Jan 26". */
+export function formatSessionDates(sessions) {
+  const dates = sessions.map(({ localStartDateTime }) => formatLocalDateTime(localStartDateTime, 'date'));
+  return `${formatCount(sessions.length, 'session')}: ${joinDetails(...dates)}`;
 }
 
 /** Returns "6 in / 8", or "6 in" without a capacity. */

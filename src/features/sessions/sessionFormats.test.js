@@ -16,6 +16,8 @@ test.each([
 
 test.each([
   ['Yesterday, 11:59 PM', { localStartDateTime: '2027-01-11T23:59' }],
+  ['Thu, Dec 31, 2026, 7:00 PM', { localStartDateTime: '2026-12-31T19:00' }],
+  ['Fri, Jan 1, 7:00 PM', { localStartDateTime: '2027-01-01T19:00' }],
   ['Today, 11:59 PM', { localStartDateTime: '2027-01-12T23:59' }],
   ['Tomorrow, 12:00 AM', { localStartDateTime: '2027-01-13T00:00' }],
   ['Thu, Jan 14, 12:00 AM', { localStartDateTime: '2027-01-14T00:00' }],

@@ -1,20 +1,18 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import { FloatingButton } from '../../../components/FloatingButton';
 import { Screen } from '../../../components/Screen';
 import { TabBar } from '../../../components/TabBar';
 import { OfflineBanner } from '../../../connection/OfflineBanner';
-import { useSubscription } from '../../../connection/useSubscription';
-import { useServices } from '../../../services/ServicesContext';
 import { SPACING } from '../../../theme/metrics';
 import { useGroup } from '../../groups/GroupContext';
 import { InviteSheet } from '../../invites/components/InviteSheet';
 import { useInvites } from '../../invites/hooks/useInvites';
 import { useMembers } from '../../members/hooks/useMembers';
 import { selectJoinRequests } from '../../members/joinRequestsSlice';
-import { upcomingSessionsReceived } from '../../sessions/sessionsSlice';
+import { useUpcomingSessionsSubscription } from '../../sessions/hooks/useUpcomingSessionsSubscription';
 import { useVenues } from '../../venues/hooks/useVenues';
 import { GroupHeader } from '../components/GroupHeader';
 import { MembersTab } from './MembersTab';
@@ -22,14 +20,6 @@ import { SessionsTab } from './SessionsTab';
 import { VenuesTab } from './VenuesTab';
 
 const Tabs = createBottomTabNavigator();
-
-function useUpcomingSessionsSubscription(groupId) {
-  const { api } = useServices();
-  const dispatch = useDispatch();
-  return useSubscription(api.subscribeToUpcomingSessions, { groupId }, sessions =>
-    dispatch(upcomingSessionsReceived({ groupId, sessions })),
-  );
-}
 
 function renderTabBar(tabBarProps) {
   return <TabBar {...tabBarProps} />;

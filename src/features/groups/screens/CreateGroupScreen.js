@@ -16,7 +16,7 @@ export function CreateGroupScreen({ navigation }) {
   const { api } = useServices();
   const createGroup = useCreateRequest(
     request => api.createGroup({ ...request, timeZone: getPhoneTimeZone() }),
-    ({ groupId }, values) => api.updateGroup({ ...values, groupId }),
+    ({ groupId }, request) => api.updateGroup({ ...request, groupId }),
   );
   const preferredSports = useSelector(selectProfile).sports;
   const form = useValidatedForm(FORM_SCHEMA, {

@@ -1,10 +1,11 @@
-import { formatTimeZoneName, groupSchema, pickChangedFields } from '@courtfolk/functions/domain';
+import { formatTimeZoneName, groupSchema } from '@courtfolk/functions/domain';
 
 import { Field } from '../../../components/Field';
 import { Icon } from '../../../components/Icon';
 import { SelectButton } from '../../../components/SelectButton';
 import { useRouteResultField } from '../../../forms/fieldHooks';
 import { FormScreen } from '../../../forms/FormScreen';
+import { useEditRequest } from '../../../forms/useEditRequest';
 import { useValidatedForm } from '../../../forms/useValidatedForm';
 import { useServices } from '../../../services/ServicesContext';
 import { GroupFields } from '../components/GroupFields';
@@ -15,15 +16,14 @@ export function EditGroupScreen({ navigation }) {
   const { id: groupId, name, sport, description, timeZone } = useGroup().group;
   const form = useValidatedForm(groupSchema, { name, sport, description, timeZone });
   const selectedTimeZone = useRouteResultField(form.control, 'timeZone').field.value;
+  const { sendRequest } = useEditRequest(form, fields => api.updateGroup({ ...fields, groupId }));
 
   return (
     <FormScreen
       title="Edit group"
       submitLabel="Save changes"
       form={form}
-      sendRequest={values =>
-        api.updateGroup({ groupId, ...pickChangedFields(form.formState.defaultValues, values) })
-      }
+      sendRequest={sendRequest}
       successMessage="Group saved."
       onSuccess={() => navigation.goBack()}
     >

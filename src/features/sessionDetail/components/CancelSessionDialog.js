@@ -28,7 +28,9 @@ function CancelSessionForm({ session, onClose }) {
 
   return (
     <>
-      {session.seriesId && <SeriesScopeField control={form.control} label="Sessions to cancel" />}
+      {session.seriesId && (
+        <SeriesScopeField control={form.control} label="Sessions to cancel" session={session} />
+      )}
       <TextField
         control={form.control}
         name="cancelReason"

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -8,7 +7,6 @@ import {
   isSessionUpcoming,
 } from '@courtfolk/functions/domain';
 
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
@@ -19,6 +17,7 @@ import { OnMyWayButton } from '../../onMyWay/components/OnMyWayButton';
 import { RsvpControls } from '../../rsvps/components/RsvpControls';
 import { CapacityMeter } from '../../sessions/components/CapacityMeter';
 import { formatConfirmedCount, formatHeadcount, formatOtherCounts } from '../../sessions/sessionFormats';
+import { PlayAgainButton } from './PlayAgainButton';
 
 function AvailabilityPill({ session }) {
   const freeSpotCount = countFreeSpots(session);
@@ -34,13 +33,8 @@ function AvailabilityPill({ session }) {
 
 /** The live headcount, with the RSVP buttons while the session is upcoming and "Play again" afterwards. */
 export function HeadcountCard({ session, currentTime }) {
-  const navigation = useNavigation();
   const isUpcoming = isSessionUpcoming(session, currentTime);
   useAnnouncement(formatHeadcount(session));
-
-  function proposeAgain() {
-    navigation.navigate('ProposeSession', { groupId: session.groupId, templateSessionId: session.id });
-  }
 
   return (
     <Card>
@@ -60,11 +54,7 @@ export function HeadcountCard({ session, currentTime }) {
           <OnMyWayButton session={session} currentTime={currentTime} />
         </>
       ) : (
-        <Button
-          label={session.status === 'cancelled' ? 'Propose another time' : 'Play again'}
-          icon="replay"
-          onPress={proposeAgain}
-        />
+        <PlayAgainButton session={session} currentTime={currentTime} />
       )}
     </Card>
   );

@@ -1,59 +1,65 @@
-import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { pickChangedFields, REQUEST_SCHEMAS } from '@courtfolk/functions/domain';
-
 import { FormScreen } from '../../../forms/FormScreen';
-import { useValidatedForm } from '../../../forms/useValidatedForm';
-import { useServices } from '../../../services/ServicesContext';
 import { VenuesGate } from '../../venues/components/VenuesGate';
+import { ConflictBanners } from '../components/form/ConflictBanners';
 import { SeriesScopeField } from '../components/form/SeriesScopeField';
 import { SessionFields } from '../components/form/SessionFields';
-import { findCapacityErrors, findStartErrors, SESSION_FIELDS_BY_ERROR_CODE } from '../sessionFormRules';
+import { useSessionEditForm } from '../hooks/useSessionEditForm';
+import { SESSION_FIELDS_BY_ERROR_CODE } from '../sessionFormRules';
 import { selectSession } from '../sessionsSlice';
 
-function EditSessionForm({ navigation, route, venues }) {
-  const { sessionId } = route.params;
-  const { api } = useServices();
-  const session = useSelector(state => selectSession(state, sessionId));
-  // The values that the form opened with. Another member's edit must not count as this user's change.
-  const [{ venueId, localStartDateTime, durationMin, capacity, note }] = useState(session);
-
-  function findEditErrors(values) {
-    // A session in progress has a past start, which is valid as long as it does not move.
-    const isStartMoved = values.localStartDateTime !== localStartDateTime;
-    const startErrors = isStartMoved ? findStartErrors(values.localStartDateTime, session.timeZone) : [];
-    return [...startErrors, ...findCapacityErrors(values.capacity, session)];
+function getFooterNote({ hasConflict, isOnlyScopeChanged }) {
+  if (hasConflict) {
+    return 'Not saved yet. Saving yours replaces their change.';
   }
+  return isOnlyScopeChanged
+    ? 'Later weeks get only what you change here.'
+    : 'A new time or venue notifies everyone In or Maybe.';
+}
 
-  const form = useValidatedForm(
-    REQUEST_SCHEMAS.updateSession,
-    { sessionId, venueId, localStartDateTime, durationMin, capacity, note, scope: 'single' },
-    findEditErrors,
-  );
-
+function EditSessionForm({ navigation, route, venues }) {
+  const session = useSelector(state => selectSession(state, route.params.sessionId));
+  const edit = useSessionEditForm(session);
+  const { form, input, conflictingFieldNames } = edit;
+  const hasConflict = conflictingFieldNames.length > 0;
+  const changedFieldNames = edit.listChangedFieldNames();
+  const isStartChanged = changedFieldNames.includes('localStartDateTime');
   // Only changed fields are sent, so saving now would copy nothing to the later weeks.
-  const isOnlyScopeChanged = Object.keys(form.formState.dirtyFields).join() === 'scope';
+  const isOnlyScopeChanged = changedFieldNames.join() === 'scope';
 
   return (
     <FormScreen
       title="Edit session"
-      submitLabel="Save changes"
+      submitLabel={hasConflict ? 'Save mine' : 'Save changes'}
       canSubmit={!isOnlyScopeChanged}
-      footerNote={
-        isOnlyScopeChanged
-          ? 'Later weeks get only what you change here.'
-          : 'A new time or venue notifies everyone In or Maybe.'
-      }
+      footerNote={getFooterNote({ hasConflict, isOnlyScopeChanged })}
       form={form}
       fieldsByErrorCode={SESSION_FIELDS_BY_ERROR_CODE}
-      sendRequest={values =>
-        api.updateSession({ sessionId, ...pickChangedFields(form.formState.defaultValues, values) })
-      }
+      // ConflictBanners shows the conflict, in place of a toast.
+      errorHandlers={{ 'edit-conflict': message => AccessibilityInfo.announceForAccessibility(message) }}
+      sendRequest={edit.sendRequest}
       successMessage="Session saved."
       onSuccess={() => navigation.goBack()}
     >
-      {session.seriesId && <SeriesScopeField control={form.control} label="Sessions to change" />}
+      {hasConflict && (
+        <ConflictBanners
+          session={edit.baseSession}
+          fieldNames={conflictingFieldNames}
+          onAccept={edit.acceptChange}
+        />
+      )}
+      {session.seriesId && (
+        <SeriesScopeField
+          control={form.control}
+          label="Sessions to change"
+          session={session}
+          localStartDateTime={isStartChanged ? input.localStartDateTime : undefined}
+          // A save with another scope would neither repeat nor undo the unanswered one.
+          isLocked={edit.hasUnansweredAttempt}
+        />
+      )}
       <SessionFields control={form.control} venues={venues} timeZone={session.timeZone} />
     </FormScreen>
   );

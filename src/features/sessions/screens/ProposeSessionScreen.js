@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { DEFAULT_DURATION_MIN, formatCount, sessionSchema } from '@courtfolk/functions/domain';
@@ -7,29 +8,32 @@ import { FormScreen } from '../../../forms/FormScreen';
 import { useCreateRequest } from '../../../forms/useCreateRequest';
 import { useValidatedForm } from '../../../forms/useValidatedForm';
 import { useServices } from '../../../services/ServicesContext';
+import { selectUserId } from '../../auth/authSlice';
 import { useGroup } from '../../groups/GroupContext';
 import { VenuesGate } from '../../venues/components/VenuesGate';
+import { OverlapWarning } from '../components/form/OverlapWarning';
 import { RepeatField } from '../components/form/RepeatField';
 import { SessionFields } from '../components/form/SessionFields';
+import { useIsVenueDeleted } from '../components/form/VenueField';
+import { useUpcomingSessionsSubscription } from '../hooks/useUpcomingSessionsSubscription';
 import {
   findStartErrors,
   getDefaultStart,
   getNextWeeklyStart,
   SESSION_FIELDS_BY_ERROR_CODE,
 } from '../sessionFormRules';
-import { selectSession } from '../sessionsSlice';
+import { selectGroupSessions, selectSession } from '../sessionsSlice';
 
 function getDefaultValues({ venues, templateSession, timeZone }) {
   const {
-    venueId,
+    venueId = venues[0]?.id ?? '',
     localStartDateTime,
     durationMin = DEFAULT_DURATION_MIN,
     capacity = null,
     note = '',
   } = templateSession ?? {};
-  const defaultVenue = venues.find(venue => venue.id === venueId) ?? venues[0];
   return {
-    venueId: defaultVenue?.id ?? '',
+    venueId,
     localStartDateTime: templateSession
       ? getNextWeeklyStart(localStartDateTime, Date.now())
       : getDefaultStart(Date.now(), timeZone),
@@ -37,6 +41,20 @@ function getDefaultValues({ venues, templateSession, timeZone }) {
     capacity,
     note,
     weekCount: 1,
+  };
+}
+
+/** Returns the group's sessions, without those that this form creates once `recordSubmit` has been called. */
+function useOtherSessions(groupId) {
+  useUpcomingSessionsSubscription(groupId);
+  const userId = useSelector(selectUserId);
+  const sessions = useSelector(state => selectGroupSessions(state, groupId));
+  const [idsBeforeSubmit, setIdsBeforeSubmit] = useState(null);
+  const isCreatedByForm = ({ id, proposerId }) =>
+    idsBeforeSubmit !== null && proposerId === userId && !idsBeforeSubmit.includes(id);
+  return {
+    otherSessions: sessions.filter(session => !isCreatedByForm(session)),
+    recordSubmit: () => setIdsBeforeSubmit(ids => ids ?? sessions.map(({ id }) => id)),
   };
 }
 
@@ -49,24 +67,29 @@ function ProposeSessionForm({ navigation, route, venues }) {
     getDefaultValues({ venues, templateSession, timeZone }),
     values => findStartErrors(values.localStartDateTime, timeZone),
   );
+  const isVenueDeleted = useIsVenueDeleted(form.control, venues);
+  const { otherSessions, recordSubmit } = useOtherSessions(groupId);
 
-  async function updateCreatedSessions({ sessionId, sessionIds }, { weekCount, ...fields }) {
-    await api.updateSession({ ...fields, sessionId, scope: 'following' });
-    if (sessionIds.length !== weekCount) {
+  // The proposal's own `requestId` in `request` makes the server tell every member of the correction.
+  async function updateCreatedSessions({ sessionId, sessionIds }, { weekCount, ...request }) {
+    await api.updateSession({ ...request, sessionId, scope: 'following' });
+    if (weekCount !== undefined && weekCount !== sessionIds.length) {
       showProtectedErrorToast(
         `Your first try had gone through, so this runs for ${formatCount(sessionIds.length, 'week')}.`,
       );
     }
   }
-  const createSession = useCreateRequest(
-    request => api.createSession({ ...request, groupId }),
-    updateCreatedSessions,
-  );
+  const createSession = useCreateRequest(request => {
+    recordSubmit();
+    return api.createSession({ ...request, groupId });
+  }, updateCreatedSessions);
 
   return (
     <FormScreen
       title="Propose a session"
       submitLabel="Propose session"
+      canSubmit={!isVenueDeleted}
+      footerBanner={<OverlapWarning control={form.control} sessions={otherSessions} />}
       footerNote={memberCount > 1 && `${formatCount(memberCount - 1, 'member')} will be notified.`}
       form={form}
       fieldsByErrorCode={SESSION_FIELDS_BY_ERROR_CODE}

@@ -12,7 +12,7 @@ export function AddVenueScreen({ navigation, route }) {
   const { api } = useServices();
   const createVenue = useCreateRequest(
     request => api.createVenue({ ...request, groupId }),
-    ({ venueId }, values) => api.updateVenue({ ...values, venueId }),
+    ({ venueId }, request) => api.updateVenue({ ...request, venueId }),
   );
   const form = useValidatedForm(venueSchema, { name: '', address: '', notes: '' });
 

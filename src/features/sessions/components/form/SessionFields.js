@@ -1,3 +1,5 @@
+import { useFormState } from 'react-hook-form';
+
 import { sessionFields, SPORTS, TEXT_LIMITS } from '@courtfolk/functions/domain';
 
 import { TextField } from '../../../../components/TextField';
@@ -16,11 +18,13 @@ export function SessionFields({ control, venues, timeZone, children }) {
   const { sport } = useGroup().group;
   const { durationShortcuts, capacityShortcuts, exampleNote } = SPORTS[sport];
   const capacity = useValidValue(control, 'capacity', sessionFields.capacity);
+  // Remounting StartFields moves its date strip when the form is reset to another start.
+  const defaultStart = useFormState({ control }).defaultValues.localStartDateTime;
 
   return (
     <>
       <VenueField control={control} venues={venues} />
-      <StartFields control={control} timeZone={timeZone} />
+      <StartFields key={defaultStart} control={control} timeZone={timeZone} />
       <NumberChoiceField
         control={control}
         name="durationMin"

@@ -1,4 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
 
 import { Button, TextButton } from '../../../../components/Button';
 import { Chip } from '../../../../components/Chip';
@@ -35,10 +36,21 @@ function VenueChoice({ venues, venueId, onChange }) {
   );
 }
 
+/** A venue that was just added inline is not deleted, although the listener can still lack it. */
+export function useIsVenueDeleted(control, venues) {
+  const venueId = useWatch({ control, name: 'venueId' });
+  const addedVenueId = useRoute().params.venueId;
+  return venueId !== '' && venueId !== addedVenueId && !venues.some(venue => venue.id === venueId);
+}
+
 export function VenueField({ control, venues }) {
   const navigation = useNavigation();
   const route = useRoute();
   const { field, fieldState } = useRouteResultField(control, 'venueId');
+  const isDeleted = useIsVenueDeleted(control, venues);
+  const errorMessage = isDeleted
+    ? 'That venue was deleted. Choose or add another.'
+    : fieldState.error?.message;
   const addProps = {
     label: 'Add venue',
     icon: 'plus',
@@ -48,13 +60,13 @@ export function VenueField({ control, venues }) {
 
   if (venues.length === 0) {
     return (
-      <Field label="Venue" hint="Add one to continue">
+      <Field label="Venue" hint="Add one to continue" errorMessage={isDeleted && errorMessage}>
         <Button variant="inverse" {...addProps} />
       </Field>
     );
   }
   return (
-    <Field label="Venue" action={<TextButton {...addProps} />} errorMessage={fieldState.error?.message}>
+    <Field label="Venue" action={<TextButton {...addProps} />} errorMessage={errorMessage}>
       <VenueChoice venues={venues} venueId={field.value} onChange={field.onChange} />
     </Field>
   );
