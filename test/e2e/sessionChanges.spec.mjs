@@ -1,5 +1,6 @@
 import { readEmails, waitForDeviceRegistration, waitForEmail } from '../support/e2e/deliveries.mjs';
 import { expect, test } from '../support/e2e/fixtures.mjs';
+import { dropNextResponse, REJECTED_REQUEST_PATTERN } from '../support/e2e/networkFaults.mjs';
 import {
   backend,
   createTestGroup,
@@ -33,6 +34,54 @@ test('an edited start time is delivered to a confirmed player', async ({ openPho
 
   await expect(playerPhone.getToast(/Changed: .+ 8:15\sPM at Riverside Courts/)).toBeVisible();
   await expect(playerPhone.getHeading(/8:15\sPM/)).toBeVisible();
+});
+
+test.describe('in the Edit form', () => {
+  let phone;
+
+  async function saveStartTime(localTime) {
+    await phone.tapButton(/^Start time/);
+    await phone.fillField('Start time', localTime);
+    await phone.tapButton('Done');
+    await phone.tapButton('Save changes');
+  }
+
+  test.beforeEach(async ({ openPhone }) => {
+    phone = await openPhone({ user: group.admin, link: session.link });
+    await phone.tapButton('Edit session');
+  });
+
+  test('a conflict scrolls into view and can be overwritten', async () => {
+    phone.allowConsoleMessage(REJECTED_REQUEST_PATTERN);
+    await phone.fillField('Note (optional)', 'Court 2');
+    await backend.callFunction('updateSession', group.admin.id, { sessionId: session.id, note: 'Court 5' });
+
+    await phone.tapButton('Save changes');
+    await expect(phone.getText(/changed the note to “Court 5”/)).toBeInViewport({ ratio: 1 });
+    await phone.tapButton('Save mine');
+
+    await expect(phone.getToast('Session saved.')).toBeVisible();
+    expect((await firestore.doc(`sessions/${session.id}`).get()).get('note')).toBe('Court 2');
+  });
+
+  test('a time restored after a lost response is saved', async () => {
+    await dropNextResponse(phone, 'updateSession');
+    await saveStartTime('20:00');
+    await expect(phone.getButton('Retry')).toBeVisible();
+
+    await saveStartTime('19:00');
+
+    await expect(phone.getToast('Session saved.')).toBeVisible();
+    await expect(phone.getHeading(/7:00\sPM/)).toBeVisible();
+  });
+
+  test("the last field's error scrolls clear of the footer", async () => {
+    await phone.page.setViewportSize({ width: 360, height: 640 });
+
+    await phone.fillField('Note (optional)', 'a'.repeat(600));
+
+    await expect(phone.getText(/^Keep it to/)).toBeInViewport({ ratio: 1 });
+  });
 });
 
 test.describe('a cancellation', () => {
