@@ -9,6 +9,7 @@ import { MEMBERS_SHEET } from './sheets/membersSheet.mjs';
 import { NETWORK_STATES_SHEET } from './sheets/networkStatesSheet.mjs';
 import { ONBOARDING_SHEET } from './sheets/onboardingSheet.mjs';
 import { README_SHEET } from './sheets/readmeSheet.mjs';
+import { SCHEDULING_STATES_SHEET } from './sheets/schedulingStatesSheet.mjs';
 import { SESSIONS_SHEET } from './sheets/sessionsSheet.mjs';
 import { SESSION_STATES_SHEET } from './sheets/sessionStatesSheet.mjs';
 import { SPORTS_SHEET } from './sheets/sportsSheet.mjs';
@@ -31,6 +32,7 @@ const SHEETS = [
   NETWORK_STATES_SHEET,
   SESSION_STATES_SHEET,
   FORM_STATES_SHEET,
+  SCHEDULING_STATES_SHEET,
   LIST_STATES_SHEET,
   FEEDBACK_STATES_SHEET,
   ...LONG_CONTENT_SHEETS,
