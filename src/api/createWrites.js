@@ -3,35 +3,47 @@ import {
   doc,
   getDocsFromServer,
   query,
+  runTransaction,
   serverTimestamp,
-  updateDoc,
   where,
   writeBatch,
 } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
+import mapValues from 'lodash/mapValues';
 
 import { REQUEST_SCHEMAS } from '@courtfolk/functions/domain';
 
 import { applyTimeout } from '../utils/timing';
+import { createRequestSender } from './createRequestSender';
 
 const REQUEST_TIMEOUT_MS = 20000;
 
 /** Returns an async `request => response` function for each callable, by name. */
 export function createCallables(functions) {
-  return Object.fromEntries(
-    Object.keys(REQUEST_SCHEMAS).map(name => {
-      const callFunction = httpsCallable(functions, name, { timeout: REQUEST_TIMEOUT_MS });
-      return [name, async request => (await callFunction(request)).data];
-    }),
-  );
+  const sendRequest = createRequestSender(async (name, request) => {
+    const { data } = await httpsCallable(functions, name, { timeout: REQUEST_TIMEOUT_MS })(request);
+    return data;
+  });
+  return mapValues(REQUEST_SCHEMAS, (schema, name) => request => sendRequest(name, request));
 }
 
-/** Writes to the user's own documents. Each has a timeout, because offline it would stay pending. */
+/** Writes to the user's own documents. */
 export function createDocumentWrites(firestore) {
+  /**
+   * `updateDoc` would show in listeners before the commit, and stay queued after a reported failure. A
+   * transaction does neither. The SDK aborts its request after 15 s, so nothing is left to be sent later.
+   */
   function updateUser(userId, fields) {
-    return applyTimeout(updateDoc(doc(firestore, 'users', userId), fields), REQUEST_TIMEOUT_MS);
+    return runTransaction(
+      firestore,
+      async transaction => {
+        transaction.update(doc(firestore, 'users', userId), fields);
+      },
+      { maxAttempts: 1 },
+    );
   }
 
+  /** Has a timeout, because offline the batch would stay pending. */
   function markNotificationsRead({ userId, notificationIds }) {
     const batch = writeBatch(firestore);
     for (const notificationId of notificationIds) {

@@ -7,6 +7,11 @@ import { getErrorCode, isRetryableError } from '../api/errors';
 import { removeRetryToasts, showErrorToast, showToast } from '../components/toasts';
 import { selectHasNetwork } from './connectionSlice';
 
+/** Retry cannot help an address that the mail server refused. */
+function canOfferRetry(error) {
+  return isRetryableError(error) && !error.details?.isAddressRefused;
+}
+
 /**
  * Wraps a write that needs a connection, and returns `{ submit, isPending, request }`. A failure shows a
  * toast, with Retry where that can help, unless `errorHandlers` has a `message => void` for its error code.
@@ -30,7 +35,7 @@ export function useApiMutation(sendRequest, { onSuccess, getSuccessMessage, erro
       } else {
         showErrorToast(
           getErrorMessage(error),
-          isRetryableError(error) ? () => submitRequest(request) : undefined,
+          canOfferRetry(error) ? () => submitRequest(request) : undefined,
         );
       }
     },
@@ -47,6 +52,10 @@ export function useApiMutation(sendRequest, { onSuccess, getSuccessMessage, erro
   );
 
   function submitRequest(request) {
+    // This request supersedes the one that an earlier failure offers to retry.
+    if (hasSubmittedRef.current) {
+      removeRetryToasts();
+    }
     hasSubmittedRef.current = true;
     if (selectHasNetwork(store.getState())) {
       mutation.mutate(request, { onSuccess });
