@@ -1,4 +1,4 @@
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { Button, TextButton } from '../../../components/Button';
 import { Heading } from '../../../components/Heading';
@@ -7,16 +7,20 @@ import { Row } from '../../../components/Row';
 import { OnboardingScreen } from '../../../components/Screen';
 import { useApiMutation } from '../../../connection/useApiMutation';
 import { useServices } from '../../../services/ServicesContext';
-import { selectProfile } from '../../profile/profileSlice';
+import { profileSaved, selectProfile } from '../../profile/profileSlice';
 import { TermsDocument } from '../../terms/components/TermsDocument';
 import { selectTerms } from '../../terms/termsSlice';
 import { SignOutButton } from '../components/SignOutPrompt';
 
 export function AcceptTermsScreen({ navigation }) {
   const { api } = useServices();
+  const dispatch = useDispatch();
   const profile = useSelector(selectProfile);
   const terms = useSelector(selectTerms);
-  const acceptance = useApiMutation(api.acceptTerms);
+  const acceptance = useApiMutation(api.acceptTerms, {
+    onSuccess: (response, { userId, version }) =>
+      dispatch(profileSaved({ id: userId, termsVersionAccepted: version })),
+  });
 
   const footer = (
     <>

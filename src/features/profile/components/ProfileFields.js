@@ -1,5 +1,5 @@
 import { useController, useWatch } from 'react-hook-form';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { profileSchema, SPORT_IDS, SPORTS, TEXT_LIMITS } from '@courtfolk/functions/domain';
 
@@ -11,14 +11,21 @@ import { TextField } from '../../../components/TextField';
 import { useValidatedForm } from '../../../forms/useValidatedForm';
 import { useServices } from '../../../services/ServicesContext';
 import { selectUserId } from '../../auth/authSlice';
-import { selectProfile } from '../profileSlice';
+import { profileSaved, selectProfile } from '../profileSlice';
 
 /** Returns the `form` for ProfileFields and `saveProfile(values)`. */
 export function useProfileForm() {
   const { api } = useServices();
+  const dispatch = useDispatch();
   const { id: userId, displayName, sports } = useSelector(selectProfile);
   const form = useValidatedForm(profileSchema, { displayName, sports });
-  return { form, saveProfile: values => api.updateProfile({ userId, ...values }) };
+
+  async function saveProfile(values) {
+    await api.updateProfile({ userId, ...values });
+    dispatch(profileSaved({ id: userId, ...values }));
+  }
+
+  return { form, saveProfile };
 }
 
 export function ProfileAvatarPreview({ control }) {

@@ -1,10 +1,12 @@
-import { useSelector } from 'react-redux';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { CardList } from '../../../components/CardList';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useApiMutation } from '../../../connection/useApiMutation';
 import { useServices } from '../../../services/ServicesContext';
-import { selectProfile } from '../../profile/profileSlice';
+import { useTheme } from '../../../theme/ThemeProvider';
+import { notificationSettingSaved, selectProfile } from '../../profile/profileSlice';
 
 const SETTINGS = [
   { settingName: 'newSession', title: 'New sessions' },
@@ -18,17 +20,36 @@ const SETTINGS = [
   },
 ];
 
+/** The switch moves only once the server has the new value. */
 function SettingSwitch({ settingName, title, subtitle }) {
   const { api } = useServices();
+  const { colors } = useTheme();
+  const dispatch = useDispatch();
   const profile = useSelector(selectProfile);
-  const update = useApiMutation(api.updateNotificationSetting);
+  const update = useApiMutation(api.updateNotificationSetting, {
+    onSuccess: (response, request) => dispatch(notificationSettingSaved(request)),
+  });
+
+  function saveSetting(isEnabled) {
+    if (!update.isPending) {
+      update.submit({ userId: profile.id, settingName, isEnabled });
+    }
+  }
+
   return (
-    <SwitchRow
-      title={title}
-      subtitle={subtitle}
-      isOn={update.isPending ? update.request.isEnabled : profile.notificationSettings[settingName]}
-      onChange={isEnabled => update.submit({ userId: profile.id, settingName, isEnabled })}
-    />
+    <View>
+      <View style={update.isPending && styles.pendingRow}>
+        <SwitchRow
+          title={title}
+          subtitle={subtitle}
+          isOn={profile.notificationSettings[settingName]}
+          onChange={saveSetting}
+        />
+      </View>
+      {update.isPending && (
+        <ActivityIndicator aria-label={`Saving ${title}`} color={colors.text} style={styles.spinner} />
+      )}
+    </View>
   );
 }
 
@@ -41,3 +62,9 @@ export function NotificationSettings() {
     </CardList>
   );
 }
+
+const styles = StyleSheet.create({
+  pendingRow: { opacity: 0.3 },
+  // Centred on the switch.
+  spinner: { position: 'absolute', top: 0, bottom: 0, end: 0, width: 50 },
+});

@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 
 import { formatCount } from '@courtfolk/functions/domain';
 
+import { getErrorCode } from '../../../api/errors';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/CardList';
@@ -14,6 +15,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { OfflineBanner } from '../../../connection/OfflineBanner';
 import { RequestDialog } from '../../../connection/RequestDialog';
 import { useServices } from '../../../services/ServicesContext';
+import { selectUserId } from '../../auth/authSlice';
 import { useDeletedAccountSignOut } from '../../auth/hooks/useSignOut';
 import { selectMemberships } from '../../groups/groupsSlice';
 import { selectIsLastAdmin } from '../../members/membersSlice';
@@ -21,6 +23,7 @@ import { LastAdminCard } from '../components/LastAdminCard';
 
 export function DeleteAccountScreen() {
   const { api } = useServices();
+  const store = useStore();
   const signOut = useDeletedAccountSignOut();
   const [isConfirming, setIsConfirming] = useState(false);
   const adminGroupIds = useSelector(selectMemberships)
@@ -29,6 +32,18 @@ export function DeleteAccountScreen() {
   const blockingGroupCount = useSelector(
     state => adminGroupIds.filter(groupId => selectIsLastAdmin(state, groupId)).length,
   );
+
+  async function deleteAccount() {
+    try {
+      await api.deleteAccount({});
+    } catch (error) {
+      // After a lost response, either a retry reports the deletion or the profile listener has signed out.
+      const isDeleted = getErrorCode(error) === 'account-deleted' || selectUserId(store.getState()) === null;
+      if (!isDeleted) {
+        throw error;
+      }
+    }
+  }
 
   const footer = (
     <Button
@@ -74,7 +89,7 @@ export function DeleteAccountScreen() {
           message="You'll leave all your groups. You can't undo this."
           confirmLabel="Delete account"
           cancelLabel="Keep my account"
-          sendRequest={() => api.deleteAccount({})}
+          sendRequest={deleteAccount}
           onSuccess={signOut}
           onClose={() => setIsConfirming(false)}
         />
