@@ -5,6 +5,7 @@ import { documentIdSchema, parseSession, parseUser, RSVP_STATUSES } from '@court
 
 import { connectionReducer, lastSyncReducer } from '../connection/connectionSlice';
 import { authReducer } from '../features/auth/authSlice';
+import { CODE_LIMIT_ERROR_CODES, pendingSignInReducer } from '../features/auth/pendingSignInSlice';
 import { groupNoticesReducer } from '../features/groups/groupNoticesSlice';
 import { groupsReducer } from '../features/groups/groupsSlice';
 import { invitesReducer } from '../features/invites/invitesSlice';
@@ -52,6 +53,15 @@ export const SLICES = {
         entries: array().required(),
       }),
       parse: dropCorruptEntries,
+    },
+    pendingSignIn: {
+      reducer: pendingSignInReducer,
+      schema: object({
+        email: string().required(),
+        limitErrorCode: string().defined().nullable().oneOf(CODE_LIMIT_ERROR_CODES),
+        requestedAt: number().required(),
+        verifyRequestId: string().required(),
+      }),
     },
     links: { reducer: linksReducer, schema: object({ pendingUrl: string().defined().nullable() }) },
     settings: {

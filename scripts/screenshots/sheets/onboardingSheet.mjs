@@ -1,4 +1,5 @@
 import { createTestUser, createUniqueEmail } from '../../../test/support/e2e/testData.mjs';
+import { allowRejectedCallable } from '../faultSteps.mjs';
 import { createSignedOutFixture } from '../fixtures.mjs';
 import { selectSampleGroup } from '../sampleFixtures.mjs';
 import { fillField, launchApp, selectChip, tapButton, waitForText } from '../steps.mjs';
@@ -12,6 +13,15 @@ export const ONBOARDING_SHEET = {
       scenes: [
         { name: 'Sign-in', steps: [launchApp(), fillField('Email', createUniqueEmail())] },
         { name: 'Code entry', steps: [tapButton('Email me a code'), fillField('6-digit code', '482')] },
+        {
+          name: 'Code entry, no new code',
+          steps: [
+            allowRejectedCallable(),
+            tapButton('Change email'),
+            tapButton('Email me a code'),
+            waitForText("We didn't send a new code"),
+          ],
+        },
       ],
     },
     {

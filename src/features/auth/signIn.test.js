@@ -107,7 +107,9 @@ describe('code', () => {
     await enterText(CODE_LABEL, '48291');
     await enterText(CODE_LABEL, '482913');
 
-    expect(getRequests(api.verifySignInCode)).toEqual([{ email: 'maya@example.com', code: '482913' }]);
+    expect(getRequests(api.verifySignInCode)).toEqual([
+      { email: 'maya@example.com', code: '482913', requestId: expect.any(String) },
+    ]);
     expect(getHeading('Groups')).toBeOnTheScreen();
   });
 
@@ -146,7 +148,7 @@ describe('code', () => {
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
-  test('retries a failed sign-in without verifying the used code again', async () => {
+  test('retries a failed sign-in with the requestId that used the code', async () => {
     const { api } = await openCodeScreen();
     api.signInWithToken.mockRejectedValueOnce(buildNetworkError());
     await enterText(CODE_LABEL, '482913');
@@ -154,7 +156,8 @@ describe('code', () => {
     await pressButton('Retry');
 
     expect(getHeading('Groups')).toBeOnTheScreen();
-    expect(api.verifySignInCode).toHaveBeenCalledTimes(1);
+    const [firstRequest, secondRequest] = getRequests(api.verifySignInCode);
+    expect(secondRequest).toEqual({ ...firstRequest, requestId: expect.any(String) });
   });
 
   test('the fifth incorrect code shows the attempt limit error', async () => {

@@ -1,7 +1,10 @@
-import { useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useDispatch } from 'react-redux';
 
 import { SECOND_MS, SIGN_IN_CODE_COOLDOWN_MS, SIGN_IN_CODE_LENGTH } from '@courtfolk/functions/domain';
 
+import { getErrorCodeMessage } from '../../../api/errorMessages';
+import { Banner } from '../../../components/Banner';
 import { Button, TextButton } from '../../../components/Button';
 import { Field } from '../../../components/Field';
 import { Heading } from '../../../components/Heading';
@@ -16,21 +19,19 @@ import { useApiMutation } from '../../../connection/useApiMutation';
 import { useCurrentTime } from '../../../hooks/timeHooks';
 import { useServices } from '../../../services/ServicesContext';
 import { CodeInput } from '../components/CodeInput';
+import { createPendingSignIn, pendingSignInChanged } from '../pendingSignInSlice';
 
-function ResendButton({ email, onSent }) {
+function ResendButton({ pendingSignIn: { email, requestedAt, limitErrorCode }, onSent }) {
   const { api } = useServices();
   const currentTime = useCurrentTime(SECOND_MS);
-  const [sentAt, setSentAt] = useState(currentTime);
   const resend = useApiMutation(api.requestSignInCode, {
     getSuccessMessage: () => 'We sent you a new code.',
-    onSuccess() {
-      setSentAt(Date.now());
-      onSent();
-    },
+    onSuccess: onSent,
   });
 
-  const remainingMs = SIGN_IN_CODE_COOLDOWN_MS - Math.max(currentTime - sentAt, 0);
-  if (remainingMs <= 0) {
+  const remainingMs = SIGN_IN_CODE_COOLDOWN_MS - Math.max(currentTime - requestedAt, 0);
+  // The hourly limit does not end with the cooldown, so a countdown would mislead.
+  if (remainingMs <= 0 || limitErrorCode === 'sign-in-code-email-limit') {
     return (
       <TextButton
         label="Send a new code"
@@ -47,16 +48,21 @@ function ResendButton({ email, onSent }) {
 }
 
 export function SignInCodeScreen({ navigation, route }) {
-  const { email } = route.params;
+  const pendingSignIn = route.params;
+  const { email, limitErrorCode, verifyRequestId } = pendingSignIn;
   const { api } = useServices();
+  const dispatch = useDispatch();
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState(null);
-  // A code works once, so a retry after a failed sign-in must reuse its token.
-  const tokensByCodeRef = useRef({});
+
+  useEffect(() => {
+    dispatch(pendingSignInChanged(pendingSignIn));
+    return navigation.addListener('beforeRemove', () => dispatch(pendingSignInChanged(null)));
+  }, [pendingSignIn, navigation, dispatch]);
 
   async function signInWithCode(enteredCode) {
-    tokensByCodeRef.current[enteredCode] ??= (await api.verifySignInCode({ email, code: enteredCode })).token;
-    await api.signInWithToken(tokensByCodeRef.current[enteredCode]);
+    const { token } = await api.verifySignInCode({ email, code: enteredCode, requestId: verifyRequestId });
+    await api.signInWithToken(token);
   }
 
   const verification = useApiMutation(signInWithCode, {
@@ -79,6 +85,15 @@ export function SignInCodeScreen({ navigation, route }) {
     }
   }
 
+  function expectNewCode() {
+    navigation.setParams(createPendingSignIn(email));
+    changeCode('');
+  }
+
+  const subtitle = limitErrorCode
+    ? "We didn't send a new code. You can use the latest one that went to"
+    : 'We sent a 6-digit code to';
+
   // The sixth digit submits by itself. The button shows the progress, and retries after a network failure.
   const signInButton = (
     <Button
@@ -94,15 +109,18 @@ export function SignInCodeScreen({ navigation, route }) {
       <ScreenHeader />
       <ScreenBody gap="xl" footer={signInButton}>
         <Stack>
-          <Heading title="Check your email" subtitle="We sent a 6-digit code to" />
+          <Heading title="Check your email" subtitle={subtitle} />
           <Text variant="bodyStrong">{email}</Text>
         </Stack>
+        {limitErrorCode && (
+          <Banner tone="warning" icon="timer-sand" message={getErrorCodeMessage(limitErrorCode)} />
+        )}
         <Stack gap="xxs">
           <Field errorMessage={errorMessage}>
             <CodeInput code={code} onChange={changeCode} hasError={errorMessage !== null} />
           </Field>
           <Row justify="space-between" isWrapping>
-            <ResendButton email={email} onSent={() => changeCode('')} />
+            <ResendButton pendingSignIn={pendingSignIn} onSent={expectNewCode} />
             <TextButton label="Change email" onPress={() => navigation.goBack()} />
           </Row>
         </Stack>

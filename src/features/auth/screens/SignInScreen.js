@@ -1,6 +1,8 @@
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'react-redux';
 
-import { normalizeEmail, REQUEST_SCHEMAS } from '@courtfolk/functions/domain';
+import { normalizeEmail, REQUEST_SCHEMAS, SIGN_IN_CODE_LIFETIME_MS } from '@courtfolk/functions/domain';
 
 import { CourtMosaic } from '../../../components/art/CourtMosaic';
 import { Logo } from '../../../components/art/Logo';
@@ -10,29 +12,37 @@ import { Screen } from '../../../components/Screen';
 import { ScreenBody } from '../../../components/ScreenBody';
 import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
-import { showErrorToast } from '../../../components/toasts';
 import { useApiMutation } from '../../../connection/useApiMutation';
 import { SubmitButton } from '../../../forms/SubmitButton';
 import { useValidatedForm } from '../../../forms/useValidatedForm';
 import { useServices } from '../../../services/ServicesContext';
 import { SPACING } from '../../../theme/metrics';
+import { CODE_LIMIT_ERROR_CODES, createPendingSignIn, selectPendingSignIn } from '../pendingSignInSlice';
 
 export function SignInScreen({ navigation }) {
   const { api } = useServices();
-  const form = useValidatedForm(REQUEST_SCHEMAS.requestSignInCode, { email: '' });
+  const store = useStore();
+  const [storedSignIn] = useState(() => selectPendingSignIn(store.getState()));
+  const form = useValidatedForm(REQUEST_SCHEMAS.requestSignInCode, { email: storedSignIn?.email ?? '' });
 
-  // The code that was sent before a rate limit applied can still be valid.
-  function enterPreviousCode(message) {
-    showErrorToast(message);
-    navigation.navigate('SignInCode', { email: normalizeEmail(form.getValues('email')) });
+  useEffect(() => {
+    if (storedSignIn && Date.now() < storedSignIn.requestedAt + SIGN_IN_CODE_LIFETIME_MS) {
+      navigation.navigate('SignInCode', storedSignIn);
+    }
+  }, [storedSignIn, navigation]);
+
+  function openCodeScreen(email, limitErrorCode) {
+    navigation.navigate('SignInCode', createPendingSignIn(normalizeEmail(email), limitErrorCode));
   }
 
   const codeRequest = useApiMutation(api.requestSignInCode, {
-    onSuccess: (response, { email }) => navigation.navigate('SignInCode', { email }),
-    errorHandlers: {
-      'sign-in-code-cooldown': enterPreviousCode,
-      'sign-in-code-email-limit': enterPreviousCode,
-    },
+    onSuccess: (response, { email }) => openCodeScreen(email),
+    errorHandlers: Object.fromEntries(
+      CODE_LIMIT_ERROR_CODES.map(errorCode => [
+        errorCode,
+        () => openCodeScreen(form.getValues('email'), errorCode),
+      ]),
+    ),
   });
 
   const footer = (
