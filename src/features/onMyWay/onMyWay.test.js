@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@courtfolk/functions/domain';
 
 import {
   advanceTime,
+  buildRejection,
   getButton,
   getPickerOptions,
   getRequests,
@@ -129,6 +130,17 @@ describe('sheet', () => {
     await pressButton('Let the group know');
 
     expect(screen.getByText("The group knows you're on your way.")).toBeOnTheScreen();
+  });
+
+  test('explains an interval that still runs after Out and In again', async () => {
+    const { api } = await openSheet();
+    api.sendOnMyWay.mockRejectedValueOnce(buildRejection('on-my-way-cooldown'));
+
+    await pressButton('Let the group know');
+
+    expect(getTexts(/^Not sent|^The group/)).toEqual([
+      'Not sent. You can tell the group once every 5 minutes, even if you have changed your answer since.',
+    ]);
   });
 
   test('offline, shows the offline error instead of sending', async () => {

@@ -21,6 +21,9 @@ const LATENESS_OPTIONS = LATE_MINUTES_OPTIONS.map(value => ({
   label: value === 0 ? 'On time' : `${value} minutes late`,
 }));
 
+const COOLDOWN_MESSAGE =
+  'Not sent. You can tell the group once every 5 minutes, even if you have changed your answer since.';
+
 export function SafetyNotice() {
   return <Note justify="center" icon="steering" message="Never use the app while driving." />;
 }
@@ -29,9 +32,12 @@ export function OnMyWaySheet({ sessionId, initialLateMinutes, onClose }) {
   const { api } = useServices();
   const { displayName } = useSelector(selectProfile);
   const [lateMinutes, setLateMinutes] = useState(initialLateMinutes);
+  const [isCooldownRejected, setIsCooldownRejected] = useState(false);
   const sendMutation = useApiMutation(api.sendOnMyWay, {
     getSuccessMessage: () => "The group knows you're on your way.",
     onSuccess: onClose,
+    // Answering Out deletes the record but not the interval, so only the server knows that it still runs.
+    errorHandlers: { 'on-my-way-cooldown': () => setIsCooldownRejected(true) },
   });
 
   function changeLateness(nextLateMinutes) {
@@ -53,11 +59,15 @@ export function OnMyWaySheet({ sessionId, initialLateMinutes, onClose }) {
       ) : (
         <PickerSelect leading={<Icon name="clock-outline" color="textMuted" />} {...pickerProps} />
       )}
-      <Banner
-        tone="primary"
-        icon="bell-ring-outline"
-        message={`The group will see: “${formatOnMyWayMessage(displayName, lateMinutes)}”`}
-      />
+      {isCooldownRejected ? (
+        <Banner tone="warning" icon="timer-sand" message={COOLDOWN_MESSAGE} />
+      ) : (
+        <Banner
+          tone="primary"
+          icon="bell-ring-outline"
+          message={`The group will see: “${formatOnMyWayMessage(displayName, lateMinutes)}”`}
+        />
+      )}
       <Button
         label="Let the group know"
         isLoading={sendMutation.isPending}
