@@ -7,23 +7,61 @@ import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { SearchScreen } from '../../../components/SearchScreen';
 import { sortByText } from '../../../utils/text';
+import { TIME_ZONE_KEYWORDS } from '../timeZoneKeywords';
 
-function getSearchText(zone) {
-  return `${zone.id} ${zone.title} ${zone.subtitle} ${zone.alternativeName}`;
+// @vvo/tzdb lists only the zones of countries.
+const UTC_ZONE = {
+  id: 'UTC',
+  title: 'UTC',
+  subtitle: 'Coordinated Universal Time · GMT all year',
+  aliases: ['Etc/UTC', 'Etc/UCT', 'Etc/GMT', 'Etc/Universal', 'Etc/Zulu', 'GMT'],
+  keywords: [],
+};
+
+/** The commas let a query such as "Boston, MA" match. */
+function getSearchText({ title, subtitle, aliases, keywords }) {
+  // With their region, the islands' ids would all match "Pacific time".
+  const ids = aliases.map(id => id.replace('Pacific/', '')).flatMap(id => [id, id.replace(/_/g, ' ')]);
+  return [title, subtitle, ...ids, ...keywords, ''].join(', ');
 }
 
-/** Returns every zone by name, with `selectedTimeZone` first. */
-function listTimeZones(selectedTimeZone) {
-  const zones = rawTimeZones.map(({ name, countryName, mainCities, alternativeName }) => ({
+function describeZone({
+  name,
+  group,
+  countryName,
+  mainCities,
+  alternativeName,
+  abbreviation,
+  dstAbbreviation,
+}) {
+  return {
     id: name,
     title: formatTimeZoneName(name),
     subtitle: [countryName, mainCities.join(', ')].filter(Boolean).join(' · '),
-    alternativeName,
-    isSelected: name === selectedTimeZone,
-  }));
+    aliases: group,
+    keywords: [
+      alternativeName,
+      'standard time zone',
+      abbreviation,
+      dstAbbreviation,
+      TIME_ZONE_KEYWORDS[name],
+    ],
+  };
+}
+
+/** Returns the zone of `selectedTimeZone`, which can be an alias, then UTC, then the others by name. */
+function listTimeZones(selectedTimeZone) {
+  const zones = [UTC_ZONE, ...sortByText(rawTimeZones.map(describeZone), 'title')];
+  const selectedZone =
+    zones.find(zone => zone.id === selectedTimeZone) ??
+    zones.find(zone => zone.aliases.includes(selectedTimeZone));
+  if (!selectedZone) {
+    return zones;
+  }
+  // The row keeps the alias, so that choosing it again is not an edit.
   return [
-    ...zones.filter(zone => zone.isSelected),
-    ...sortByText(zones, 'title').filter(zone => !zone.isSelected),
+    { ...selectedZone, id: selectedTimeZone, isSelected: true },
+    ...zones.filter(zone => zone !== selectedZone),
   ];
 }
 
@@ -34,7 +72,7 @@ export function TimeZoneScreen({ navigation, route }) {
     return (
       <ListRow
         role="radio"
-        aria-checked={zone.isSelected}
+        aria-checked={Boolean(zone.isSelected)}
         title={zone.title}
         subtitle={zone.subtitle}
         trailing={zone.isSelected && <Icon name="check" color="primaryText" />}
