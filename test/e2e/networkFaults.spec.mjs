@@ -1,3 +1,4 @@
+import { buildMembersDeepLink, MINUTE_MS } from '../../functions/domain/index.js';
 import { expect, test } from '../support/e2e/fixtures.mjs';
 import {
   blockFunctions,
@@ -12,8 +13,9 @@ import {
   createTestSession,
   createTestUser,
   createUniqueEmail,
+  firestore,
 } from '../support/e2e/testData.mjs';
-import { fillGroupForm } from '../support/e2e/userFlows.mjs';
+import { chooseSessionOption, fillGroupForm } from '../support/e2e/userFlows.mjs';
 
 const CONNECTION_FAULTS = [
   { timing: 'before the request', injectFault: dropNextRequest, committedGroupCount: 0 },
@@ -86,5 +88,107 @@ test.describe('when Functions are unreachable and Firestore is reachable', () =>
     await phone.tapButton('Retry');
 
     await expect(phone.getHeading('Check your email')).toBeVisible();
+  });
+});
+
+test.describe('Retry after a lost response confirms', () => {
+  /** Drops the next response once `committedLocator` is visible, so that the listener always arrives first. */
+  async function dropResponseAfter(phone, functionName, committedLocator) {
+    phone.allowConsoleMessage(/net::ERR_CONNECTION_RESET/);
+    async function dropResponse(route) {
+      await route.fetch();
+      await committedLocator.first().waitFor({ state: 'attached' });
+      await route.abort('connectionreset');
+    }
+    await phone.page.route(`**/${functionName}`, dropResponse, { times: 1 });
+  }
+
+  test('On my way', async ({ openPhone }) => {
+    const group = await createTestGroup();
+    const { link } = await createTestSession(group, {
+      startsInMs: 30 * MINUTE_MS,
+      rsvps: { in: [group.admin] },
+    });
+    const phone = await openPhone({ user: group.admin, link });
+    await dropNextResponse(phone, 'sendOnMyWay');
+    await phone.tapButton('On my way');
+    await phone.tapButton('Let the group know');
+
+    await phone.tapButton('Retry');
+
+    await expect(phone.getToast("The group knows you're on your way.")).toBeVisible();
+  });
+
+  test('Remind', async ({ openPhone }) => {
+    const { phone } = await openSessionWithoutRsvps(openPhone);
+    await dropResponseAfter(phone, 'sendRsvpReminder', phone.page.getByText(/Reminded just now/));
+    await phone.tapButton('Remind them');
+
+    await phone.tapButton('Retry');
+
+    await expect(phone.getToast('Reminded 1 member')).toBeVisible();
+  });
+
+  test('Cancel session', async ({ openPhone }) => {
+    const { phone } = await openSessionWithoutRsvps(openPhone);
+    await dropResponseAfter(phone, 'cancelSession', phone.page.getByText(/cancelled/i));
+    await chooseSessionOption(phone, 'Cancel session');
+    await phone.tapDialogButton('Cancel this session?', 'Cancel session');
+
+    await phone.tapButton('Retry');
+
+    await expect(phone.getToast('The group is being told.')).toBeVisible();
+  });
+
+  test('Remove member', async ({ openPhone }) => {
+    const group = await createTestGroup({ memberNames: ['Ben Okafor'] });
+    const phone = await openPhone({ user: group.admin, link: buildMembersDeepLink(group.id) });
+    await dropResponseAfter(phone, 'removeMember', phone.page.getByText(/\b1 member\b/));
+    await phone.tapButton(/Ben Okafor/);
+    await phone.tapButton('Remove from group');
+    await phone.tapButton('Remove member');
+
+    await phone.tapButton('Retry');
+
+    await expect(phone.getToast('Ben Okafor was removed.')).toBeVisible();
+  });
+});
+
+test.describe('when Firestore writes fail', () => {
+  const WRITE_URL_PATTERN = /Firestore\/Write\/|documents:commit/;
+
+  async function blockWrites(phone) {
+    phone.allowConsoleMessage(/net::ERR_CONNECTION_RESET|RPC 'Commit'/);
+    await phone.page.route(WRITE_URL_PATTERN, route => route.abort('connectionreset'));
+  }
+
+  test('"I agree" stays on Terms and reports the failure', async ({ openPhone }) => {
+    const phone = await openPhone({ user: await createTestUser('', { termsVersionAccepted: 0 }) });
+    await blockWrites(phone);
+
+    await phone.tapButton('I agree');
+
+    await expect(phone.getToast("Couldn't reach Courtfolk")).toBeVisible();
+    await expect(phone.getHeading('Terms of use')).toBeVisible();
+  });
+
+  test('a discarded name is not saved with a later write', async ({ openPhone }) => {
+    const user = await createTestUser('Maya Chen');
+    const phone = await openPhone({ user });
+    await blockWrites(phone);
+    await phone.tapButton('Settings');
+    await phone.tapButton(/^Edit profile/);
+    await phone.fillField('Display name', 'Discarded');
+    await phone.tapButton('Save changes');
+    await expect(phone.getToast("Couldn't reach Courtfolk")).toBeVisible();
+    await phone.tapButton('Close');
+    await phone.tapButton('Discard');
+
+    await phone.page.unroute(WRITE_URL_PATTERN);
+    await phone.page.getByRole('switch', { name: 'Reminders' }).click();
+
+    await expect
+      .poll(async () => (await firestore.doc(`users/${user.id}`).get()).data())
+      .toMatchObject({ displayName: 'Maya Chen', notificationSettings: { reminders: false } });
   });
 });

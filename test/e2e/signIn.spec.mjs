@@ -1,6 +1,7 @@
 import { buildInviteDeepLink, buildMembersDeepLink, formatInviteCode } from '../../functions/domain/index.js';
+import { readEmails } from '../support/e2e/deliveries.mjs';
 import { expect, test } from '../support/e2e/fixtures.mjs';
-import { REJECTED_REQUEST_PATTERN } from '../support/e2e/networkFaults.mjs';
+import { dropNextResponse, REJECTED_REQUEST_PATTERN } from '../support/e2e/networkFaults.mjs';
 import {
   createTestGroup,
   createTestInvite,
@@ -69,4 +70,39 @@ test('retains an invite link across sign-in and onboarding', async ({ openPhone 
   await adminPhone.tapButton('Approve Noor Aziz');
 
   await expect(inviteePhone.getText('Pickleball · 2 members')).toBeVisible();
+});
+
+test('a retry after a lost response sends one code', async ({ openPhone }) => {
+  const email = createUniqueEmail();
+  const phone = await openPhone();
+  await dropNextResponse(phone, 'requestSignInCode');
+  await requestSignInCode(phone, email);
+
+  await phone.tapButton('Retry');
+
+  await expect(phone.getText('We sent a 6-digit code to')).toBeVisible();
+  expect(await readEmails({ email })).toHaveLength(1);
+});
+
+test('a retry after a lost response signs in with the used code', async ({ openPhone }) => {
+  const { email } = await createTestUser('Maya Chen');
+  const phone = await openPhone();
+  await dropNextResponse(phone, 'verifySignInCode');
+  await signInByEmail(phone, email);
+
+  await phone.tapButton('Retry');
+
+  await expect(phone.getHeading('Groups')).toBeVisible();
+});
+
+test('accepts the code after a restart', async ({ openPhone }) => {
+  const { email } = await createTestUser('Maya Chen');
+  const phone = await openPhone();
+  const code = await requestSignInCode(phone, email);
+  await waitForStoredText(phone, email);
+
+  await phone.launchApp();
+  await phone.fillField('6-digit code', code);
+
+  await expect(phone.getHeading('Groups')).toBeVisible();
 });
