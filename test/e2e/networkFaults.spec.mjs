@@ -155,7 +155,7 @@ test.describe('Retry after a lost response confirms', () => {
 });
 
 test.describe('when Firestore writes fail', () => {
-  const WRITE_URL_PATTERN = /Firestore\/Write\/|documents:commit/;
+  const WRITE_URL_PATTERN = /documents:commit/;
 
   async function blockWrites(phone) {
     phone.allowConsoleMessage(/net::ERR_CONNECTION_RESET|RPC 'Commit'/);
