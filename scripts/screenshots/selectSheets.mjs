@@ -1,5 +1,6 @@
 import { SetupError } from '../../dev/servers/runScript.mjs';
 import { ACCOUNT_SHEET } from './sheets/accountSheet.mjs';
+import { CONFLICT_STATES_SHEET } from './sheets/conflictStatesSheet.mjs';
 import { FEEDBACK_STATES_SHEET } from './sheets/feedbackStatesSheet.mjs';
 import { FORM_STATES_SHEET } from './sheets/formStatesSheet.mjs';
 import { GROUPS_SHEET } from './sheets/groupsSheet.mjs';
@@ -31,6 +32,7 @@ const SHEETS = [
   ACCOUNT_SHEET,
   NETWORK_STATES_SHEET,
   SESSION_STATES_SHEET,
+  CONFLICT_STATES_SHEET,
   FORM_STATES_SHEET,
   SCHEDULING_STATES_SHEET,
   LIST_STATES_SHEET,

@@ -14,6 +14,7 @@ import { joinRequestsReducer } from '../features/members/joinRequestsSlice';
 import { membersReducer } from '../features/members/membersSlice';
 import { notificationLimitReducer, notificationsReducer } from '../features/notifications/notificationsSlice';
 import { profileReducer } from '../features/profile/profileSlice';
+import { rsvpPromptsReducer } from '../features/rsvps/rsvpPromptsSlice';
 import { rsvpQueueReducer } from '../features/rsvps/rsvpQueueSlice';
 import { rsvpTimesReducer } from '../features/rsvps/rsvpTimesSlice';
 import { pastSessionsReducer } from '../features/sessions/pastSessionsSlice';
@@ -29,9 +30,18 @@ const queueEntrySchema = object({
   sessionId: documentIdSchema,
   groupId: documentIdSchema,
   status: string().required().oneOf(RSVP_STATUSES),
+  baseRevision: number().integer(),
   sequenceNumber: number().required().integer(),
   revision: number().defined().nullable(),
 }).strict();
+
+const rsvpPromptSchema = object({
+  sessionId: documentIdSchema,
+  groupId: documentIdSchema,
+  rejectedStatus: string().required().oneOf(RSVP_STATUSES),
+  storedStatus: string().defined().nullable().oneOf(RSVP_STATUSES),
+  revision: number().required(),
+});
 
 function dropCorruptEntries(rsvpQueue) {
   return { ...rsvpQueue, entries: rsvpQueue.entries.filter(entry => queueEntrySchema.isValidSync(entry)) };
@@ -63,6 +73,7 @@ export const SLICES = {
         verifyRequestId: string().required(),
       }),
     },
+    rsvpPrompts: { reducer: rsvpPromptsReducer, schema: array(rsvpPromptSchema) },
     links: { reducer: linksReducer, schema: object({ pendingUrl: string().defined().nullable() }) },
     settings: {
       reducer: settingsReducer,

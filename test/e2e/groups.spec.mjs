@@ -52,6 +52,41 @@ test('a member removed while viewing a session returns to Groups with a removal 
   await expect(memberPhone.getText('No groups yet')).toBeVisible();
 });
 
+test.describe('join requests', () => {
+  let group;
+  let requesters;
+
+  test.beforeEach(async () => {
+    group = await createTestGroup();
+    requesters = await Promise.all(['Noor Aziz', 'Sam Whitaker'].map(name => createTestUser(name)));
+    const userIds = requesters.map(({ id }) => id);
+    await backend.requestMemberships({ groupId: group.id, adminId: group.admin.id, userIds });
+  });
+
+  test('an approved row keeps its position, so a second tap cannot reach the next', async ({ openPhone }) => {
+    const phone = await openPhone({ user: group.admin, link: buildMembersDeepLink(group.id) });
+    const approveButtons = phone.getButton(/^Approve (Noor|Sam)/);
+    await expect(phone.getText('Requests · 2')).toBeVisible();
+    await approveButtons.last().hover();
+    const secondButtonBox = await approveButtons.last().boundingBox();
+
+    await approveButtons.first().dblclick();
+
+    await expect(phone.getText('Requests · 1')).toBeVisible();
+    await expect(phone.getText('Approved')).toBeVisible();
+    expect(await approveButtons.boundingBox()).toEqual(secondButtonBox);
+  });
+
+  test('a requester is told that the group was deleted', async ({ openPhone }) => {
+    const phone = await openPhone({ user: requesters[0], link: group.link });
+    await expect(phone.getHeading('Waiting for admin approval')).toBeVisible();
+
+    await backend.callFunction('deleteGroup', group.admin.id, { groupId: group.id });
+
+    await expect(phone.getText('Dink Dynasty was deleted.')).toBeVisible();
+  });
+});
+
 test('the last admin leaves only after choosing another admin', async ({ openPhone }) => {
   const { admin, link } = await createTestGroup({ memberNames: ['Ben Okafor'] });
   const phone = await openPhone({ user: admin, link });

@@ -1,9 +1,12 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 import { accountChanged, membershipEnded } from '../../sharedActions';
-import { groupReceived } from './groupsSlice';
+import { groupReceived, membershipsReceived } from './groupsSlice';
 
-/** Remembers, by group id, why a group left the list, until the user dismisses the notice. */
+/**
+ * Remembers, by group id, why a group left the list, until the user dismisses the notice or asks to join
+ * again. A pending request is recorded without a `reason`, so that its notice has its `requestedAt`.
+ */
 const groupNoticesSlice = createSlice({
   name: 'groupNotices',
   initialState: {},
@@ -16,7 +19,12 @@ const groupNoticesSlice = createSlice({
     builder
       .addCase(accountChanged, () => ({}))
       .addCase(membershipEnded, (state, { payload: notice }) => {
-        state[notice.groupId] = notice;
+        state[notice.groupId] = { ...state[notice.groupId], ...notice };
+      })
+      .addCase(membershipsReceived, (state, { payload: memberships }) => {
+        for (const { groupId, requestedAt } of memberships.filter(({ status }) => status === 'pending')) {
+          state[groupId] = { groupId, requestedAt };
+        }
       })
       .addCase(groupReceived, (state, { payload: group }) => {
         delete state[group.id];

@@ -5,6 +5,7 @@ import QRCode from 'react-native-qrcode-svg';
 import { DAY_MS } from '@courtfolk/functions/domain';
 
 import {
+  advanceTime,
   blurField,
   buildInvite,
   buildMembership,
@@ -256,6 +257,26 @@ describe('invite codes', () => {
     await pressButton('Copy code');
 
     expect(Clipboard.setString).toHaveBeenLastCalledWith('K7QM4XPD');
+  });
+
+  test.each([
+    ['This code was revoked', app => app.updateDocument('invites', 'K7QM4XPD', { revoked: true })],
+    ['This code has expired', () => advanceTime(7 * DAY_MS)],
+  ])('"%s" replaces the open sheet', async (expectedTitle, invalidateCode) => {
+    const app = await openInviteSheet();
+
+    await invalidateCode(app);
+
+    expect(getTexts(/^(This code .*|Share)$/)).toEqual([expectedTitle]);
+  });
+
+  test('"Create a new code" replaces a revoked code in the sheet', async () => {
+    const app = await openInviteSheet();
+    await app.updateDocument('invites', 'K7QM4XPD', { revoked: true });
+
+    await pressButton('Create a new code');
+
+    expect(getTexts(/^(W3ZB 8RTN|Share)$/)).toEqual(['W3ZB 8RTN', 'Share']);
   });
 
   test('revokes a code after confirmation', async () => {

@@ -3,9 +3,15 @@ import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
   buildRejection,
+  buildSession,
+  getHeading,
+  getRequests,
   getTexts,
+  GROUP_LINK,
   launchApp,
+  launchOnSession,
   pressButton,
+  pressButtons,
   SESSION_LINK,
 } from '../../../test/support/app';
 
@@ -29,4 +35,46 @@ test('a session with a queued RSVP is excluded from the "to answer" count', asyn
   await pressButton('Maybe');
 
   expect(getTexts(/to answer/)).toEqual([]);
+});
+
+test('the card of a session in progress shows a pending RSVP', async () => {
+  const session = buildSession({ localStartDateTime: '2027-01-12T11:30', maybeUserIds: ['maya'] });
+  const app = await launchApp({ documents: { sessions: [session] } });
+  await app.disconnectNetwork();
+  await pressButton("I'm In");
+
+  await app.openLink(GROUP_LINK);
+
+  expect(getTexts(/^(Playing now|pending)$/)).toEqual(['Playing now', 'pending']);
+});
+
+describe('leaving the waitlist', () => {
+  function launchOnWaitlist(waitlistedUserIds) {
+    return launchOnSession({ capacity: 2, confirmedUserIds: ['ben', 'priya'], waitlistedUserIds });
+  }
+
+  test.each(['Maybe', 'Out'])('%s asks first when a player is behind', async label => {
+    const { api } = await launchOnWaitlist(['maya', 'omar']);
+
+    await pressButton(label);
+
+    expect(getHeading('Leave the waitlist?')).toBeOnTheScreen();
+    expect(api.setRsvp).not.toHaveBeenCalled();
+  });
+
+  test('sends the RSVP after confirmation', async () => {
+    const { api } = await launchOnWaitlist(['maya', 'omar']);
+
+    await pressButtons('Maybe', 'Leave the waitlist');
+
+    expect(getRequests(api.setRsvp)).toMatchObject([{ status: 'maybe' }]);
+  });
+
+  test('needs no confirmation from the last position', async () => {
+    const { api } = await launchOnWaitlist(['omar', 'maya']);
+
+    await pressButton('Maybe');
+
+    expect(getRequests(api.setRsvp)).toMatchObject([{ status: 'maybe' }]);
+  });
 });

@@ -111,8 +111,20 @@ describe('a second tap while the first is in flight', () => {
     const requests = getRequests(api.setRsvp);
 
     expect(requests).toEqual([
-      { sessionId: 'session1', status: 'in', sequenceNumber: 1, deviceId: expect.any(String) },
-      { sessionId: 'session1', status: 'out', sequenceNumber: 2, deviceId: requests[0].deviceId },
+      {
+        sessionId: 'session1',
+        status: 'in',
+        baseRevision: 1,
+        sequenceNumber: 1,
+        deviceId: expect.any(String),
+      },
+      {
+        sessionId: 'session1',
+        status: 'out',
+        baseRevision: 1,
+        sequenceNumber: 2,
+        deviceId: requests[0].deviceId,
+      },
     ]);
   });
 

@@ -1,5 +1,8 @@
+import isUndefined from 'lodash/isUndefined';
+import omitBy from 'lodash/omitBy';
+
 import { getErrorMessage } from '../../api/errorMessages';
-import { isRetryableError, logUnexpectedError } from '../../api/errors';
+import { getErrorCode, isRetryableError, logUnexpectedError } from '../../api/errors';
 import { showProtectedErrorToast, showToast } from '../../components/toasts';
 import {
   appForegrounded,
@@ -10,6 +13,8 @@ import {
 import { getRetryDelay } from '../../utils/timing';
 import { formatAbsoluteStart } from '../sessions/sessionFormats';
 import { selectSession } from '../sessions/sessionsSlice';
+import { RSVP_LABELS } from './rsvpFormats';
+import { rsvpPromptAdded } from './rsvpPromptsSlice';
 import {
   rsvpConfirmed,
   rsvpDequeued,
@@ -25,9 +30,26 @@ function describeSession(state, sessionId) {
   return session ? formatAbsoluteStart(session) : 'a session';
 }
 
+function describeRejection(error) {
+  return getErrorCode(error) === 'rsvp-conflict'
+    ? `You answered “${RSVP_LABELS[error.details.status]}” on another phone, and that answer stands.`
+    : getErrorMessage(error);
+}
+
+function dropRejectedEntry({ sessionId, groupId, status, sequenceNumber }, error, { dispatch, getState }) {
+  if (getErrorCode(error) === 'session-changed') {
+    const { status: storedStatus, revision } = error.details;
+    dispatch(rsvpPromptAdded({ sessionId, groupId, rejectedStatus: status, storedStatus, revision }));
+  }
+  dispatch(rsvpDequeued(sequenceNumber));
+  showProtectedErrorToast(
+    `Your answer for ${describeSession(getState(), sessionId)} wasn't saved. ${describeRejection(error)}`,
+  );
+}
+
 /** Sends one queue `entry` once. After a retryable failure the entry stays unsent. */
 async function sendEntry(entry, { dispatch, getState, extra: { api, logger, flushStorage } }) {
-  const { sessionId, status, sequenceNumber } = entry;
+  const { sessionId, status, baseRevision, sequenceNumber } = entry;
   // A later tap, an earlier attempt's response or a sign-out can replace the entry during any await.
   const isEntryCurrent = () => selectQueuedRsvp(getState(), sessionId) === entry;
 
@@ -39,7 +61,10 @@ async function sendEntry(entry, { dispatch, getState, extra: { api, logger, flus
 
   try {
     const { deviceId } = selectRsvpQueue(getState());
-    const response = await api.setRsvp({ sessionId, status, deviceId, sequenceNumber });
+    const response = await api.setRsvp(
+      // A callable encodes undefined as null, which is not a valid `baseRevision`.
+      omitBy({ sessionId, status, baseRevision, deviceId, sequenceNumber }, isUndefined),
+    );
     if (!isEntryCurrent()) {
       return;
     }
@@ -55,10 +80,7 @@ async function sendEntry(entry, { dispatch, getState, extra: { api, logger, flus
   } catch (error) {
     logUnexpectedError(logger, `Sending the RSVP for the session ${sessionId} failed`, error);
     if (isEntryCurrent() && !isRetryableError(error)) {
-      dispatch(rsvpDequeued(sequenceNumber));
-      showProtectedErrorToast(
-        `Your answer for ${describeSession(getState(), sessionId)} wasn't saved. ${getErrorMessage(error)}`,
-      );
+      dropRejectedEntry(entry, error, { dispatch, getState });
     }
   }
 }

@@ -3,7 +3,8 @@ import { createSlice, isAnyOf, nanoid } from '@reduxjs/toolkit';
 import { accountChanged, membershipEnded } from '../../sharedActions';
 import { nextSessionsReceived, sessionsReceived, upcomingSessionsReceived } from '../sessions/sessionsSlice';
 
-// An entry is `{ sessionId, groupId, status, sequenceNumber, revision }`, with one entry per session.
+// An entry is `{ sessionId, groupId, status, baseRevision, sequenceNumber, revision }`, one per session.
+// `baseRevision` is the session's revision at the tap. An entry stored by an earlier release has none.
 // `revision` is null until the server has replied with the session revision that includes the RSVP.
 const initialState = { deviceId: null, sequenceNumber: 0, entries: [] };
 
@@ -22,13 +23,13 @@ const rsvpQueueSlice = createSlice({
   reducers: {
     rsvpQueued: {
       prepare: rsvp => ({ payload: rsvp, meta: { newDeviceId: `device-${nanoid()}` } }),
-      reducer(state, { payload: { sessionId, groupId, status }, meta }) {
+      reducer(state, { payload: { sessionId, groupId, status, baseRevision }, meta }) {
         // The id starts together with the sequence, so a restarted sequence is never treated as a replay.
         state.deviceId ??= meta.newDeviceId;
         state.sequenceNumber += 1;
         state.entries = [
           ...state.entries.filter(entry => entry.sessionId !== sessionId),
-          { sessionId, groupId, status, sequenceNumber: state.sequenceNumber, revision: null },
+          { sessionId, groupId, status, baseRevision, sequenceNumber: state.sequenceNumber, revision: null },
         ];
       },
     },

@@ -1,9 +1,6 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 
-import { isSessionUpcoming } from '@courtfolk/functions/domain';
-
 import { membershipEnded } from '../../sharedActions';
-import { selectUserId } from '../auth/authSlice';
 
 const RECENT_SESSION_COUNT = 20;
 
@@ -113,14 +110,7 @@ export const selectGroupSessions = createSelector(
   (sessionsById, upcomingIds = [], nextIds = []) => listSessions(sessionsById, [...upcomingIds, ...nextIds]),
 );
 
-const selectAllNextSessions = createSelector(
+export const selectAllNextSessions = createSelector(
   [selectSessionsById, state => state.cache.sessions.nextIdsByGroupId],
   (sessionsById, nextIdsByGroupId) => listSessions(sessionsById, Object.values(nextIdsByGroupId).flat()),
 );
-
-/** The earliest upcoming session of any group. One in progress comes first only if the user is confirmed. */
-export function selectUpNextSession(state, currentTime) {
-  const sessions = selectAllNextSessions(state).filter(session => isSessionUpcoming(session, currentTime));
-  const isUserConfirmed = session => session.confirmedUserIds.includes(selectUserId(state));
-  return sessions.find(session => session.startAt > currentTime || isUserConfirmed(session)) ?? sessions[0];
-}

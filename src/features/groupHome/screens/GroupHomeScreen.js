@@ -64,7 +64,7 @@ export function GroupHomeScreen({ navigation }) {
         </Tabs.Screen>
         <Tabs.Screen name="Venues">{() => <VenuesTab {...venuesResult} />}</Tabs.Screen>
       </Tabs.Navigator>
-      {invites.openedInvite && <InviteSheet invite={invites.openedInvite} onClose={invites.closeInvite} />}
+      {invites.openedInvite && <InviteSheet key={invites.openedInvite.code} invites={invites} />}
     </Screen>
   );
 }

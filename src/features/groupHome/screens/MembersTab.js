@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import { NoResultsState } from '../../../components/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
+import { Note } from '../../../components/Note';
 import { SearchInput } from '../../../components/SearchInput';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SectionList } from '../../../components/SectionList';
@@ -19,21 +19,47 @@ import { ApproveAllButton } from '../../members/components/ApproveAllButton';
 import { JoinRequestRow } from '../../members/components/JoinRequestRow';
 import { MemberMenu } from '../../members/components/MemberMenu';
 import { MemberRow } from '../../members/components/MemberRow';
-import { selectJoinRequests } from '../../members/joinRequestsSlice';
+import { useJoinRequestRows } from '../../members/hooks/useJoinRequestRows';
+import { formatRequestCount, isRequestListFull } from '../../members/joinRequestsSlice';
 import { getDisplayName } from '../../members/membersSlice';
 
 const MIN_MEMBER_COUNT_FOR_SEARCH = 6;
 
 /** Returns the join request and invite code sections of a SectionList. */
-function buildAdminSections({ requests, invites, currentTime }) {
-  const requestsAction = requests.length > 1 && <ApproveAllButton requests={requests} />;
+function buildAdminSections({ joinRequests: { rows, requestCount, recordOutcome }, invites, currentTime }) {
+  const isListFull = isRequestListFull(requestCount);
+  const requestsTitle = requestCount > 0 ? `Requests · ${formatRequestCount(requestCount)}` : 'Requests';
+  const requestsAction = (
+    <ApproveAllButton
+      rows={rows}
+      isListFull={isListFull}
+      onApproved={approvedRows => recordOutcome(approvedRows, 'hidden')}
+    />
+  );
   return [
-    requests.length > 0 && {
+    rows.length > 0 && {
       key: 'requests',
-      header: <SectionHeader title="Requests" count={requests.length} action={requestsAction} />,
-      items: requests,
+      header: <SectionHeader title={requestsTitle} action={requestsAction} />,
+      items: rows,
       // The key stops a recycled row from showing another request's spinner.
-      renderItem: request => <JoinRequestRow key={request.id} request={request} currentTime={currentTime} />,
+      renderItem: row => (
+        <JoinRequestRow
+          key={row.id}
+          row={row}
+          currentTime={currentTime}
+          onAnswered={outcome => recordOutcome([row], outcome)}
+        />
+      ),
+    },
+    isListFull && {
+      key: 'moreRequests',
+      header: (
+        <Note
+          icon="information-outline"
+          message="Newer requests appear as you answer these."
+          style={styles.note}
+        />
+      ),
     },
     {
       key: 'invites',
@@ -60,8 +86,8 @@ export function MembersTab({ members, subscription, invites }) {
   const { group, membership, isAdmin } = useGroup();
   const [menuMember, setMenuMember] = useState(null);
   const currentTime = useCurrentTime();
-  const requests = useSelector(state => selectJoinRequests(state, group.id));
-  const adminSections = isAdmin ? buildAdminSections({ requests, invites, currentTime }) : [];
+  const joinRequests = useJoinRequestRows(group.id);
+  const adminSections = isAdmin ? buildAdminSections({ joinRequests, invites, currentTime }) : [];
   const roster = useMemo(() => sortRoster(members ?? [], membership.userId), [members, membership.userId]);
   const { query, setQuery, results } = useSearch(roster, getDisplayName);
 
@@ -104,5 +130,6 @@ export function MembersTab({ members, subscription, invites }) {
 }
 
 const styles = StyleSheet.create({
+  note: { marginTop: SPACING.sm },
   search: { marginBottom: SPACING.sm },
 });

@@ -52,6 +52,7 @@ describe('requests', () => {
 
   test('"Approve all" excludes a request that arrives while its dialog is open', async () => {
     const app = await openMembers({ otherMemberships: [NOOR_REQUEST, ZOE_REQUEST] });
+    app.api.approveMembers.mockResolvedValue({ approvedCount: 2 });
     await pressButton('Approve all');
     await app.addDocument(
       'memberships',

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { formatCount, getRsvp, isAcceptingRsvps, isSessionUpcoming } from '@courtfolk/functions/domain';
+import { getRsvp, isAcceptingRsvps, isSessionUpcoming } from '@courtfolk/functions/domain';
 
 import { IconTile, SportTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
@@ -12,7 +12,7 @@ import { Text } from '../../../components/Text';
 import { SPACING } from '../../../theme/metrics';
 import { formatGroupSummary } from '../../groups/formatGroupSummary';
 import { selectGroup } from '../../groups/groupsSlice';
-import { selectJoinRequests } from '../../members/joinRequestsSlice';
+import { formatRequestCount, selectJoinRequests } from '../../members/joinRequestsSlice';
 import { selectQueuedRsvp } from '../../rsvps/rsvpQueueSlice';
 import { formatNonLocalTimeZone, formatSessionStart, joinDetails } from '../../sessions/sessionFormats';
 import { selectAreNextSessionsLoaded, selectNextSessions } from '../../sessions/sessionsSlice';
@@ -64,7 +64,12 @@ function ActiveGroupRow({ group, membership, currentTime, onPress }) {
       {missingRsvpCount + requestCount > 0 && (
         <Row gap="xxs" isWrapping style={styles.pills}>
           {missingRsvpCount > 0 && <Pill tone="warning" label={`${missingRsvpCount} to answer`} />}
-          {requestCount > 0 && <Pill tone="info" label={formatCount(requestCount, 'request')} />}
+          {requestCount > 0 && (
+            <Pill
+              tone="info"
+              label={`${formatRequestCount(requestCount)} ${requestCount === 1 ? 'request' : 'requests'}`}
+            />
+          )}
         </Row>
       )}
     </ListRow>

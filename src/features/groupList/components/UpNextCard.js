@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -16,13 +17,16 @@ import {
   formatSessionStart,
   joinDetails,
 } from '../../sessions/sessionFormats';
-import { selectUpNextSession } from '../../sessions/sessionsSlice';
+import { selectUpNextSession } from '../selectUpNextSession';
 
 /** The user's next session in any group, with its RSVP buttons. */
 export function UpNextCard({ currentTime }) {
   const navigation = useNavigation();
   const windowWidth = useWindowDimensions().width;
-  const session = useSelector(state => selectUpNextSession(state, currentTime));
+  // An answered session stays until the screen loses focus, so that a second tap cannot answer the next one.
+  const [pinnedSessionId, setPinnedSessionId] = useState(null);
+  useEffect(() => navigation.addListener('blur', () => setPinnedSessionId(null)), [navigation]);
+  const session = useSelector(state => selectUpNextSession(state, currentTime, pinnedSessionId));
   const group = useSelector(state => selectGroup(state, session?.groupId));
   if (!group) {
     return null;
@@ -49,7 +53,12 @@ export function UpNextCard({ currentTime }) {
           {formatHeadcount(session)}
         </Text>
       </Touchable>
-      <RsvpControls key={session.id} session={session} isOnSport />
+      <RsvpControls
+        key={session.id}
+        session={session}
+        isOnSport
+        onAnswer={() => setPinnedSessionId(session.id)}
+      />
     </SportCard>
   );
 }

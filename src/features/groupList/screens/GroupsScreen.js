@@ -32,7 +32,7 @@ export function GroupsScreen() {
       <GroupsHeader currentTime={currentTime} />
       <ScreenBody gap="sm" footer={<GroupsFooter isStacked={isEmpty} />}>
         <OfflineBanner />
-        <GroupNotices />
+        <GroupNotices currentTime={currentTime} />
         <PermissionBanner shouldRequest={hasGroups} />
         {!isLoaded && <LoadingState subject="your groups" shape="rows" subscription={subscription} />}
         {isEmpty && (

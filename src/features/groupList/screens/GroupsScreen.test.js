@@ -11,6 +11,7 @@ import {
   getTexts,
   launchApp,
   pressButton,
+  pressButtons,
   queryButton,
 } from '../../../../test/support/app';
 
@@ -102,6 +103,38 @@ describe('Up next', () => {
     });
 
     expect(within(getButton(/^Up next/)).getByText('Tomorrow, 7:00 AM')).toBeOnTheScreen();
+  });
+
+  const FRIDAY_SESSION = buildSession({ id: 'session2', localStartDateTime: '2027-01-15T18:30' });
+
+  test('skips a session answered Out', async () => {
+    await launchApp({ documents: { sessions: [buildSession({ outUserIds: ['maya'] }), FRIDAY_SESSION] } });
+
+    expect(within(getButton(/^Up next/)).getByText('Fri, Jan 15, 6:30 PM')).toBeOnTheScreen();
+  });
+
+  test('shows a session answered Out when there is no other', async () => {
+    await launchApp({ documents: { sessions: [buildSession({ outUserIds: ['maya'] })] } });
+
+    expect(getButton('Out')).toBeSelected();
+  });
+
+  test('a double tap on Out answers one session', async () => {
+    const { api } = await launchApp({ documents: { sessions: [buildSession(), FRIDAY_SESSION] } });
+    api.setRsvp.mockResolvedValue({ status: 'out', waitlisted: false, revision: 2 });
+
+    await pressButtons('Out', 'Out');
+
+    expect(getRequests(api.setRsvp)).toMatchObject([{ sessionId: 'session1' }]);
+  });
+
+  test('skips a session with a queued Out on return to Groups', async () => {
+    const app = await launchApp({ documents: { sessions: [buildSession(), FRIDAY_SESSION] } });
+    await app.disconnectNetwork();
+
+    await pressButtons('Out', 'Settings', 'Back');
+
+    expect(within(getButton(/^Up next/)).getByText('Fri, Jan 15, 6:30 PM')).toBeOnTheScreen();
   });
 
   test('sends an RSVP with one tap', async () => {

@@ -6,6 +6,7 @@ import QRCode from 'react-native-qrcode-svg';
 import { formatInviteCode, formatInviteMessage } from '@courtfolk/functions/domain';
 
 import { Button, TextButton } from '../../../components/Button';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { Stack } from '../../../components/Stack';
@@ -19,7 +20,19 @@ import { createStylesHook, useTheme } from '../../../theme/ThemeProvider';
 import { useGroup } from '../../groups/GroupContext';
 import { formatInviteExpiry } from './InviteRow';
 
-export function InviteSheet({ invite, onClose }) {
+/** True once `code` has left `activeInvites`. A new code can precede the snapshot that lists it. */
+function useIsDelisted(code, activeInvites) {
+  const isListed = activeInvites?.some(invite => invite.code === code);
+  const [wasListed, setWasListed] = useState(false);
+  if (isListed && !wasListed) {
+    setWasListed(true);
+  }
+  return wasListed && !isListed;
+}
+
+/** Shows the `openedInvite` of `invites` (a useInvites result) while it works, and then offers a new one. */
+export function InviteSheet({ invites }) {
+  const { openedInvite: invite, closeInvite: onClose } = invites;
   const styles = useStyles();
   const { colors } = useTheme();
   const { api, inviteBaseUrl, shareService } = useServices();
@@ -28,6 +41,8 @@ export function InviteSheet({ invite, onClose }) {
   const currentTime = useCurrentTime();
   const [isRevoking, setIsRevoking] = useState(false);
   const { code } = invite;
+  const isDelisted = useIsDelisted(code, invites.activeInvites);
+  const isExpired = invite.expiresAt <= currentTime;
   const inviteUrl = `${inviteBaseUrl}/${code}`;
 
   function copyCode() {
@@ -51,6 +66,21 @@ export function InviteSheet({ invite, onClose }) {
         cancelLabel="Keep it"
         sendRequest={() => api.revokeInvite({ code })}
         successMessage="Code revoked."
+        onClose={onClose}
+      />
+    );
+  }
+
+  if (isExpired || isDelisted) {
+    return (
+      <ConfirmDialog
+        icon="link-variant-off"
+        tone="primary"
+        title={isExpired ? 'This code has expired' : 'This code was revoked'}
+        message={`${formatInviteCode(code)} and its link no longer work.`}
+        confirmLabel="Create a new code"
+        isLoading={invites.isCreating}
+        onConfirm={invites.createInvite}
         onClose={onClose}
       />
     );

@@ -1,7 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
+import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
@@ -10,12 +11,26 @@ import { useServices } from '../../../services/ServicesContext';
 import { SPACING } from '../../../theme/metrics';
 import { formatTimeAgo } from '../../../utils/dateFormats';
 
-export function JoinRequestRow({ request: { groupId, userId, displayName, requestedAt }, currentTime }) {
+const PILL_PROPS_BY_OUTCOME = {
+  approved: { tone: 'success', icon: 'check', label: 'Approved' },
+  declined: { tone: 'neutral', icon: 'close', label: 'Declined' },
+  closed: { tone: 'neutral', label: 'No longer waiting' },
+};
+
+/** `row` comes from useJoinRequestRows. `onAnswered(outcome)` runs even if the row was recycled meanwhile. */
+export function JoinRequestRow({ row: { request, outcome }, currentTime, onAnswered }) {
   const { api } = useServices();
-  const approveMutation = useApiMutation(api.approveMember, {
-    getSuccessMessage: () => `${displayName} is in the group.`,
-  });
-  const declineMutation = useApiMutation(api.declineMember, { getSuccessMessage: () => 'Request declined.' });
+  const { groupId, userId, displayName, requestedAt, wasRemoved } = request;
+  const approveMutation = useApiMutation(
+    () => api.approveMember({ groupId, userId }).then(() => onAnswered('approved')),
+    { getSuccessMessage: () => `${displayName} is in the group.` },
+  );
+  const declineMutation = useApiMutation(
+    () => api.declineMember({ groupId, userId }).then(() => onAnswered('declined')),
+    { getSuccessMessage: () => `You declined ${displayName}'s request.` },
+  );
+  // The snapshot can precede the response, which says what the outcome was.
+  const hasOutcome = outcome !== null && !approveMutation.isPending && !declineMutation.isPending;
 
   return (
     <Row justify="flex-end" isWrapping style={styles.row}>
@@ -26,27 +41,40 @@ export function JoinRequestRow({ request: { groupId, userId, displayName, reques
           <Text variant="caption" color="textMuted">
             {formatTimeAgo(requestedAt, currentTime)}
           </Text>
+          {wasRemoved && (
+            <Text variant="caption" color="warning">
+              Removed earlier
+            </Text>
+          )}
         </Stack>
       </Row>
-      <Row>
-        <Button
-          label="Decline"
-          aria-label={`Decline ${displayName}`}
-          variant="secondary"
-          size="small"
-          isLoading={declineMutation.isPending}
-          isDisabled={approveMutation.isPending}
-          onPress={() => declineMutation.submit({ groupId, userId })}
-        />
-        <Button
-          label="Approve"
-          aria-label={`Approve ${displayName}`}
-          size="small"
-          isLoading={approveMutation.isPending}
-          isDisabled={declineMutation.isPending}
-          onPress={() => approveMutation.submit({ groupId, userId })}
-        />
-      </Row>
+      <View>
+        {/* The hidden buttons keep their size, so the row's height does not change. */}
+        <Row aria-hidden={hasOutcome} style={hasOutcome && styles.hidden}>
+          <Button
+            label="Decline"
+            aria-label={`Decline ${displayName}`}
+            variant="secondary"
+            size="small"
+            isLoading={declineMutation.isPending}
+            isDisabled={hasOutcome || approveMutation.isPending}
+            onPress={() => declineMutation.submit()}
+          />
+          <Button
+            label="Approve"
+            aria-label={`Approve ${displayName}`}
+            size="small"
+            isLoading={approveMutation.isPending}
+            isDisabled={hasOutcome || declineMutation.isPending}
+            onPress={() => approveMutation.submit()}
+          />
+        </Row>
+        {hasOutcome && (
+          <Row justify="flex-end" style={StyleSheet.absoluteFill}>
+            <Pill {...PILL_PROPS_BY_OUTCOME[outcome]} />
+          </Row>
+        )}
+      </View>
     </Row>
   );
 }
@@ -56,4 +84,5 @@ const styles = StyleSheet.create({
   // On a narrow phone the buttons wrap onto their own line.
   requester: { flexGrow: 1, flexBasis: 140 },
   texts: { flexShrink: 1 },
+  hidden: { opacity: 0 },
 });

@@ -2,19 +2,22 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { useServices } from '../../../services/ServicesContext';
 import { useOwnRsvp } from '../hooks/useOwnRsvp';
+import { formatRsvpPrompt, RSVP_LABELS } from '../rsvpFormats';
+import { rsvpPromptRemoved } from '../rsvpPromptsSlice';
 import { rsvpQueued } from '../rsvpQueueSlice';
 import { RsvpNotice } from './RsvpNotice';
 
 const OPTIONS = [
-  { status: 'in', label: "I'm In", icon: 'check', selectedIcon: 'check-circle' },
-  { status: 'maybe', label: 'Maybe', icon: 'help', selectedIcon: 'help-circle' },
-  { status: 'out', label: 'Out', icon: 'close', selectedIcon: 'close-circle' },
+  { status: 'in', icon: 'check', selectedIcon: 'check-circle' },
+  { status: 'maybe', icon: 'help', selectedIcon: 'help-circle' },
+  { status: 'out', icon: 'close', selectedIcon: 'close-circle' },
 ];
 
 const SURFACE_VARIANTS = { in: 'primary', maybe: 'warning', out: 'inverse', unselected: 'muted' };
@@ -24,6 +27,31 @@ const SPORT_VARIANTS = {
   out: 'onSportSelected',
   unselected: 'onSport',
 };
+
+const SPOT_WARNING = {
+  title: 'Give up your spot?',
+  message: "It goes straight to the first player on the waitlist. If you come back, you'll be last in line.",
+  confirmLabel: 'Give up my spot',
+  cancelLabel: 'Keep my spot',
+};
+const WAITLIST_WARNING = {
+  title: 'Leave the waitlist?',
+  message: "The players behind you move up. If you come back, you'll be last in line.",
+  confirmLabel: 'Leave the waitlist',
+  cancelLabel: 'Keep my place',
+};
+
+/** Returns the dialog texts for a change to `status` that the user could not undo, or null. */
+function getLossWarning(session, { isConfirmed, waitlistPosition }, status) {
+  const waitlistCount = session.waitlistedUserIds.length;
+  if (status === 'in') {
+    return null;
+  }
+  if (isConfirmed && waitlistCount > 0) {
+    return SPOT_WARNING;
+  }
+  return waitlistPosition !== null && waitlistPosition < waitlistCount ? WAITLIST_WARNING : null;
+}
 
 function getButtonAppearance({ status, icon, selectedIcon }, ownRsvp, variants) {
   if (status !== ownRsvp.status) {
@@ -35,27 +63,30 @@ function getButtonAppearance({ status, icon, selectedIcon }, ownRsvp, variants) 
 }
 
 /** I'm In / Maybe / Out for a `session` that accepts RSVPs. `isOnSport` styles them for a SportCard. */
-export function RsvpControls({ session, isOnSport = false }) {
+export function RsvpControls({ session, isOnSport = false, onAnswer }) {
   const { hapticService } = useServices();
   const dispatch = useDispatch();
   const ownRsvp = useOwnRsvp(session);
-  const [statusToConfirm, setStatusToConfirm] = useState(null);
+  const [confirmation, setConfirmation] = useState(null);
   const variants = isOnSport ? SPORT_VARIANTS : SURFACE_VARIANTS;
 
-  function queueRsvp(status) {
-    setStatusToConfirm(null);
+  function queueRsvp(rsvp) {
+    setConfirmation(null);
     hapticService.triggerLightImpact();
-    dispatch(rsvpQueued({ sessionId: session.id, groupId: session.groupId, status }));
+    onAnswer?.();
+    dispatch(rsvpQueued(rsvp));
   }
 
   function chooseStatus(status) {
-    if (status === ownRsvp.status) {
+    if (status === ownRsvp.status && !ownRsvp.prompt) {
       return;
     }
-    if (ownRsvp.isConfirmed && session.waitlistedUserIds.length > 0) {
-      setStatusToConfirm(status);
+    const rsvp = { sessionId: session.id, groupId: session.groupId, status, baseRevision: session.revision };
+    const warning = getLossWarning(session, ownRsvp, status);
+    if (warning) {
+      setConfirmation({ rsvp, warning });
     } else {
-      queueRsvp(status);
+      queueRsvp(rsvp);
     }
   }
 
@@ -65,7 +96,7 @@ export function RsvpControls({ session, isOnSport = false }) {
         {OPTIONS.map(option => (
           <Button
             key={option.status}
-            label={option.label}
+            label={RSVP_LABELS[option.status]}
             aria-selected={option.status === ownRsvp.status}
             size="medium"
             isFlexible
@@ -76,15 +107,21 @@ export function RsvpControls({ session, isOnSport = false }) {
         ))}
       </Row>
       <RsvpNotice session={session} ownRsvp={ownRsvp} color={isOnSport ? 'onSportMuted' : 'textMuted'} />
-      {statusToConfirm && (
+      {/* Groups, where the SportCard is, shows the prompt as an RsvpPromptCard. */}
+      {ownRsvp.prompt && !isOnSport && (
+        <Banner
+          tone="warning"
+          icon="calendar-alert"
+          message={formatRsvpPrompt(ownRsvp.prompt)}
+          action={{ label: 'Dismiss', onPress: () => dispatch(rsvpPromptRemoved(session.id)) }}
+        />
+      )}
+      {confirmation && (
         <ConfirmDialog
           icon="account-arrow-right-outline"
-          title="Give up your spot?"
-          message="It goes straight to the first player on the waitlist. If you come back, you'll be last in line."
-          confirmLabel="Give up my spot"
-          cancelLabel="Keep my spot"
-          onConfirm={() => queueRsvp(statusToConfirm)}
-          onClose={() => setStatusToConfirm(null)}
+          {...confirmation.warning}
+          onConfirm={() => queueRsvp(confirmation.rsvp)}
+          onClose={() => setConfirmation(null)}
         />
       )}
     </Stack>

@@ -63,12 +63,14 @@ function UnmemoizedSessionCard({ session, currentTime }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const ownRsvp = useOwnRsvp(session);
-  // The buttons stay after the first RSVP, so a wrong tap can be corrected and the list does not jump.
-  const [hadNoRsvp] = useRecyclingState(ownRsvp.status === null, [session.id]);
+  const needsAnswer = ownRsvp.status === null || ownRsvp.prompt !== undefined;
+  // The buttons stay after an RSVP, so a wrong tap can be corrected and the list does not jump.
+  const [retainsControls, setRetainsControls] = useRecyclingState(needsAnswer, [session.id]);
   const phase = getSessionPhase(session, currentTime);
   const isUpcoming = isSessionUpcoming(session, currentTime);
   const isCancelled = phase === 'cancelled';
-  const hasControls = isAcceptingRsvps(session, currentTime) && hadNoRsvp;
+  const hasControls = isAcceptingRsvps(session, currentTime) && (needsAnswer || retainsControls);
+  const hasRsvpPill = !hasControls && (phase === 'scheduled' || ownRsvp.isPending);
   const titleColor = isUpcoming ? 'text' : 'textMuted';
 
   return (
@@ -86,7 +88,7 @@ function UnmemoizedSessionCard({ session, currentTime }) {
                 {formatSessionStart(session, currentTime, 'weekday')}
               </Text>
               {phase !== 'scheduled' && <PhasePill session={session} currentTime={currentTime} />}
-              {phase === 'scheduled' && !hasControls && <OwnRsvpPill ownRsvp={ownRsvp} />}
+              {hasRsvpPill && <OwnRsvpPill ownRsvp={ownRsvp} />}
             </Row>
             <Text variant="caption" color="textMuted">
               {joinDetails(
@@ -106,7 +108,9 @@ function UnmemoizedSessionCard({ session, currentTime }) {
           {!isCancelled && <AvatarStack groupId={session.groupId} userIds={session.confirmedUserIds} />}
         </Row>
       </Touchable>
-      {hasControls && <RsvpControls key={session.id} session={session} />}
+      {hasControls && (
+        <RsvpControls key={session.id} session={session} onAnswer={() => setRetainsControls(true)} />
+      )}
     </Card>
   );
 }

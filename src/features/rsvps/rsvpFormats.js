@@ -1,0 +1,9 @@
+export const RSVP_LABELS = { in: "I'm In", maybe: 'Maybe', out: 'Out' };
+
+export function formatRsvpPrompt({ rejectedStatus, storedStatus }) {
+  const result =
+    storedStatus === null
+      ? `your “${RSVP_LABELS[rejectedStatus]}” wasn't saved`
+      : `your answer is still “${RSVP_LABELS[storedStatus]}”`;
+  return `The time or venue changed, so ${result}. Can you make it?`;
+}
