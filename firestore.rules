@@ -100,7 +100,9 @@ service cloud.firestore {
       // The ID token of a deleted account stays valid for up to an hour, hence the check of `users`.
       function isValidOwnDevice(device) {
         return isUser(device.userId)
-          && device.keys().hasOnly(['userId', 'pushInterestIds', 'platform'])
+          && deviceId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,63}')
+          && device.keys().hasOnly(['userId', 'pushInterestIds', 'platform', 'registeredAt'])
+          && device.get('registeredAt', request.time) == request.time
           && isShortString(device.platform, 20)
           && device.pushInterestIds is list
           && device.pushInterestIds.size() == 1

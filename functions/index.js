@@ -43,6 +43,7 @@ const firestore = getFirestore(app);
 export const {
   requestSignInCode,
   verifySignInCode,
+  unregisterDevice,
   deleteAccount,
   createGroup,
   updateGroup,

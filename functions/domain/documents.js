@@ -14,6 +14,7 @@ export function parseSession(session) {
 
 const PARSERS_BY_COLLECTION_ID = {
   users: parseUser,
+  devices: device => ({ registeredAt: 0, ...device }),
   sessions: parseSession,
   rsvps: rsvp => ({ revision: 0, ...rsvp }),
 };

@@ -31,6 +31,7 @@ const sessionRequestSchema = object({ sessionId: documentIdSchema });
 const SCHEMAS_BY_CALLABLE = {
   requestSignInCode: object({ email: emailSchema }),
   verifySignInCode: object({ email: emailSchema, code: signInCodeSchema }),
+  unregisterDevice: object({ deviceId: documentIdSchema }),
   deleteAccount: object({}),
 
   createGroup: groupSchema.shape({ requestId: requestIdSchema }),

@@ -20,6 +20,7 @@ import { setMemberRole } from './members/adminRoles.js';
 import { approveMember, approveMembers, declineMember } from './members/joinRequests.js';
 import { leaveGroup, removeMember } from './members/memberRemoval.js';
 import { OUTBOX_TIMEOUT_SECONDS, processOutboxEvent } from './outbox/processOutboxEvent.js';
+import { unregisterDevice } from './push/unregisterDevice.js';
 import { createSetRsvpHandler } from './rsvps/createSetRsvpHandler.js';
 import { sendRsvpReminder } from './rsvps/sendRsvpReminder.js';
 import { cancelSession } from './sessions/cancelSession.js';
@@ -31,7 +32,7 @@ import { updateSession } from './sessions/updateSession.js';
 import { createVenue, deleteVenue, updateVenue } from './venues/venueHandlers.js';
 
 /** Callables that need no signed-in user. */
-const PUBLIC_HANDLERS = { requestSignInCode, verifySignInCode };
+const PUBLIC_HANDLERS = { requestSignInCode, verifySignInCode, unregisterDevice };
 
 /** Callables that run in one transaction, and whose repetition succeeds and changes nothing. */
 const IDEMPOTENT_HANDLERS = {

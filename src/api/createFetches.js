@@ -1,4 +1,4 @@
-import { doc, getDocFromServer, getDocsFromServer } from 'firebase/firestore';
+import { doc, getCountFromServer, getDocFromServer, getDocsFromServer } from 'firebase/firestore';
 
 import { isRulesDenial } from './errors';
 import { convertDocument, convertQuery } from './firestoreConversion';
@@ -11,6 +11,18 @@ export function createFetches(firestore) {
     return snapshot.docs.map(convertDocument);
   }
 
+  /** Returns null for a document that is deleted or of a group that the user has left. The rules deny both. */
+  async function fetchGroupDocument(path) {
+    try {
+      return convertDocument(await getDocFromServer(doc(firestore, path)));
+    } catch (error) {
+      if (isRulesDenial(error)) {
+        return null;
+      }
+      throw error;
+    }
+  }
+
   return {
     async fetchCurrentTerms() {
       const [terms] = await fetchDocuments(FETCH_QUERIES.fetchCurrentTerms());
@@ -20,16 +32,15 @@ export function createFetches(firestore) {
       return terms;
     },
 
-    /** Returns null for a session that is deleted or in a group that the user has left. The rules deny both. */
-    async fetchSession(sessionId) {
-      try {
-        return convertDocument(await getDocFromServer(doc(firestore, 'sessions', sessionId)));
-      } catch (error) {
-        if (isRulesDenial(error)) {
-          return null;
-        }
-        throw error;
-      }
+    fetchSession: sessionId => fetchGroupDocument(`sessions/${sessionId}`),
+
+    fetchGroup: groupId => fetchGroupDocument(`groups/${groupId}`),
+
+    async fetchUnreadCount(parameters) {
+      const snapshot = await getCountFromServer(
+        convertQuery(firestore, FETCH_QUERIES.fetchUnreadCount(parameters)),
+      );
+      return snapshot.data().count;
     },
 
     /** Returns `{ sessions, nextCursor }`, newest first. `cursor` is null for the first page. */

@@ -13,6 +13,8 @@ export const PAST_SESSION_PAGE_SIZE = 20;
 export const NOTIFICATION_PAGE_SIZE = 30;
 export const DOCUMENT_ID_FIELD = '__name__';
 
+const WATCHED_UNREAD_COUNT = 5;
+
 // Cancelled sessions stay listed but do not count toward the group's limit.
 export const MAX_LISTED_UPCOMING_SESSIONS = 2 * MAX_UPCOMING_SESSIONS_PER_GROUP;
 
@@ -40,6 +42,21 @@ export const QUERY_SUBSCRIPTIONS = {
     collectionPath: `users/${userId}/notifications`,
     orders: [['createdAt', 'desc']],
     limitCount,
+  }),
+
+  // Every notification has the same lifetime, so this order is newest first and shares the count's index.
+  subscribeToNewestUnread: ({ userId }) => ({
+    collectionPath: `users/${userId}/notifications`,
+    filters: [['readAt', '==', null]],
+    orders: [['expiresAt', 'desc']],
+    limitCount: WATCHED_UNREAD_COUNT,
+  }),
+
+  subscribeToLastRead: ({ userId }) => ({
+    collectionPath: `users/${userId}/notifications`,
+    filters: [['readAt', '>', new Date(0)]],
+    orders: [['readAt', 'desc']],
+    limitCount: 1,
   }),
 
   subscribeToOwnMemberships: ({ userId }) => ({
@@ -108,6 +125,15 @@ export const QUERY_SUBSCRIPTIONS = {
 /** The queries of createFetches. */
 export const FETCH_QUERIES = {
   fetchCurrentTerms: () => ({ collectionPath: 'terms', orders: [['version', 'desc']], limitCount: 1 }),
+
+  fetchUnreadCount: ({ userId }) => ({
+    collectionPath: `users/${userId}/notifications`,
+    filters: [
+      ['readAt', '==', null],
+      ['expiresAt', '>', new Date()],
+    ],
+    orders: [['expiresAt', 'desc']],
+  }),
 
   fetchPastSessions: ({ groupId, cursor }) =>
     buildGroupQuery('sessions', groupId, {

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useLayoutEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,6 +33,26 @@ function renderRow({ item: { header, section, index } }) {
 }
 
 /**
+ * A layout event can arrive after the list has shrunk. FlashList's handler of that render then throws, because
+ * its index is out of bounds, so the event goes to the cell's current handler, if it is still mounted.
+ */
+function ListCell({ ref, style, onLayout, children }) {
+  const onLayoutRef = useRef(null);
+  useLayoutEffect(() => {
+    onLayoutRef.current = onLayout;
+    return () => {
+      onLayoutRef.current = null;
+    };
+  }, [onLayout]);
+
+  return (
+    <View ref={ref} style={style} onLayout={event => onLayoutRef.current?.(event)}>
+      {children}
+    </View>
+  );
+}
+
+/**
  * A virtualized list of `{ key, header, items, renderItem, hasSeparateCards }` sections. Each item has an
  * `id`. A section's items share one card unless `hasSeparateCards` is set. Falsy sections are skipped.
  */
@@ -43,6 +64,7 @@ export function SectionList({ sections, bottomPadding, ...listProps }) {
     <FlashList
       data={sections.filter(Boolean).flatMap(flattenSection)}
       renderItem={rowInfo => <View style={rowStyle}>{renderRow(rowInfo)}</View>}
+      CellRendererComponent={ListCell}
       keyExtractor={row => row.key}
       getItemType={row => row.type}
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}

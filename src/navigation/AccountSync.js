@@ -2,8 +2,11 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useServerMonitor } from '../connection/useServerMonitor';
 import { AccountSubscriptionsContext, useFetch, useSubscription } from '../connection/useSubscription';
+import { selectAccountStage } from '../features/account/selectAccountStage';
 import { useDeletedAccountSignOut } from '../features/auth/hooks/useSignOut';
 import { membershipsReceived, selectMemberships } from '../features/groups/groupsSlice';
+import { usePushMessages } from '../features/notifications/hooks/usePushMessages';
+import { useUnreadCountSync } from '../features/notifications/hooks/useUnreadCountSync';
 import { notificationsReceived, selectNotificationLimit } from '../features/notifications/notificationsSlice';
 import { profileReceived } from '../features/profile/profileSlice';
 import { termsReceived } from '../features/terms/termsSlice';
@@ -18,7 +21,10 @@ export function AccountSync({ userId, children }) {
   const signOutOfDeletedAccount = useDeletedAccountSignOut();
   const ownMemberships = useSelector(selectMemberships);
   const limitCount = useSelector(selectNotificationLimit);
+  const accountStage = useSelector(selectAccountStage);
   useServerMonitor(userId);
+  useUnreadCountSync(userId);
+  usePushMessages({ canShowBanners: accountStage === 'ready' });
 
   const profile = useSubscription(api.subscribeToProfile, { userId }, user =>
     user ? dispatch(profileReceived(user)) : signOutOfDeletedAccount(),

@@ -9,6 +9,7 @@ import { ToastHost } from '../components/ToastHost';
 import { useNetworkMonitor } from '../connection/useNetworkMonitor';
 import { useAuthListener } from '../features/auth/hooks/useAuthListener';
 import { useLinkListener } from '../features/links/hooks/useLinkListener';
+import { usePushRegistration } from '../features/notifications/hooks/usePushRegistration';
 import { selectAppearance } from '../features/settings/settingsSlice';
 import { useServices } from '../services/ServicesContext';
 import { cacheCleared } from '../sharedActions';
@@ -36,6 +37,7 @@ export function AppShell() {
   useAuthListener();
   useNetworkMonitor();
   useLinkListener();
+  usePushRegistration();
 
   useEffect(() => {
     appearanceService.setAppearance(appearance);

@@ -7,12 +7,12 @@ import { selectAccountStage } from '../features/account/selectAccountStage';
 import { linkHandled, selectPendingUrl } from '../features/links/linksSlice';
 import { openLink } from '../features/links/openLink';
 import { useMarkNotificationRead } from '../features/notifications/hooks/useNotificationActions';
-import { usePushMessages } from '../features/notifications/hooks/usePushMessages';
-import { selectNotifications } from '../features/notifications/notificationsSlice';
 import { termsReceived } from '../features/terms/termsSlice';
+import { parseNotificationId } from '../services/notificationUrls';
 import { useServices } from '../services/ServicesContext';
 
-function usePendingLink() {
+/** Opens the recorded link, on any screen. Mount it only in the account stage 'ready'. */
+export function LinkRouter() {
   const { api, logger } = useServices();
   const navigation = useNavigation();
   const store = useStore();
@@ -32,12 +32,9 @@ function usePendingLink() {
     }
     store.dispatch(linkHandled(url));
 
-    // A tap on a system notification arrives as its link only.
-    const notification = selectNotifications(store.getState())?.find(
-      ({ deepLinkUrl }) => deepLinkUrl === url,
-    );
-    if (notification) {
-      markNotificationRead(notification);
+    const notificationId = parseNotificationId(url);
+    if (notificationId) {
+      markNotificationRead(notificationId);
     }
   });
 
@@ -46,11 +43,6 @@ function usePendingLink() {
       openPendingLink(pendingUrl);
     }
   }, [pendingUrl]);
-}
 
-/** Opens the recorded link and shows pushes, on any screen. Mount it only in the account stage 'ready'. */
-export function LinkRouter() {
-  usePendingLink();
-  usePushMessages();
   return null;
 }

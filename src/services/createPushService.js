@@ -1,57 +1,103 @@
-import { collection, deleteDoc, doc, onSnapshot, query, setDoc, where } from 'firebase/firestore';
+import { collection, deleteDoc, doc, serverTimestamp, setDoc } from 'firebase/firestore';
+
+import { listenForMessages } from './listenForMessages';
+
+const STORAGE_KEY_PREFIX = 'pushDeviceId:';
 
 function getStorageKey(userId) {
-  return `pushDeviceId:${userId}`;
+  return `${STORAGE_KEY_PREFIX}${userId}`;
 }
 
 /**
  * The PushService without a vendor. It receives what the server's PushSender writes to
  * `devices/{deviceId}/messages`, and therefore works only while the app is in the foreground.
+ * A user's device id stays in `storage` until the server has deleted that device.
  */
-export function createPushService({ firebaseClients: { auth, firestore }, storage, platform, logger }) {
+export function createPushService({ firebaseClients: { auth, firestore }, api, storage, platform, logger }) {
   const handlers = new Set();
-  let stopListening = null;
+  // `{ userId, stopListening }` from the start of `register` until `endRegistration`.
+  let registration = null;
+  let pendingCleanup = null;
 
-  function deliverMessages(snapshot) {
-    const addedMessages = snapshot.docChanges().filter(change => change.type === 'added');
-    for (const { doc: message } of addedMessages) {
-      const { notificationId, type, groupId, title, body, deepLinkUrl, expiresAt } = message.data();
-      if (expiresAt.toMillis() > Date.now()) {
-        handlers.forEach(handler => handler({ notificationId, type, groupId, title, body, deepLinkUrl }));
+  function endRegistration() {
+    registration?.stopListening?.();
+    registration = null;
+  }
+
+  const observer = {
+    onPayload: payload => handlers.forEach(handler => handler(payload)),
+    onError(error) {
+      logger.logError('The push listener failed', error);
+      endRegistration();
+    },
+  };
+
+  async function deleteSignedOutDevices() {
+    const storageKeys = (await storage.getAllKeys()).filter(key => key.startsWith(STORAGE_KEY_PREFIX));
+    for (const storageKey of storageKeys) {
+      const deviceId = await storage.getItem(storageKey);
+      if (deviceId && storageKey !== getStorageKey(auth.currentUser?.uid)) {
+        await api.unregisterDevice({ deviceId });
+        await storage.removeItem(storageKey);
       }
-      deleteDoc(message.ref).catch(error => logger.logError(`Deleting ${message.ref.path} failed`, error));
     }
   }
 
-  function endListener() {
-    stopListening?.();
-    stopListening = null;
+  function runCleanup() {
+    pendingCleanup ??= deleteSignedOutDevices().finally(() => {
+      pendingCleanup = null;
+    });
+    return pendingCleanup;
   }
 
-  function handleListenerError(error) {
-    logger.logError('The push listener failed', error);
-    endListener();
-  }
-
-  return {
-    /** Does nothing while registered. After a failure or a listener error, the next call starts again. */
-    async register() {
-      if (stopListening) {
-        return;
-      }
-      const userId = auth.currentUser.uid;
+  async function registerDevice(userId) {
+    endRegistration();
+    const attempt = { userId };
+    registration = attempt;
+    try {
+      // A cleanup in flight may be deleting the id that is stored for `userId`.
+      await Promise.allSettled([pendingCleanup]);
       const devices = collection(firestore, 'devices');
       const deviceId = (await storage.getItem(getStorageKey(userId))) ?? doc(devices).id;
       await storage.setItem(getStorageKey(userId), deviceId);
-
-      const messages = query(collection(devices, deviceId, 'messages'), where('userId', '==', userId));
-      stopListening ??= onSnapshot(messages, deliverMessages, handleListenerError);
-      try {
-        await setDoc(doc(devices, deviceId), { userId, pushInterestIds: [deviceId], platform });
-      } catch (error) {
-        endListener();
-        throw error;
+      if (registration !== attempt) {
+        return;
       }
+      const deviceRef = doc(devices, deviceId);
+      attempt.stopListening = listenForMessages({ deviceRef, userId, logger }, observer);
+      await setDoc(deviceRef, {
+        userId,
+        pushInterestIds: [deviceId],
+        platform,
+        registeredAt: serverTimestamp(),
+      });
+    } catch (error) {
+      if (registration === attempt) {
+        endRegistration();
+      }
+      throw error;
+    }
+  }
+
+  async function deleteOwnDevice(userId) {
+    const deviceId = await storage.getItem(getStorageKey(userId));
+    if (!deviceId) {
+      return;
+    }
+    // After an offline sign-out this resolves only when the same user signs in again, and reuses the id.
+    await deleteDoc(doc(firestore, 'devices', deviceId));
+    if (registration?.userId !== userId) {
+      await storage.removeItem(getStorageKey(userId));
+    }
+  }
+
+  return {
+    /** Registers the signed-in user unless already registered, and deletes the devices of earlier users. */
+    async register() {
+      if (registration?.userId !== auth.currentUser.uid) {
+        await registerDevice(auth.currentUser.uid);
+      }
+      await runCleanup();
     },
 
     onMessage(handler) {
@@ -59,15 +105,10 @@ export function createPushService({ firebaseClients: { auth, firestore }, storag
       return () => handlers.delete(handler);
     },
 
+    /** Deletes the signed-in user's device. While signed out, it deletes those that a sign-out left behind. */
     async unregister() {
-      endListener();
-      const storageKey = getStorageKey(auth.currentUser.uid);
-      const deviceId = await storage.getItem(storageKey);
-      if (deviceId) {
-        // Offline the delete stays pending and the id stays stored, so the next sign-in reuses the document.
-        await deleteDoc(doc(firestore, 'devices', deviceId));
-        await storage.removeItem(storageKey);
-      }
+      endRegistration();
+      await (auth.currentUser ? deleteOwnDevice(auth.currentUser.uid) : runCleanup());
     },
   };
 }

@@ -12,7 +12,11 @@ import { invitesReducer } from '../features/invites/invitesSlice';
 import { linksReducer } from '../features/links/linksSlice';
 import { joinRequestsReducer } from '../features/members/joinRequestsSlice';
 import { membersReducer } from '../features/members/membersSlice';
-import { notificationLimitReducer, notificationsReducer } from '../features/notifications/notificationsSlice';
+import {
+  notificationLimitReducer,
+  notificationsReducer,
+  unreadCountReducer,
+} from '../features/notifications/notificationsSlice';
 import { profileReducer } from '../features/profile/profileSlice';
 import { rsvpPromptsReducer } from '../features/rsvps/rsvpPromptsSlice';
 import { rsvpQueueReducer } from '../features/rsvps/rsvpQueueSlice';
@@ -112,6 +116,7 @@ export const SLICES = {
       parse: slice => ({ ...slice, sessionsById: mapValues(slice.sessionsById, parseSession) }),
     },
     notifications: { reducer: notificationsReducer, schema: array(), trim: trimNotifications },
+    unreadCount: { reducer: unreadCountReducer, schema: number() },
     lastSync: { reducer: lastSyncReducer, schema: number() },
   },
 

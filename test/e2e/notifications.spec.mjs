@@ -1,6 +1,6 @@
 import { waitForDeviceRegistration, waitForPush } from '../support/e2e/deliveries.mjs';
 import { expect, test } from '../support/e2e/fixtures.mjs';
-import { createTestGroup, createTestSession } from '../support/e2e/testData.mjs';
+import { createTestGroup, createTestSession, firestore } from '../support/e2e/testData.mjs';
 import { waitForSystemRequest } from '../support/e2e/userFlows.mjs';
 
 let group;
@@ -67,4 +67,33 @@ test('denied permission shows a banner until it is granted in system settings', 
   await phone.setNotificationPermission('granted');
 
   await expect(phone.getText(/Notifications are off/)).toBeHidden();
+});
+
+test('opening the last unread notification moves it to Earlier', async () => {
+  await createTestSession(group);
+  await phone.tapButton('Notifications, 2 unread');
+  await phone.tapButton(/New session.+Dink Dynasty ·/);
+  await phone.tapButton('Back');
+  await expect(phone.getText('Earlier')).toBeVisible();
+
+  await phone.page
+    .getByRole('button', { name: /Dink Dynasty ·/ })
+    .first()
+    .click();
+  await phone.tapButton('Back');
+
+  await expect(phone.getText('Earlier')).toBeVisible();
+  await expect(phone.page.getByRole('heading', { name: 'New', exact: true })).toBeHidden();
+});
+
+test('an offline sign-out unregisters the phone once it reconnects', async () => {
+  const devices = firestore.collection('devices').where('userId', '==', member.id);
+  await phone.tapButton('Settings');
+  await phone.disconnectNetwork();
+  await phone.tapButton('Sign out');
+  await expect(phone.getText('Email me a code')).toBeVisible();
+
+  await phone.page.context().setOffline(false);
+
+  await expect.poll(async () => (await devices.get()).size).toBe(0);
 });

@@ -6,7 +6,7 @@ import { seedGroups } from '../support/server/seedData.js';
 import { createTestSession } from '../support/server/sessionFixtures.js';
 import { setUpTestServer } from '../support/server/setUpTestServer.js';
 
-const PUBLIC_CALLABLES = ['requestSignInCode', 'verifySignInCode'];
+const PUBLIC_CALLABLES = ['requestSignInCode', 'verifySignInCode', 'unregisterDevice'];
 const PRIVATE_CALLABLES = Object.keys(REQUEST_SCHEMAS).filter(name => !PUBLIC_CALLABLES.includes(name));
 
 const NON_MEMBER_ERRORS = {

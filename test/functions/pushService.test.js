@@ -1,6 +1,14 @@
 // The app's PushService against the server's PushSender.
 import { deleteApp, initializeApp } from 'firebase/app';
-import { connectFirestoreEmulator, getFirestore, waitForPendingWrites } from 'firebase/firestore';
+import {
+  connectFirestoreEmulator,
+  disableNetwork,
+  enableNetwork,
+  getFirestore,
+  waitForPendingWrites,
+} from 'firebase/firestore';
+
+import { MINUTE_MS } from '@courtfolk/functions/domain';
 
 import { EMULATOR_PORTS, LOOPBACK_HOST } from '../../dev/devConfig.mjs';
 import { createPushSender } from '../../functions/src/push/createPushSender.js';
@@ -10,6 +18,8 @@ import { setUpTestServer } from '../support/server/setUpTestServer.js';
 
 const server = setUpTestServer();
 let clientApp;
+let auth;
+let storage;
 let pushService;
 
 beforeEach(() => {
@@ -17,10 +27,14 @@ beforeEach(() => {
   const firestore = getFirestore(clientApp);
   // The token 'owner' skips the security rules, which test/rules covers.
   connectFirestoreEmulator(firestore, LOOPBACK_HOST, EMULATOR_PORTS.firestore, { mockUserToken: 'owner' });
+  auth = { currentUser: { uid: 'maya' } };
+  storage = createFakeStorage();
   pushService = createPushService({
-    firebaseClients: { auth: { currentUser: { uid: 'maya' } }, firestore },
-    storage: createFakeStorage(),
+    firebaseClients: { auth, firestore },
+    api: { unregisterDevice: request => server.call('unregisterDevice', null, request) },
+    storage,
     platform: 'ios',
+    logger: { logError: jest.fn() },
   });
 });
 
@@ -91,4 +105,59 @@ test('the next sign-in gets a new device id', async () => {
   await pushService.register();
 
   expect(await listDeviceIds()).toEqual([expect.not.stringContaining(previousDeviceId)]);
+});
+
+test('waiting messages are delivered in the order of sending', async () => {
+  await pushService.register();
+  await disableNetwork(getFirestore(clientApp));
+  await sendPush('b-promoted', Date.now() - 1000);
+  await sendPush('a-cancelled');
+  const firstMessage = waitForMessage();
+
+  await enableNetwork(getFirestore(clientApp));
+
+  expect(await firstMessage).toMatchObject({ notificationId: 'b-promoted' });
+});
+
+test("a message is delivered when the phone's clock is 6 minutes fast", async () => {
+  await pushService.register();
+  const serverTime = Date.now();
+  const getRealTime = Date.now;
+  jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + 6 * MINUTE_MS);
+
+  const [payload] = await Promise.all([waitForMessage(), sendPush('notification1', serverTime)]);
+
+  expect(payload).toMatchObject({ notificationId: 'notification1' });
+});
+
+describe('a device that an offline sign-out left behind', () => {
+  beforeEach(async () => {
+    await server.firestore.doc('devices/device1').set({ userId: 'ben' });
+    await storage.setItem('pushDeviceId:ben', 'device1');
+  });
+
+  test('is deleted while signed out', async () => {
+    auth.currentUser = null;
+
+    await pushService.unregister();
+
+    expect(await listDeviceIds()).toEqual([]);
+    expect(storage.getStoredText()).toBe('');
+  });
+
+  test('is deleted when another user registers', async () => {
+    await pushService.register();
+
+    expect(await server.listDocuments('devices')).toMatchObject([{ userId: 'maya' }]);
+  });
+
+  test('stays registered when its user signs in again during the cleanup', async () => {
+    auth.currentUser = null;
+    const cleanup = pushService.unregister();
+    auth.currentUser = { uid: 'ben' };
+
+    await Promise.all([cleanup, pushService.register()]);
+
+    expect(await server.listDocuments('devices')).toMatchObject([{ userId: 'ben' }]);
+  });
 });

@@ -189,9 +189,20 @@ describe('devices', () => {
     { pushInterestIds: 'newDevice' },
     { pushInterestIds: [7] },
     { pushInterestIds: ['first', 'second'] },
+    { registeredAt: new Date('2099-01-01') },
     { role: 'admin' },
   ])('the owner cannot register a device with %j', async fields => {
     expect(await isAllowed('member', buildSet('devices/newDevice', { ...device, ...fields }))).toBe(false);
+  });
+
+  test.each([
+    ['x'.repeat(64), true],
+    ['x'.repeat(65), false],
+    ['new device', false],
+  ])('registering the device id %s is allowed: %s', async (deviceId, expected) => {
+    const fields = { ...device, registeredAt: serverTimestamp() };
+
+    expect(await isAllowed('member', buildSet(`devices/${deviceId}`, fields))).toBe(expected);
   });
 
   test('a deleted account cannot register a device', async () => {

@@ -32,13 +32,20 @@ async function launchApp() {
     await signInWithCustomToken(firebaseClients.auth, launchParameters.get('signInToken'));
   }
 
+  const api = createApi(firebaseClients);
   const services = {
     ...phone.services,
-    api: createApi(firebaseClients),
+    api,
     storage,
     logger: consoleLogger,
     inviteBaseUrl,
-    pushService: createPushService({ firebaseClients, storage, platform: 'preview', logger: consoleLogger }),
+    pushService: createPushService({
+      firebaseClients,
+      api,
+      storage,
+      platform: 'preview',
+      logger: consoleLogger,
+    }),
   };
   window.phoneControls = phone.controls;
   createRoot(document.getElementById('root')).render(

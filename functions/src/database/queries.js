@@ -16,6 +16,10 @@ export function queryRecentSignInRequests({ firestore, currentTime }, networkHas
     .where('expiresAt', '>', new Date(currentTime));
 }
 
+export function queryDevicesByRecency({ firestore }, userId) {
+  return getCollection(firestore, 'devices').where('userId', '==', userId).orderBy('registeredAt', 'desc');
+}
+
 export function queryCurrentMemberships({ firestore }, userId) {
   return getCollection(firestore, 'memberships')
     .where('userId', '==', userId)

@@ -1,20 +1,11 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { isPushEnabled } from '../../domain/index.js';
-import { getCollection } from '../database/collections.js';
 import { MAX_IN_FILTER_VALUES } from '../database/queries.js';
+import { readDeviceIds } from '../push/readDeviceIds.js';
 import { splitIntoChunks } from '../utils/batches.js';
 
 const USERS_PER_SEND = 8 * MAX_IN_FILTER_VALUES;
-
-async function readDeviceIds(firestore, userIds) {
-  const snapshots = await Promise.all(
-    splitIntoChunks(userIds, MAX_IN_FILTER_VALUES).map(chunk =>
-      getCollection(firestore, 'devices').where('userId', 'in', chunk).select().get(),
-    ),
-  );
-  return snapshots.flatMap(({ docs }) => docs.map(({ id }) => id));
-}
 
 /** Pushes `content` to the devices of the `users` who have its type enabled and are not in `event.pushedUserIds`. */
 export async function sendPushes({ firestore, pushSender }, { event, users, content }) {

@@ -13,12 +13,22 @@ const LINK_CONFIG = {
 // Stops at a query, trailing punctuation or an escape, so that no id can hold a character Firestore rejects.
 const LINK_PATTERN = new RegExp(`^${DEEP_LINK_PREFIX}([\\w/-]+)`, 'i');
 
-/** Opens the screen for a courtfolk:// link, and ignores any other `url`. */
-export function openLink(navigation, url) {
+/** Returns the `{ name, params }` of the screen for a courtfolk:// link, or null for any other `url`. */
+function parseLink(url) {
   const path = url.match(LINK_PATTERN)?.[1];
   const state = path && getStateFromPath(path, LINK_CONFIG);
-  if (state) {
-    const { name, params } = getActionFromState(state, LINK_CONFIG).payload;
-    navigation.navigate(name, params);
+  return state ? getActionFromState(state, LINK_CONFIG).payload : null;
+}
+
+/** Opens the screen for a courtfolk:// link, and ignores any other `url`. */
+export function openLink(navigation, url) {
+  const route = parseLink(url);
+  if (route) {
+    navigation.navigate(route.name, route.params);
   }
+}
+
+/** Returns undefined unless `url` is the link of a session. */
+export function parseSessionId(url) {
+  return parseLink(url)?.params?.sessionId;
 }

@@ -1,100 +1,22 @@
 import { screen } from '@testing-library/react-native';
 
+import { HOUR_MS } from '@courtfolk/functions/domain';
+
 import {
+  advanceTime,
   buildList,
   buildNotification,
-  buildSession,
   getButton,
   getHeading,
   getRequests,
   getTexts,
-  GROUP_LINK,
   LAUNCH_TIME,
   launchApp,
-  launchOnSession,
-  MEMBERS_LINK,
   pressButton,
   scrollList,
-  SESSION_LINK,
 } from '../../../test/support/app';
 
 const NOTIFICATION_TITLE = 'New session at Harbour Club';
-const PUSH_PAYLOAD = {
-  notificationId: 'notification1',
-  type: 'sessionCreated',
-  groupId: 'group1',
-  title: NOTIFICATION_TITLE,
-  body: 'Tuesday Smash',
-  deepLinkUrl: SESSION_LINK,
-};
-
-describe('push', () => {
-  test('the device is registered only after sign-in', async () => {
-    const app = await launchApp({ userId: null });
-    expect(app.pushService.isRegistered()).toBe(false);
-
-    await app.setSignedInUserId('maya');
-
-    expect(app.pushService.isRegistered()).toBe(true);
-  });
-
-  test('in the foreground, shows a banner that opens the session', async () => {
-    const app = await launchApp();
-    await app.receivePush(PUSH_PAYLOAD);
-
-    await pressButton(NOTIFICATION_TITLE);
-
-    expect(getHeading('Thu, 6:30 PM')).toBeOnTheScreen();
-  });
-
-  test('a memberRemoved push shows no banner on Groups', async () => {
-    const app = await launchApp();
-
-    await app.receivePush({ ...PUSH_PAYLOAD, type: 'memberRemoved' });
-
-    expect(screen.queryByText(NOTIFICATION_TITLE)).not.toBeOnTheScreen();
-  });
-
-  test('in the background, shows one system notification for a repeated delivery', async () => {
-    const app = await launchApp();
-    await app.moveToBackground();
-
-    await app.receivePush(PUSH_PAYLOAD);
-    await app.receivePush(PUSH_PAYLOAD);
-
-    expect(getRequests(app.notificationService.displayNotification)).toEqual([PUSH_PAYLOAD]);
-  });
-
-  test("a tap on a system notification replaces another session's screen", async () => {
-    const app = await launchOnSession();
-    await app.addDocument(
-      'sessions',
-      buildSession({ id: 'session2', localStartDateTime: '2027-01-15T07:00' }),
-    );
-
-    await app.openLink('courtfolk://groups/group1/sessions/session2');
-
-    expect(getHeading('Fri, 7:00 AM')).toBeOnTheScreen();
-  });
-
-  test('a tap on a system notification marks it read', async () => {
-    const app = await launchApp({ documents: { notifications: [buildNotification()] } });
-
-    await app.openLink(SESSION_LINK);
-
-    expect(getRequests(app.api.markNotificationsRead)).toEqual([
-      { userId: 'maya', notificationIds: ['notification1'] },
-    ]);
-  });
-
-  test('a tap on a join request selects Members in the open group', async () => {
-    const app = await launchApp({ link: GROUP_LINK });
-
-    await app.openLink(MEMBERS_LINK);
-
-    expect(screen.getByRole('tab', { name: 'Members' })).toBeSelected();
-  });
-});
 
 describe('list', () => {
   async function openNotifications(notifications) {
@@ -199,5 +121,58 @@ describe('list', () => {
     await scrollList(getHeading('New'), 2300);
 
     expect(screen.getByText('Update 31')).toBeOnTheScreen();
+  });
+});
+
+describe('unread count', () => {
+  /** `notification1` is the newest. */
+  function buildNotifications(count, getFields) {
+    return buildList(count, number =>
+      buildNotification({
+        id: `notification${number}`,
+        createdAt: LAUNCH_TIME - number,
+        expiresAt: LAUNCH_TIME + 2 * HOUR_MS - number,
+        ...getFields?.(number),
+      }),
+    );
+  }
+
+  test('includes notifications beyond the first page', async () => {
+    await launchApp({ documents: { notifications: buildNotifications(45) } });
+
+    expect(getButton('Notifications, 45 unread')).toBeOnTheScreen();
+  });
+
+  test('falls when another phone reads an old notification', async () => {
+    const app = await launchApp({ documents: { notifications: buildNotifications(45) } });
+
+    await app.updateDocument('notifications', 'notification45', { readAt: LAUNCH_TIME });
+
+    expect(getButton('Notifications, 44 unread')).toBeOnTheScreen();
+  });
+
+  test('is cleared when the notifications expire', async () => {
+    await launchApp({ documents: { notifications: buildNotifications(45) } });
+
+    await advanceTime(3 * HOUR_MS);
+
+    expect(getButton(/^Notifications$/)).toBeOnTheScreen();
+  });
+
+  test('survives an offline restart', async () => {
+    const app = await launchApp({ documents: { notifications: buildNotifications(45) } });
+
+    await app.restartApp({ isOffline: true });
+
+    expect(getButton('Notifications, 45 unread')).toBeOnTheScreen();
+  });
+
+  test('offers "Mark all as read" when only a later page is unread', async () => {
+    const notifications = buildNotifications(31, number => ({ readAt: number <= 30 ? LAUNCH_TIME : null }));
+    await launchApp({ documents: { notifications } });
+
+    await pressButton('Notifications, 1 unread');
+
+    expect(getButton('Mark all as read')).toBeOnTheScreen();
   });
 });

@@ -4,7 +4,7 @@ import { NOTIFICATION_PAGE_SIZE } from '../../api/queries';
 import { membershipEnded } from '../../sharedActions';
 
 /** The notifications about a group that outlive the membership, because they say how it ended. */
-const MEMBERSHIP_END_TYPES = ['joinDeclined', 'memberRemoved', 'groupDeleted'];
+export const MEMBERSHIP_END_TYPES = ['joinDeclined', 'memberRemoved', 'groupDeleted'];
 
 const notificationsSlice = createSlice({
   name: 'notifications',
@@ -36,12 +36,27 @@ const notificationLimitSlice = createSlice({
 export const { notificationLimitChanged } = notificationLimitSlice.actions;
 export const notificationLimitReducer = notificationLimitSlice.reducer;
 
+/** The server's count of unread notifications, or null until loaded. */
+const unreadCountSlice = createSlice({
+  name: 'unreadCount',
+  initialState: null,
+  reducers: {
+    unreadCountReceived: (state, { payload: unreadCount }) => unreadCount,
+  },
+});
+
+export const { unreadCountReceived } = unreadCountSlice.actions;
+export const unreadCountReducer = unreadCountSlice.reducer;
+
 export const selectNotificationLimit = state => state.notificationLimit;
 
 /** Returns the listener's result, newest first, or null until loaded. */
 export const selectNotifications = state => state.cache.notifications;
 
+/** The live list is a lower bound while the server's count is loading or has failed. */
 export function selectUnreadCount(state, currentTime) {
-  const notifications = selectNotifications(state) ?? [];
-  return notifications.filter(({ readAt, expiresAt }) => readAt === null && expiresAt > currentTime).length;
+  const listedUnread = (selectNotifications(state) ?? []).filter(
+    ({ readAt, expiresAt }) => readAt === null && expiresAt > currentTime,
+  );
+  return Math.max(state.cache.unreadCount ?? 0, listedUnread.length);
 }

@@ -1,14 +1,20 @@
 import { Linking, Platform } from 'react-native';
 import notifee, { EventType } from 'react-native-notify-kit';
 
+import { buildNotificationUrl } from '../notificationUrls';
+
 const MAPS_URL_PREFIX = Platform.select({ ios: 'https://maps.apple.com/?q=', android: 'geo:0,0?q=' });
+
+function getNotificationUrl({ id, data }) {
+  return buildNotificationUrl({ deepLinkUrl: data.deepLinkUrl, notificationId: id });
+}
 
 async function getInitialUrl() {
   const [launchUrl, initialNotification] = await Promise.all([
     Linking.getInitialURL(),
     notifee.getInitialNotification(),
   ]);
-  return initialNotification?.notification.data.deepLinkUrl ?? launchUrl;
+  return initialNotification ? getNotificationUrl(initialNotification.notification) : launchUrl;
 }
 
 function openMaps(address) {
@@ -27,7 +33,7 @@ export function createLinkService() {
     if (type !== EventType.PRESS || urlHandlers.size === 0) {
       return;
     }
-    urlHandlers.forEach(handler => handler(detail.notification.data.deepLinkUrl));
+    urlHandlers.forEach(handler => handler(getNotificationUrl(detail.notification)));
     // The library keeps each press until it is read, and a recreated Android activity would reopen it.
     await notifee.getInitialNotification();
   }

@@ -7,7 +7,8 @@ jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest
 
 const INVITE_URL = 'courtfolk://invite/K7QM4XPD';
 const SESSION_URL = 'courtfolk://groups/group1/sessions/session1';
-const NOTIFICATION_DETAIL = { notification: { data: { deepLinkUrl: SESSION_URL } } };
+const NOTIFICATION_URL = `${SESSION_URL}?notificationId=notification1`;
+const NOTIFICATION_DETAIL = { notification: { id: 'notification1', data: { deepLinkUrl: SESSION_URL } } };
 
 function emitNotificationEvent(listenerName, type) {
   const [listener] = notifee[listenerName].mock.lastCall;
@@ -37,7 +38,7 @@ describe('getInitialUrl', () => {
 
     await emitNotificationEvent('onBackgroundEvent', EventType.PRESS);
 
-    await expect(linkService.getInitialUrl()).resolves.toBe(SESSION_URL);
+    await expect(linkService.getInitialUrl()).resolves.toBe(NOTIFICATION_URL);
   });
 
   test('returns null for a press that a subscriber has already received', async () => {
@@ -68,7 +69,7 @@ describe('onUrl', () => {
 
     await emitNotificationEvent(listenerName, EventType.PRESS);
 
-    expect(handler.mock.calls).toEqual([[SESSION_URL]]);
+    expect(handler.mock.calls).toEqual([[NOTIFICATION_URL]]);
   });
 
   test.each(['DELIVERED', 'DISMISSED'])('ignores a %s notification event', async typeName => {

@@ -22,12 +22,13 @@ const hapticService = {
 
 /** Returns the `services` prop of App on a phone. An entry point calls it once, at module scope. */
 export function createPhoneServices({ firebaseClients, inviteBaseUrl, logger }) {
+  const api = createApi(firebaseClients);
   return {
-    api: createApi(firebaseClients),
+    api,
     storage,
     logger,
     inviteBaseUrl,
-    pushService: createPushService({ firebaseClients, storage, platform: Platform.OS, logger }),
+    pushService: createPushService({ firebaseClients, api, storage, platform: Platform.OS, logger }),
     notificationService,
     linkService: createLinkService(),
     shareService,

@@ -4,6 +4,7 @@ export function createFakeStorage(initialItems = {}) {
 
   return {
     getItem: async key => items.get(key) ?? null,
+    getAllKeys: async () => [...items.keys()],
     async setItem(key, value) {
       items.set(key, value);
     },

@@ -64,6 +64,9 @@ export const FAKE_SUBSCRIPTIONS = {
 export const FAKE_FETCHES = {
   fetchCurrentTerms: documents => runQuery(documents, FETCH_QUERIES.fetchCurrentTerms())[0],
   fetchSession: (documents, sessionId) => readDocument(documents, `sessions/${sessionId}`),
+  fetchGroup: (documents, groupId) => readDocument(documents, `groups/${groupId}`),
+  fetchUnreadCount: (documents, parameters) =>
+    runQuery(documents, FETCH_QUERIES.fetchUnreadCount(parameters)).length,
   fetchPastSessions(documents, parameters) {
     const sessions = runQuery(documents, FETCH_QUERIES.fetchPastSessions(parameters));
     return { sessions, nextCursor: sessions[PAST_SESSION_PAGE_SIZE - 1] ?? null };

@@ -21,6 +21,7 @@ export function buildValidRequests(sessionId) {
   return {
     requestSignInCode: { email: 'maya@example.com' },
     verifySignInCode: { email: 'maya@example.com', code: '123456' },
+    unregisterDevice: { deviceId: 'member1-device' },
     deleteAccount: {},
     createGroup: { requestId: 'request1', ...groupFields },
     updateGroup: { groupId, ...groupFields },

@@ -1,55 +1,82 @@
-import { useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 
+import { logUnexpectedError } from '../../../api/errors';
 import { showCardToast } from '../../../components/toasts';
-import { selectIsAuthenticated } from '../../../connection/connectionSlice';
+import { buildNotificationUrl } from '../../../services/notificationUrls';
 import { useServices } from '../../../services/ServicesContext';
-import { selectUserId } from '../../auth/authSlice';
+import { linkReceived } from '../../links/linksSlice';
 import { getNotificationIcon } from '../getNotificationIcon';
-import { useOpenNotification } from './useNotificationActions';
+import { isPushCurrent } from '../isPushCurrent';
 
 // GroupNotices reports these on Groups, where a banner would cover it.
 const TYPES_WITHOUT_BANNER = ['memberRemoved', 'groupDeleted'];
 
-/** Registers this device, and shows each push as a banner or, in the background, a system notification. */
-export function usePushMessages() {
-  const { pushService, notificationService, logger } = useServices();
-  const userId = useSelector(selectUserId);
-  const isAuthenticated = useSelector(selectIsAuthenticated);
-  const openNotification = useOpenNotification();
-  const shownIdsRef = useRef(new Set());
+/** Returns the received payloads, oldest first, and a function that removes one. */
+function usePushQueue() {
+  const { pushService } = useServices();
+  const [payloads, setPayloads] = useState([]);
+  const receivedIdsRef = useRef(new Set());
 
-  // As a query, a failed registration is repeated on reconnect and on return to the foreground.
-  useQuery({
-    queryKey: ['pushRegistration', userId],
-    queryFn: () => pushService.register().then(() => true),
-    enabled: isAuthenticated,
-    refetchOnWindowFocus: true,
-  });
+  useEffect(
+    () =>
+      pushService.onMessage(payload => {
+        // Delivery is at least once.
+        if (!receivedIdsRef.current.has(payload.notificationId)) {
+          receivedIdsRef.current.add(payload.notificationId);
+          setPayloads(queue => [...queue, payload]);
+        }
+      }),
+    [pushService],
+  );
 
-  const showMessage = useEffectEvent(payload => {
-    const { notificationId: id, type, title, body, deepLinkUrl } = payload;
-    // Delivery is at least once.
-    if (shownIdsRef.current.has(id)) {
-      return;
-    }
-    shownIdsRef.current.add(id);
+  return { payloads, removePayload: payload => setPayloads(queue => queue.filter(item => item !== payload)) };
+}
 
+/**
+ * Shows each push, in order, as a banner or, in the background, a system notification. Banners wait until
+ * `canShowBanners` is true.
+ */
+export function usePushMessages({ canShowBanners }) {
+  const { api, notificationService, logger } = useServices();
+  const dispatch = useDispatch();
+  const { payloads, removePayload } = usePushQueue();
+
+  const showPush = useEffectEvent(payload => {
     if (AppState.currentState === 'background') {
       notificationService
         .displayNotification(payload)
         .catch(error => logger.logError('Displaying a system notification failed', error));
-    } else if (!TYPES_WITHOUT_BANNER.includes(type)) {
+    } else if (!TYPES_WITHOUT_BANNER.includes(payload.type)) {
       showCardToast({
-        ...getNotificationIcon(type),
-        title,
-        subtitle: body,
-        onPress: () => openNotification({ id, deepLinkUrl }),
+        ...getNotificationIcon(payload.type),
+        title: payload.title,
+        subtitle: payload.body,
+        onPress: () => dispatch(linkReceived(buildNotificationUrl(payload))),
       });
     }
   });
 
-  useEffect(() => pushService.onMessage(payload => showMessage(payload)), [pushService]);
+  const processPush = useEffectEvent(async (payload, signal) => {
+    const isCurrent = await isPushCurrent(api, payload).catch(error => {
+      logUnexpectedError(logger, `Checking the push ${payload.notificationId} failed`, error);
+      return true;
+    });
+    if (signal.aborted) {
+      return;
+    }
+    if (isCurrent) {
+      showPush(payload);
+    }
+    removePayload(payload);
+  });
+
+  useEffect(() => {
+    const controller = new AbortController();
+    if (payloads.length > 0 && (canShowBanners || AppState.currentState === 'background')) {
+      processPush(payloads[0], controller.signal);
+    }
+    return () => controller.abort();
+  }, [payloads, canShowBanners]);
 }

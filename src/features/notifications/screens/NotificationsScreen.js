@@ -26,6 +26,7 @@ import {
   notificationLimitChanged,
   selectNotificationLimit,
   selectNotifications,
+  selectUnreadCount,
 } from '../notificationsSlice';
 
 /** Returns the unexpired `notifications`, which are undefined until loaded. */
@@ -71,6 +72,7 @@ export function NotificationsScreen({ navigation }) {
   const openNotification = useOpenNotification();
   const subscription = useAccountSubscriptions().notifications;
   const { notifications, loadNextPage } = useNotificationList(currentTime);
+  const unreadCount = useSelector(state => selectUnreadCount(state, currentTime));
 
   if (!notifications?.length) {
     return (
@@ -118,7 +120,7 @@ export function NotificationsScreen({ navigation }) {
   const readNotifications = notifications.filter(({ readAt }) => readAt !== null);
   return (
     <Screen>
-      <ScreenHeader title="Notifications" action={unreadNotifications.length > 0 && <MarkAllReadButton />} />
+      <ScreenHeader title="Notifications" action={unreadCount > 0 && <MarkAllReadButton />} />
       <SectionList
         ListHeaderComponent={OfflineBanner}
         sections={[buildSection('New', unreadNotifications), buildSection('Earlier', readNotifications)]}

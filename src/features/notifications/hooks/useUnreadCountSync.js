@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+
+import { HOUR_MS } from '@courtfolk/functions/domain';
+
+import { useFetch, useSubscription } from '../../../connection/useSubscription';
+import { useCurrentTime } from '../../../hooks/timeHooks';
+import { useServices } from '../../../services/ServicesContext';
+import { unreadCountReceived } from '../notificationsSlice';
+
+/**
+ * Keeps the unread count current. Firestore cannot listen to a count, so it is fetched again when a notification
+ * arrives, when one is read on any phone, and hourly for those that expire.
+ */
+export function useUnreadCountSync(userId) {
+  const { api } = useServices();
+  const dispatch = useDispatch();
+  const hourIndex = Math.floor(useCurrentTime(HOUR_MS) / HOUR_MS);
+  const [newestUnreadIds, setNewestUnreadIds] = useState(null);
+  const [lastRead, setLastRead] = useState(null);
+
+  useSubscription(api.subscribeToNewestUnread, { userId }, notifications =>
+    setNewestUnreadIds(notifications.map(({ id }) => id)),
+  );
+  useSubscription(api.subscribeToLastRead, { userId }, setLastRead);
+
+  const isListening = newestUnreadIds !== null && lastRead !== null;
+  const refreshKey = [newestUnreadIds, lastRead?.map(({ id, readAt }) => [id, readAt]), hourIndex];
+  useFetch(api.fetchUnreadCount, isListening ? { userId, refreshKey } : null, unreadCount =>
+    dispatch(unreadCountReceived(unreadCount)),
+  );
+}
