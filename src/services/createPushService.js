@@ -13,7 +13,14 @@ function getStorageKey(userId) {
  * `devices/{deviceId}/messages`, and therefore works only while the app is in the foreground.
  * A user's device id stays in `storage` until the server has deleted that device.
  */
-export function createPushService({ firebaseClients: { auth, firestore }, api, storage, platform, logger }) {
+export function createPushService({
+  firebaseClients: { auth, firestore },
+  api,
+  storage,
+  platform,
+  logger,
+  getPhoneTime = Date.now,
+}) {
   const handlers = new Set();
   // `{ userId, stopListening }` from the start of `register` until `endRegistration`.
   let registration = null;
@@ -64,7 +71,7 @@ export function createPushService({ firebaseClients: { auth, firestore }, api, s
         return;
       }
       const deviceRef = doc(devices, deviceId);
-      attempt.stopListening = listenForMessages({ deviceRef, userId, logger }, observer);
+      attempt.stopListening = listenForMessages({ deviceRef, userId, logger, getPhoneTime }, observer);
       await setDoc(deviceRef, {
         userId,
         pushInterestIds: [deviceId],

@@ -25,7 +25,7 @@ function getPayload(message) {
  * Passes the device's unexpired messages to `onPayload` in the order of sending, and deletes every message.
  * Returns a function that ends the listener.
  */
-export function listenForMessages({ deviceRef, userId, logger }, { onPayload, onError }) {
+export function listenForMessages({ deviceRef, userId, logger, getPhoneTime }, { onPayload, onError }) {
   let isActive = true;
   let previousDelivery = Promise.resolve();
 
@@ -42,7 +42,7 @@ export function listenForMessages({ deviceRef, userId, logger }, { onPayload, on
 
   async function deliverMessages(messages) {
     // The phone's clock can be fast, so only the server's can confirm an expiry.
-    const isExpirySuspected = messages.some(message => getExpiryTime(message) <= Date.now());
+    const isExpirySuspected = messages.some(message => getExpiryTime(message) <= getPhoneTime());
     const currentTime = isActive && isExpirySuspected ? await readServerTime() : 0;
     if (!isActive) {
       return;

@@ -20,6 +20,7 @@ const server = setUpTestServer();
 let clientApp;
 let auth;
 let storage;
+let clockOffsetMs;
 let pushService;
 
 beforeEach(() => {
@@ -29,11 +30,13 @@ beforeEach(() => {
   connectFirestoreEmulator(firestore, LOOPBACK_HOST, EMULATOR_PORTS.firestore, { mockUserToken: 'owner' });
   auth = { currentUser: { uid: 'maya' } };
   storage = createFakeStorage();
+  clockOffsetMs = 0;
   pushService = createPushService({
     firebaseClients: { auth, firestore },
     api: { unregisterDevice: request => server.call('unregisterDevice', null, request) },
     storage,
     platform: 'ios',
+    getPhoneTime: () => Date.now() + clockOffsetMs,
     logger: { logError: jest.fn() },
   });
 });
@@ -121,11 +124,9 @@ test('waiting messages are delivered in the order of sending', async () => {
 
 test("a message is delivered when the phone's clock is 6 minutes fast", async () => {
   await pushService.register();
-  const serverTime = Date.now();
-  const getRealTime = Date.now;
-  jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + 6 * MINUTE_MS);
+  clockOffsetMs = 6 * MINUTE_MS;
 
-  const [payload] = await Promise.all([waitForMessage(), sendPush('notification1', serverTime)]);
+  const [payload] = await Promise.all([waitForMessage(), sendPush('notification1')]);
 
   expect(payload).toMatchObject({ notificationId: 'notification1' });
 });
