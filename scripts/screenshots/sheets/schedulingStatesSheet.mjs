@@ -17,6 +17,7 @@ function editOnAnotherPhone(fields) {
 
 export const SCHEDULING_STATES_SHEET = {
   name: 'states-scheduling',
+  colorSchemes: ['light', 'dark'],
   flows: [
     {
       createFixture: () => createSeriesFixture(),
