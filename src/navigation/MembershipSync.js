@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { useSubscription } from '../connection/useSubscription';
@@ -20,23 +21,40 @@ export function MembershipSync({ membership }) {
   }
 
   // The query on the user's memberships can miss a removal. A document listener does not.
-  useSubscription(api.subscribeToMembership, { groupId, userId }, latestMembership => {
-    if (!latestMembership) {
-      purgeGroup('groupDeleted');
-    } else if (latestMembership.status === 'removed') {
-      purgeGroup(latestMembership.removalReason);
-    } else {
-      dispatch(membershipsReceived([latestMembership]));
-    }
-  });
+  const membershipListener = useSubscription(
+    api.subscribeToMembership,
+    { groupId, userId },
+    latestMembership => {
+      if (!latestMembership) {
+        purgeGroup('groupDeleted');
+      } else if (latestMembership.status === 'removed') {
+        purgeGroup(latestMembership.removalReason);
+      } else {
+        dispatch(membershipsReceived([latestMembership]));
+      }
+    },
+  );
 
-  useSubscription(api.subscribeToGroup, isActive ? { groupId } : null, group => {
-    if (group && !group.deletedAt) {
-      dispatch(groupReceived(group));
-    } else {
-      purgeGroup('groupDeleted');
+  const { error: groupError } = useSubscription(
+    api.subscribeToGroup,
+    isActive ? { groupId } : null,
+    group => {
+      if (group && !group.deletedAt) {
+        dispatch(groupReceived(group));
+      } else {
+        purgeGroup('groupDeleted');
+      }
+    },
+  );
+
+  // The SDK withholds a removal until the server marks the snapshot consistent, and the emulator omits that
+  // marker after a denial. A new listener requests one.
+  const restartMembershipListener = useEffectEvent(membershipListener.retry);
+  useEffect(() => {
+    if (groupError) {
+      restartMembershipListener();
     }
-  });
+  }, [groupError]);
 
   useSubscription(api.subscribeToNextSessions, isActive ? { groupId } : null, sessions =>
     dispatch(receiveNextSessions(groupId, sessions)),
