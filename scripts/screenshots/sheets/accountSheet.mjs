@@ -3,6 +3,10 @@ import { createSessionFixture, createUserFixture } from '../fixtures.mjs';
 import { selectSampleUser } from '../sampleFixtures.mjs';
 import { launchApp, scrollToEnd, tapButton, toggleSwitch, waitForText } from '../steps.mjs';
 
+function suspendFirestoreCommits({ page }) {
+  return page.route(/documents:commit/, () => {});
+}
+
 export const ACCOUNT_SHEET = {
   name: 'account',
   colorSchemes: ['light', 'dark'],
@@ -38,6 +42,15 @@ export const ACCOUNT_SHEET = {
         {
           name: 'Delete account dialog',
           steps: [tapButton('Delete my account'), waitForText('Delete your account?')],
+        },
+      ],
+    },
+    {
+      createFixture: createUserFixture,
+      scenes: [
+        {
+          name: 'Settings, saving a toggle',
+          steps: [suspendFirestoreCommits, launchApp(), tapButton('Settings'), toggleSwitch('Reminders')],
         },
       ],
     },
