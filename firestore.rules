@@ -68,7 +68,7 @@ service cloud.firestore {
       // A document can lack a toggle that was added after its creation, so only the changed keys are checked.
       function isValidNotificationSettings(settings) {
         let changes = settings.diff(resource.data.notificationSettings);
-        return changes.affectedKeys().hasOnly(['newSession', 'sessionChanges', 'reminders', 'onMyWay', 'urgentEmail'])
+        return changes.affectedKeys().hasOnly(['newSession', 'sessionChanges', 'reminders', 'onMyWay', 'urgentEmail', 'sessionEmail'])
           && changes.removedKeys().size() == 0
           && settings.values().hasOnly([true, false]);
       }
@@ -136,6 +136,10 @@ service cloud.firestore {
 
     match /invites/{code} {
       allow read: if canReadAdminData(resource.data.groupId);
+    }
+
+    match /emailInvites/{inviteId} {
+      allow read: if isUser(resource.data.userId) && resource.data.status == 'open' && canReadGroupData(resource.data.groupId);
     }
 
     match /venues/{venueId} {

@@ -24,7 +24,10 @@ function createNodeProject(displayName, testPattern) {
     transform: {
       '\\.m?js$': [
         'babel-jest',
-        { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] },
+        {
+          configFile: false,
+          plugins: ['babel-plugin-transform-import-meta', '@babel/plugin-transform-modules-commonjs'],
+        },
       ],
     },
     setupFiles: [EMULATOR_SETUP_FILE],

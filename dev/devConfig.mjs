@@ -1,4 +1,5 @@
 import firebaseDevConfig from '../firebase.dev.json' with { type: 'json' };
+import { FUNCTIONS_REGION } from '../functions/domain/index.js';
 
 const { emulators } = firebaseDevConfig;
 
@@ -37,3 +38,5 @@ export const EMULATOR_ENVIRONMENT = {
   GCLOUD_PROJECT: DEV_PROJECT_ID,
   METADATA_SERVER_DETECTION: 'none',
 };
+
+export const WEB_BASE_URL = `${FUNCTIONS_SERVER_URL}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}/web`;

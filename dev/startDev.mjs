@@ -1,8 +1,10 @@
 import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 
+import { migrateDocuments } from '../functions/src/migrations/migrateDocuments.js';
 import { createInProcessBackend } from './createInProcessBackend.mjs';
 import { METRO_PORT, PREVIEW_PORT, PREVIEW_URL } from './devConfig.mjs';
+import { firestore } from './functions/adminClients.mjs';
 import { seedSampleData } from './sampleData/seedSampleData.mjs';
 import { requireFreePorts } from './servers/prerequisites.mjs';
 import { startLivePreview } from './servers/previewServers.mjs';
@@ -29,6 +31,7 @@ await runScript(async scope => {
   await requireFreePorts([METRO_PORT, PREVIEW_PORT]);
   await startBackend(scope, { dataDirectory: DATA_DIRECTORY, onEmail: printEmail });
   if (isSeeded) {
+    await migrateDocuments({ firestore, getCurrentTime: Date.now });
     await createInProcessBackend().publishTermsFile();
   } else {
     console.log('Creating sample data...');

@@ -1,9 +1,11 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { defineInt, defineSecret, defineString } from 'firebase-functions/params';
+import { defineInt, defineSecret, defineString, projectID } from 'firebase-functions/params';
 
 import {
+  buildFunctionUrl,
+  DEFAULT_MAX_EMAIL_INVITES_PER_DAY,
   DEFAULT_MAX_SIGN_IN_CODES_PER_HOUR,
   DEFAULT_MAX_SIGN_IN_CODES_PER_IP_PER_HOUR,
 } from './domain/index.js';
@@ -13,6 +15,7 @@ import { createPushSender } from './src/push/createPushSender.js';
 
 const smtpUrl = defineSecret('SMTP_URL');
 const signInCodeSecret = defineSecret('SIGN_IN_CODE_SECRET');
+const linkTokenSecret = defineSecret('LINK_TOKEN_SECRET');
 const emailFromAddress = defineString('EMAIL_FROM_ADDRESS', {
   description: 'Sender of every email, for example: Courtfolk <hello@example.com>',
 });
@@ -23,6 +26,10 @@ const maxSignInCodesPerHour = defineInt('MAX_SIGN_IN_CODES_PER_HOUR', {
 const maxSignInCodesPerIpPerHour = defineInt('MAX_SIGN_IN_CODES_PER_IP_PER_HOUR', {
   description: 'Sign-in emails per hour from one IP address. Keep it well under the total.',
   default: DEFAULT_MAX_SIGN_IN_CODES_PER_IP_PER_HOUR,
+});
+const maxEmailInvitesPerDay = defineInt('MAX_EMAIL_INVITES_PER_DAY', {
+  description: 'Email invitations per day, over all groups',
+  default: DEFAULT_MAX_EMAIL_INVITES_PER_DAY,
 });
 const rsvpMinInstances = defineInt('RSVP_MIN_INSTANCES', {
   description: 'Instances of setRsvp kept warm. 1 avoids cold starts and is billed while idle.',
@@ -52,7 +59,11 @@ export const {
   createInvite,
   revokeInvite,
   redeemInvite,
+  sendEmailInvites,
+  withdrawEmailInvite,
   invite,
+  web,
+  createCalendarLink,
   approveMember,
   approveMembers,
   declineMember,
@@ -69,8 +80,7 @@ export const {
   setRsvp,
   sendRsvpReminder,
   sendOnMyWay,
-  sendDueReminders,
-  completeEndedSessions,
+  runSessionTimers,
   processOutboxEvent,
 } = createFunctions({
   firestore,
@@ -84,10 +94,15 @@ export const {
   getSignInCodeSecret: () => requireSetting(signInCodeSecret),
   getMaxSignInCodesPerHour: () => requireSetting(maxSignInCodesPerHour),
   getMaxSignInCodesPerIpPerHour: () => requireSetting(maxSignInCodesPerIpPerHour),
+  getMaxEmailInvitesPerDay: () => requireSetting(maxEmailInvitesPerDay),
+  getLinkTokenSecret: () => requireSetting(linkTokenSecret),
+  getWebBaseUrl: () => buildFunctionUrl(projectID.value(), 'web'),
   deployOptions: {
     requestSignInCode: { secrets: [smtpUrl, signInCodeSecret] },
     verifySignInCode: { secrets: [signInCodeSecret] },
-    processOutboxEvent: { secrets: [smtpUrl] },
+    processOutboxEvent: { secrets: [smtpUrl, linkTokenSecret] },
+    web: { secrets: [smtpUrl, linkTokenSecret] },
+    createCalendarLink: { secrets: [linkTokenSecret] },
     setRsvp: { minInstances: rsvpMinInstances },
   },
 });

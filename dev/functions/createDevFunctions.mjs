@@ -1,4 +1,5 @@
 import {
+  DEFAULT_MAX_EMAIL_INVITES_PER_DAY,
   DEFAULT_MAX_SIGN_IN_CODES_PER_HOUR,
   DEFAULT_MAX_SIGN_IN_CODES_PER_IP_PER_HOUR,
 } from '../../functions/domain/index.js';
@@ -6,7 +7,7 @@ import { createFunctions } from '../../functions/src/createFunctions.js';
 import { createSmtpMailer } from '../../functions/src/email/createSmtpMailer.js';
 import { createPushSender } from '../../functions/src/push/createPushSender.js';
 import { recordPush } from '../devApiClient.mjs';
-import { LOOPBACK_HOST, SMTP_PORT } from '../devConfig.mjs';
+import { LOOPBACK_HOST, SMTP_PORT, WEB_BASE_URL } from '../devConfig.mjs';
 import { auth, firestore } from './adminClients.mjs';
 
 const localMailer = createSmtpMailer({
@@ -31,6 +32,9 @@ export function createDevFunctions({ getCurrentTime, mailer = localMailer }) {
     mailer,
     pushSender: createRecordingPushSender(createPushSender({ firestore, getCurrentTime })),
     getCurrentTime,
+    getMaxEmailInvitesPerDay: () => DEFAULT_MAX_EMAIL_INVITES_PER_DAY,
+    getLinkTokenSecret: () => 'emulator-link-token-secret',
+    getWebBaseUrl: () => WEB_BASE_URL,
     getSignInCodeSecret: () => 'emulator-sign-in-code-secret',
     getMaxSignInCodesPerHour: () => DEFAULT_MAX_SIGN_IN_CODES_PER_HOUR,
     getMaxSignInCodesPerIpPerHour: () => DEFAULT_MAX_SIGN_IN_CODES_PER_IP_PER_HOUR,

@@ -117,8 +117,7 @@ export function seedSampleData({ currentTime = Date.now() } = {}) {
     }
 
     await runAtTime(currentTime - REMINDER_AGE_MS, async ({ functions }) => {
-      await functions.completeEndedSessions.run();
-      await functions.sendDueReminders.run();
+      await functions.runSessionTimers.run();
     });
     await markNotificationsRead(currentTime - UNREAD_AGE_MS);
     return { userIds, groups };

@@ -12,8 +12,7 @@ async function retryOutboxEvents(functions) {
 export function startScheduledJobs(scope) {
   const functions = createDevFunctions({ getCurrentTime: Date.now });
   const jobs = {
-    sendDueReminders: () => functions.sendDueReminders.run(),
-    completeEndedSessions: () => functions.completeEndedSessions.run(),
+    runSessionTimers: () => functions.runSessionTimers.run(),
     retryOutboxEvents: () => retryOutboxEvents(functions),
   };
 

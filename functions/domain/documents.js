@@ -1,11 +1,11 @@
 // A field that older documents lack gets its default here, for the app and the server.
 import { DEFAULT_NOTIFICATION_SETTINGS } from './notifications.js';
 
+/** `sessionEmail` defaults to `urgentEmail`, so a write of one toggle must store them all. */
 export function parseUser(user) {
-  return {
-    ...user,
-    notificationSettings: { ...DEFAULT_NOTIFICATION_SETTINGS, ...user.notificationSettings },
-  };
+  const settings = { ...DEFAULT_NOTIFICATION_SETTINGS, ...user.notificationSettings };
+  const sessionEmail = user.notificationSettings?.sessionEmail ?? settings.urgentEmail;
+  return { ...user, notificationSettings: { ...settings, sessionEmail } };
 }
 
 export function parseSession(session) {

@@ -1,3 +1,4 @@
+export * from './brand.js';
 export * from './conflicts.js';
 export * from './documents.js';
 export * from './fieldSchemas.js';
@@ -11,6 +12,7 @@ export * from './permissions.js';
 export * from './requestSchemas.js';
 export * from './rsvps.js';
 export * from './series.js';
+export * from './sessionLabels.js';
 export * from './sessions.js';
 export * from './sports.js';
 export * from './text.js';

@@ -44,3 +44,8 @@ export const MAX_PENDING_REQUESTS_PER_GROUP = 1000;
 export const MAX_SCHEDULE_CHANGES_PER_HOUR = { member: 20, admin: 100 };
 /** Keeps an edit of a series within Firestore's 10 MiB per commit. */
 export const MAX_PROMOTIONS_PER_EDIT = 2000;
+
+export const MAX_ADDRESSES_PER_EMAIL_INVITE = 100;
+export const MAX_EMAIL_INVITES_PER_ADMIN_PER_DAY = 200;
+export const DEFAULT_MAX_EMAIL_INVITES_PER_DAY = 2000;
+export const CALENDAR_FEED_HISTORY_DAYS = 30;

@@ -16,3 +16,13 @@ export function buildMembersDeepLink(groupId) {
 export function buildSessionDeepLink(groupId, sessionId) {
   return `${buildGroupDeepLink(groupId)}/sessions/${sessionId}`;
 }
+
+/** An https link that opens the session in the app, and reveals nothing by itself. */
+export function buildSessionWebLink(webBaseUrl, groupId, sessionId) {
+  return `${webBaseUrl}/session/${groupId}/${sessionId}`;
+}
+
+/** Returns the address of the deployed HTTPS function `functionName`. */
+export function buildFunctionUrl(projectId, functionName) {
+  return `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net/${functionName}`;
+}

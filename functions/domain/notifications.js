@@ -9,29 +9,89 @@ export const DEFAULT_NOTIFICATION_SETTINGS = {
   reminders: true,
   onMyWay: true,
   urgentEmail: true,
+  sessionEmail: true,
 };
 
 /**
  * Every notification type. `settingName` is the `notificationSettings` key that controls its push, or null if
- * it is always pushed. `icon` and `tone` mark it in the in-app list.
+ * it is always pushed. `emailSettingName` is the key that controls its email, if it has one. `icon` and `tone` mark it in the in-app list.
  */
 export const NOTIFICATION_TYPES = {
-  sessionCreated: { settingName: 'newSession', icon: 'calendar-plus-outline', tone: 'primary' },
-  sessionChanged: { settingName: 'sessionChanges', icon: 'calendar-edit-outline', tone: 'warning' },
-  sessionCancelled: { settingName: 'sessionChanges', icon: 'calendar-remove-outline', tone: 'error' },
-  sessionReminder: { settingName: 'reminders', icon: 'alarm', tone: 'primary' },
-  rsvpReminder: { settingName: 'reminders', icon: 'calendar-question-outline', tone: 'info' },
+  sessionCreated: {
+    settingName: 'newSession',
+    emailSettingName: 'sessionEmail',
+    icon: 'calendar-plus-outline',
+    tone: 'primary',
+  },
+  sessionInvitation: {
+    settingName: 'newSession',
+    emailSettingName: 'sessionEmail',
+    icon: 'calendar-question-outline',
+    tone: 'primary',
+  },
+  sessionChanged: {
+    settingName: 'sessionChanges',
+    emailSettingName: 'urgentEmail',
+    icon: 'calendar-edit-outline',
+    tone: 'warning',
+  },
+  sessionCancelled: {
+    settingName: 'sessionChanges',
+    emailSettingName: 'urgentEmail',
+    icon: 'calendar-remove-outline',
+    tone: 'error',
+  },
+  sessionReminder: {
+    settingName: 'reminders',
+    emailSettingName: 'sessionEmail',
+    icon: 'alarm',
+    tone: 'primary',
+  },
+  rsvpReminder: {
+    settingName: 'reminders',
+    emailSettingName: 'sessionEmail',
+    icon: 'calendar-question-outline',
+    tone: 'info',
+  },
   onMyWay: { settingName: 'onMyWay', icon: 'run-fast', tone: 'warning' },
-  waitlistPromoted: { settingName: null, icon: 'arrow-up-bold', tone: 'success' },
-  joinRequested: { settingName: null, icon: 'account-plus-outline', tone: 'info' },
-  joinApproved: { settingName: null, icon: 'account-check-outline', tone: 'success' },
+  waitlistPromoted: {
+    settingName: null,
+    emailSettingName: 'urgentEmail',
+    icon: 'arrow-up-bold',
+    tone: 'success',
+  },
+  joinRequested: {
+    settingName: null,
+    emailSettingName: 'sessionEmail',
+    icon: 'account-plus-outline',
+    tone: 'info',
+  },
+  joinApproved: {
+    settingName: null,
+    emailSettingName: 'sessionEmail',
+    icon: 'account-check-outline',
+    tone: 'success',
+  },
+  emailInviteAccepted: { settingName: null, icon: 'account-check-outline', tone: 'success' },
   joinDeclined: { settingName: null, icon: 'account-cancel-outline', tone: 'neutral' },
   memberRemoved: { settingName: null, icon: 'account-remove-outline', tone: 'error' },
   adminPromoted: { settingName: null, icon: 'shield-account-outline', tone: 'primary' },
-  groupDeleted: { settingName: null, icon: 'trash-can-outline', tone: 'error' },
+  groupDeleted: {
+    settingName: null,
+    emailSettingName: 'urgentEmail',
+    icon: 'trash-can-outline',
+    tone: 'error',
+  },
 };
 
 export function isPushEnabled(notificationType, notificationSettings) {
   const { settingName } = NOTIFICATION_TYPES[notificationType];
   return settingName === null || notificationSettings[settingName];
+}
+
+/** An urgent email has only its own toggle. A session email also needs the toggle of its kind. */
+export function isEmailEnabled(notificationType, notificationSettings) {
+  return NOTIFICATION_TYPES[notificationType].emailSettingName === 'urgentEmail'
+    ? notificationSettings.urgentEmail
+    : notificationSettings.sessionEmail && isPushEnabled(notificationType, notificationSettings);
 }

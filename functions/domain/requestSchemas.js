@@ -1,4 +1,4 @@
-import { array, number, object, string } from 'yup';
+import { array, boolean, number, object, string } from 'yup';
 
 import {
   cancelReasonSchema,
@@ -33,6 +33,7 @@ const SCHEMAS_BY_CALLABLE = {
   verifySignInCode: object({ email: emailSchema, code: signInCodeSchema }),
   unregisterDevice: object({ deviceId: documentIdSchema }),
   deleteAccount: object({}),
+  createCalendarLink: object({ shouldRotateToken: boolean().strict().default(false) }),
 
   createGroup: groupSchema.shape({ requestId: requestIdSchema }),
   updateGroup: groupRequestSchema.shape(groupFields),
@@ -42,6 +43,15 @@ const SCHEMAS_BY_CALLABLE = {
   createInvite: groupRequestSchema,
   revokeInvite: inviteRequestSchema,
   redeemInvite: inviteRequestSchema,
+  sendEmailInvites: groupRequestSchema.shape({
+    // The handler drops the entries that are not addresses.
+    emailAddresses: array(string().defined())
+      .strict()
+      .required()
+      .min(1)
+      .meta({ errorCode: 'invalid-email-list' }),
+  }),
+  withdrawEmailInvite: groupRequestSchema.shape({ inviteId: documentIdSchema }),
 
   approveMember: memberRequestSchema,
   approveMembers: groupRequestSchema.shape({

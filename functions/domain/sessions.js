@@ -4,6 +4,7 @@ import { addYears } from 'date-fns/addYears';
 import { HOUR_MS } from './timeUnits.js';
 
 const REMINDER_LEAD_MS = 2 * HOUR_MS;
+export const INVITATION_LEAD_DAYS = 6;
 export const RSVP_REMINDER_INTERVAL_MS = 12 * HOUR_MS;
 
 /** Returns 'cancelled', 'completed', 'playing' or 'scheduled', without waiting for the server's status. */

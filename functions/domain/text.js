@@ -69,3 +69,7 @@ export function normalizeSearchText(text) {
 export function formatCount(count, noun) {
   return `${count.toLocaleString()} ${noun}${count === 1 ? '' : 's'}`;
 }
+
+export function getFirstName(displayName) {
+  return displayName.split(' ')[0];
+}

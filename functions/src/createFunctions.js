@@ -9,13 +9,15 @@ import { deleteAccount } from './account/accountDeletion.js';
 import { syncDisplayName } from './account/syncDisplayName.js';
 import { requestSignInCode } from './auth/requestSignInCode.js';
 import { verifySignInCode } from './auth/signInCodes.js';
+import { createCalendarLink } from './calendar/calendarFeed.js';
+import { exportSessionCalendar } from './calendar/calendarFiles.js';
 import { createCallable } from './callables/createCallable.js';
 import { withRequestReceipt } from './callables/requestReceipts.js';
+import { sendEmailInvites, withdrawEmailInvite } from './emailInvites/emailInviteCallables.js';
 import { deleteGroup } from './groups/groupDeletion.js';
 import { createGroup, updateGroup } from './groups/groupDetails.js';
 import { createInvite, revokeInvite } from './invites/inviteCodes.js';
 import { redeemInvite } from './invites/redeemInvite.js';
-import { serveInvitePage } from './invites/serveInvitePage.js';
 import { setMemberRole } from './members/adminRoles.js';
 import { approveMember, approveMembers, declineMember } from './members/joinRequests.js';
 import { leaveGroup, removeMember } from './members/memberRemoval.js';
@@ -25,11 +27,12 @@ import { createSetRsvpHandler } from './rsvps/createSetRsvpHandler.js';
 import { sendRsvpReminder } from './rsvps/sendRsvpReminder.js';
 import { cancelSession } from './sessions/cancelSession.js';
 import { createSession } from './sessions/createSession.js';
-import { exportSessionCalendar } from './sessions/exportSessionCalendar.js';
-import { completeEndedSessions, sendDueReminders } from './sessions/scheduledJobs.js';
 import { sendOnMyWay } from './sessions/sendOnMyWay.js';
 import { updateSession } from './sessions/updateSession.js';
+import { runSessionTimers } from './timers/runSessionTimers.js';
 import { createVenue, deleteVenue, updateVenue } from './venues/venueHandlers.js';
+import { serveInvitePage } from './web/appLinkPages.js';
+import { createWebApp } from './web/createWebApp.js';
 
 /** Callables that need no signed-in user. */
 const PUBLIC_HANDLERS = { requestSignInCode, verifySignInCode, unregisterDevice };
@@ -47,12 +50,15 @@ const IDEMPOTENT_HANDLERS = {
   createSession,
   updateSession,
   exportSessionCalendar,
+  createCalendarLink,
 };
 
 /** Callables that run in one transaction, and that only a receipt makes safe to retry. */
 const RECEIPT_HANDLERS = {
   deleteGroup,
   leaveGroup,
+  sendEmailInvites,
+  withdrawEmailInvite,
   approveMembers,
   declineMember,
   removeMember,
@@ -95,8 +101,7 @@ function createCallables(services, getOptions) {
 
 /**
  * Returns every deployed function by name. The entry point supplies `firestore`, `auth`, `mailer`,
- * `pushSender`, `getCurrentTime`, `getSignInCodeSecret`, `getMaxSignInCodesPerHour` and
- * `getMaxSignInCodesPerIpPerHour`.
+ * `pushSender`, `getCurrentTime`, and a getter for each setting; see functions/index.js.
  * `deployOptions` maps a function name to further options, such as its secrets.
  */
 export function createFunctions({ deployOptions = {}, logger = functionsLogger, ...dependencies }) {
@@ -109,6 +114,7 @@ export function createFunctions({ deployOptions = {}, logger = functionsLogger, 
   return {
     ...createCallables(services, getOptions),
     invite: onRequest(getOptions('invite', { invoker: 'public' }), serveInvitePage),
+    web: onRequest(getOptions('web', { invoker: 'public' }), createWebApp(services)),
     processOutboxEvent: onDocumentCreated(
       getOptions('processOutboxEvent', {
         document: 'outbox/{eventId}',
@@ -121,11 +127,8 @@ export function createFunctions({ deployOptions = {}, logger = functionsLogger, 
       getOptions('syncDisplayName', { document: 'users/{userId}', retry: true }),
       event => syncDisplayName(services, event),
     ),
-    sendDueReminders: onSchedule(getOptions('sendDueReminders', SCHEDULE_OPTIONS), () =>
-      sendDueReminders(services),
-    ),
-    completeEndedSessions: onSchedule(getOptions('completeEndedSessions', SCHEDULE_OPTIONS), () =>
-      completeEndedSessions(services),
+    runSessionTimers: onSchedule(getOptions('runSessionTimers', SCHEDULE_OPTIONS), () =>
+      runSessionTimers(services),
     ),
   };
 }

@@ -1,8 +1,10 @@
 import {
   formatCount,
   MAX_ACTIVE_INVITES_PER_GROUP,
+  MAX_ADDRESSES_PER_EMAIL_INVITE,
   MAX_APPROVALS_PER_REQUEST,
   MAX_CAPACITY,
+  MAX_EMAIL_INVITES_PER_ADMIN_PER_DAY,
   MAX_FAILED_INVITE_CODES_PER_HOUR,
   MAX_GROUPS_PER_USER,
   MAX_JOIN_REQUESTS_PER_DAY,
@@ -69,6 +71,11 @@ const MESSAGES_BY_ERROR_CODE = {
   'pending-request-limit': `This group has ${formatCount(MAX_PENDING_REQUESTS_PER_GROUP, 'request')} waiting, which is the limit. Try again later.`,
 
   'invalid-invite-code': 'Enter the link or its 8-character code. Codes never use 0, O, 1, I or L.',
+  'invalid-email-list': `Enter 1 to ${MAX_ADDRESSES_PER_EMAIL_INVITE} email addresses.`,
+  'email-invite-limit': `You can invite ${MAX_EMAIL_INVITES_PER_ADMIN_PER_DAY} people by email in a day. Share a code instead, or try tomorrow.`,
+  'email-invite-total-limit':
+    "We've reached our daily limit for invitations. Share a code instead, or try tomorrow.",
+  'email-invite-not-found': 'That invitation was already accepted or withdrawn.',
   'invite-not-found': "We can't find that code. Check it and try again.",
   'invite-expired': 'That code has expired. Ask an admin for a new one.',
   'invite-revoked': 'That code was revoked. Ask an admin for a new one.',

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SPORTS } from '@courtfolk/functions/domain';
+import { SPORT_COLORS, SPORTS } from '@courtfolk/functions/domain';
 
-import { SPORT_COLORS, TONES } from '../theme/colors';
+import { TONES } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 import { Icon } from './Icon';
 

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { SPORT_COLORS } from '../theme/colors';
+import { SPORT_COLORS } from '@courtfolk/functions/domain';
+
 import { RADII, SPACING } from '../theme/metrics';
 import { CourtArt } from './art/CourtArt';
 import { Stack } from './Stack';

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPORT_COLORS } from '../theme/colors';
+import { SPORT_COLORS } from '@courtfolk/functions/domain';
+
 import { RADII, SPACING } from '../theme/metrics';
 import { CourtArt } from './art/CourtArt';
 import { FadeOverlay } from './art/FadeOverlay';

@@ -1,6 +1,8 @@
 import { processColor } from 'react-native';
 
-import { AVATAR_COLORS, DARK_COLORS, LIGHT_COLORS, SPORT_COLORS, TONES } from './colors';
+import { SPORT_COLORS } from '@courtfolk/functions/domain';
+
+import { AVATAR_COLORS, DARK_COLORS, LIGHT_COLORS, TONES } from './colors';
 
 const MIN_CONTRAST_RATIO = 4.5;
 

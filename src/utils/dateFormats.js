@@ -29,15 +29,6 @@ export function formatDayOfMonth(localDateTime) {
   return String(parseLocalDateTime(localDateTime).getUTCDate());
 }
 
-/** Returns "90 min", "2 hr" or "2 hr 30 min". */
-export function formatDuration(durationMin) {
-  if (durationMin < 120) {
-    return `${durationMin} min`;
-  }
-  const hoursText = `${Math.floor(durationMin / 60)} hr`;
-  return durationMin % 60 === 0 ? hoursText : `${hoursText} ${durationMin % 60} min`;
-}
-
 export function formatTimeAgo(time, currentTime) {
   return currentTime - time < MINUTE_MS
     ? 'just now'

@@ -1,4 +1,6 @@
-import { formatDuration, formatLocalDateTime, formatTimeAgo } from './dateFormats';
+import { formatDuration } from '@courtfolk/functions/domain';
+
+import { formatLocalDateTime, formatTimeAgo } from './dateFormats';
 
 test.each([
   ['2027-01-19T00:00', 'date', 'Tue, Jan 19'],

@@ -64,7 +64,7 @@ const EVENTS = [
     type: 'sessionReminder',
     triggerEvent: () => {
       server.setTime('2027-03-02T22:00:00Z');
-      return server.functions.sendDueReminders.run();
+      return server.functions.runSessionTimers.run();
     },
     title: 'Reminder: Tue, Mar 2, 7:00 PM at Harbour Club',
     recipientIds: ['member1', 'member2', 'member3', 'member4'],

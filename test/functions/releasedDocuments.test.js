@@ -134,7 +134,7 @@ describe('sessions', () => {
   test('a due reminder is enqueued', async () => {
     server.setTime('2027-01-14T16:30-05:00');
 
-    await server.functions.sendDueReminders.run();
+    await server.functions.runSessionTimers.run();
 
     expect(await server.listDocuments('outbox')).toContainEqual(
       expect.objectContaining({ type: 'sessionReminder', sessionId: week1 }),
@@ -144,7 +144,7 @@ describe('sessions', () => {
   test('an ended session is completed', async () => {
     server.setTime('2027-01-12T13:30-05:00');
 
-    await server.functions.completeEndedSessions.run();
+    await server.functions.runSessionTimers.run();
 
     await expectOnlyChanges(server, {
       [`sessions/${imminent}`]: { status: 'completed', revision: 6, updatedAt: expect.any(Timestamp) },

@@ -12,12 +12,12 @@ beforeEach(async () => {
   sessionId = await createFullSession(server);
 });
 
-function runJobAt(jobName, isoTime) {
+function runTimersAt(isoTime) {
   server.setTime(isoTime);
-  return server.functions[jobName].run();
+  return server.functions.runSessionTimers.run();
 }
 
-describe('sendDueReminders', () => {
+describe('the reminder', () => {
   function moveStart(localStartDateTime) {
     return server.call('updateSession', 'member1', { sessionId, localStartDateTime });
   }
@@ -33,26 +33,26 @@ describe('sendDueReminders', () => {
     ['2027-03-02T23:59:59.999Z', 1],
     ['2027-03-03T00:00:00.000Z', 0],
   ])('a first run at %s sends %i reminders', async (isoTime, reminderCount) => {
-    await runJobAt('sendDueReminders', isoTime);
+    await runTimersAt(isoTime);
 
     expect(await deliverReminders()).toHaveLength(reminderCount);
   });
 
   test('a later run sends no second reminder', async () => {
-    await runJobAt('sendDueReminders', '2027-03-02T22:00:00Z');
-    await runJobAt('sendDueReminders', '2027-03-02T22:01:00Z');
+    await runTimersAt('2027-03-02T22:00:00Z');
+    await runTimersAt('2027-03-02T22:01:00Z');
 
     expect(await deliverReminders()).toHaveLength(1);
   });
 
   test('overlapping runs send one reminder', async () => {
-    await Promise.all([1, 2].map(() => runJobAt('sendDueReminders', '2027-03-02T22:00:00Z')));
+    await Promise.all([1, 2].map(() => runTimersAt('2027-03-02T22:00:00Z')));
 
     expect(await deliverReminders()).toHaveLength(1);
   });
 
   test('uses the waitlist title for a waitlisted player', async () => {
-    await runJobAt('sendDueReminders', '2027-03-02T22:00:00Z');
+    await runTimersAt('2027-03-02T22:00:00Z');
 
     expect(await deliverReminders('member3')).toMatchObject([
       { title: "Reminder: you're on the waitlist for Tue, Mar 2, 7:00 PM at Harbour Club" },
@@ -62,17 +62,17 @@ describe('sendDueReminders', () => {
   test('skips a player whose RSVP is "out"', async () => {
     await setRsvps(server, sessionId, { member4: 'out' });
 
-    await runJobAt('sendDueReminders', '2027-03-02T22:00:00Z');
+    await runTimersAt('2027-03-02T22:00:00Z');
 
     expect(await deliverReminders('member4')).toEqual([]);
   });
 
   test('a start that changes after a reminder schedules a new reminder', async () => {
-    await runJobAt('sendDueReminders', '2027-03-02T22:00:00Z');
+    await runTimersAt('2027-03-02T22:00:00Z');
     await server.drainOutbox();
     await moveStart('2027-03-03T19:00');
 
-    await runJobAt('sendDueReminders', '2027-03-03T22:00:00Z');
+    await runTimersAt('2027-03-03T22:00:00Z');
 
     expect(await deliverReminders()).toHaveLength(2);
   });
@@ -80,7 +80,7 @@ describe('sendDueReminders', () => {
   test('a session moved to less than 2 hours ahead has no reminder', async () => {
     await moveStart('2027-03-01T08:59');
 
-    await runJobAt('sendDueReminders', '2027-03-01T12:01:00Z');
+    await runTimersAt('2027-03-01T12:01:00Z');
 
     expect(await deliverReminders()).toEqual([]);
   });
@@ -88,13 +88,13 @@ describe('sendDueReminders', () => {
   test('a cancelled session has no reminder', async () => {
     await server.call('cancelSession', 'member1', { sessionId });
 
-    await runJobAt('sendDueReminders', '2027-03-02T22:00:00Z');
+    await runTimersAt('2027-03-02T22:00:00Z');
 
     expect(await deliverReminders()).toEqual([]);
   });
 });
 
-describe('completeEndedSessions', () => {
+describe('completion', () => {
   async function countCompletedSessions() {
     return (await server.listDocuments('sessions')).filter(({ status }) => status === 'completed').length;
   }
@@ -109,7 +109,7 @@ describe('completeEndedSessions', () => {
     ['2027-03-03T01:29:59.999Z', 'scheduled'],
     ['2027-03-03T01:30:00.000Z', 'completed'],
   ])('a run at %s leaves the session %s', async (isoTime, status) => {
-    await runJobAt('completeEndedSessions', isoTime);
+    await runTimersAt(isoTime);
 
     expect(await readSession(server, sessionId)).toMatchObject({ status });
   });
@@ -117,7 +117,7 @@ describe('completeEndedSessions', () => {
   test('leaves a cancelled session cancelled', async () => {
     await server.call('cancelSession', 'member1', { sessionId });
 
-    await runJobAt('completeEndedSessions', '2027-03-04T00:00:00Z');
+    await runTimersAt('2027-03-04T00:00:00Z');
 
     expect(await readSession(server, sessionId)).toMatchObject({ status: 'cancelled' });
   });
@@ -125,7 +125,7 @@ describe('completeEndedSessions', () => {
   test('overlapping runs complete a session once', async () => {
     const { revision } = await readSession(server, sessionId);
 
-    await Promise.all([1, 2].map(() => runJobAt('completeEndedSessions', '2027-03-04T00:00:00Z')));
+    await Promise.all([1, 2].map(() => runTimersAt('2027-03-04T00:00:00Z')));
 
     expect(await readSession(server, sessionId)).toMatchObject({
       status: 'completed',
@@ -137,7 +137,7 @@ describe('completeEndedSessions', () => {
     await seedEndedSessions(60);
     jest.spyOn(server.firestore, 'runTransaction').mockRejectedValueOnce(new Error('connection lost'));
 
-    await expect(server.functions.completeEndedSessions.run()).rejects.toThrow('connection lost');
+    await expect(server.functions.runSessionTimers.run()).rejects.toThrow('connection lost');
 
     expect(await countCompletedSessions()).toBe(59);
   });

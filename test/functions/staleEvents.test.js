@@ -50,7 +50,7 @@ test('a promoted player who has since changed to "out" is not notified', async (
 
 test('a reminder for a start that has since moved is dropped', async () => {
   server.setTime('2027-03-02T22:00:00Z');
-  await server.functions.sendDueReminders.run();
+  await server.functions.runSessionTimers.run();
   await server.call('updateSession', 'member1', { sessionId, localStartDateTime: '2027-03-03T19:00' });
 
   expect(await deliverTitles('member1')).toEqual([]);

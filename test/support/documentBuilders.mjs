@@ -133,6 +133,7 @@ export function buildSession(fields) {
     seriesId: null,
     lastRsvpReminderAt: null,
     lastEdits: {},
+    inviteAt: null,
     remindAt: null,
     calendarSequence: 0,
     revision: 1,

@@ -1,6 +1,7 @@
 import { isSessionEditable, canManageSession } from '../../domain/index.js';
 import { createRejection } from '../callables/createRejection.js';
-import { readDocument } from '../database/reads.js';
+import { queryUpcomingSessions } from '../database/queries.js';
+import { readDocument, readQuery } from '../database/reads.js';
 import { getSessionRef } from '../database/references.js';
 import { requireGroupMember } from './groupAccess.js';
 
@@ -40,4 +41,8 @@ export async function requireManageableSession(context, sessionId) {
     throw createSessionClosedRejection(session);
   }
   return { session, membership };
+}
+
+export function readNextSessions(context, groupId, sessionCount) {
+  return readQuery(context, queryUpcomingSessions(context, groupId).limit(sessionCount));
 }

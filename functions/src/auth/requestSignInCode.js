@@ -17,7 +17,7 @@ function renderSignInEmail(code) {
     paragraphs: [
       `Enter it in Courtfolk within ${SIGN_IN_CODE_LIFETIME_MS / MINUTE_MS} minutes. It works once.`,
     ],
-    footer: "Didn't ask for a code? You can ignore this email. Nobody can sign in without it.",
+    footnotes: ["Didn't ask for a code? You can ignore this email. Nobody can sign in without it."],
   });
 }
 
@@ -36,7 +36,7 @@ export async function requestSignInCode(context, { email }) {
 
   const reservation = await reserveSignInCode(context, email);
   try {
-    await context.mailer.send({ to: email, ...renderSignInEmail(code) });
+    await context.mailer.send({ to: email, ...renderSignInEmail(code), isInteractive: true });
   } catch (error) {
     context.logger.error('mailer.send failed for a sign-in code', error);
     await releaseReservation(reservation);

@@ -17,7 +17,7 @@ function authenticateCaller(auth) {
   return auth.uid;
 }
 
-function parseRequest(schema, data) {
+export function parseRequest(schema, data) {
   const { values, errors } = validateInput(schema, data);
   if (errors.length > 0) {
     throw createRejection(errors[0].errorCode, errors[0].message.slice(0, MAX_VALIDATION_MESSAGE_LENGTH));

@@ -9,6 +9,7 @@ export const STATUS_BY_ERROR_CODE = {
   'not-venue-editor': 'permission-denied',
   'sign-in-code-incorrect': 'permission-denied',
 
+  'email-invite-not-found': 'not-found',
   'group-not-found': 'not-found',
   'invite-not-found': 'not-found',
   'join-request-not-found': 'not-found',
@@ -31,6 +32,8 @@ export const STATUS_BY_ERROR_CODE = {
   'sign-in-code-expired': 'failed-precondition',
   'venue-in-use': 'failed-precondition',
 
+  'email-invite-limit': 'resource-exhausted',
+  'email-invite-total-limit': 'resource-exhausted',
   'group-limit': 'resource-exhausted',
   'invite-attempt-limit': 'resource-exhausted',
   'invite-limit': 'resource-exhausted',

@@ -1,5 +1,6 @@
 import { throwIfAnyRejected } from '../utils/batches.js';
-import { parseSnapshot } from './reads.js';
+import { parseSnapshot, readDocument } from './reads.js';
+import { runTransaction } from './transactions.js';
 
 const PROCESS_PAGE_SIZE = 50;
 const DELETE_PAGE_SIZE = 500;
@@ -31,4 +32,19 @@ export async function deleteDocuments(query, { excludedId } = {}) {
     snapshots.filter(({ id }) => id !== excludedId).forEach(({ ref }) => batch.delete(ref));
     await batch.commit();
   }
+}
+
+/**
+ * Calls `processDocument(context, current)` in one transaction per result of `query`. `current` is read again
+ * in that transaction, so it can differ from what the query matched.
+ */
+export function processInTransactions(services, query, processDocument) {
+  return processDocuments(query, ({ ref }) =>
+    runTransaction(services, async context => {
+      const current = await readDocument(context, ref);
+      if (current !== null) {
+        await processDocument(context, current);
+      }
+    }),
+  );
 }

@@ -1,5 +1,6 @@
 // A query that combines an equality filter with a range or an order needs an entry in firestore.indexes.json.
 
+import { CALENDAR_FEED_HISTORY_DAYS, DAY_MS } from '../../domain/index.js';
 import { getCollection } from './collections.js';
 
 export function queryLatestTerms({ firestore }) {
@@ -75,8 +76,20 @@ export function querySeriesSessions({ firestore }, seriesId) {
   return getCollection(firestore, 'sessions').where('seriesId', '==', seriesId).orderBy('startAt');
 }
 
-export function querySessionsDueForReminder({ firestore, currentTime }) {
-  return getCollection(firestore, 'sessions').where('remindAt', '<=', new Date(currentTime));
+export function querySessionsWithDueTimer({ firestore, currentTime }, fieldName) {
+  return getCollection(firestore, 'sessions').where(fieldName, '<=', new Date(currentTime));
+}
+
+export function queryCalendarSessions({ firestore, currentTime }, groupIds) {
+  return getCollection(firestore, 'sessions')
+    .where('groupId', 'in', groupIds)
+    .where('endAt', '>', new Date(currentTime - CALENDAR_FEED_HISTORY_DAYS * DAY_MS));
+}
+
+export function queryAllUpcomingSessions({ firestore, currentTime }) {
+  return getCollection(firestore, 'sessions')
+    .where('status', '==', 'scheduled')
+    .where('endAt', '>', new Date(currentTime));
 }
 
 export function querySessionsDueForCompletion({ firestore, currentTime }) {

@@ -68,3 +68,20 @@ export function getInviteRateLimitRef({ firestore }, userId) {
 export function getRateLimitRef({ firestore }, keys) {
   return getCollection(firestore, 'rateLimits').doc(deriveDocumentId(...keys));
 }
+
+export function getEmailInviteRef({ firestore }, inviteId) {
+  return getCollection(firestore, 'emailInvites').doc(inviteId);
+}
+
+export function getEmailInviteRecipientRef({ firestore }, groupId, email) {
+  return getCollection(firestore, 'emailInviteRecipients').doc(deriveDocumentId(groupId, email));
+}
+
+/** `emailHash` is `deriveDocumentId(email)`. */
+export function getEmailInviteRefusalRef({ firestore }, emailHash) {
+  return getCollection(firestore, 'emailInviteRefusals').doc(emailHash);
+}
+
+export function getCalendarLinkRef({ firestore }, userId) {
+  return getCollection(firestore, 'calendarLinks').doc(userId);
+}

@@ -1,3 +1,5 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+
 import { getCollection } from './collections.js';
 
 /** Calls `callback` with `services` plus `transaction` and `currentTime`. An error that it throws rolls back. */
@@ -5,6 +7,11 @@ export function runTransaction(services, callback) {
   return services.firestore.runTransaction(transaction =>
     callback({ ...services, transaction, currentTime: services.getCurrentTime() }),
   );
+}
+
+/** True if a write failed because its document was created or changed after it was read. */
+export function isWriteConflict(error) {
+  return [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION].includes(error.code);
 }
 
 /**

@@ -4,6 +4,7 @@ import { SECOND_MS } from '../../domain/index.js';
 
 // Nodemailer's defaults are up to 10 minutes, far longer than a user waits for a sign-in code.
 const DEFAULT_TIMEOUT_MS = 8 * SECOND_MS;
+const MAX_POOL_CONNECTIONS = 5;
 const MIN_PERMANENT_SMTP_CODE = 500;
 
 /** A 5xx reply to any other command, such as a failed login, is a fault of the sender and is retried. */
@@ -13,15 +14,24 @@ export function isAddressRefused(error) {
 
 /** The settings are getters because a deployed function can read its secrets only while it handles a request. */
 export function createSmtpMailer({ getSmtpUrl, getFromAddress, timeoutMs = DEFAULT_TIMEOUT_MS }) {
-  async function send({ to, subject, text, html }) {
-    const transport = createTransport({
+  let pooledTransport;
+
+  function openTransport(options) {
+    return createTransport({
       url: getSmtpUrl(),
       dnsTimeout: timeoutMs,
       connectionTimeout: timeoutMs,
       greetingTimeout: timeoutMs,
       socketTimeout: timeoutMs,
+      ...options,
     });
-    await transport.sendMail({ from: getFromAddress(), to, subject, text, html });
+  }
+
+  /** A user is waiting for an `isInteractive` message, so it takes its own connection instead of the pool's queue. */
+  async function send({ to, subject, text, html, headers, isInteractive }) {
+    pooledTransport ??= openTransport({ pool: true, maxConnections: MAX_POOL_CONNECTIONS });
+    const transport = isInteractive ? openTransport() : pooledTransport;
+    await transport.sendMail({ from: getFromAddress(), to, subject, text, html, headers });
   }
 
   return { send };

@@ -5,29 +5,45 @@ import { readMembership, requireActiveMembership } from '../access/membershipRea
 import { getCollection } from '../database/collections.js';
 import { deleteDocuments } from '../database/pagination.js';
 import { queryActiveInvites, queryUnendedSessions } from '../database/queries.js';
-import { readDocuments, readQuery } from '../database/reads.js';
-import { getGroupRef, getRsvpRef, getUserRef } from '../database/references.js';
+import { readDocument, readDocuments, readQuery } from '../database/reads.js';
+import { getEmailInviteRecipientRef, getGroupRef, getRsvpRef, getUserRef } from '../database/references.js';
 import { enqueueEvent } from '../database/transactions.js';
 import { removeFormerMemberRsvp } from '../rsvps/removeFormerMemberRsvp.js';
 import { throwIfAnyRejected } from '../utils/batches.js';
 import { requireOtherAdmin } from './adminRoles.js';
 import { closeJoinRequest } from './joinRequests.js';
 
-async function readOwnInvites(context, { groupId, userId }) {
-  const invites = await readQuery(context, queryActiveInvites(context, groupId));
-  return invites.filter(({ createdBy }) => createdBy === userId);
+/** Voids the codes and invitations that a removed member sent, and the invitations sent to them. */
+async function voidInvites(context, { groupId, userId }) {
+  const { firestore, transaction } = context;
+  const [user, invites, emailInvites] = await Promise.all([
+    readDocument(context, getUserRef(context, userId)),
+    readQuery(context, queryActiveInvites(context, groupId)),
+    readQuery(
+      context,
+      getCollection(firestore, 'emailInvites').where('groupId', '==', groupId).where('userId', '==', userId),
+    ),
+  ]);
+  const recipient =
+    user && (await readDocument(context, getEmailInviteRecipientRef(context, groupId, user.email)));
+
+  invites
+    .filter(({ createdBy }) => createdBy === userId)
+    .forEach(({ ref }) => transaction.update(ref, { revoked: true }));
+  emailInvites.forEach(({ ref }) => transaction.delete(ref));
+  // Deleting the invitations to the member would tell their senders whose address it is.
+  if (recipient) {
+    transaction.update(recipient.ref, { lastVoidedSentAt: new Date(recipient.sentAt) });
+  }
 }
 
-/** Ends active `memberships`. A removal also revokes the invite codes that their users created. */
+/** Ends active `memberships`: one for the `removalReason` 'removed', or any number for 'left'. */
 export async function deactivateMemberships(context, memberships, removalReason) {
   const { transaction } = context;
   await requireOtherAdmin(context, memberships);
-  const removedMemberships = removalReason === 'removed' ? memberships : [];
-  const invites = await Promise.all(
-    removedMemberships.map(membership => readOwnInvites(context, membership)),
-  );
-
-  invites.flat().forEach(({ ref }) => transaction.update(ref, { revoked: true }));
+  if (removalReason === 'removed') {
+    await voidInvites(context, memberships[0]);
+  }
   for (const { ref, groupId } of memberships) {
     transaction.update(ref, { status: 'removed', role: 'member', removalReason });
     transaction.update(getGroupRef(context, groupId), { memberCount: FieldValue.increment(-1) });

@@ -1,43 +1,53 @@
+import { isEmailEnabled } from '../../domain/index.js';
 import { isGroupAvailable } from '../access/groupAccess.js';
 import { readDocument } from '../database/reads.js';
 import { getGroupRef } from '../database/references.js';
+import { sendEventEmails } from '../email/sendEventEmails.js';
 import { throwIfAnyRejected } from '../utils/batches.js';
-import { renderUrgentEmail } from './renderUrgentEmail.js';
+import { renderNotificationEmail } from './renderNotificationEmail.js';
 import { sendPushes } from './sendPushes.js';
-import { sendUrgentEmails } from './sendUrgentEmails.js';
 import { storeNotifications } from './storeNotifications.js';
 
-/** Returns null if the group was deleted after `event`. */
-async function readGroupName(context, event) {
+/** Returns null if the group was deleted after `event`. Of a deleted group, only the name remains. */
+async function readEventGroup(context, event) {
   if (event.type === 'groupDeleted') {
-    return event.deletedGroupName;
+    return { id: event.groupId, name: event.deletedGroupName };
   }
   const group = await readDocument(context, getGroupRef(context, event.groupId));
-  return isGroupAvailable(group) ? group.name : null;
+  return isGroupAvailable(group) ? group : null;
 }
 
-/** Delivers to the in-app list, then by push and email. A failure of one of those two does not stop the other. */
-export async function deliverNotification(
-  context,
-  event,
-  { recipientIds, title, detail, deepLinkUrl, email },
-) {
-  const groupName = await readGroupName(context, event);
-  if (groupName === null) {
+async function sendNotificationEmails(context, { event, group, users, notification }) {
+  if (!notification.email) {
+    return;
+  }
+  const { type } = event;
+  const emailRecipientIds = new Set(notification.email.recipientIds ?? notification.recipientIds);
+  await sendEventEmails(context, {
+    event,
+    recipients: users.filter(
+      user => emailRecipientIds.has(user.id) && isEmailEnabled(type, user.notificationSettings),
+    ),
+    renderMessage: user => renderNotificationEmail(context, { type, group, user, notification }),
+  });
+}
+
+/** Delivers to the in-app list, then by push and email side by side, so neither delays or stops the other. */
+export async function deliverNotification(context, event, notification) {
+  const { recipientIds, title, detail, deepLinkUrl } = notification;
+  const group = await readEventGroup(context, event);
+  if (group === null) {
     return;
   }
 
-  const body = detail ? `${groupName} · ${detail}` : groupName;
+  const body = detail ? `${group.name} · ${detail}` : group.name;
   const content = { type: event.type, groupId: event.groupId, title, body, deepLinkUrl };
   const userIds = recipientIds.filter(userId => userId !== event.actorId);
   const users = await storeNotifications(context, { event, userIds, content });
 
-  const deliveries = [sendPushes(context, { event, users, content })];
-  if (email) {
-    const emailRecipientIds = new Set(email.recipientIds);
-    const emailUsers = users.filter(({ id }) => emailRecipientIds.has(id));
-    const message = renderUrgentEmail({ title, body, groupName, sessions: email.sessions });
-    deliveries.push(sendUrgentEmails(context, { event, users: emailUsers, message }));
-  }
+  const deliveries = [
+    sendPushes(context, { event, users, content }),
+    sendNotificationEmails(context, { event, group, users, notification }),
+  ];
   throwIfAnyRejected(await Promise.allSettled(deliveries));
 }

@@ -1,25 +1,53 @@
 import { buildGroupDeepLink, buildMembersDeepLink } from '../../domain/index.js';
 import { filterActiveMemberIds, readAdminIds, readMembership } from '../access/membershipReads.js';
+import { readNextSessions } from '../access/sessionAccess.js';
+import { claimInterval } from '../callables/rateLimits.js';
+
+const WELCOME_SESSION_COUNT = 4;
 
 function buildGroupNotification(groupId, recipientIds, title) {
   return { recipientIds, title, deepLinkUrl: buildGroupDeepLink(groupId) };
 }
 
-export async function composeJoinRequested(context, { groupId, userId, createdAt }) {
+export async function composeJoinRequested(context, event) {
+  const { groupId, userId, createdAt } = event;
   const membership = await readMembership(context, groupId, userId);
   if (membership?.status !== 'pending' || membership.requestedAt !== createdAt) {
     return null;
   }
+  const isEmailed = await claimInterval(context, event, { keys: ['joinRequestEmail', groupId] });
   return {
     recipientIds: await readAdminIds(context, groupId),
     title: `${membership.displayName} asked to join`,
     deepLinkUrl: buildMembersDeepLink(groupId),
+    email: isEmailed && {
+      paragraphs: ['We email you about requests at most once an hour, so others can be waiting too.'],
+      primaryLink: { label: 'See the requests', url: `${context.getWebBaseUrl()}/members/${groupId}` },
+    },
   };
 }
 
 export async function composeJoinApproved(context, { groupId, recipientIds }) {
   const memberIds = await filterActiveMemberIds(context, groupId, recipientIds);
-  return buildGroupNotification(groupId, memberIds, 'Your request to join was approved');
+  return {
+    ...buildGroupNotification(groupId, memberIds, 'Your request to join was approved'),
+    email: {
+      sessions: await readNextSessions(context, groupId, WELCOME_SESSION_COUNT),
+      paragraphs: ["Welcome! We'll email you about each new session."],
+    },
+  };
+}
+
+export async function composeEmailInviteAccepted(context, { groupId, actorId }) {
+  const membership = await readMembership(context, groupId, actorId);
+  if (membership?.status !== 'active') {
+    return null;
+  }
+  return {
+    recipientIds: await readAdminIds(context, groupId),
+    title: `${membership.displayName} accepted an invitation and joined`,
+    deepLinkUrl: buildMembersDeepLink(groupId),
+  };
 }
 
 export async function composeJoinDeclined(context, { groupId, userId }) {
@@ -47,6 +75,6 @@ export async function composeMemberRemoved(context, { groupId, userId }) {
 export function composeGroupDeleted(context, { groupId, recipientIds, playerIds = [] }) {
   return {
     ...buildGroupNotification(groupId, recipientIds, 'An admin deleted the group'),
-    email: { recipientIds: playerIds, sessions: [] },
+    email: { recipientIds: playerIds, paragraphs: ['All its upcoming sessions are cancelled.'] },
   };
 }

@@ -13,7 +13,12 @@ import {
 } from '../access/membershipReads.js';
 import { readDocument, readDocuments } from '../database/reads.js';
 import { getOnMyWayRef, getSessionRef } from '../database/references.js';
-import { formatCourtDateTime, formatCourtTime, formatSessionDates } from '../sessions/sessionFormatting.js';
+import {
+  formatCourtDateTime,
+  formatCourtTime,
+  formatDatesAndVenue,
+  formatSessionDates,
+} from '../sessions/sessionFormatting.js';
 import { getScheduleKey } from '../sessions/sessionSchedule.js';
 
 async function readUnendedSessions(context, sessionIds) {
@@ -27,10 +32,6 @@ async function readUnendedSessions(context, sessionIds) {
 async function readUpcomingSessions(context, sessionIds) {
   const sessions = await readUnendedSessions(context, sessionIds);
   return sessions.filter(session => isSessionUpcoming(session, context.currentTime));
-}
-
-function formatDatesAndVenue(sessions) {
-  return `${formatSessionDates(sessions)} at ${sessions[0].venue.name}`;
 }
 
 function describeChange(session, change) {
@@ -51,6 +52,10 @@ function getAffectedUserIds(session, { previousStart }) {
   return isSameDay ? getInOrMaybeUserIds(session) : getRespondentIds(session);
 }
 
+function buildInvitationEmail(heading, session) {
+  return { heading, sessions: [session], paragraphs: [session.note] };
+}
+
 export async function composeSessionCreated(context, { groupId, sessionIds }) {
   const sessions = await readUpcomingSessions(context, sessionIds);
   if (sessions.length === 0) {
@@ -61,6 +66,7 @@ export async function composeSessionCreated(context, { groupId, sessionIds }) {
     title: `New session: ${formatDatesAndVenue([sessions[0]])}`,
     detail: sessions.length > 1 ? `Weekly for ${sessions.length} weeks` : '',
     deepLinkUrl: buildSessionDeepLink(groupId, sessions[0].id),
+    email: buildInvitationEmail('New session', sessions[0]),
   };
 }
 
@@ -84,7 +90,7 @@ export async function composeSessionChanged(context, { groupId, changesBySession
     title: `Changed: ${formatDatesAndVenue(sessions)}`,
     detail: describeChange(sessions[0], changesBySessionId[sessions[0].id]),
     deepLinkUrl: buildSessionDeepLink(groupId, sessions[0].id),
-    email: { recipientIds, sessions },
+    email: { heading: 'Change of plan', sessions },
   };
 }
 
@@ -98,7 +104,12 @@ export async function composeSessionCancelled(context, { groupId, sessionIds }) 
     title: `Cancelled: ${formatSessionDates(sessions)}`,
     detail: sessions[0].cancelReason,
     deepLinkUrl: buildSessionDeepLink(groupId, sessions[0].id),
-    email: { recipientIds: sessions.flatMap(getInOrMaybeUserIds), sessions },
+    email: {
+      heading:
+        sessions.length > 1 ? `${sessions.length} sessions are cancelled` : 'This session is cancelled',
+      recipientIds: sessions.flatMap(getInOrMaybeUserIds),
+      sessions,
+    },
   };
 }
 
@@ -113,7 +124,7 @@ export async function composeWaitlistPromoted(context, { groupId, sessionIds, us
     recipientIds,
     title: `A spot opened up. You're in for ${formatSessionDates(sessions)}`,
     deepLinkUrl: buildSessionDeepLink(groupId, sessions[0].id),
-    email: { recipientIds, sessions },
+    email: { heading: "A spot opened up. You're in", sessions },
   };
 }
 
@@ -130,10 +141,14 @@ export async function composeSessionReminder(context, { groupId, sessionId, star
     recipientIds: await filterActiveMemberIds(context, groupId, userIds),
     title: `${titlePrefix} ${formatDatesAndVenue([session])}`,
     deepLinkUrl: buildSessionDeepLink(groupId, sessionId),
+    email: buildInvitationEmail(
+      isForWaitlist ? "Starting soon. You're on the waitlist" : 'Starting soon',
+      session,
+    ),
   };
 }
 
-export async function composeRsvpReminder(context, { groupId, sessionId }) {
+export async function composeRsvpRequest(context, { groupId, sessionId }) {
   const [session] = await readUpcomingSessions(context, [sessionId]);
   if (!session) {
     return null;
@@ -142,6 +157,7 @@ export async function composeRsvpReminder(context, { groupId, sessionId }) {
     recipientIds: await readNonRespondentIds(context, session),
     title: `Are you in? ${formatDatesAndVenue([session])}`,
     deepLinkUrl: buildSessionDeepLink(groupId, sessionId),
+    email: buildInvitationEmail('Are you in?', session),
   };
 }
 

@@ -1,8 +1,10 @@
 import { cleanUpDeletedAccount } from '../account/accountDeletion.js';
+import { deliverEmailInvites } from '../emailInvites/deliverEmailInvites.js';
 import { cleanUpDeletedGroup } from '../groups/groupDeletion.js';
 import { cleanUpRemovedMember } from '../members/memberRemoval.js';
 import {
   composeAdminPromoted,
+  composeEmailInviteAccepted,
   composeGroupDeleted,
   composeJoinApproved,
   composeJoinDeclined,
@@ -10,8 +12,8 @@ import {
   composeMemberRemoved,
 } from '../notifications/membershipNotifications.js';
 import {
+  composeRsvpRequest,
   composeOnMyWay,
-  composeRsvpReminder,
   composeSessionCancelled,
   composeSessionChanged,
   composeSessionCreated,
@@ -21,22 +23,26 @@ import {
 
 /**
  * The steps of each event type. Both take `(context, event)` and reread the current state, because triggers
- * are unordered and can repeat. `cleanUp` must be idempotent. `composeNotification` returns
- * `{ recipientIds, title, detail?, deepLinkUrl, email? }`, or null if the event is stale.
+ * are unordered and can repeat. `runTask` must be idempotent. `composeNotification` returns
+ * `{ recipientIds, title, detail?, deepLinkUrl, email? }`, or null if the event is stale. `email` is
+ * `{ recipientIds?, heading?, sessions?, paragraphs?, primaryLink? }`.
  */
 export const EVENT_HANDLERS = {
   sessionCreated: { composeNotification: composeSessionCreated },
   sessionChanged: { composeNotification: composeSessionChanged },
   sessionCancelled: { composeNotification: composeSessionCancelled },
   sessionReminder: { composeNotification: composeSessionReminder },
-  rsvpReminder: { composeNotification: composeRsvpReminder },
+  sessionInvitation: { composeNotification: composeRsvpRequest },
+  rsvpReminder: { composeNotification: composeRsvpRequest },
   onMyWay: { composeNotification: composeOnMyWay },
   waitlistPromoted: { composeNotification: composeWaitlistPromoted },
   joinRequested: { composeNotification: composeJoinRequested },
   joinApproved: { composeNotification: composeJoinApproved },
+  emailInvitesCreated: { runTask: deliverEmailInvites },
+  emailInviteAccepted: { composeNotification: composeEmailInviteAccepted },
   joinDeclined: { composeNotification: composeJoinDeclined },
   adminPromoted: { composeNotification: composeAdminPromoted },
-  memberRemoved: { cleanUp: cleanUpRemovedMember, composeNotification: composeMemberRemoved },
-  groupDeleted: { cleanUp: cleanUpDeletedGroup, composeNotification: composeGroupDeleted },
-  accountDeleted: { cleanUp: cleanUpDeletedAccount },
+  memberRemoved: { runTask: cleanUpRemovedMember, composeNotification: composeMemberRemoved },
+  groupDeleted: { runTask: cleanUpDeletedGroup, composeNotification: composeGroupDeleted },
+  accountDeleted: { runTask: cleanUpDeletedAccount },
 };

@@ -25,8 +25,8 @@ async function acquireLease(snapshot, currentTime) {
 }
 
 async function handleEvent(context, event) {
-  const { cleanUp, composeNotification } = EVENT_HANDLERS[event.type];
-  await cleanUp?.(context, event);
+  const { runTask, composeNotification } = EVENT_HANDLERS[event.type];
+  await runTask?.(context, event);
 
   const notification = await composeNotification?.(context, event);
   if (!notification) {

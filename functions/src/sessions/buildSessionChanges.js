@@ -9,7 +9,12 @@ import {
 } from '../../domain/index.js';
 import { createRejection } from '../callables/createRejection.js';
 import { addCalendarSequence } from '../database/sessionWrites.js';
-import { buildEndFields, buildStartFields, resolveStartTime } from './sessionSchedule.js';
+import {
+  buildEndFields,
+  buildInvitationFields,
+  buildStartFields,
+  resolveStartTime,
+} from './sessionSchedule.js';
 
 function deriveScheduleChanges(session, changes, currentTime) {
   const { localStartDateTime, durationMin, timeZone } = { ...session, ...changes };
@@ -19,6 +24,7 @@ function deriveScheduleChanges(session, changes, currentTime) {
     return {
       ...buildStartFields(startAt, currentTime),
       ...buildEndFields(startAt, durationMin, timeZone),
+      ...(session.inviteAt && buildInvitationFields({ localStartDateTime, timeZone })),
       lastRsvpReminderAt: isSameDay ? session.lastRsvpReminderAt : null,
     };
   }

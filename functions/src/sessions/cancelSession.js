@@ -9,7 +9,12 @@ export async function cancelSession(context, { sessionId, cancelReason, scope })
   const sessions = plan.map(({ session }) => session);
 
   for (const session of sessions) {
-    const changes = addCalendarSequence(session, { status: 'cancelled', cancelReason, remindAt: null });
+    const changes = addCalendarSequence(session, {
+      status: 'cancelled',
+      cancelReason,
+      remindAt: null,
+      inviteAt: null,
+    });
     writeSessionRevision(context, session, changes);
   }
   enqueueEvent(context, {

@@ -13,7 +13,12 @@ import { countDocuments, readDocument } from '../database/reads.js';
 import { deriveDocumentId, getSessionRef } from '../database/references.js';
 import { enqueueEvent } from '../database/transactions.js';
 import { requireScheduleChangeLimit } from './scheduleChanges.js';
-import { buildEndFields, buildStartFields, resolveStartTime } from './sessionSchedule.js';
+import {
+  buildEndFields,
+  buildInvitationFields,
+  buildStartFields,
+  resolveStartTime,
+} from './sessionSchedule.js';
 import { readSeries } from './sessionSeries.js';
 
 async function enforceSessionLimit(context, groupId, addedSessionCount) {
@@ -39,6 +44,9 @@ function buildSession({ callerId, currentTime }, { request, group, venue, series
     durationMin: request.durationMin,
     ...buildStartFields(startAt, currentTime),
     ...buildEndFields(startAt, request.durationMin, group.timeZone),
+    ...(weekIndex > 0
+      ? buildInvitationFields({ localStartDateTime, timeZone: group.timeZone })
+      : { inviteAt: null }),
     ...createEmptyAttendance(request.capacity),
     note: request.note,
     status: 'scheduled',

@@ -1,21 +1,30 @@
-import { normalizeSingleLineText, parseLocalDateTime } from '../../domain/index.js';
+import {
+  formatCount,
+  formatDuration,
+  formatTimeZoneName,
+  normalizeSingleLineText,
+  parseLocalDateTime,
+  SPORTS,
+} from '../../domain/index.js';
 
 const TIME_OPTIONS = { timeZone: 'UTC', hour: 'numeric', minute: '2-digit' };
-const DATE_OPTIONS = { weekday: 'short', month: 'short', day: 'numeric' };
+const DATE_OPTIONS = { timeZone: 'UTC', weekday: 'short', month: 'short', day: 'numeric' };
+const TIME_FORMAT = new Intl.DateTimeFormat('en-US', TIME_OPTIONS);
+const DATE_TIME_FORMAT = new Intl.DateTimeFormat('en-US', { ...DATE_OPTIONS, ...TIME_OPTIONS });
 
-function formatWallClock(localDateTime, options) {
+function formatWallClock(localDateTime, dateTimeFormat) {
   // Some ICU versions put a narrow no-break space before "PM".
-  return normalizeSingleLineText(parseLocalDateTime(localDateTime).toLocaleString('en-US', options));
+  return normalizeSingleLineText(dateTimeFormat.format(parseLocalDateTime(localDateTime)));
 }
 
 /** Returns "7:00 PM". */
 export function formatCourtTime(localDateTime) {
-  return formatWallClock(localDateTime, TIME_OPTIONS);
+  return formatWallClock(localDateTime, TIME_FORMAT);
 }
 
 /** Returns "Tue, Jan 19, 7:00 PM". */
 export function formatCourtDateTime(localDateTime) {
-  return formatWallClock(localDateTime, { ...DATE_OPTIONS, ...TIME_OPTIONS });
+  return formatWallClock(localDateTime, DATE_TIME_FORMAT);
 }
 
 /** Returns "Tue, Jan 19, 7:00 PM" for one session and "3 sessions from Tue, Jan 19, 7:00 PM" for several. */
@@ -24,7 +33,34 @@ export function formatSessionDates(sessions) {
   return sessions.length === 1 ? firstStart : `${sessions.length} sessions from ${firstStart}`;
 }
 
+export function formatDatesAndVenue(sessions) {
+  return `${formatSessionDates(sessions)} at ${sessions[0].venue.name}`;
+}
+
 /** Returns "Harbour Club, 18 Mill Lane". */
 export function formatVenue({ name, address }) {
   return address === '' ? name : `${name}, ${address}`;
+}
+
+/** Returns the model of a group's sport card in an email or a page. */
+export function buildGroupCard(group) {
+  return { sport: group.sport, caption: SPORTS[group.sport].label, title: group.name, lines: [] };
+}
+
+export function buildSessionCard(group, session) {
+  const { localStartDateTime, localEndDateTime, durationMin, capacity, timeZone } = session;
+  const title = formatCourtDateTime(localStartDateTime);
+  const details = [
+    formatDuration(durationMin),
+    capacity && formatCount(capacity, 'spot'),
+    formatTimeZoneName(timeZone),
+  ];
+  return {
+    sport: group.sport,
+    caption: `${SPORTS[group.sport].label} · ${group.name}`,
+    title,
+    textTitle: `${title} to ${formatCourtTime(localEndDateTime)}`,
+    lines: [formatVenue(session.venue), details.filter(Boolean).join(' · ')],
+    isCancelled: session.status === 'cancelled',
+  };
 }

@@ -1,4 +1,11 @@
-import { getReminderTime, getStartErrorCode, MINUTE_MS } from '../../domain/index.js';
+import {
+  addLocalDays,
+  addLocalMinutes,
+  getReminderTime,
+  getStartErrorCode,
+  INVITATION_LEAD_DAYS,
+  MINUTE_MS,
+} from '../../domain/index.js';
 import { createRejection } from '../callables/createRejection.js';
 import { convertToInstant, convertToLocalDateTime } from './timeZoneConversion.js';
 
@@ -33,4 +40,19 @@ export function buildEndFields(startAt, durationMin, timeZone) {
 /** Returns a string that differs between two states of a session exactly if its time or venue does. */
 export function getScheduleKey({ localStartDateTime, durationMin, venueId }) {
   return `${localStartDateTime}/${durationMin}/${venueId}`;
+}
+
+/** Returns the instant `dayCount` days before the session at the same court time. */
+export function getInstantDaysBefore({ localStartDateTime, timeZone }, dayCount) {
+  const localDateTime = addLocalDays(localStartDateTime, -dayCount);
+  // A time that daylight saving skips becomes the same time an hour later.
+  return (
+    convertToInstant(localDateTime, timeZone) ??
+    convertToInstant(addLocalMinutes(localDateTime, 60), timeZone)
+  );
+}
+
+/** Returns the timer of the invitation to a later week of a series. */
+export function buildInvitationFields(session) {
+  return { inviteAt: new Date(getInstantDaysBefore(session, INVITATION_LEAD_DAYS)) };
 }

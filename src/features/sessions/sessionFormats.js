@@ -1,6 +1,8 @@
 import {
   countLocalDaysBetween,
+  formatConfirmedCount,
   formatCount,
+  formatOtherCounts,
   formatTimeZoneName,
   parseLocalDateTime,
   SPORTS,
@@ -53,16 +55,6 @@ export function formatSessionStart(session, currentTime, dateFormat) {
 export function formatSessionDates(sessions) {
   const dates = sessions.map(({ localStartDateTime }) => formatLocalDateTime(localStartDateTime, 'date'));
   return `${formatCount(sessions.length, 'session')}: ${joinDetails(...dates)}`;
-}
-
-/** Returns "6 in / 8", or "6 in" without a capacity. */
-export function formatConfirmedCount({ counts, capacity }) {
-  return capacity === null ? `${counts.in} in` : `${counts.in} in / ${capacity}`;
-}
-
-/** Returns "2 maybe · 1 out". */
-export function formatOtherCounts({ counts }) {
-  return joinDetails(`${counts.maybe} maybe`, `${counts.out} out`);
 }
 
 export function formatHeadcount(session) {

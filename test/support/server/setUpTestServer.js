@@ -9,6 +9,8 @@ import { parseSnapshot } from '../../../functions/src/database/reads.js';
 /** Monday, 7:00 AM in New York. Daylight saving starts there on March 14. */
 export const INITIAL_TIME = Date.parse('2027-03-01T12:00:00Z');
 
+export const WEB_BASE_URL = 'https://example.com/web';
+
 function getFields(snapshot) {
   return snapshot.exists ? { ...parseSnapshot(snapshot), ref: undefined } : null;
 }
@@ -54,6 +56,9 @@ export function setUpTestServer() {
         pushSender: server.pushSender,
         logger: server.logger,
         getCurrentTime: server.getCurrentTime,
+        getMaxEmailInvitesPerDay: () => 2000,
+        getLinkTokenSecret: () => 'test-link-secret',
+        getWebBaseUrl: () => WEB_BASE_URL,
         getSignInCodeSecret: () => 'test-secret',
         getMaxSignInCodesPerHour: () => 2000,
         getMaxSignInCodesPerIpPerHour: () => 200,

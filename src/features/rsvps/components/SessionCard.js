@@ -4,7 +4,12 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { getSessionPhase, isAcceptingRsvps, isSessionUpcoming } from '@courtfolk/functions/domain';
+import {
+  formatDuration,
+  getSessionPhase,
+  isAcceptingRsvps,
+  isSessionUpcoming,
+} from '@courtfolk/functions/domain';
 
 import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
@@ -14,7 +19,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { RADII, SIZES, SPACING } from '../../../theme/metrics';
 import { createStylesHook } from '../../../theme/ThemeProvider';
-import { formatDayOfMonth, formatDuration, formatLocalDateTime } from '../../../utils/dateFormats';
+import { formatDayOfMonth, formatLocalDateTime } from '../../../utils/dateFormats';
 import { selectMemberNames } from '../../members/membersSlice';
 import { CapacityMeter } from '../../sessions/components/CapacityMeter';
 import { PhasePill } from '../../sessions/components/PhasePill';

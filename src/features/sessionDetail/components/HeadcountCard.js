@@ -2,7 +2,9 @@ import { StyleSheet } from 'react-native';
 
 import {
   countFreeSpots,
+  formatConfirmedCount,
   formatCount,
+  formatOtherCounts,
   isAcceptingRsvps,
   isSessionUpcoming,
 } from '@courtfolk/functions/domain';
@@ -16,7 +18,7 @@ import { FONT_FAMILIES } from '../../../theme/typography';
 import { OnMyWayButton } from '../../onMyWay/components/OnMyWayButton';
 import { RsvpControls } from '../../rsvps/components/RsvpControls';
 import { CapacityMeter } from '../../sessions/components/CapacityMeter';
-import { formatConfirmedCount, formatHeadcount, formatOtherCounts } from '../../sessions/sessionFormats';
+import { formatHeadcount } from '../../sessions/sessionFormats';
 import { PlayAgainButton } from './PlayAgainButton';
 
 function AvailabilityPill({ session }) {

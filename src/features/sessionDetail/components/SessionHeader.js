@@ -1,10 +1,10 @@
-import { SPORTS } from '@courtfolk/functions/domain';
+import { formatDuration, SPORTS } from '@courtfolk/functions/domain';
 
 import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
 import { HEADER_MAX_FONT_SCALE, SportHeader } from '../../../components/SportHeader';
 import { Text } from '../../../components/Text';
-import { formatDuration, formatLocalDateTime } from '../../../utils/dateFormats';
+import { formatLocalDateTime } from '../../../utils/dateFormats';
 import { useGroup } from '../../groups/GroupContext';
 import { PhasePill } from '../../sessions/components/PhasePill';
 import {

@@ -1,7 +1,8 @@
+import { formatDuration } from '@courtfolk/functions/domain';
+
 import { Banner } from '../../../../components/Banner';
 import { Stack } from '../../../../components/Stack';
 import { useReveal } from '../../../../components/useReveal';
-import { formatDuration } from '../../../../utils/dateFormats';
 import { formatAbsoluteStart } from '../../sessionFormats';
 
 const DESCRIBE_CHANGE_BY_FIELD_NAME = {

@@ -1,10 +1,9 @@
 import { useFormState } from 'react-hook-form';
 
-import { sessionFields, SPORTS, TEXT_LIMITS } from '@courtfolk/functions/domain';
+import { formatDuration, sessionFields, SPORTS, TEXT_LIMITS } from '@courtfolk/functions/domain';
 
 import { TextField } from '../../../../components/TextField';
 import { useValidValue } from '../../../../forms/fieldHooks';
-import { formatDuration } from '../../../../utils/dateFormats';
 import { useGroup } from '../../../groups/GroupContext';
 import { formatCourtUse } from '../../sessionFormats';
 import { NumberChoiceField } from './NumberChoiceField';

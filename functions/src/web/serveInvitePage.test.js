@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
-import { serveInvitePage } from './serveInvitePage.js';
+import { serveInvitePage } from './appLinkPages.js';
 
 const httpServer = createServer(serveInvitePage);
 

@@ -1,0 +1,20 @@
+/** Returns "6 in", or "6 in / 8" with a capacity. */
+export function formatConfirmedCount({ counts, capacity }) {
+  return capacity === null ? `${counts.in} in` : `${counts.in} in / ${capacity}`;
+}
+
+/** Returns "2 maybe · 1 out". */
+export function formatOtherCounts({ counts }) {
+  return `${counts.maybe} maybe · ${counts.out} out`;
+}
+
+/** Returns "90 min" or "2 hr 30 min". */
+export function formatDuration(durationMin) {
+  if (durationMin < 120) {
+    return `${durationMin} min`;
+  }
+  const hoursText = `${Math.floor(durationMin / 60)} hr`;
+  return durationMin % 60 === 0 ? hoursText : `${hoursText} ${durationMin % 60} min`;
+}
+
+export const RSVP_LABELS = { in: "I'm In", maybe: 'Maybe', out: 'Out' };

@@ -1,0 +1,86 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
+import { isGroupAvailable } from '../access/groupAccess.js';
+import { readMembership } from '../access/membershipReads.js';
+import { createProfile, readUserByEmail } from '../auth/findOrCreateUser.js';
+import { createRejection } from '../callables/createRejection.js';
+import { readDocument, readDocuments } from '../database/reads.js';
+import {
+  getEmailInviteRecipientRef,
+  getEmailInviteRef,
+  getGroupRef,
+  getMembershipRef,
+} from '../database/references.js';
+import { enqueueEvent } from '../database/transactions.js';
+import { buildJoinRequest } from '../members/joinRequests.js';
+import { enforceGroupLimit, enforceMemberLimit } from '../members/membershipLimits.js';
+
+/** Returns `{ invite, group }` for the claims of a join link, or rejects if that link no longer works. */
+export async function requireOpenEmailInvite(context, { inviteId, sentAt }) {
+  const invite = await readDocument(context, getEmailInviteRef(context, inviteId));
+  if (invite?.status !== 'open') {
+    throw createRejection(invite ? 'used-link' : 'withdrawn-link', `invitation ${inviteId} is not open`);
+  }
+  const [group, recipient] = await readDocuments(context, [
+    getGroupRef(context, invite.groupId),
+    getEmailInviteRecipientRef(context, invite.groupId, invite.email),
+  ]);
+  if (!isGroupAvailable(group) || recipient?.lastVoidedSentAt >= sentAt) {
+    throw createRejection('withdrawn-link', `invitation ${inviteId} is void`);
+  }
+  return { invite, group };
+}
+
+/** An existing account keeps its name and settings. */
+function saveProfile(context, { email, user, displayName, termsVersion }) {
+  if (user === null) {
+    return createProfile(context, email, { displayName, termsVersionAccepted: termsVersion });
+  }
+  const fields = {
+    displayName: user.displayName || displayName,
+    termsVersionAccepted: Math.max(user.termsVersionAccepted, termsVersion),
+  };
+  context.transaction.update(user.ref, fields);
+  return { ...user, ...fields };
+}
+
+/**
+ * Makes the invited address an active member, creating its account if it has none. Returns `{ groupId, userId }`,
+ * also for a repetition of the `requestId` that accepted it.
+ */
+export async function acceptEmailInvite(context, claims, { requestId, displayName, termsVersion }) {
+  const { transaction, currentTime } = context;
+  const storedInvite = await readDocument(context, getEmailInviteRef(context, claims.inviteId));
+  if (storedInvite?.acceptRequestId === requestId) {
+    return { groupId: storedInvite.groupId, userId: storedInvite.acceptedUserId };
+  }
+
+  const { invite, group } = await requireOpenEmailInvite(context, claims);
+  const user = await readUserByEmail(context, invite.email);
+  const membership = user && (await readMembership(context, group.id, user.id));
+  const isMember = membership?.status === 'active';
+  if (!isMember) {
+    enforceMemberLimit(group, 1);
+  }
+  if (user && !isMember && membership?.status !== 'pending') {
+    await enforceGroupLimit({ ...context, caller: user });
+  }
+
+  const caller = saveProfile(context, { email: invite.email, user, displayName, termsVersion });
+  if (!isMember) {
+    transaction.set(getMembershipRef(context, group.id, caller.id), {
+      ...buildJoinRequest({ ...context, caller }, group),
+      status: 'active',
+      joinedAt: new Date(currentTime),
+    });
+    transaction.update(group.ref, { memberCount: group.memberCount + 1 });
+    enqueueEvent(context, { type: 'emailInviteAccepted', groupId: group.id, actorId: caller.id });
+  }
+  transaction.update(invite.ref, {
+    status: 'accepted',
+    email: FieldValue.delete(),
+    acceptRequestId: requestId,
+    acceptedUserId: caller.id,
+  });
+  return { groupId: group.id, userId: caller.id };
+}

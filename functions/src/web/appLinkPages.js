@@ -1,0 +1,58 @@
+// Pages that only open the app. They read no data, so they reveal nothing, not even whether their subject exists.
+
+import { basename } from 'node:path/posix';
+import { unescape } from 'node:querystring';
+
+import {
+  buildInviteDeepLink,
+  buildMembersDeepLink,
+  buildSessionDeepLink,
+  documentIdSchema,
+  formatInviteCode,
+  parseInviteCode,
+} from '../../domain/index.js';
+import { createRejection } from '../callables/createRejection.js';
+import { renderTemplate } from '../templates/renderTemplate.js';
+import { buildMessagePage, PAGE_HEADERS } from './pages.js';
+
+function buildAppLinkPage(title, ids, buildDeepLink) {
+  if (!ids.every(id => documentIdSchema.isValidSync(id))) {
+    throw createRejection('invalid-link', 'the path must hold document ids');
+  }
+  return buildMessagePage(title, ['Only members of the group can see it, in the Courtfolk app.'], {
+    appLink: buildDeepLink(...ids),
+  });
+}
+
+export function showSessionLinkPage(context, { params }) {
+  return buildAppLinkPage('Open this session', [params.groupId, params.sessionId], buildSessionDeepLink);
+}
+
+export function showMembersLinkPage(context, { params }) {
+  return buildAppLinkPage('See who asked to join', [params.groupId], buildMembersDeepLink);
+}
+
+function buildInvitePage(code) {
+  if (code === null) {
+    const text = 'Ask whoever invited you to send it again, or enter their 8-character code in Courtfolk.';
+    return buildMessagePage("This link isn't complete", [text], { statusCode: 404 });
+  }
+  return buildMessagePage(
+    "You're invited to play",
+    ['Ask to join the group in Courtfolk, and an admin will let you in.'],
+    {
+      inviteCode: formatInviteCode(code),
+      appLink: buildInviteDeepLink(code),
+      footnote:
+        "Don't have the app yet? Install Courtfolk on your phone, tap Join with code and enter this code.",
+    },
+  );
+}
+
+/** The `invite` function, which serves `/invite/<code>`. */
+export function serveInvitePage(request, response) {
+  const [path] = request.url.split('?');
+  const { template, model, statusCode = 200 } = buildInvitePage(parseInviteCode(unescape(basename(path))));
+  response.writeHead(statusCode, PAGE_HEADERS);
+  response.end(renderTemplate(template, { ...model, webBaseUrl: '../web' }));
+}
