@@ -1,8 +1,6 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { formatCount } from '@courtfolk/functions/domain';
-
 import { ANIMATION_DURATION_MS, RADII, SIZES, SPACING } from '../theme/metrics';
 import { createStylesHook } from '../theme/ThemeProvider';
 import { Icon } from './Icon';
@@ -11,14 +9,14 @@ import { Touchable } from './Touchable';
 
 const ICON_BY_ROUTE_NAME = { Sessions: 'calendar-month', Members: 'account-group', Venues: 'map-marker' };
 
-function Tab({ name, requestCount, isSelected, onPress }) {
+function Tab({ name, badge, isSelected, onPress }) {
   const styles = useStyles();
   const color = isSelected ? 'text' : 'textMuted';
   const icon = ICON_BY_ROUTE_NAME[name];
   return (
     <Touchable
       role="tab"
-      aria-label={requestCount > 0 ? `${name}, ${formatCount(requestCount, 'request')}` : name}
+      aria-label={badge ? `${name}, ${badge} ${badge === '1' ? 'request' : 'requests'}` : name}
       aria-selected={isSelected}
       onPress={onPress}
       style={styles.tab}
@@ -27,10 +25,10 @@ function Tab({ name, requestCount, isSelected, onPress }) {
       <Text variant="pill" color={color} maxFontSizeMultiplier={1.5}>
         {name}
       </Text>
-      {requestCount > 0 && (
+      {badge && (
         <View style={styles.badge}>
           <Text variant="pill" color="onPrimary" align="center" allowFontScaling={false}>
-            {requestCount}
+            {badge}
           </Text>
         </View>
       )}
@@ -38,6 +36,7 @@ function Tab({ name, requestCount, isSelected, onPress }) {
   );
 }
 
+/** A screen's `tabBarBadge` option is its formatted request count, such as "200+", or undefined for none. */
 export function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles();
   const tabWidthPercent = 100 / state.routes.length;
@@ -52,7 +51,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
         <Tab
           key={route.key}
           name={route.name}
-          requestCount={descriptors[route.key].options.tabBarBadge}
+          badge={descriptors[route.key].options.tabBarBadge}
           isSelected={index === state.index}
           onPress={() => navigation.navigate(route.name)}
         />

@@ -161,6 +161,12 @@ describe('more requests than the listener loads', () => {
     expect(getTexts(/^Requests|^Approve \w/)).toEqual(['Requests · 200+', 'Approve these 200']);
   });
 
+  test('are counted as "200+" on the Members tab', async () => {
+    await openRequests(requests);
+
+    expect(screen.getByRole('tab', { name: 'Members, 200+ requests' })).toHaveTextContent(/200\+$/);
+  });
+
   test('are counted as "200+" on Groups', async () => {
     await openRequests(requests, null);
 

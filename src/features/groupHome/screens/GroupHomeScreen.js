@@ -11,7 +11,7 @@ import { useGroup } from '../../groups/GroupContext';
 import { InviteSheet } from '../../invites/components/InviteSheet';
 import { useInvites } from '../../invites/hooks/useInvites';
 import { useMembers } from '../../members/hooks/useMembers';
-import { selectJoinRequests } from '../../members/joinRequestsSlice';
+import { formatRequestCount, selectJoinRequests } from '../../members/joinRequestsSlice';
 import { useUpcomingSessionsSubscription } from '../../sessions/hooks/useUpcomingSessionsSubscription';
 import { useVenues } from '../../venues/hooks/useVenues';
 import { GroupHeader } from '../components/GroupHeader';
@@ -59,7 +59,10 @@ export function GroupHomeScreen({ navigation }) {
         <Tabs.Screen name="Sessions">
           {() => <SessionsTab subscription={sessionsSubscription} invites={invites} />}
         </Tabs.Screen>
-        <Tabs.Screen name="Members" options={{ tabBarBadge: requestCount }}>
+        <Tabs.Screen
+          name="Members"
+          options={{ tabBarBadge: requestCount > 0 ? formatRequestCount(requestCount) : undefined }}
+        >
           {() => <MembersTab {...membersResult} invites={invites} />}
         </Tabs.Screen>
         <Tabs.Screen name="Venues">{() => <VenuesTab {...venuesResult} />}</Tabs.Screen>
