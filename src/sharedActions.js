@@ -6,7 +6,8 @@ export const accountChanged = createAction('account/changed');
 
 /**
  * The payload is `{ groupId, groupName, reason }`, where `reason` is 'removed', 'left', 'groupDeleted' or
- * 'requestClosed'. Every slice with a group's data purges it on this action.
+ * 'requestClosed', which also needs the membership's `requestedAt`.
+ * Every slice with a group's data purges it on this action.
  */
 export const membershipEnded = createAction('membership/ended');
 

@@ -12,12 +12,14 @@ import { membershipEnded } from '../sharedActions';
 export function MembershipSync({ membership }) {
   const { api } = useServices();
   const dispatch = useDispatch();
-  const { groupId, userId, groupName } = membership;
+  const { groupId, userId, groupName, requestedAt } = membership;
   const isActive = membership.status === 'active';
   const isAdmin = isActive && membership.role === 'admin';
 
   function purgeGroup(reason) {
-    dispatch(membershipEnded({ groupId, groupName, reason: isActive ? reason : 'requestClosed' }));
+    dispatch(
+      membershipEnded({ groupId, groupName, requestedAt, reason: isActive ? reason : 'requestClosed' }),
+    );
   }
 
   // The query on the user's memberships can miss a removal. A document listener does not.

@@ -5,7 +5,7 @@ import { groupReceived, membershipsReceived } from './groupsSlice';
 
 /**
  * Remembers, by group id, why a group left the list, until the user dismisses the notice or asks to join
- * again. A pending request is recorded without a `reason`, so that its notice has its `requestedAt`.
+ * again.
  */
 const groupNoticesSlice = createSlice({
   name: 'groupNotices',
@@ -19,11 +19,11 @@ const groupNoticesSlice = createSlice({
     builder
       .addCase(accountChanged, () => ({}))
       .addCase(membershipEnded, (state, { payload: notice }) => {
-        state[notice.groupId] = { ...state[notice.groupId], ...notice };
+        state[notice.groupId] = notice;
       })
       .addCase(membershipsReceived, (state, { payload: memberships }) => {
-        for (const { groupId, requestedAt } of memberships.filter(({ status }) => status === 'pending')) {
-          state[groupId] = { groupId, requestedAt };
+        for (const { groupId } of memberships.filter(({ status }) => status === 'pending')) {
+          delete state[groupId];
         }
       })
       .addCase(groupReceived, (state, { payload: group }) => {

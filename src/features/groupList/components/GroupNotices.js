@@ -19,7 +19,7 @@ const MESSAGE_FORMATTERS = {
 };
 
 /** Only a notification says why a request closed. A withdrawn request has none, and so no reason. */
-function resolveReason({ groupId, reason, requestedAt = 0 }, notifications) {
+function resolveReason({ groupId, reason, requestedAt }, notifications) {
   if (reason !== 'requestClosed') {
     return reason;
   }

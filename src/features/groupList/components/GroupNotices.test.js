@@ -51,6 +51,17 @@ describe('a closed request', () => {
 
     expect(getTexts(NOTICE_PATTERN)).toEqual([]);
   });
+
+  test('withdrawn while the app was closed is not explained by an earlier decline', async () => {
+    const notification = buildNotification({ type: 'joinDeclined', createdAt: LAUNCH_TIME - DAY_MS });
+    const app = await openPendingGroup({ notifications: [notification] });
+    await app.restartApp({ isOffline: true });
+    await app.deleteDocument('memberships', 'group1_maya');
+
+    await app.reconnectNetwork();
+
+    expect(getTexts(/Tuesday Smash/)).toEqual([]);
+  });
 });
 
 test('a new request removes the removal notice', async () => {
