@@ -7,29 +7,33 @@ import { Screen } from '../components/Screen';
 import { ScreenBody } from '../components/ScreenBody';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { Text } from '../components/Text';
+import { showErrorToast } from '../components/toasts';
 import { useApiMutation } from '../connection/useApiMutation';
 import { SubmitButton } from './SubmitButton';
 import { createFieldErrorHandlers } from './useValidatedForm';
 
 /**
  * Blocks navigation away from a form while `isDirty`, so that FormScreen can ask first.
+ * While `isSaving` it refuses instead, because a request in flight can still commit.
  * Call `allowExit` after a successful save.
  */
-function useDiscardGuard(isDirty) {
+function useDiscardGuard({ isDirty, isSaving }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   const isExitAllowedRef = useRef(false);
 
-  usePreventRemove(isDirty, ({ data }) => {
+  usePreventRemove(isDirty || isSaving, ({ data }) => {
     if (isExitAllowedRef.current) {
       navigation.dispatch(data.action);
+    } else if (isSaving) {
+      showErrorToast("You can close this once it's finished saving.");
     } else {
       setBlockedAction(data.action);
     }
   });
 
   return {
-    isPrompting: blockedAction !== null,
+    isPrompting: blockedAction !== null && !isSaving,
     confirmDiscard: () => navigation.dispatch(blockedAction),
     cancelDiscard: () => setBlockedAction(null),
     allowExit: () => {
@@ -57,7 +61,7 @@ export function FormScreen({
   onSuccess,
   children,
 }) {
-  const discardGuard = useDiscardGuard(useFormState({ control: form.control }).isDirty);
+  const { isDirty } = useFormState({ control: form.control });
   const mutation = useApiMutation(sendRequest, {
     errorHandlers: { ...createFieldErrorHandlers(form, fieldsByErrorCode), ...errorHandlers },
     getSuccessMessage: () => successMessage,
@@ -66,6 +70,7 @@ export function FormScreen({
       onSuccess(response);
     },
   });
+  const discardGuard = useDiscardGuard({ isDirty, isSaving: mutation.isPending });
 
   const footer = (
     <>

@@ -125,6 +125,27 @@ describe('closing', () => {
     expect(getHeading('Groups')).toBeOnTheScreen();
   });
 
+  test('is refused while a save is in flight', async () => {
+    const { api } = await openEditedForm();
+    deferNextResponse(api.createGroup);
+    await pressButton('Create group');
+
+    await navigateBack('Close');
+
+    expect(screen.getByText("You can close this once it's finished saving.")).toBeOnTheScreen();
+    expect(queryButton('Discard')).not.toBeOnTheScreen();
+  });
+
+  test('an unedited form is refused while its save is in flight', async () => {
+    const { api } = await launchApp({ link: GROUP_LINK });
+    deferNextResponse(api.createSession);
+    await pressButtons('Propose a session', 'Propose session');
+
+    await navigateBack('Close');
+
+    expect(getButton('Propose session')).toBeBusy();
+  });
+
   test('"Keep editing" returns to the edited form', async () => {
     await openEditedForm();
     await navigateBack('Close');
