@@ -46,7 +46,7 @@ const MESSAGES_BY_ERROR_CODE = {
       : "We're having trouble sending email. Try again in a moment.",
   'sign-in-code-network-limit': ({ maxCount }) =>
     `This network can ask for ${maxCount} codes an hour. Try mobile data, or try again later.`,
-  'sign-in-code-cooldown': 'We just sent you a code. You can ask for another after 30 seconds.',
+  'sign-in-code-cooldown': 'You can get one code every 30 seconds. Try again in a moment.',
   'sign-in-code-email-limit': `You can get ${MAX_SIGN_IN_CODES_PER_EMAIL_PER_HOUR} codes an hour. Try again later.`,
   'sign-in-code-total-limit': "We've reached our hourly limit for sign-in emails. Try again later.",
   'sign-in-code-incorrect': ({ remainingAttemptCount }) =>

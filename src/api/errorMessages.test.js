@@ -57,6 +57,8 @@ test.each([
   [undefined, true],
   [{ errorCode: 'unauthenticated' }, true],
   [{ errorCode: 'server-error' }, true],
+  [{ errorCode: 'email-send-failed', isAddressRefused: false }, true],
+  [{ errorCode: 'email-send-failed', isAddressRefused: true }, false],
   [{ errorCode: 'session-ended' }, false],
 ])('an error with the details %j is retryable: %s', (details, expected) => {
   expect(isRetryableError({ details })).toBe(expected);

@@ -27,6 +27,9 @@ export function isRulesDenial(error) {
 }
 
 export function isRetryableError(error) {
+  if (error.details?.isAddressRefused) {
+    return false;
+  }
   return [undefined, 'unauthenticated', 'email-send-failed', 'server-error'].includes(getErrorCode(error));
 }
 

@@ -7,11 +7,6 @@ import { getErrorCode, isRetryableError } from '../api/errors';
 import { removeRetryToasts, showErrorToast, showToast } from '../components/toasts';
 import { selectHasNetwork } from './connectionSlice';
 
-/** Retry cannot help an address that the mail server refused. */
-function canOfferRetry(error) {
-  return isRetryableError(error) && !error.details?.isAddressRefused;
-}
-
 /**
  * Wraps a write that needs a connection, and returns `{ submit, isPending, request }`. A failure shows a
  * toast, with Retry where that can help, unless `errorHandlers` has a `message => void` for its error code.
@@ -35,7 +30,7 @@ export function useApiMutation(sendRequest, { onSuccess, getSuccessMessage, erro
       } else {
         showErrorToast(
           getErrorMessage(error),
-          canOfferRetry(error) ? () => submitRequest(request) : undefined,
+          isRetryableError(error) ? () => submitRequest(request) : undefined,
         );
       }
     },

@@ -33,6 +33,12 @@ describe('when no code was sent', () => {
     ]);
   });
 
+  test('the cooldown names its limit without claiming that a code was sent', async () => {
+    await requestCode({ rejection: buildRejection('sign-in-code-cooldown') });
+
+    expect(getTexts(/30 seconds/)).toEqual(['You can get one code every 30 seconds. Try again in a moment.']);
+  });
+
   test('a successful resend replaces the notice', async () => {
     await requestCode({ rejection: buildRejection('sign-in-code-email-limit') });
 
