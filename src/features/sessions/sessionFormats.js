@@ -40,15 +40,17 @@ export function getDayName(session, currentTime) {
   return hasPhoneUtcOffset(session) ? DAY_NAME_BY_OFFSET[dayOffset] : undefined;
 }
 
+export function isInEarlierYear({ localStartDateTime }, currentTime) {
+  return parseLocalDateTime(localStartDateTime).getUTCFullYear() < new Date(currentTime).getFullYear();
+}
+
 /** Like formatAbsoluteStart, but returns "Today, 6:30 PM" for a day that has a name, and dates an earlier year. */
 export function formatSessionStart(session, currentTime, dateFormat) {
   const dayName = getDayName(session, currentTime);
   if (dayName) {
     return `${dayName}, ${formatLocalDateTime(session.localStartDateTime, 'time')}`;
   }
-  const isEarlierYear =
-    parseLocalDateTime(session.localStartDateTime).getUTCFullYear() < new Date(currentTime).getFullYear();
-  return formatAbsoluteStart(session, isEarlierYear ? 'dateWithYear' : dateFormat);
+  return formatAbsoluteStart(session, isInEarlierYear(session, currentTime) ? 'dateWithYear' : dateFormat);
 }
 
 /** Returns "2 sessions: Tue, Jan 19 · Tue, Jan 26". */

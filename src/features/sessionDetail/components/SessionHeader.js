@@ -11,6 +11,7 @@ import {
   formatNonLocalTimeZone,
   formatSessionStart,
   getDayName,
+  isInEarlierYear,
   joinDetails,
 } from '../../sessions/sessionFormats';
 import { SessionActions } from './SessionActions';
@@ -18,6 +19,7 @@ import { SessionActions } from './SessionActions';
 export function SessionHeader({ session, currentTime }) {
   const { group } = useGroup();
   const { label: sportLabel, icon: sportIcon } = SPORTS[group.sport];
+  const isDateInHeading = Boolean(getDayName(session, currentTime)) || isInEarlierYear(session, currentTime);
   return (
     <SportHeader sport={group.sport} actions={<SessionActions session={session} currentTime={currentTime} />}>
       <Row isWrapping>
@@ -31,7 +33,7 @@ export function SessionHeader({ session, currentTime }) {
       <Text variant="caption" color="onSportMuted" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
         {joinDetails(
           formatNonLocalTimeZone(session),
-          !getDayName(session, currentTime) && formatLocalDateTime(session.localStartDateTime, 'monthDay'),
+          !isDateInHeading && formatLocalDateTime(session.localStartDateTime, 'monthDay'),
           formatDuration(session.durationMin),
           `ends ${formatLocalDateTime(session.localEndDateTime, 'time')}`,
           group.name,

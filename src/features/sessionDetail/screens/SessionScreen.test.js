@@ -36,6 +36,12 @@ describe('details', () => {
     ]);
   });
 
+  test('shows the date of an earlier year once', async () => {
+    await launchOnSession({ localStartDateTime: '2026-12-17T18:30' });
+
+    expect(getTexts(/Dec 17/)).toEqual(['Thu, Dec 17, 2026, 6:30 PM']);
+  });
+
   test('shows a proposer without a membership as "Former member"', async () => {
     await launchOnSession({ proposerId: 'deletedUser' });
 
