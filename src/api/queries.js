@@ -52,6 +52,15 @@ export const QUERY_SUBSCRIPTIONS = {
     limitCount: WATCHED_UNREAD_COUNT,
   }),
 
+  subscribeToGroupUnread: ({ userId, groupId }) => ({
+    collectionPath: `users/${userId}/notifications`,
+    filters: [
+      ['groupId', '==', groupId],
+      ['readAt', '==', null],
+    ],
+    limitCount: WATCHED_UNREAD_COUNT,
+  }),
+
   subscribeToLastRead: ({ userId }) => ({
     collectionPath: `users/${userId}/notifications`,
     filters: [['readAt', '>', new Date(0)]],

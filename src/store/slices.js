@@ -13,6 +13,7 @@ import { linksReducer } from '../features/links/linksSlice';
 import { joinRequestsReducer } from '../features/members/joinRequestsSlice';
 import { membersReducer } from '../features/members/membersSlice';
 import {
+  formerGroupIdReducer,
   notificationLimitReducer,
   notificationsReducer,
   unreadCountReducer,
@@ -123,6 +124,7 @@ export const SLICES = {
   // State that is never stored, at the root.
   memory: {
     connection: { reducer: connectionReducer },
+    formerGroupId: { reducer: formerGroupIdReducer },
     groupNotices: { reducer: groupNoticesReducer },
     invites: { reducer: invitesReducer },
     joinRequests: { reducer: joinRequestsReducer },

@@ -151,6 +151,18 @@ describe('unread count', () => {
     expect(getButton('Notifications, 44 unread')).toBeOnTheScreen();
   });
 
+  test("falls when the server deletes a former group's old notification", async () => {
+    const notifications = buildNotifications(45, number => ({
+      groupId: number === 45 ? 'group1' : 'group2',
+    }));
+    const app = await launchApp({ documents: { notifications } });
+    await app.updateDocument('memberships', 'group1_maya', { status: 'removed', removalReason: 'left' });
+
+    await app.deleteDocument('notifications', 'notification45');
+
+    expect(getButton('Notifications, 44 unread')).toBeOnTheScreen();
+  });
+
   test('is cleared when the notifications expire', async () => {
     await launchApp({ documents: { notifications: buildNotifications(45) } });
 

@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 import { NOTIFICATION_PAGE_SIZE } from '../../api/queries';
-import { membershipEnded } from '../../sharedActions';
+import { accountChanged, membershipEnded } from '../../sharedActions';
 
 /** The notifications about a group that outlive the membership, because they say how it ended. */
 export const MEMBERSHIP_END_TYPES = ['joinDeclined', 'memberRemoved', 'groupDeleted'];
@@ -48,6 +48,21 @@ const unreadCountSlice = createSlice({
 export const { unreadCountReceived } = unreadCountSlice.actions;
 export const unreadCountReducer = unreadCountSlice.reducer;
 
+/** The group of the membership that ended last, or null. The server deletes its notifications afterwards. */
+const formerGroupIdSlice = createSlice({
+  name: 'formerGroupId',
+  initialState: null,
+  reducers: {},
+  extraReducers: builder => {
+    builder
+      .addCase(accountChanged, () => null)
+      .addCase(membershipEnded, (state, { payload }) => payload.groupId);
+  },
+});
+
+export const formerGroupIdReducer = formerGroupIdSlice.reducer;
+
+export const selectFormerGroupId = state => state.formerGroupId;
 export const selectNotificationLimit = state => state.notificationLimit;
 
 /** Returns the listener's result, newest first, or null until loaded. */

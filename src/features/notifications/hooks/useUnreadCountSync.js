@@ -1,16 +1,16 @@
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { HOUR_MS } from '@courtfolk/functions/domain';
 
 import { useFetch, useSubscription } from '../../../connection/useSubscription';
 import { useCurrentTime } from '../../../hooks/timeHooks';
 import { useServices } from '../../../services/ServicesContext';
-import { unreadCountReceived } from '../notificationsSlice';
+import { selectFormerGroupId, unreadCountReceived } from '../notificationsSlice';
 
 /**
  * Keeps the unread count current. Firestore cannot listen to a count, so it is fetched again when a notification
- * arrives, when one is read on any phone, and hourly for those that expire.
+ * arrives, when one is read on any phone, when a membership ends, and hourly for those that expire.
  */
 export function useUnreadCountSync(userId) {
   const { api } = useServices();
@@ -18,14 +18,28 @@ export function useUnreadCountSync(userId) {
   const hourIndex = Math.floor(useCurrentTime(HOUR_MS) / HOUR_MS);
   const [newestUnreadIds, setNewestUnreadIds] = useState(null);
   const [lastRead, setLastRead] = useState(null);
+  const formerGroupId = useSelector(selectFormerGroupId);
+  const [formerGroupUnreadIds, setFormerGroupUnreadIds] = useState(null);
 
   useSubscription(api.subscribeToNewestUnread, { userId }, notifications =>
     setNewestUnreadIds(notifications.map(({ id }) => id)),
   );
   useSubscription(api.subscribeToLastRead, { userId }, setLastRead);
+  // The server deletes a group's notifications after the membership ends, so one fetch then would be too early.
+  useSubscription(
+    api.subscribeToGroupUnread,
+    formerGroupId && { userId, groupId: formerGroupId },
+    notifications => setFormerGroupUnreadIds(notifications.map(({ id }) => id)),
+  );
 
   const isListening = newestUnreadIds !== null && lastRead !== null;
-  const refreshKey = [newestUnreadIds, lastRead?.map(({ id, readAt }) => [id, readAt]), hourIndex];
+  const refreshKey = [
+    newestUnreadIds,
+    lastRead?.map(({ id, readAt }) => [id, readAt]),
+    formerGroupId,
+    formerGroupUnreadIds,
+    hourIndex,
+  ];
   useFetch(api.fetchUnreadCount, isListening ? { userId, refreshKey } : null, unreadCount =>
     dispatch(unreadCountReceived(unreadCount)),
   );
