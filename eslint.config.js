@@ -40,6 +40,8 @@ const IMPORT_ORDER = {
     'rsvps',
     'sessions',
     'venues',
+    'calendar',
+    'emailInvites',
     'invites',
     'members',
     'groups',

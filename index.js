@@ -1,6 +1,6 @@
 import { FIREBASE_API_KEY, FIREBASE_APP_ID, FIREBASE_PROJECT_ID } from '@env';
 
-import { FUNCTIONS_REGION } from '@courtfolk/functions/domain';
+import { buildFunctionUrl } from '@courtfolk/functions/domain';
 
 import { App } from './App';
 import { createFirebaseClients } from './src/api/createFirebaseClients';
@@ -14,7 +14,8 @@ const firebaseConfig = createFirebaseConfig({ FIREBASE_API_KEY, FIREBASE_PROJECT
 
 const services = createPhoneServices({
   firebaseClients: createFirebaseClients({ firebaseConfig, authPersistence }),
-  inviteBaseUrl: `https://${FUNCTIONS_REGION}-${firebaseConfig.projectId}.cloudfunctions.net/invite`,
+  inviteBaseUrl: buildFunctionUrl(firebaseConfig.projectId, 'invite'),
+  webBaseUrl: buildFunctionUrl(firebaseConfig.projectId, 'web'),
   logger: consoleLogger,
 });
 

@@ -1,6 +1,7 @@
 export * from './brand.js';
 export * from './conflicts.js';
 export * from './documents.js';
+export * from './emailAddressList.js';
 export * from './fieldSchemas.js';
 export * from './invites.js';
 export * from './limits.js';

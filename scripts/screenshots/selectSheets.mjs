@@ -1,6 +1,7 @@
 import { SetupError } from '../../dev/servers/runScript.mjs';
 import { ACCOUNT_SHEET } from './sheets/accountSheet.mjs';
 import { CONFLICT_STATES_SHEET } from './sheets/conflictStatesSheet.mjs';
+import { EMAIL_INVITES_SHEET } from './sheets/emailInvitesSheet.mjs';
 import { FEEDBACK_STATES_SHEET } from './sheets/feedbackStatesSheet.mjs';
 import { FORM_STATES_SHEET } from './sheets/formStatesSheet.mjs';
 import { GROUPS_SHEET } from './sheets/groupsSheet.mjs';
@@ -27,6 +28,7 @@ const SHEETS = [
   GROUPS_SHEET,
   SESSIONS_SHEET,
   MEMBERS_SHEET,
+  EMAIL_INVITES_SHEET,
   SPORTS_SHEET,
   VENUES_SHEET,
   ACCOUNT_SHEET,

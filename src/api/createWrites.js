@@ -11,7 +11,7 @@ import {
 import { httpsCallable } from 'firebase/functions';
 import mapValues from 'lodash/mapValues';
 
-import { REQUEST_SCHEMAS } from '@courtfolk/functions/domain';
+import { parseUser, REQUEST_SCHEMAS } from '@courtfolk/functions/domain';
 
 import { applyTimeout } from '../utils/timing';
 import { createRequestSender } from './createRequestSender';
@@ -27,8 +27,17 @@ export function createCallables(functions) {
   return mapValues(REQUEST_SCHEMAS, (schema, name) => request => sendRequest(name, request));
 }
 
+/** Returns every toggle, because the default of one that `storedUser` lacks can depend on the changed one. */
+export function buildSettingsUpdate(storedUser, { settingName, isEnabled }) {
+  return {
+    notificationSettings: { ...parseUser(storedUser).notificationSettings, [settingName]: isEnabled },
+  };
+}
+
 /** Writes to the user's own documents. */
 export function createDocumentWrites(firestore) {
+  let lastSettingWrite;
+
   /**
    * `updateDoc` would show in listeners before the commit, and stay queued after a reported failure. A
    * transaction does neither. The SDK aborts its request after 15 s, so nothing is left to be sent later.
@@ -41,6 +50,19 @@ export function createDocumentWrites(firestore) {
       },
       { maxAttempts: 1 },
     );
+  }
+
+  /** Waits for the previous call, because concurrent transactions on one document would abort each other. */
+  function updateNotificationSetting({ userId, ...change }) {
+    const userRef = doc(firestore, 'users', userId);
+    async function writeSettings(transaction) {
+      const snapshot = await transaction.get(userRef);
+      transaction.update(userRef, buildSettingsUpdate(snapshot.data(), change));
+    }
+    lastSettingWrite = Promise.allSettled([lastSettingWrite]).then(() =>
+      runTransaction(firestore, writeSettings, { maxAttempts: 1 }),
+    );
+    return lastSettingWrite;
   }
 
   /** Has a timeout, because offline the batch would stay pending. */
@@ -59,8 +81,7 @@ export function createDocumentWrites(firestore) {
 
     updateProfile: ({ userId, displayName, sports }) => updateUser(userId, { displayName, sports }),
 
-    updateNotificationSetting: ({ userId, settingName, isEnabled }) =>
-      updateUser(userId, { [`notificationSettings.${settingName}`]: isEnabled }),
+    updateNotificationSetting,
 
     markNotificationsRead,
 

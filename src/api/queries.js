@@ -95,6 +95,14 @@ export const QUERY_SUBSCRIPTIONS = {
       orders: [['expiresAt', 'desc']],
     }),
 
+  subscribeToEmailInvites: ({ groupId, userId }) =>
+    buildGroupQuery('emailInvites', groupId, {
+      filters: [
+        ['userId', '==', userId],
+        ['status', '==', 'open'],
+      ],
+    }),
+
   subscribeToVenues: ({ groupId }) => buildGroupQuery('venues', groupId),
 
   subscribeToNextSessions: ({ groupId }) =>

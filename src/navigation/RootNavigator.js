@@ -10,6 +10,7 @@ import { selectAccountStage } from '../features/account/selectAccountStage';
 import { selectUserId } from '../features/auth/authSlice';
 import { SignInCodeScreen } from '../features/auth/screens/SignInCodeScreen';
 import { SignInScreen } from '../features/auth/screens/SignInScreen';
+import { InviteByEmailScreen } from '../features/emailInvites/screens/InviteByEmailScreen';
 import { GroupHomeScreen } from '../features/groupHome/screens/GroupHomeScreen';
 import { GroupsScreen } from '../features/groupList/screens/GroupsScreen';
 import { GroupGate } from '../features/groups/components/GroupGate';
@@ -80,6 +81,7 @@ function StageNavigator() {
             <RootStack.Group screenLayout={renderGroupLayout}>
               <RootStack.Screen name="Group" component={GroupHomeScreen} />
               <RootStack.Screen name="EditGroup" component={EditGroupScreen} />
+              <RootStack.Screen name="InviteByEmail" component={InviteByEmailScreen} />
               <RootStack.Screen name="TimeZone" component={TimeZoneScreen} />
               <RootStack.Screen name="AddVenue" component={AddVenueScreen} />
               <RootStack.Screen name="EditVenue" component={EditVenueScreen} />

@@ -45,6 +45,7 @@ test('the shared line-up lists the time, venue, confirmed players and remaining 
     '2. Ben Okafor',
     '',
     '2 spots left.',
+    expect.stringMatching(/\/web\/session\/[\w-]+\/[\w-]+$/),
   ]);
 });
 

@@ -59,6 +59,7 @@ const DESCRIBERS_BY_REQUEST_TYPE = {
       </a>
     ),
   }),
+  openCalendarFeed: ({ url }) => ({ title: 'Calendar subscription', content: url }),
   openMaps: ({ address }) => ({ title: 'Directions', content: address }),
   openSettings: () => ({ title: 'System settings', content: 'Change the permission under Phone.' }),
   displayNotification: ({ payload }) => ({ title: 'System notification', content: payload.title }),

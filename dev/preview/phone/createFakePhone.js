@@ -67,6 +67,7 @@ export function createFakePhone({ initialUrl }) {
         getInitialUrl: async () => initialUrl,
         onUrl: subscribeToUrls,
         openMaps: address => recordRequest('openMaps', { address }),
+        openCalendarFeed: url => recordRequest('openCalendarFeed', { url }),
       },
       shareService: {
         shareText: message => recordRequest('shareText', { message }),

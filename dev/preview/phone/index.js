@@ -21,7 +21,7 @@ async function launchApp() {
   window.history.replaceState(null, '', window.location.pathname);
 
   const phone = createFakePhone({ initialUrl: launchParameters.get('link') });
-  const { firebaseClients, inviteBaseUrl } = createEmulatorServices({
+  const { firebaseClients, inviteBaseUrl, webBaseUrl } = createEmulatorServices({
     host: LOOPBACK_HOST,
     authPersistence: browserLocalPersistence,
   });
@@ -39,6 +39,7 @@ async function launchApp() {
     storage,
     logger: consoleLogger,
     inviteBaseUrl,
+    webBaseUrl,
     pushService: createPushService({
       firebaseClients,
       api,

@@ -1,4 +1,4 @@
-import { countFreeSpots, formatCount, SPORTS } from '@courtfolk/functions/domain';
+import { buildSessionWebLink, countFreeSpots, formatCount, SPORTS } from '@courtfolk/functions/domain';
 
 import { formatLocalDateTime } from '../../utils/dateFormats';
 import { FORMER_MEMBER_NAME } from '../members/membersSlice';
@@ -15,7 +15,7 @@ function formatAvailability(session) {
 }
 
 /** Returns an upcoming session's line-up as plain text for a chat. Dates are absolute, because it is read later. */
-export function formatLineUp({ session, group, memberNames }) {
+export function formatLineUp({ session, group, memberNames, webBaseUrl }) {
   const getName = userId => memberNames[userId] ?? FORMER_MEMBER_NAME;
   const formatNameLine = (label, userIds) =>
     userIds.length > 0 && `${label}: ${userIds.map(getName).join(', ')}`;
@@ -35,6 +35,7 @@ export function formatLineUp({ session, group, memberNames }) {
       formatNameLine('Waitlist', session.waitlistedUserIds),
       formatNameLine('Maybe', session.maybeUserIds),
       formatAvailability(session),
+      buildSessionWebLink(webBaseUrl, group.id, session.id),
     ],
   ];
   return paragraphs.map(lines => lines.filter(Boolean).join('\n')).join('\n\n');

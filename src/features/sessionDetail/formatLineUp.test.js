@@ -2,9 +2,16 @@ import { buildGroup, buildSession, LONDON_START } from '../../../test/support/ap
 import { normalizeSpaces } from '../../../test/support/app/queries';
 import { formatLineUp } from './formatLineUp';
 
+const SESSION_URL = 'https://example.com/web/session/group1/session1';
+
 function formatLines(sessionFields) {
   const memberNames = { maya: 'Maya Chen', ben: 'Ben Okafor', priya: 'Priya Nair', omar: 'عمر حداد' };
-  const text = formatLineUp({ session: buildSession(sessionFields), group: buildGroup(), memberNames });
+  const text = formatLineUp({
+    session: buildSession(sessionFields),
+    group: buildGroup(),
+    memberNames,
+    webBaseUrl: 'https://example.com/web',
+  });
   return normalizeSpaces(text).split('\n');
 }
 
@@ -26,17 +33,18 @@ test('says when, where, who is in and how many spots are left', () => {
     '',
     'Maybe: Priya Nair, عمر حداد',
     '1 spot left.',
+    SESSION_URL,
   ]);
 });
 
 test('lists the waitlist of a full session', () => {
   const lines = formatLines({ capacity: 2, confirmedUserIds: ['ben', 'maya'], waitlistedUserIds: ['priya'] });
 
-  expect(lines.slice(-2)).toEqual(['Waitlist: Priya Nair', 'Full. You can join the waitlist.']);
+  expect(lines.slice(-3)).toEqual(['Waitlist: Priya Nair', 'Full. You can join the waitlist.', SESSION_URL]);
 });
 
 test('describes a session without answers or a capacity', () => {
-  expect(formatLines().slice(-3)).toEqual(['Nobody is in yet.', '', 'Room for everyone.']);
+  expect(formatLines().slice(-4)).toEqual(['Nobody is in yet.', '', 'Room for everyone.', SESSION_URL]);
 });
 
 test("names the court's zone on a phone in another zone", () => {

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { DEFAULT_NOTIFICATION_SETTINGS } from '@courtfolk/functions/domain';
+
 import {
   buildNetworkError,
   buildRejection,
@@ -50,6 +52,7 @@ describe('Settings', () => {
     ['Changes and cancellations', 'sessionChanges'],
     ['Reminders', 'reminders'],
     ['On my way', 'onMyWay'],
+    ['Sessions by email', 'sessionEmail'],
     ['Urgent changes by email', 'urgentEmail'],
   ])('the toggle "%s" turns off %s', async (name, settingName) => {
     const { api } = await openSettings();
@@ -60,6 +63,14 @@ describe('Settings', () => {
       { userId: 'maya', settingName, isEnabled: false },
     ]);
     expect(screen.getByRole('switch', { name })).not.toBeChecked();
+  });
+
+  test.each(Object.keys(DEFAULT_NOTIFICATION_SETTINGS))('has a switch for %s', async settingName => {
+    const notificationSettings = { ...DEFAULT_NOTIFICATION_SETTINGS, [settingName]: false };
+
+    await openSettings({ users: [buildUser({ notificationSettings })] });
+
+    expect(screen.getAllByRole('switch', { checked: false })).toHaveLength(1);
   });
 
   test('a toggle keeps its saved value and shows progress while its write is pending', async () => {

@@ -21,6 +21,11 @@ function openMaps(address) {
   return Linking.openURL(`${MAPS_URL_PREFIX}${encodeURIComponent(address)}`);
 }
 
+/** Rejects if no installed app handles `webcal:`. */
+function openCalendarFeed(feedUrl) {
+  return Linking.openURL(feedUrl.replace(/^https?:/, 'webcal:'));
+}
+
 /**
  * Returns the service that reports opened links and pressed notifications as URLs. It sets the notification
  * library's only background handler, which must exist before the root component is registered.
@@ -50,5 +55,5 @@ export function createLinkService() {
   notifee.onForegroundEvent(handleNotificationEvent);
   notifee.onBackgroundEvent(handleNotificationEvent);
 
-  return { getInitialUrl, onUrl, openMaps };
+  return { getInitialUrl, onUrl, openMaps, openCalendarFeed };
 }

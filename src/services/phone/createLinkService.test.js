@@ -120,3 +120,9 @@ describe('openMaps', () => {
     await expect(createLinkService().openMaps('1 Main Street')).rejects.toThrow('no activity');
   });
 });
+
+test.each(['http', 'https'])('openCalendarFeed opens an %s URL as webcal', async scheme => {
+  await createLinkService().openCalendarFeed(`${scheme}://example.com/feed`);
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith('webcal://example.com/feed');
+});

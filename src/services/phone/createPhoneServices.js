@@ -21,13 +21,14 @@ const hapticService = {
 };
 
 /** Returns the `services` prop of App on a phone. An entry point calls it once, at module scope. */
-export function createPhoneServices({ firebaseClients, inviteBaseUrl, logger }) {
+export function createPhoneServices({ firebaseClients, inviteBaseUrl, webBaseUrl, logger }) {
   const api = createApi(firebaseClients);
   return {
     api,
     storage,
     logger,
     inviteBaseUrl,
+    webBaseUrl,
     pushService: createPushService({ firebaseClients, api, storage, platform: Platform.OS, logger }),
     notificationService,
     linkService: createLinkService(),

@@ -22,6 +22,7 @@ const services = createPhoneServices({
     authPersistence: inMemoryPersistence,
   }),
   inviteBaseUrl: 'https://example.com/invite',
+  webBaseUrl: 'https://example.com/web',
 });
 
 test('sets the background notification handler before App mounts', () => {

@@ -18,6 +18,7 @@ export function createTestServices({ api, storedItems, permissionStatus = 'grant
     storage: createFakeStorage(storedItems),
     logger: { logError: jest.fn() },
     inviteBaseUrl: 'https://example.com/invite',
+    webBaseUrl: 'https://example.com/web',
     pushService: createFakePushService(),
     notificationService: {
       getPermissionStatus: createAsyncMock(permissionStatus),
@@ -26,7 +27,12 @@ export function createTestServices({ api, storedItems, permissionStatus = 'grant
       displayNotification: createAsyncMock(),
       clearNotifications: createAsyncMock(),
     },
-    linkService: { getInitialUrl: createAsyncMock(null), onUrl: jest.fn(), openMaps: createAsyncMock() },
+    linkService: {
+      getInitialUrl: createAsyncMock(null),
+      onUrl: jest.fn(),
+      openMaps: createAsyncMock(),
+      openCalendarFeed: createAsyncMock(),
+    },
     shareService: { shareText: createAsyncMock(), shareFile: createAsyncMock() },
     appearanceService: { setAppearance: jest.fn() },
     hapticService: { triggerLightImpact: jest.fn() },

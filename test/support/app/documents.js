@@ -49,6 +49,7 @@ export function buildDocuments(collections) {
     venues: [buildVenue()],
     sessions: [buildSession()],
     invites: [],
+    emailInvites: [],
     rsvps: [],
     onMyWay: [],
     notifications: [],

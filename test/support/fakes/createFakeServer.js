@@ -1,6 +1,6 @@
 import mapValues from 'lodash/mapValues';
 
-import { REQUEST_SCHEMAS, validateInput } from '@courtfolk/functions/domain';
+import { parseUser, REQUEST_SCHEMAS, validateInput } from '@courtfolk/functions/domain';
 
 import { FAKE_FETCHES, FAKE_SUBSCRIPTIONS } from './fakeQueries';
 
@@ -110,7 +110,7 @@ export function createFakeServer(initialDocuments, initialUserId) {
     ),
     updateProfile: createRequest(({ userId, ...fields }) => updateDocument('users', userId, fields)),
     updateNotificationSetting: createRequest(({ userId, settingName, isEnabled }) => {
-      const { notificationSettings } = getDocument('users', userId);
+      const { notificationSettings } = parseUser(getDocument('users', userId));
       updateDocument('users', userId, {
         notificationSettings: { ...notificationSettings, [settingName]: isEnabled },
       });

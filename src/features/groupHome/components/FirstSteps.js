@@ -34,6 +34,13 @@ export function FirstSteps({ invites }) {
           onPress={invites.openLatestInvite}
         />
         <ListRow
+          leading={<IconTile icon="email-outline" />}
+          title="Or invite them by email"
+          subtitle="They won't need the app"
+          hasChevron
+          onPress={() => navigation.navigate('InviteByEmail', { groupId: group.id })}
+        />
+        <ListRow
           leading={<IconTile icon="calendar-plus-outline" />}
           title="Propose a session"
           subtitle="Pick a venue and a time"

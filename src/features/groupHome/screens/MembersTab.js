@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { TextButton } from '../../../components/Button';
 import { NoResultsState } from '../../../components/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
 import { Note } from '../../../components/Note';
@@ -12,6 +13,10 @@ import { LoadingState } from '../../../connection/LoadingState';
 import { useCurrentTime } from '../../../hooks/timeHooks';
 import { useSearch } from '../../../hooks/useSearch';
 import { SPACING } from '../../../theme/metrics';
+import { EmailInviteRow } from '../../emailInvites/components/EmailInviteRow';
+import { EmailInvitesHeader } from '../../emailInvites/components/EmailInvitesHeader';
+import { WithdrawInviteDialog } from '../../emailInvites/components/WithdrawInviteDialog';
+import { useEmailInvites } from '../../emailInvites/hooks/useEmailInvites';
 import { useGroup } from '../../groups/GroupContext';
 import { InviteRow } from '../../invites/components/InviteRow';
 import { InvitesHeader } from '../../invites/components/InvitesHeader';
@@ -72,6 +77,26 @@ function buildAdminSections({ joinRequests: { rows, requestCount, recordOutcome 
   ];
 }
 
+function buildEmailInviteSections({ emailInvites, currentTime, onWithdraw }) {
+  const { visibleInvites, inviteCount, isCollapsible, isExpanded, toggleExpanded } = emailInvites;
+  return [
+    {
+      key: 'emailInvites',
+      header: <EmailInvitesHeader emailInvites={emailInvites} />,
+      items: visibleInvites,
+      renderItem: invite => (
+        <EmailInviteRow invite={invite} currentTime={currentTime} onWithdraw={() => onWithdraw(invite)} />
+      ),
+    },
+    isCollapsible && {
+      key: 'emailInvitesToggle',
+      header: (
+        <TextButton label={isExpanded ? 'Show fewer' : `Show all ${inviteCount}`} onPress={toggleExpanded} />
+      ),
+    },
+  ];
+}
+
 /** Puts the current user first, then the other admins. Each part keeps its alphabetical order. */
 function sortRoster(members, currentUserId) {
   const otherMembers = members.filter(member => member.id !== currentUserId);
@@ -87,7 +112,14 @@ export function MembersTab({ members, subscription, invites }) {
   const [menuMember, setMenuMember] = useState(null);
   const currentTime = useCurrentTime();
   const joinRequests = useJoinRequestRows(group.id);
-  const adminSections = isAdmin ? buildAdminSections({ joinRequests, invites, currentTime }) : [];
+  const emailInvites = useEmailInvites();
+  const [inviteToWithdraw, setInviteToWithdraw] = useState(null);
+  const adminSections = isAdmin
+    ? [
+        ...buildAdminSections({ joinRequests, invites, currentTime }),
+        ...buildEmailInviteSections({ emailInvites, currentTime, onWithdraw: setInviteToWithdraw }),
+      ]
+    : [];
   const roster = useMemo(() => sortRoster(members ?? [], membership.userId), [members, membership.userId]);
   const { query, setQuery, results } = useSearch(roster, getDisplayName);
 
@@ -124,6 +156,9 @@ export function MembersTab({ members, subscription, invites }) {
         ]}
         bottomPadding={FLOATING_BUTTON_CLEARANCE}
       />
+      {inviteToWithdraw && (
+        <WithdrawInviteDialog invite={inviteToWithdraw} onClose={() => setInviteToWithdraw(null)} />
+      )}
       {menuMember && <MemberMenu member={menuMember} onClose={() => setMenuMember(null)} />}
     </>
   );

@@ -15,7 +15,7 @@ import {
   queryButton,
 } from '../../../../test/support/app';
 
-const PERMISSION_MESSAGE = "Notifications are off, so you won't be told about new sessions.";
+const PERMISSION_MESSAGE = "Notifications are off, so this phone won't alert you to new sessions.";
 
 describe('group row', () => {
   test('shows the sport and the member count, which excludes join requests', async () => {

@@ -1,4 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -36,6 +37,7 @@ export function InviteSheet({ invites }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { api, inviteBaseUrl, shareService } = useServices();
+  const navigation = useNavigation();
   const reportError = useErrorReporter();
   const { group } = useGroup();
   const currentTime = useCurrentTime();
@@ -54,6 +56,11 @@ export function InviteSheet({ invites }) {
     shareService
       .shareText(formatInviteMessage({ groupName: group.name, code, inviteUrl }))
       .catch(error => reportError(error, "Couldn't share the invite.", shareInvite));
+  }
+
+  function openEmailForm() {
+    onClose();
+    navigation.navigate('InviteByEmail', { groupId: group.id });
   }
 
   if (isRevoking) {
@@ -113,7 +120,10 @@ export function InviteSheet({ invites }) {
           <Button label="Copy code" icon="content-copy" variant="secondary" isFlexible onPress={copyCode} />
           <Button label="Share" icon="share-variant-outline" isFlexible onPress={shareInvite} />
         </Row>
-        <TextButton label="Revoke" isDestructive onPress={() => setIsRevoking(true)} />
+        <Row justify="space-evenly" isWrapping>
+          <TextButton label="Invite by email" onPress={openEmailForm} />
+          <TextButton label="Revoke" isDestructive onPress={() => setIsRevoking(true)} />
+        </Row>
       </Stack>
     </Sheet>
   );

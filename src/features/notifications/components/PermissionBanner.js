@@ -29,7 +29,7 @@ export function PermissionBanner({ shouldRequest }) {
       <Banner
         tone="warning"
         icon="bell-off-outline"
-        message="Notifications are off, so you won't be told about new sessions."
+        message="Notifications are off, so this phone won't alert you to new sessions."
         action={{
           label: 'Settings',
           accessibilityLabel: 'Open notification settings',

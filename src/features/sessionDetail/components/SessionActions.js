@@ -16,7 +16,7 @@ import { CancelSessionDialog } from './CancelSessionDialog';
 
 /** The header buttons of an upcoming session. */
 export function SessionActions({ session, currentTime }) {
-  const { api, shareService } = useServices();
+  const { api, shareService, webBaseUrl } = useServices();
   const reportError = useErrorReporter();
   const navigation = useNavigation();
   const { group, membership } = useGroup();
@@ -33,7 +33,7 @@ export function SessionActions({ session, currentTime }) {
 
   function shareLineUp() {
     shareService
-      .shareText(formatLineUp({ session, group, memberNames }))
+      .shareText(formatLineUp({ session, group, memberNames, webBaseUrl }))
       .catch(error => reportError(error, "Couldn't share the line-up.", shareLineUp));
   }
 

@@ -14,6 +14,11 @@ const SETTINGS = [
   { settingName: 'reminders', title: 'Reminders' },
   { settingName: 'onMyWay', title: 'On my way' },
   {
+    settingName: 'sessionEmail',
+    title: 'Sessions by email',
+    subtitle: 'New sessions and reminders, if on above, and join requests',
+  },
+  {
     settingName: 'urgentEmail',
     title: 'Urgent changes by email',
     subtitle: 'If your session moves or is cancelled, or you get a spot',

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { version } from '../../../../package.json';
@@ -15,6 +16,7 @@ import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { OfflineBanner } from '../../../connection/OfflineBanner';
 import { SignOutPrompt } from '../../account/components/SignOutPrompt';
+import { CalendarSheet } from '../../calendar/components/CalendarSheet';
 import { selectProfile } from '../../profile/profileSlice';
 import { NotificationSettings } from '../components/NotificationSettings';
 import { APPEARANCE_OPTIONS, appearanceChanged, selectAppearance } from '../settingsSlice';
@@ -23,6 +25,7 @@ export function SettingsScreen({ navigation }) {
   const dispatch = useDispatch();
   const profile = useSelector(selectProfile);
   const appearance = useSelector(selectAppearance);
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
 
   return (
     <Screen>
@@ -56,6 +59,12 @@ export function SettingsScreen({ navigation }) {
         </Stack>
         <CardList>
           <MenuRow
+            label="Calendar subscription"
+            icon="calendar-sync-outline"
+            hasChevron
+            onPress={() => setIsCalendarOpen(true)}
+          />
+          <MenuRow
             label="View terms"
             icon="file-document-outline"
             hasChevron
@@ -85,6 +94,7 @@ export function SettingsScreen({ navigation }) {
           </Text>
         </Row>
       </ScreenBody>
+      {isCalendarOpen && <CalendarSheet onClose={() => setIsCalendarOpen(false)} />}
     </Screen>
   );
 }
