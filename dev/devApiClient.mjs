@@ -12,9 +12,12 @@ async function requestJson(path, body) {
   return response.json();
 }
 
-/** Returns `{ id, recipients, subject, text }` for each email that the SMTP server received, oldest first. */
-export function fetchEmails() {
-  return requestJson('/emails');
+/**
+ * Returns `{ id, recipients, subject, text, html, headers }` for each email that the SMTP server received, oldest
+ * first. With `recipient`, it returns only the emails to that address.
+ */
+export function fetchEmails(recipient = '') {
+  return requestJson(`/emails?${new URLSearchParams({ recipient })}`);
 }
 
 /** Returns `{ id, deviceIds, payload }` for each PushSender call, oldest first. */

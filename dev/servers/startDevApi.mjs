@@ -13,7 +13,9 @@ export async function startDevApi(scope, { emails }) {
   const app = express();
   app.use(cors({ origin: [PREVIEW_URL, SECOND_PREVIEW_URL] }), express.json());
 
-  app.get('/emails', (request, response) => response.json(emails));
+  app.get('/emails', ({ query: { recipient } }, response) =>
+    response.json(recipient ? emails.filter(({ recipients }) => recipients.includes(recipient)) : emails),
+  );
   app.get('/pushes', (request, response) => response.json(pushes));
   app.post('/pushes', (request, response) => {
     const { deviceIds, payload } = request.body;

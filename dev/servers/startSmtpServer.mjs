@@ -5,14 +5,28 @@ import { SMTPServer } from 'smtp-server';
 
 import { LOOPBACK_HOST, SMTP_PORT } from '../devConfig.mjs';
 
-/** Accepts every message, relays none, and calls `onEmail({ recipients, subject, text })`. */
+/** Maps lower-case names to unfolded values. mailparser's own `headers` merges the List-* headers into an object. */
+function parseHeaders(headerLines) {
+  return Object.fromEntries(
+    headerLines.map(({ key, line }) => [
+      key,
+      line
+        .slice(key.length + 1)
+        .replace(/\r?\n/g, '')
+        .trim(),
+    ]),
+  );
+}
+
+/** Accepts every message, relays none, and calls `onEmail({ recipients, subject, text, html, headers })`. */
 export async function startSmtpServer(scope, { onEmail }) {
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onData(stream, { envelope }, callback) {
-      simpleParser(stream).then(({ subject, text }) => {
-        onEmail({ recipients: envelope.rcptTo.map(({ address }) => address), subject, text });
+      simpleParser(stream).then(({ subject, text, html, headerLines }) => {
+        const recipients = envelope.rcptTo.map(({ address }) => address);
+        onEmail({ recipients, subject, text, html, headers: parseHeaders(headerLines) });
         callback();
       }, callback);
     },

@@ -6,6 +6,8 @@ import { EmailRecord, PushRecord, RecordSection, SystemRequestRecord } from './r
 import { SignInSection } from './SignInSection';
 
 const APP_PATH = '/app.html';
+// One new session emails every member of its group.
+const EMAIL_COUNT = 40;
 
 export function PreviewPage() {
   const frameRef = useRef(null);
@@ -31,9 +33,10 @@ export function PreviewPage() {
         <div className="column">
           <RecordSection
             title="Emails"
-            emptyText="Sign in with any address and its code appears here."
+            emptyText="Sign-in codes, invitations and session emails appear here. Their links work."
             fetchRecords={fetchEmails}
             RecordComponent={EmailRecord}
+            recordCount={EMAIL_COUNT}
           />
           <RecordSection
             title="Pushes"

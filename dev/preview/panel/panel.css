@@ -28,7 +28,7 @@ main {
   padding: 16px;
 }
 
-iframe {
+main > iframe {
   flex: none;
   width: 390px;
   height: clamp(568px, 100vh - 48px, 844px);
@@ -63,6 +63,8 @@ section {
 
 section {
   gap: 8px;
+  max-height: 640px;
+  overflow-y: auto;
   padding: 16px;
   border: 1px solid var(--border);
   border-radius: 20px;
@@ -141,8 +143,16 @@ details {
   overflow-wrap: anywhere;
 }
 
-pre {
-  margin: 8px 0 0;
-  font: inherit;
+.content {
+  margin-top: 8px;
   white-space: pre-wrap;
+}
+
+.email {
+  display: block;
+  width: 100%;
+  height: 480px;
+  margin-bottom: 8px;
+  border: 0;
+  border-radius: 12px;
 }

@@ -2,12 +2,18 @@ import { useQuery } from '@tanstack/react-query';
 
 import { formatCount } from '@courtfolk/functions/domain';
 
-const VISIBLE_RECORD_COUNT = 4;
+const DEFAULT_RECORD_COUNT = 4;
 
 /** Polls `fetchRecords`, which returns records oldest first, and lists the latest ones. */
-export function RecordSection({ title, emptyText, fetchRecords, RecordComponent }) {
+export function RecordSection({
+  title,
+  emptyText,
+  fetchRecords,
+  RecordComponent,
+  recordCount = DEFAULT_RECORD_COUNT,
+}) {
   const { data: records = [], error } = useQuery({ queryKey: [title], queryFn: () => fetchRecords() });
-  const latestRecords = records.slice(-VISIBLE_RECORD_COUNT).reverse();
+  const latestRecords = records.slice(-recordCount).reverse();
 
   return (
     <section aria-label={title}>
@@ -28,7 +34,7 @@ function Record({ title, subtitle, isOpen = false, children }) {
         <strong>{title}</strong>
         <small>{subtitle}</small>
       </summary>
-      <pre>{children}</pre>
+      <div className="content">{children}</div>
     </details>
   );
 }
@@ -36,7 +42,14 @@ function Record({ title, subtitle, isOpen = false, children }) {
 export function EmailRecord({ record }) {
   return (
     <Record title={record.subject} subtitle={`To ${record.recipients.join(', ')}`}>
-      {record.text}
+      <iframe
+        className="email"
+        title={record.subject}
+        loading="lazy"
+        sandbox="allow-popups allow-popups-to-escape-sandbox"
+        srcDoc={`<base target="_blank">${record.html}`}
+      />
+      <Record title="Plain text">{record.text}</Record>
     </Record>
   );
 }
