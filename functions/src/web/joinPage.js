@@ -55,7 +55,7 @@ async function buildWelcomePage(context, { groupId, userId }) {
       },
       sessions: sessions.map(session => ({
         label: formatCourtDateTime(session.localStartDateTime),
-        detail: `${session.venue.name} · ${formatConfirmedCount(session)} · Tap to answer`,
+        detail: `${session.venue.name} · ${formatConfirmedCount(session)}`,
         url: createAnswerLink(context, userId, session.id),
       })),
       appLink: buildGroupDeepLink(groupId),
