@@ -42,8 +42,11 @@ export function suspendReads() {
 export function failQueries(...collectionNames) {
   // The body is URL-encoded JSON, in which %22 is a quotation mark.
   const namePattern = new RegExp(`%22(${collectionNames.join('|')})%22`, 'g');
-  return ({ page }) =>
-    page.route(FIRESTORE_LISTEN_PATTERN, route =>
+  return phone => {
+    // The app logs a read that the rules deny repeatedly.
+    phone.allowConsoleMessage(/FirebaseError/);
+    return phone.page.route(FIRESTORE_LISTEN_PATTERN, route =>
       route.continue({ postData: route.request().postData()?.replace(namePattern, '%22denied%22') }),
     );
+  };
 }

@@ -2,6 +2,7 @@ import { SetupError } from '../../dev/servers/runScript.mjs';
 import { ACCOUNT_SHEET } from './sheets/accountSheet.mjs';
 import { CONFLICT_STATES_SHEET } from './sheets/conflictStatesSheet.mjs';
 import { EMAIL_INVITES_SHEET } from './sheets/emailInvitesSheet.mjs';
+import { EMAIL_SHEET } from './sheets/emailSheet.mjs';
 import { FEEDBACK_STATES_SHEET } from './sheets/feedbackStatesSheet.mjs';
 import { FORM_STATES_SHEET } from './sheets/formStatesSheet.mjs';
 import { GROUPS_SHEET } from './sheets/groupsSheet.mjs';
@@ -10,6 +11,7 @@ import { LONG_CONTENT_SHEETS } from './sheets/longContentSheets.mjs';
 import { MEMBERS_SHEET } from './sheets/membersSheet.mjs';
 import { NETWORK_STATES_SHEET } from './sheets/networkStatesSheet.mjs';
 import { ONBOARDING_SHEET } from './sheets/onboardingSheet.mjs';
+import { PAGE_SHEETS } from './sheets/pageSheets.mjs';
 import { README_SHEET } from './sheets/readmeSheet.mjs';
 import { SCHEDULING_STATES_SHEET } from './sheets/schedulingStatesSheet.mjs';
 import { SESSIONS_SHEET } from './sheets/sessionsSheet.mjs';
@@ -39,6 +41,8 @@ const SHEETS = [
   SCHEDULING_STATES_SHEET,
   LIST_STATES_SHEET,
   FEEDBACK_STATES_SHEET,
+  EMAIL_SHEET,
+  ...PAGE_SHEETS,
   ...LONG_CONTENT_SHEETS,
   README_SHEET,
 ];

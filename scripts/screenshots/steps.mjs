@@ -57,6 +57,10 @@ export function tapButton(label) {
   return ({ page }) => findControl(page, 'button', label).click();
 }
 
+export function tapLink(label) {
+  return ({ page }) => findControl(page, 'link', label).click();
+}
+
 export function selectTab(name) {
   return ({ page }) => findControl(page, 'tab', new RegExp(`^${name}`)).click();
 }

@@ -14,7 +14,7 @@ const NO_ACCESS = [
 ];
 
 /** The `[statusCode, title, text]` of the page for each rejection. None of them shows group data. */
-const PAGES_BY_ERROR_CODE = {
+export const PAGES_BY_ERROR_CODE = {
   'invalid-link': INVALID_LINK,
   'expired-link': [410, 'This link has expired', 'Ask for a new one, and use it when it arrives.'],
   'used-link': [

@@ -22,7 +22,7 @@ import {
   waitForToastDismissal,
 } from '../steps.mjs';
 
-const NARROW_VIEWPORT = { width: 320, height: 693 };
+export const NARROW_VIEWPORT = { width: 320, height: 693 };
 const WIDE_VIEWPORT = { width: 430, height: 932 };
 
 const openGroup = () => tapButton(/Table tennis · \d+ members/);
