@@ -122,7 +122,7 @@ test.describe('urgent changes by email', () => {
     await chooseSessionOption(phone, 'Cancel session');
     await phone.tapDialogButton('Cancel this session?', 'Cancel session');
 
-    expect(await waitForEmail(ben)).toMatchObject({
+    expect(await waitForEmail(ben, /^Cancelled/)).toMatchObject({
       recipients: [ben.email],
       subject: expect.stringMatching(/^Cancelled: .+ · Dink Dynasty$/),
       text: expect.stringContaining('You can turn these emails off in Settings'),
@@ -140,6 +140,6 @@ test.describe('urgent changes by email', () => {
     await backend.callFunction('cancelSession', group.admin.id, { sessionId: session.id });
     await waitForEmptyOutbox(group.id);
 
-    expect(await readEmails(ben)).toEqual([]);
+    expect(await readEmails(ben, /^Cancelled/)).toEqual([]);
   });
 });

@@ -18,7 +18,8 @@ export function auditControls() {
     if (width === 0 || height === 0 || control.closest('[aria-hidden="true"]')) {
       return;
     }
-    const name = (control.ariaLabel ?? control.innerText).replace(ICON_GLYPH_PATTERN, '').trim();
+    const label = control.ariaLabel ?? control.labels?.[0]?.innerText ?? control.innerText;
+    const name = label.replace(ICON_GLYPH_PATTERN, '').trim();
     if (name === '') {
       console.error(`Control has no accessible name: ${control.outerHTML.slice(0, 200)}`);
     }

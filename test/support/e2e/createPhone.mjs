@@ -14,7 +14,7 @@ const REJECTED_TERMINATE_BEACON_PATTERN =
   /status of 400 \(Bad Request\) at \S+\.Firestore\/(Listen|Write)\/channel\?\S+&TYPE=terminate&/;
 
 const OFFLINE_MESSAGE_PATTERN =
-  /ERR_INTERNET_DISCONNECTED|WebChannelConnection|Could not reach Cloud Firestore|cleardot\.gif/;
+  /ERR_INTERNET_DISCONNECTED|WebChannelConnection|RestConnection|Could not reach Cloud Firestore|cleardot\.gif/;
 const LISTEN_HANDSHAKE_PATTERN = /Firestore\/Listen\/channel\?.+&CVER=/;
 const PREVIEW_FILE_PATTERN = /\/(app\.html|assets\/)/;
 
@@ -53,6 +53,13 @@ export async function createPhone(context) {
       });
       await page.goto(`/app.html?${launchParameters}`);
       await page.waitForFunction(() => window.phoneControls);
+    },
+
+    /** Displays an email of the dev API, as a mail client does. */
+    async openEmail({ html }) {
+      // A new document drops the previous page's Content-Security-Policy.
+      await page.goto('about:blank');
+      await page.setContent(html);
     },
 
     /** Opens a link in the running app, as a tap on a link or a system notification does. */

@@ -12,6 +12,7 @@ export function createScreenQueries(page) {
     getToast: text => page.getByRole('alert').filter({ hasText: text }),
 
     tapButton: name => getByRole('button', name).click(),
+    tapLink: name => getByRole('link', name).click(),
     tapRadio: name => getByRole('radio', name).click(),
     tapTab: name => getByRole('tab', name).click(),
     /** Taps a button in the sheet or dialog whose title is `dialogTitle`. */

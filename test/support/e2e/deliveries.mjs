@@ -28,14 +28,16 @@ export async function waitForPush(user, type) {
   return findPush();
 }
 
-/** Returns the emails that the SMTP server received for the user, oldest first. */
-export async function readEmails({ email }) {
-  const emails = await fetchEmails();
-  return emails.filter(({ recipients }) => recipients.includes(email));
+/** Returns the emails to the user whose subject matches `subjectPattern`, oldest first. */
+export async function readEmails({ email }, subjectPattern) {
+  const emails = await fetchEmails(email);
+  return emails.filter(({ subject }) => subjectPattern.test(subject));
 }
 
-/** Waits until the user has an email, and returns the latest one. */
-export async function waitForEmail(user) {
-  await expect.poll(() => readEmails(user), `an email to ${user.email}`).not.toEqual([]);
-  return (await readEmails(user)).at(-1);
+/** Waits until the user has an email whose subject matches `subjectPattern`, and returns the latest one. */
+export async function waitForEmail(user, subjectPattern) {
+  await expect
+    .poll(() => readEmails(user, subjectPattern), `an email to ${user.email} matching ${subjectPattern}`)
+    .not.toEqual([]);
+  return (await readEmails(user, subjectPattern)).at(-1);
 }

@@ -5,6 +5,12 @@ import { createPhone } from './createPhone.mjs';
 
 export { expect };
 
+async function closePhones(phones) {
+  const errorMessages = phones.flatMap(phone => phone.getUnexpectedErrors());
+  await Promise.all(phones.map(phone => phone.close()));
+  expect(errorMessages, 'unexpected console output').toEqual([]);
+}
+
 export const test = baseTest.extend({
   /** `openPhone({ user, link })` launches the app on a new phone. An unexpected error on any phone fails the test. */
   async openPhone({ browser }, provideFixture) {
@@ -22,8 +28,13 @@ export const test = baseTest.extend({
       return phone;
     });
 
-    const errorMessages = phones.flatMap(phone => phone.getUnexpectedErrors());
-    await Promise.all(phones.map(phone => phone.close()));
-    expect(errorMessages, 'unexpected console output').toEqual([]);
+    await closePhones(phones);
+  },
+
+  /** A phone for emails and web pages. JavaScript is disabled, so it cannot run the app. */
+  async mailPhone({ browser }, provideFixture) {
+    const phone = await createPhone(await browser.newContext({ javaScriptEnabled: false }));
+    await provideFixture(phone);
+    await closePhones([phone]);
   },
 });

@@ -103,3 +103,19 @@ export async function createTestSession(
   await waitForEmptyOutbox(group.id);
   return { id: sessionId, link: buildSessionDeepLink(group.id, sessionId) };
 }
+
+/** Makes the session's timer `fieldName`, such as 'remindAt', due now, and runs the scheduled function. */
+export async function fireSessionTimer(sessionId, fieldName) {
+  await firestore.doc(`sessions/${sessionId}`).update({ [fieldName]: new Date() });
+  await backend.functions.runSessionTimers.run();
+}
+
+/** Invites a new address to the group as its admin, and returns `{ email }`. */
+export async function inviteNewAddress(group) {
+  const email = createUniqueEmail();
+  await backend.callCreateFunction('sendEmailInvites', group.admin.id, {
+    groupId: group.id,
+    emailAddresses: [email],
+  });
+  return { email };
+}

@@ -6,7 +6,7 @@ import { waitForEmail } from './deliveries.mjs';
 export async function requestSignInCode(phone, email) {
   await phone.fillField('Email', email);
   await phone.tapButton('Email me a code');
-  const { subject } = await waitForEmail({ email });
+  const { subject } = await waitForEmail({ email }, /sign-in code$/);
   return subject.match(/\d{6}/)[0];
 }
 
