@@ -52,8 +52,8 @@ function describeOwnAnswer(session, { status, waitlistPosition }, firstName) {
   }
   const banners = {
     in: { tone: 'success', title: `You're in, ${firstName}.` },
-    maybe: { tone: 'warning', title: `You're a maybe, ${firstName}.` },
-    out: { title: `You're out, ${firstName}.` },
+    maybe: { tone: 'warning', icon: 'maybe', title: `You're a maybe, ${firstName}.` },
+    out: { tone: 'neutral', icon: 'out', title: `You're out, ${firstName}.` },
   };
   const text = countFreeSpots(session) === 0 ? "It's full. “I'm In” joins the waitlist." : '';
   return banners[status] ?? { title: `Are you in, ${firstName}?`, text };
