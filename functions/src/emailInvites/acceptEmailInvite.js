@@ -15,7 +15,7 @@ import { enqueueEvent } from '../database/transactions.js';
 import { buildJoinRequest } from '../members/joinRequests.js';
 import { enforceGroupLimit, enforceMemberLimit } from '../members/membershipLimits.js';
 
-/** Returns `{ invite, group }` for the claims of a join link, or rejects if that link no longer works. */
+/** Returns `{ invite, group, recipient }` for the claims of a join link, or rejects if that link no longer works. */
 export async function requireOpenEmailInvite(context, { inviteId, sentAt }) {
   const invite = await readDocument(context, getEmailInviteRef(context, inviteId));
   if (invite?.status !== 'open') {
@@ -28,7 +28,7 @@ export async function requireOpenEmailInvite(context, { inviteId, sentAt }) {
   if (!isGroupAvailable(group) || recipient?.lastVoidedSentAt >= sentAt) {
     throw createRejection('withdrawn-link', `invitation ${inviteId} is void`);
   }
-  return { invite, group };
+  return { invite, group, recipient };
 }
 
 /** An existing account keeps its name and settings. */
@@ -52,10 +52,10 @@ export async function acceptEmailInvite(context, claims, { requestId, displayNam
   const { transaction, currentTime } = context;
   const storedInvite = await readDocument(context, getEmailInviteRef(context, claims.inviteId));
   if (storedInvite?.acceptRequestId === requestId) {
-    return { groupId: storedInvite.groupId, userId: storedInvite.acceptedUserId };
+    return { groupId: storedInvite.groupId, userId: storedInvite.userId };
   }
 
-  const { invite, group } = await requireOpenEmailInvite(context, claims);
+  const { invite, group, recipient } = await requireOpenEmailInvite(context, claims);
   const user = await readUserByEmail(context, invite.email);
   const membership = user && (await readMembership(context, group.id, user.id));
   const isMember = membership?.status === 'active';
@@ -76,11 +76,14 @@ export async function acceptEmailInvite(context, claims, { requestId, displayNam
     transaction.update(group.ref, { memberCount: group.memberCount + 1 });
     enqueueEvent(context, { type: 'emailInviteAccepted', groupId: group.id, actorId: caller.id });
   }
+  // Inviting the address again reopens this document, which must not revive the used link.
+  transaction.update(recipient.ref, { lastVoidedSentAt: new Date(recipient.sentAt) });
+  // The new member becomes the owner, so that deleting their account deletes the document.
   transaction.update(invite.ref, {
     status: 'accepted',
     email: FieldValue.delete(),
     acceptRequestId: requestId,
-    acceptedUserId: caller.id,
+    userId: caller.id,
   });
   return { groupId: group.id, userId: caller.id };
 }
