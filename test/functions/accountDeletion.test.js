@@ -84,7 +84,15 @@ describe('a user with data in every collection', () => {
 
     expect(await server.listDocuments('emailIndex')).toEqual([]);
     expect(await server.listDocuments('signInCodes')).toEqual([]);
-    expect(await server.listDocuments('rateLimits')).toEqual([]);
+    // The group's hourly limit on join request emails remains, and names no user.
+    expect(await server.listDocuments('rateLimits')).toEqual([
+      {
+        id: expect.any(String),
+        groupId: 'otherGroup',
+        eventId: expect.any(String),
+        expiresAt: expect.any(Number),
+      },
+    ]);
   });
 
   test('the waitlist advances in an upcoming session', async () => {

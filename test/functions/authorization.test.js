@@ -2,7 +2,7 @@ import { REQUEST_SCHEMAS } from '@courtfolk/functions/domain';
 
 import { buildValidRequests } from '../support/server/buildValidRequests.js';
 import { expectRejection } from '../support/server/callOutcomes.js';
-import { seedGroups } from '../support/server/seedData.js';
+import { seedDocuments, seedGroups, STORED_EMAIL_INVITE } from '../support/server/seedData.js';
 import { createTestSession } from '../support/server/sessionFixtures.js';
 import { setUpTestServer } from '../support/server/setUpTestServer.js';
 
@@ -29,6 +29,12 @@ const ERROR_CODES_BY_CALLABLE = {
     pending1: 'invite-not-found',
     removed1: 'invite-not-found',
   },
+  sendEmailInvites: NON_ADMIN_ERRORS,
+  withdrawEmailInvite: {
+    ...NON_MEMBER_ERRORS,
+    member1: 'email-invite-not-found',
+    member2: 'email-invite-not-found',
+  },
   approveMember: NON_ADMIN_ERRORS,
   approveMembers: NON_ADMIN_ERRORS,
   declineMember: NON_ADMIN_ERRORS,
@@ -52,6 +58,7 @@ let requests;
 
 beforeEach(async () => {
   await seedGroups(server);
+  await seedDocuments(server, STORED_EMAIL_INVITE);
   const sessionId = await createTestSession(server, { localStartDateTime: '2027-03-01T07:30' });
   await server.firestore.doc(`sessions/${sessionId}`).update({ confirmedUserIds: USER_IDS });
   requests = buildValidRequests(sessionId);

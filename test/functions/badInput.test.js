@@ -68,7 +68,9 @@ function generateBadRequest(name) {
     objectKey.filter(key => !fieldNames.includes(key)).map(key => ({ ...validRequest, [key]: 1 })),
     ...requiredFieldNames.map(fieldName => fc.constant({ ...validRequest, [fieldName]: undefined })),
     ...fieldNames.map(fieldName =>
-      generateBadValue(fieldName).map(value => ({ ...validRequest, [fieldName]: value })),
+      generateBadValue(fieldName)
+        .filter(value => !(fields[fieldName].type === 'boolean' && typeof value === 'boolean'))
+        .map(value => ({ ...validRequest, [fieldName]: value })),
     ),
   );
 }

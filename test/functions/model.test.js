@@ -4,10 +4,12 @@ import fc from 'fast-check';
 
 import { getRespondentIds, MINUTE_MS } from '@courtfolk/functions/domain';
 
-import { generateOperation } from '../support/server/modelOperations.js';
+import { createAnswerLink } from '../../functions/src/links/signedLinks.js';
+import { generateOperation, INVITEE_NAMES } from '../support/server/modelOperations.js';
 import { buildStoredMembership, seedDocuments, seedGroups } from '../support/server/seedData.js';
 import { createTestSeries } from '../support/server/sessionFixtures.js';
-import { setUpTestServer } from '../support/server/setUpTestServer.js';
+import { LINK_SETTINGS, setUpTestServer } from '../support/server/setUpTestServer.js';
+import { findEmailLink, setUpWebServer } from '../support/server/setUpWebServer.js';
 
 const SEEDS = [1, 2, 3, 4];
 const ROUND_COUNT = 8;
@@ -16,6 +18,17 @@ const INSTANCE_COUNT = 3;
 const TEST_TIMEOUT_MS = 4 * MINUTE_MS;
 
 const server = setUpTestServer();
+const { postForm } = setUpWebServer(server);
+
+function runOperation({ name, callerId, data }) {
+  if (name === 'answerPage') {
+    return postForm(createAnswerLink(LINK_SETTINGS, callerId, data.sessionId), { status: data.status });
+  }
+  if (name === 'joinPage') {
+    return postForm(findEmailLink(server, `${callerId}@example.com`, 'join'), { displayName: callerId });
+  }
+  return server.call(name, callerId, data);
+}
 
 async function readState() {
   const [group, memberships, sessions, rsvps, onMyWayRecords] = await Promise.all([
@@ -79,6 +92,9 @@ test.each(SEEDS)(
       capacity: 2,
       rsvps,
     });
+    const emailAddresses = INVITEE_NAMES.map(name => `${name}@example.com`);
+    await server.call('sendEmailInvites', 'admin1', { groupId: 'group1', emailAddresses });
+    await server.drainOutbox();
     const instances = Array.from({ length: INSTANCE_COUNT }, () => {
       server.startInstance();
       return server.functions;
@@ -90,9 +106,9 @@ test.each(SEEDS)(
 
     for (const operations of fc.sample(round, { seed, numRuns: ROUND_COUNT, unbiased: true })) {
       await Promise.allSettled(
-        operations.map(({ name, callerId, data }, index) => {
+        operations.map((operation, index) => {
           server.functions = instances[index % INSTANCE_COUNT];
-          return server.call(name, callerId, data);
+          return runOperation(operation);
         }),
       );
       await server.drainOutbox();

@@ -36,6 +36,7 @@ describe('createSession', () => {
       localStartDateTime: '2027-03-02T19:00',
       localEndDateTime: '2027-03-02T20:30',
       durationMin: 90,
+      inviteAt: null,
       remindAt: Date.parse('2027-03-02T22:00:00Z'),
       startAt: Date.parse('2027-03-03T00:00:00Z'),
       endAt: Date.parse('2027-03-03T01:30:00Z'),

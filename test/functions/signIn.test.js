@@ -49,6 +49,7 @@ describe('accounts', () => {
         reminders: true,
         onMyWay: true,
         urgentEmail: true,
+        sessionEmail: true,
       },
       createdAt: INITIAL_TIME,
     });

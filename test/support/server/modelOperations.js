@@ -2,6 +2,9 @@ import fc from 'fast-check';
 
 import { INVITE_CODE } from './seedData.js';
 
+/** Each is invited at `<name>@example.com`. */
+export const INVITEE_NAMES = ['invitee1', 'invitee2'];
+
 const groupId = 'group1';
 const userId = fc.constantFrom('admin1', 'member1', 'member2', 'member3', 'member4', 'pending1');
 const adminId = fc.constantFrom('admin1', 'member1');
@@ -17,7 +20,10 @@ function defineOperation(weight, name, callerId, fields) {
   };
 }
 
-/** Returns a generator of `{ name, callerId, data }` calls on group1 and its `sessionIds`. */
+/**
+ * Returns a generator of `{ name, callerId, data }` calls on group1 and its `sessionIds`. `name` is a callable,
+ * or `answerPage` or `joinPage` for the form of that page.
+ */
 export function generateOperation(sessionIds) {
   const sessionId = fc.constantFrom(...sessionIds);
   const group = { groupId: fc.constant(groupId) };
@@ -28,6 +34,8 @@ export function generateOperation(sessionIds) {
       status: fc.constantFrom('in', 'in', 'in', 'maybe', 'out'),
       baseRevision: fc.constantFrom(undefined, undefined, 3),
     }),
+    defineOperation(6, 'answerPage', userId, { sessionId, status: fc.constantFrom('in', 'out') }),
+    defineOperation(2, 'joinPage', fc.constantFrom(...INVITEE_NAMES), {}),
     defineOperation(4, 'updateSession', adminId, {
       sessionId,
       scope,

@@ -14,6 +14,9 @@ function createSmtpError(responseCode) {
  * or recipient, or `isUnresponsive` to withhold the greeting. Accepted messages are parsed into `emails`.
  */
 export function setUpSmtpServer() {
+  let heldCallbacks;
+  let hold;
+
   const smtp = {
     createMailer: options =>
       createSmtpMailer({
@@ -22,6 +25,13 @@ export function setUpSmtpServer() {
         ...options,
       }),
     listRecipients: () => smtp.emails.map(({ to }) => to.text).sort(),
+
+    /** Stalls the next `count` messages until releaseMessages. Resolves when all of them are stalled. */
+    holdMessages: count =>
+      new Promise(resolve => {
+        hold = { count, resolve };
+      }),
+    releaseMessages: () => heldCallbacks.forEach(callback => callback()),
   };
 
   function checkAddress({ address }, session, callback) {
@@ -33,11 +43,18 @@ export function setUpSmtpServer() {
     disableReverseLookup: true,
     closeTimeout: 1,
     onConnect(session, callback) {
+      smtp.connectionCount++;
       if (!smtp.isUnresponsive) {
         callback();
       }
     },
-    onMailFrom: checkAddress,
+    onMailFrom(address, session, callback) {
+      if (heldCallbacks.length === hold.count) {
+        checkAddress(address, session, callback);
+      } else if (heldCallbacks.push(callback) === hold.count) {
+        hold.resolve();
+      }
+    },
     onRcptTo: checkAddress,
     async onData(stream, session, callback) {
       smtp.emails.push(await simpleParser(stream));
@@ -47,7 +64,9 @@ export function setUpSmtpServer() {
 
   beforeAll(() => once(smtpServer.listen(0, '127.0.0.1'), 'listening'));
   beforeEach(() => {
-    Object.assign(smtp, { emails: [], replyCodeByAddress: {}, isUnresponsive: false });
+    Object.assign(smtp, { emails: [], replyCodeByAddress: {}, isUnresponsive: false, connectionCount: 0 });
+    heldCallbacks = [];
+    hold = { count: 0 };
   });
   afterAll(() => new Promise(resolve => smtpServer.close(resolve)));
 

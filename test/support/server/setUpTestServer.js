@@ -11,6 +11,11 @@ export const INITIAL_TIME = Date.parse('2027-03-01T12:00:00Z');
 
 export const WEB_BASE_URL = 'https://example.com/web';
 
+export const LINK_SETTINGS = {
+  getLinkTokenSecret: () => 'test-link-secret',
+  getWebBaseUrl: () => WEB_BASE_URL,
+};
+
 function getFields(snapshot) {
   return snapshot.exists ? { ...parseSnapshot(snapshot), ref: undefined } : null;
 }
@@ -57,8 +62,7 @@ export function setUpTestServer() {
         logger: server.logger,
         getCurrentTime: server.getCurrentTime,
         getMaxEmailInvitesPerDay: () => 2000,
-        getLinkTokenSecret: () => 'test-link-secret',
-        getWebBaseUrl: () => WEB_BASE_URL,
+        ...LINK_SETTINGS,
         getSignInCodeSecret: () => 'test-secret',
         getMaxSignInCodesPerHour: () => 2000,
         getMaxSignInCodesPerIpPerHour: () => 200,

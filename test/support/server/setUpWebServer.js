@@ -33,8 +33,16 @@ export function setUpWebServer(server) {
   };
 }
 
-/** Returns the link of `purpose`, such as 'rsvp', in the latest email to `address`, without its query. */
+/** Returns the latest link of `purpose`, such as 'rsvp', that was emailed to `address`, without its query. */
 export function findEmailLink({ mailer }, address, purpose) {
-  const { text } = mailer.emails.findLast(({ to }) => to === address);
+  const { text } = mailer.emails.findLast(
+    email => email.to === address && email.text.includes(`/${purpose}/`),
+  );
   return text.match(new RegExp(`${WEB_BASE_URL}/${purpose}/[\\w.-]+`))[0];
+}
+
+/** Asserts that `page` has `status` and names neither the seeded group nor its venue. */
+export function expectNoGroupData(page, status) {
+  expect(page.status).toBe(status);
+  expect(page.text).not.toMatch(/Tuesday Smash|Harbour Club/);
 }
