@@ -2,18 +2,129 @@ import { addDays } from 'date-fns/addDays';
 import { nextFriday } from 'date-fns/nextFriday';
 import { nextSaturday } from 'date-fns/nextSaturday';
 import { nextSunday } from 'date-fns/nextSunday';
+import { nextThursday } from 'date-fns/nextThursday';
 import { nextTuesday } from 'date-fns/nextTuesday';
+import { nextWednesday } from 'date-fns/nextWednesday';
 import { parse } from 'date-fns/parse';
 import { previousFriday } from 'date-fns/previousFriday';
 import { previousSaturday } from 'date-fns/previousSaturday';
 import { previousSunday } from 'date-fns/previousSunday';
+import { previousThursday } from 'date-fns/previousThursday';
 import { previousTuesday } from 'date-fns/previousTuesday';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../functions/domain/index.js';
 
+const SEASON_WEEK_COUNT = 12;
+/** Includes two users with the first name Daniel. */
+const CLUB_NIGHT_REGULARS = [
+  'maya',
+  'omar',
+  'lena',
+  'ben',
+  'priya',
+  'kenji',
+  'sofia',
+  'daniel',
+  'amara',
+  'ravi',
+  'grace',
+  'dani',
+];
+
 const setTimeOfDay = (day, timeOfDay) => parse(timeOfDay, 'HH:mm', day);
 const roundToQuarterHour = time => roundToNearestMinutes(time, { nearestTo: 15 });
+
+/** Three weekly series with their past weeks, and two single sessions. */
+function buildClubSessions(currentTime) {
+  return [
+    {
+      start: roundToQuarterHour(currentTime + 30 * MINUTE_MS),
+      proposer: 'omar',
+      venue: 'riverside',
+      details: { capacity: 8, note: 'Bring outdoor balls.' },
+      rsvps: {
+        in: ['maya', 'omar', 'lena', 'ben', 'tomas', 'hannah'],
+        maybe: ['sofia', 'daniel'],
+        out: ['kenji'],
+      },
+      subsequentRequests: [
+        { time: currentTime - 9 * MINUTE_MS, name: 'sendOnMyWay', caller: 'lena', lateMinutes: 0 },
+        { time: currentTime - 2 * MINUTE_MS, name: 'sendOnMyWay', caller: 'omar', lateMinutes: 10 },
+      ],
+    },
+    {
+      start: setTimeOfDay(nextSaturday(currentTime), '09:00'),
+      proposer: 'priya',
+      venue: 'oakPark',
+      details: { durationMin: 120, weekCount: SEASON_WEEK_COUNT, note: 'Open play. Beginners welcome.' },
+      rsvps: {
+        in: ['priya', 'ben', 'lena', 'doris', 'yusuf', 'clara', 'felix', 'rosa', 'wendy'],
+        maybe: ['amara'],
+      },
+    },
+    {
+      start: setTimeOfDay(addDays(nextWednesday(currentTime), 7), '18:30'),
+      proposer: 'ben',
+      venue: 'riverside',
+      details: { capacity: 8, note: 'Ladder night. Games to 11, win by 2.' },
+      rsvps: {
+        in: ['ben', 'omar', 'lena', 'jack', 'zoe', 'ravi', 'grace', 'tomas', 'priya', 'maya'],
+        out: ['sam', 'ellie', 'theo'],
+      },
+    },
+    {
+      start: setTimeOfDay(previousSaturday(currentTime), '09:00'),
+      proposer: 'priya',
+      venue: 'oakPark',
+      details: { durationMin: 120 },
+      rsvps: { in: ['priya', 'maya', 'amara', 'mei', 'carlos', 'marcus'], out: ['ben'] },
+    },
+    {
+      start: setTimeOfDay(addDays(previousThursday(currentTime), -7), '18:30'),
+      proposer: 'maya',
+      venue: 'riverside',
+      details: { capacity: 8 },
+      rsvps: { in: ['maya', 'ben', 'omar', 'lena', 'sofia', 'jack', 'ingrid', 'ravi'] },
+    },
+    {
+      start: setTimeOfDay(nextThursday(currentTime), '18:30'),
+      proposer: 'maya',
+      venue: 'riverside',
+      details: {
+        capacity: 12,
+        weekCount: SEASON_WEEK_COUNT,
+        note: 'Club night. We mix partners after each game.',
+      },
+      rsvps: {
+        in: [...CLUB_NIGHT_REGULARS, 'theo', 'mei', 'sam'],
+        maybe: ['ellie', 'carlos'],
+        out: ['zoe', 'lukas', 'hannah', 'tariq', 'nadia'],
+      },
+    },
+    {
+      start: setTimeOfDay(nextTuesday(currentTime), '18:30'),
+      proposer: 'maya',
+      venue: 'riverside',
+      details: { capacity: 12, weekCount: SEASON_WEEK_COUNT },
+      rsvps: {
+        in: ['maya', 'tomas', 'hannah', 'daniel', 'dani', 'hugo', 'anika', 'owen', 'marcus'],
+        out: ['lena'],
+      },
+    },
+    ...[
+      previousTuesday(currentTime),
+      previousThursday(currentTime),
+      addDays(previousTuesday(currentTime), -7),
+    ].map(day => ({
+      start: setTimeOfDay(day, '18:30'),
+      proposer: 'maya',
+      venue: 'riverside',
+      details: { capacity: 12 },
+      rsvps: { in: CLUB_NIGHT_REGULARS.slice(0, 8) },
+    })),
+  ];
+}
 
 /**
  * Returns the sessions of each key of SAMPLE_GROUPS. `start` is a Date in this computer's time zone.
@@ -21,54 +132,7 @@ const roundToQuarterHour = time => roundToNearestMinutes(time, { nearestTo: 15 }
  */
 export function buildSampleSessions(currentTime) {
   return {
-    dinkDynasty: [
-      {
-        start: roundToQuarterHour(currentTime + 30 * MINUTE_MS),
-        proposer: 'omar',
-        venue: 'riverside',
-        details: { capacity: 8, note: 'Bring outdoor balls.' },
-        rsvps: {
-          in: ['maya', 'omar', 'lena', 'ben', 'tomas', 'hannah'],
-          maybe: ['sofia', 'daniel'],
-          out: ['kenji'],
-        },
-        subsequentRequests: [
-          { time: currentTime - 9 * MINUTE_MS, name: 'sendOnMyWay', caller: 'lena', lateMinutes: 0 },
-          { time: currentTime - 2 * MINUTE_MS, name: 'sendOnMyWay', caller: 'omar', lateMinutes: 10 },
-        ],
-      },
-      {
-        start: setTimeOfDay(nextSaturday(currentTime), '09:00'),
-        proposer: 'priya',
-        venue: 'oakPark',
-        details: { durationMin: 120, note: 'Open play. Beginners welcome.' },
-        rsvps: { in: ['priya', 'ben', 'lena'], maybe: ['amara'] },
-      },
-      {
-        start: setTimeOfDay(addDays(currentTime, 8), '18:30'),
-        proposer: 'ben',
-        venue: 'riverside',
-        details: { capacity: 8, note: 'Ladder night. Games to 11, win by 2.' },
-        rsvps: {
-          in: ['ben', 'omar', 'lena', 'jack', 'zoe', 'ravi', 'grace', 'tomas', 'priya', 'maya'],
-          out: ['sam', 'ellie', 'theo'],
-        },
-      },
-      {
-        start: setTimeOfDay(previousSaturday(currentTime), '09:00'),
-        proposer: 'priya',
-        venue: 'oakPark',
-        details: { durationMin: 120 },
-        rsvps: { in: ['priya', 'maya', 'amara', 'mei', 'carlos', 'marcus'], out: ['ben'] },
-      },
-      {
-        start: setTimeOfDay(addDays(currentTime, -10), '18:30'),
-        proposer: 'maya',
-        venue: 'riverside',
-        details: { capacity: 8 },
-        rsvps: { in: ['maya', 'ben', 'omar', 'lena', 'sofia', 'jack', 'ingrid', 'ravi'] },
-      },
-    ],
+    dinkDynasty: buildClubSessions(currentTime),
     tuesdaySmash: [
       {
         start: setTimeOfDay(nextTuesday(currentTime), '19:00'),
@@ -116,6 +180,22 @@ export function buildSampleSessions(currentTime) {
         venue: 'victoriaPark',
         details: { capacity: 4 },
         rsvps: { in: ['ben', 'hannah', 'marcus', 'ellie'], out: ['maya'] },
+      },
+    ],
+    elmParkAces: [
+      {
+        start: setTimeOfDay(nextSunday(currentTime), '15:00'),
+        proposer: 'sofia',
+        venue: 'elmPark',
+        details: { durationMin: 120, capacity: 4 },
+        rsvps: { in: ['sofia', 'hugo', 'clara'], maybe: ['omar'], out: ['owen'] },
+      },
+      {
+        start: setTimeOfDay(nextFriday(currentTime), '12:30'),
+        proposer: 'owen',
+        venue: 'elmPark',
+        details: { durationMin: 60, capacity: 2 },
+        rsvps: { in: ['owen', 'maya'] },
       },
     ],
     northsideShuttlers: [

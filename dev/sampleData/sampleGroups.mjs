@@ -13,6 +13,20 @@ export const SAMPLE_GROUPS = {
       ['ben', 'lena', 'omar', 'priya', 'tomas', 'hannah', 'kenji', 'sofia'],
       ['daniel', 'amara', 'jack', 'zoe', 'ravi', 'grace', 'lukas', 'mei'],
       ['sam', 'ingrid', 'carlos', 'fatima', 'theo', 'ellie', 'marcus'],
+      [
+        'dani',
+        'doris',
+        'yusuf',
+        'clara',
+        'hugo',
+        'anika',
+        'felix',
+        'rosa',
+        'owen',
+        'nadia',
+        'tariq',
+        'wendy',
+      ],
     ],
     requesters: ['noor'],
     venues: {
@@ -63,6 +77,19 @@ export const SAMPLE_GROUPS = {
         address: '75 Grove Road',
         notes: 'Clay court 2, behind the café.',
       },
+    },
+  },
+  elmParkAces: {
+    details: {
+      name: 'Elm Park Aces',
+      sport: 'tennis',
+      description: 'Singles at lunch, doubles at the weekend.',
+    },
+    admin: 'sofia',
+    memberBatches: [['maya', 'omar', 'hugo', 'clara', 'owen']],
+    requesters: [],
+    venues: {
+      elmPark: { name: 'Elm Park', address: '2 Elm Road', notes: 'Court 1, next to the gate.' },
     },
   },
   northsideShuttlers: {

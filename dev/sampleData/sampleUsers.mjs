@@ -23,12 +23,24 @@ export const SAMPLE_USER_NAMES = {
   theo: 'Theo Papadakis',
   ellie: 'Ellie Brooks',
   marcus: 'Marcus Reid',
+  dani: 'Daniel Reyes',
+  doris: 'Doris Adler',
+  yusuf: 'Yusuf Demir',
+  clara: 'Clara Jensen',
+  hugo: 'Hugo Martins',
+  anika: 'Anika Shah',
+  felix: 'Felix Baumann',
+  rosa: 'Rosa Delgado',
+  owen: 'Owen Pritchard',
+  nadia: 'Nadia Petrova',
+  tariq: 'Tariq Mansour',
+  wendy: 'Wendy Tan',
   noor: 'Noor Aziz',
 };
 
 /** The users that the preview's panel signs in with one click. */
 export const SAMPLE_LOGINS = [
-  { userKey: 'maya', description: 'Runs Dink Dynasty and plays in three more groups' },
+  { userKey: 'maya', description: 'Runs Dink Dynasty and plays in four more groups' },
   { userKey: 'ben', description: 'Plays with Maya and runs Sunday Doubles' },
   { userKey: 'priya', description: 'Runs Northside Shuttlers, where Maya has asked to join' },
   { userKey: 'noor', description: 'Waiting to join Dink Dynasty' },

@@ -16,9 +16,10 @@ const UNREAD_AGE_MS = 12 * HOUR_MS;
 const REMINDER_AGE_MS = 80 * MINUTE_MS;
 
 function getPreferredSports(userKey) {
-  return Object.values(SAMPLE_GROUPS)
+  const sports = Object.values(SAMPLE_GROUPS)
     .filter(group => [group.admin, ...group.memberBatches.flat(), ...group.requesters].includes(userKey))
     .map(group => group.details.sport);
+  return [...new Set(sports)];
 }
 
 async function seedUsers(backend) {

@@ -1,3 +1,5 @@
+import uniqBy from 'lodash/uniqBy.js';
+
 import { SAMPLE_GROUPS } from '../../../dev/sampleData/sampleGroups.mjs';
 import { SPORTS } from '../../../functions/domain/index.js';
 import { createUserFixture } from '../fixtures.mjs';
@@ -41,6 +43,6 @@ export const SPORTS_SHEET = {
         buildCreateGroupScene('Table tennis', 'Spin Doctors'),
       ],
     },
-    ...Object.entries(SAMPLE_GROUPS).map(buildGroupHomeFlow),
+    ...uniqBy(Object.entries(SAMPLE_GROUPS), ([, group]) => group.details.sport).map(buildGroupHomeFlow),
   ],
 };
