@@ -7,3 +7,9 @@ export function formatRsvpPrompt({ rejectedStatus, storedStatus }) {
       : `your answer is still “${RSVP_LABELS[storedStatus]}”`;
   return `The time or venue changed, so ${result}. Can you make it?`;
 }
+
+export const RSVP_OPTIONS = [
+  { status: 'in', icon: 'check', selectedIcon: 'check-circle' },
+  { status: 'maybe', icon: 'help', selectedIcon: 'help-circle' },
+  { status: 'out', icon: 'close', selectedIcon: 'close-circle' },
+];

@@ -1,24 +1,15 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
-import { useServices } from '../../../services/ServicesContext';
-import { useOwnRsvp } from '../hooks/useOwnRsvp';
-import { formatRsvpPrompt, RSVP_LABELS } from '../rsvpFormats';
+import { useRsvpChoice } from '../hooks/useRsvpChoice';
+import { formatRsvpPrompt, RSVP_LABELS, RSVP_OPTIONS } from '../rsvpFormats';
 import { rsvpPromptRemoved } from '../rsvpPromptsSlice';
-import { rsvpQueued } from '../rsvpQueueSlice';
+import { RsvpConfirmDialog } from './RsvpConfirmDialog';
 import { RsvpNotice } from './RsvpNotice';
-
-const OPTIONS = [
-  { status: 'in', icon: 'check', selectedIcon: 'check-circle' },
-  { status: 'maybe', icon: 'help', selectedIcon: 'help-circle' },
-  { status: 'out', icon: 'close', selectedIcon: 'close-circle' },
-];
 
 const SURFACE_VARIANTS = { in: 'primary', maybe: 'warning', out: 'inverse', unselected: 'muted' };
 const SPORT_VARIANTS = {
@@ -27,31 +18,6 @@ const SPORT_VARIANTS = {
   out: 'onSportSelected',
   unselected: 'onSport',
 };
-
-const SPOT_WARNING = {
-  title: 'Give up your spot?',
-  message: "It goes straight to the first player on the waitlist. If you come back, you'll be last in line.",
-  confirmLabel: 'Give up my spot',
-  cancelLabel: 'Keep my spot',
-};
-const WAITLIST_WARNING = {
-  title: 'Leave the waitlist?',
-  message: "The players behind you move up. If you come back, you'll be last in line.",
-  confirmLabel: 'Leave the waitlist',
-  cancelLabel: 'Keep my place',
-};
-
-/** Returns the dialog texts for a change to `status` that the user could not undo, or null. */
-function getLossWarning(session, { isConfirmed, waitlistPosition }, status) {
-  const waitlistCount = session.waitlistedUserIds.length;
-  if (status === 'in') {
-    return null;
-  }
-  if (isConfirmed && waitlistCount > 0) {
-    return SPOT_WARNING;
-  }
-  return waitlistPosition !== null && waitlistPosition < waitlistCount ? WAITLIST_WARNING : null;
-}
 
 function getButtonAppearance({ status, icon, selectedIcon }, ownRsvp, variants) {
   if (status !== ownRsvp.status) {
@@ -64,36 +30,14 @@ function getButtonAppearance({ status, icon, selectedIcon }, ownRsvp, variants) 
 
 /** I'm In / Maybe / Out for a `session` that accepts RSVPs. `isOnSport` styles them for a SportCard. */
 export function RsvpControls({ session, isOnSport = false, onAnswer }) {
-  const { hapticService } = useServices();
   const dispatch = useDispatch();
-  const ownRsvp = useOwnRsvp(session);
-  const [confirmation, setConfirmation] = useState(null);
+  const { ownRsvp, chooseStatus, confirmation } = useRsvpChoice(session, { onAnswer });
   const variants = isOnSport ? SPORT_VARIANTS : SURFACE_VARIANTS;
-
-  function queueRsvp(rsvp) {
-    setConfirmation(null);
-    hapticService.triggerLightImpact();
-    onAnswer?.();
-    dispatch(rsvpQueued(rsvp));
-  }
-
-  function chooseStatus(status) {
-    if (status === ownRsvp.status && !ownRsvp.prompt) {
-      return;
-    }
-    const rsvp = { sessionId: session.id, groupId: session.groupId, status, baseRevision: session.revision };
-    const warning = getLossWarning(session, ownRsvp, status);
-    if (warning) {
-      setConfirmation({ rsvp, warning });
-    } else {
-      queueRsvp(rsvp);
-    }
-  }
 
   return (
     <Stack gap="sm">
       <Row isWrapping>
-        {OPTIONS.map(option => (
+        {RSVP_OPTIONS.map(option => (
           <Button
             key={option.status}
             label={RSVP_LABELS[option.status]}
@@ -116,14 +60,7 @@ export function RsvpControls({ session, isOnSport = false, onAnswer }) {
           action={{ label: 'Dismiss', onPress: () => dispatch(rsvpPromptRemoved(session.id)) }}
         />
       )}
-      {confirmation && (
-        <ConfirmDialog
-          icon="account-arrow-right-outline"
-          {...confirmation.warning}
-          onConfirm={() => queueRsvp(confirmation.rsvp)}
-          onClose={() => setConfirmation(null)}
-        />
-      )}
+      <RsvpConfirmDialog confirmation={confirmation} />
     </Stack>
   );
 }

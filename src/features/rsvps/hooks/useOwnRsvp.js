@@ -8,7 +8,8 @@ import { selectQueuedRsvp } from '../rsvpQueueSlice';
 
 /**
  * Returns the user's RSVP to `session`, where a queue entry overrides the server's record:
- * `status` (null without an RSVP), `isPending`, `isConfirmed`, `waitlistPosition` and any `prompt`.
+ * `status` (null without an RSVP), `needsAnswer`, `isPending`, `isConfirmed`,
+ * `waitlistPosition` and any `prompt`.
  */
 export function useOwnRsvp(session) {
   const userId = useSelector(selectUserId);
@@ -21,6 +22,7 @@ export function useOwnRsvp(session) {
   return {
     status,
     prompt,
+    needsAnswer: status === null || prompt !== undefined,
     isPending: entry !== undefined,
     isConfirmed: isStoredIn && storedRsvp.waitlistPosition === null,
     waitlistPosition: isStoredIn ? storedRsvp.waitlistPosition : null,
