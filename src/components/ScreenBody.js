@@ -1,14 +1,11 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  KeyboardController,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
+import { KeyboardController, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../theme/metrics';
 import { createStylesHook } from '../theme/ThemeProvider';
+import { ScreenScrollView } from './ScreenScrollView';
 import { Stack } from './Stack';
 import { RevealContext } from './useReveal';
 
@@ -50,7 +47,7 @@ export function ScreenBody({ gap = 'md', footer, contentStyle, children }) {
   return (
     <>
       {isScrolled && <View style={styles.topDivider} />}
-      <KeyboardAwareScrollView
+      <ScreenScrollView
         ref={scrollViewRef}
         bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
@@ -61,7 +58,7 @@ export function ScreenBody({ gap = 'md', footer, contentStyle, children }) {
         contentContainerStyle={[styles.content, spacingStyle, contentStyle]}
       >
         <RevealContext value={scrollToView}>{children}</RevealContext>
-      </KeyboardAwareScrollView>
+      </ScreenScrollView>
       {footer && (
         <KeyboardStickyView offset={{ opened: footerInset }} style={{ paddingBottom: footerInset }}>
           <Stack

@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useLayoutEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../theme/metrics';
 import { CardSegment } from './CardList';
+import { ScreenScrollView } from './ScreenScrollView';
 
 // A prepended row, such as a new join request, must push the list down instead of arriving off-screen.
 const VISIBLE_CONTENT_POSITION = { disabled: true };
@@ -68,7 +68,7 @@ export function SectionList({ sections, bottomPadding, ...listProps }) {
       keyExtractor={row => row.key}
       getItemType={row => row.type}
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
-      renderScrollComponent={KeyboardAwareScrollView}
+      renderScrollComponent={ScreenScrollView}
       bottomOffset={SEARCH_RESULTS_HEIGHT}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPORT_COLORS } from '@courtfolk/functions/domain';
@@ -7,43 +9,125 @@ import { SPORT_COLORS } from '@courtfolk/functions/domain';
 import { RADII, SPACING } from '../theme/metrics';
 import { CourtArt } from './art/CourtArt';
 import { FadeOverlay } from './art/FadeOverlay';
+import { CollapsingHeaderContext } from './CollapsingHeaderProvider';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Stack } from './Stack';
+import { Text } from './Text';
 
-/** The header does not scroll, so at larger text sizes it would leave no room for the content. */
+/** At larger text sizes the header would leave no room for the content. */
 export const HEADER_MAX_FONT_SCALE = 1.3;
 
-/** A header in the sport's colour, with a back button, `actions` (IconButtons) and `children` below them. */
-export function SportHeader({ sport, actions, children }) {
+// Fractions of the collapse. They overlap, so a title is visible wherever short content stops scrolling.
+const EXPANDED_FADE_RANGE = [0.1, 0.6];
+const COMPACT_FADE_RANGE = [0.3, 0.7];
+
+function Backdrop({ sport, offset, progress }) {
+  const backgroundColor = SPORT_COLORS[sport].background;
+  const backdropStyle = useAnimatedStyle(() => {
+    const radius = RADII.sheet * (1 - progress.get());
+    return {
+      borderBottomLeftRadius: radius,
+      borderBottomRightRadius: radius,
+      transform: [{ translateY: -offset.get() }],
+    };
+  });
+  // Cancels the backdrop's translation, so the court stays still.
+  const courtStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, styles.clippedLayer, { backgroundColor }, backdropStyle]}>
+      <Animated.View style={courtStyle}>
+        <CourtArt sport={sport} width={340} hasBall={false} style={styles.court} />
+      </Animated.View>
+      <FadeOverlay color={backgroundColor} direction="right" solidFraction={0.35} />
+    </Animated.View>
+  );
+}
+
+function CompactTitle({ title, subtitle, progress }) {
+  const fadeStyle = useAnimatedStyle(() => {
+    const opacity = interpolate(progress.get(), COMPACT_FADE_RANGE, [0, 1], 'clamp');
+    // `display` keeps a screen reader from reading the title twice.
+    return { opacity, display: opacity > 0 ? 'flex' : 'none' };
+  });
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: HEADER_MAX_FONT_SCALE };
+  return (
+    <Animated.View testID="compact-title" style={[styles.compactTitle, fadeStyle]}>
+      <Text role="heading" variant="heading" color="onSport" {...textProps}>
+        {title}
+      </Text>
+      <Text variant="caption" color="onSportMuted" {...textProps}>
+        {subtitle}
+      </Text>
+    </Animated.View>
+  );
+}
+
+/**
+ * A header in the colour of `sport`. Inside a CollapsingHeaderProvider it collapses to its top bar as the
+ * SectionList or ScreenBody after it scrolls. It overlaps that view, so render nothing between the two.
+ *
+ * - `actions`: IconButtons at the end of the bar.
+ * - `badges`: Pills beside the back button while expanded. They must fit on one line.
+ * - `children`: the large title and its details, shown while expanded. They receive no touches.
+ * - `compactTitle`, `compactSubtitle`: one line each, shown in the bar while collapsed.
+ */
+export function SportHeader({ sport, actions, badges, compactTitle, compactSubtitle, children }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const backgroundColor = SPORT_COLORS[sport].background;
+  const {
+    collapseOffset,
+    collapsibleHeight = 0,
+    setCollapsibleHeight,
+  } = useContext(CollapsingHeaderContext) ?? {};
+  const offset = useDerivedValue(() => collapseOffset?.get() ?? 0);
+  const progress = useDerivedValue(() =>
+    collapsibleHeight > 0 ? Math.min(offset.get() / collapsibleHeight, 1) : 0,
+  );
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -offset.get() }] }));
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(progress.get(), EXPANDED_FADE_RANGE, [1, 0], 'clamp'),
+  }));
+
   return (
-    <Stack gap="sm" style={[styles.header, { backgroundColor, paddingTop: insets.top + SPACING.xs }]}>
-      <View style={StyleSheet.absoluteFill}>
-        <CourtArt sport={sport} width={340} hasBall={false} style={styles.court} />
-        <FadeOverlay color={backgroundColor} direction="right" solidFraction={0.35} />
-      </View>
-      <Row justify="space-between">
+    <View style={[styles.header, { marginBottom: -collapsibleHeight }]}>
+      <Backdrop sport={sport} offset={offset} progress={progress} />
+      <Row style={[styles.bar, { paddingTop: insets.top + SPACING.xs }]}>
         <IconButton icon="chevron-left" label="Back" variant="onSport" onPress={() => navigation.goBack()} />
-        <Row>{actions}</Row>
+        <View style={styles.barCenter}>
+          <Animated.View style={[styles.badges, fadeStyle]}>{badges}</Animated.View>
+          <CompactTitle title={compactTitle} subtitle={compactSubtitle} progress={progress} />
+        </View>
+        {actions}
       </Row>
-      <Stack gap="xxs" style={styles.content}>
-        {children}
-      </Stack>
-    </Stack>
+      <View
+        testID="collapsible-header"
+        style={styles.clippedLayer}
+        onLayout={event => setCollapsibleHeight?.(event.nativeEvent.layout.height)}
+      >
+        <Animated.View style={[slideStyle, fadeStyle]}>
+          <Stack gap="xxs" style={styles.content}>
+            {children}
+          </Stack>
+        </Animated.View>
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    paddingHorizontal: SPACING.md,
-    paddingBottom: SPACING.lg,
-    borderBottomLeftRadius: RADII.sheet,
-    borderBottomRightRadius: RADII.sheet,
-    overflow: 'hidden',
-  },
+  // Touches below the bar reach the scroll view under the header.
+  header: { zIndex: 1, pointerEvents: 'box-none' },
+  clippedLayer: { overflow: 'hidden', pointerEvents: 'none' },
   court: { position: 'absolute', top: -28, right: -112, opacity: 0.55 },
-  content: { minHeight: 76, justifyContent: 'flex-end', paddingHorizontal: SPACING.xxs },
+  bar: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+  barCenter: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  badges: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  compactTitle: { position: 'absolute', left: SPACING.xxs, right: 0 },
+  content: {
+    minHeight: 88,
+    justifyContent: 'flex-end',
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.lg,
+  },
 });

@@ -36,8 +36,11 @@ function Tab({ name, badge, isSelected, onPress }) {
   );
 }
 
-/** A screen's `tabBarBadge` option is its formatted request count, such as "200+", or undefined for none. */
-export function TabBar({ state, descriptors, navigation, insets }) {
+/**
+ * A screen's `tabBarBadge` option is its formatted request count, such as "200+", or undefined for none.
+ * `action` is an optional button that is docked after the tabs.
+ */
+export function TabBar({ state, descriptors, navigation, insets, action }) {
   const styles = useStyles();
   const tabWidthPercent = 100 / state.routes.length;
   const indicatorPosition = `${state.index * tabWidthPercent}%`;
@@ -46,19 +49,22 @@ export function TabBar({ state, descriptors, navigation, insets }) {
   }));
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.xs) }]}>
-      {state.routes.map((route, index) => (
-        <Tab
-          key={route.key}
-          name={route.name}
-          badge={descriptors[route.key].options.tabBarBadge}
-          isSelected={index === state.index}
-          onPress={() => navigation.navigate(route.name)}
-        />
-      ))}
-      <Animated.View style={[styles.indicatorSlot, { width: `${tabWidthPercent}%` }, indicatorStyle]}>
-        <View style={styles.indicator} />
-      </Animated.View>
+    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.xs) }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route, index) => (
+          <Tab
+            key={route.key}
+            name={route.name}
+            badge={descriptors[route.key].options.tabBarBadge}
+            isSelected={index === state.index}
+            onPress={() => navigation.navigate(route.name)}
+          />
+        ))}
+        <Animated.View style={[styles.indicatorSlot, { width: `${tabWidthPercent}%` }, indicatorStyle]}>
+          <View style={styles.indicator} />
+        </Animated.View>
+      </View>
+      {action && <View style={styles.action}>{action}</View>}
     </View>
   );
 }
@@ -69,6 +75,13 @@ const useStyles = createStylesHook(colors => ({
     borderTopWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
+  },
+  tabs: { flex: 1, flexDirection: 'row' },
+  action: {
+    justifyContent: 'center',
+    paddingTop: SPACING.xs,
+    paddingLeft: SPACING.xxs,
+    paddingRight: SPACING.sm,
   },
   tab: { flex: 1, minHeight: SIZES.control, alignItems: 'center', gap: 2, paddingTop: SPACING.sm },
   badge: {

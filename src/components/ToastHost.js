@@ -13,7 +13,7 @@ import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
 import { hideToast, removeAllToasts } from './toasts';
 
-// Clears a tab bar with a floating button, and a footer with two buttons.
+// Clears a tab bar, and a footer with two buttons.
 const BOTTOM_OFFSET = 136;
 const SLIDE_ANIMATION = { type: 'timing', duration: ANIMATION_DURATION_MS };
 const NO_ANIMATION = { type: 'timing', duration: 0 };

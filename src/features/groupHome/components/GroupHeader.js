@@ -7,7 +7,7 @@ import { formatGroupSummary } from '../../groups/formatGroupSummary';
 import { useGroup } from '../../groups/GroupContext';
 import { GroupMenu } from './GroupMenu';
 
-/** The header does not scroll, so a longer name gets smaller type instead of more lines. */
+/** A longer name gets smaller type, so that the expanded header leaves room for the content. */
 function getNameVariant(name) {
   const characterCount = countCharacters(name);
   if (characterCount <= 20) {
@@ -34,7 +34,12 @@ export function GroupHeader({ invites }) {
   );
 
   return (
-    <SportHeader sport={group.sport} actions={actions}>
+    <SportHeader
+      sport={group.sport}
+      actions={actions}
+      compactTitle={group.name}
+      compactSubtitle={formatGroupSummary(group)}
+    >
       <Text
         role="heading"
         variant={getNameVariant(group.name)}

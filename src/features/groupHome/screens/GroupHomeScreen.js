@@ -1,12 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { FloatingButton } from '../../../components/FloatingButton';
+import { CollapsingHeaderProvider } from '../../../components/CollapsingHeaderProvider';
 import { Screen } from '../../../components/Screen';
 import { TabBar } from '../../../components/TabBar';
-import { OfflineBanner } from '../../../connection/OfflineBanner';
-import { SPACING } from '../../../theme/metrics';
 import { useGroup } from '../../groups/GroupContext';
 import { InviteSheet } from '../../invites/components/InviteSheet';
 import { useInvites } from '../../invites/hooks/useInvites';
@@ -15,15 +12,12 @@ import { formatRequestCount, selectJoinRequests } from '../../members/joinReques
 import { useUpcomingSessionsSubscription } from '../../sessions/hooks/useUpcomingSessionsSubscription';
 import { useVenues } from '../../venues/hooks/useVenues';
 import { GroupHeader } from '../components/GroupHeader';
+import { ProposeButton } from '../components/ProposeButton';
 import { MembersTab } from './MembersTab';
 import { SessionsTab } from './SessionsTab';
 import { VenuesTab } from './VenuesTab';
 
 const Tabs = createBottomTabNavigator();
-
-function renderTabBar(tabBarProps) {
-  return <TabBar {...tabBarProps} />;
-}
 
 /** Group home. It holds all three tabs' listeners, so each tab is cached for offline use without a visit. */
 export function GroupHomeScreen({ navigation }) {
@@ -34,44 +28,29 @@ export function GroupHomeScreen({ navigation }) {
   const venuesResult = useVenues(group.id);
   const invites = useInvites();
 
-  function renderTabLayout({ children }) {
-    return (
-      <>
-        {children}
-        <FloatingButton
-          icon="plus"
-          label="Propose a session"
-          onPress={() => navigation.navigate('ProposeSession', { groupId: group.id })}
-        />
-      </>
-    );
+  function renderTabBar(tabBarProps) {
+    const proposeSession = () => navigation.navigate('ProposeSession', { groupId: group.id });
+    return <TabBar {...tabBarProps} action={<ProposeButton onPress={proposeSession} />} />;
   }
 
   return (
     <Screen hasArtHeader>
-      <GroupHeader invites={invites} />
-      <OfflineBanner style={styles.offlineBanner} />
-      <Tabs.Navigator
-        tabBar={renderTabBar}
-        screenLayout={renderTabLayout}
-        screenOptions={{ headerShown: false }}
-      >
-        <Tabs.Screen name="Sessions">
-          {() => <SessionsTab subscription={sessionsSubscription} invites={invites} />}
-        </Tabs.Screen>
-        <Tabs.Screen
-          name="Members"
-          options={{ tabBarBadge: requestCount > 0 ? formatRequestCount(requestCount) : undefined }}
-        >
-          {() => <MembersTab {...membersResult} invites={invites} />}
-        </Tabs.Screen>
-        <Tabs.Screen name="Venues">{() => <VenuesTab {...venuesResult} />}</Tabs.Screen>
-      </Tabs.Navigator>
+      <CollapsingHeaderProvider>
+        <GroupHeader invites={invites} />
+        <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+          <Tabs.Screen name="Sessions">
+            {() => <SessionsTab subscription={sessionsSubscription} invites={invites} />}
+          </Tabs.Screen>
+          <Tabs.Screen
+            name="Members"
+            options={{ tabBarBadge: requestCount > 0 ? formatRequestCount(requestCount) : undefined }}
+          >
+            {() => <MembersTab {...membersResult} invites={invites} />}
+          </Tabs.Screen>
+          <Tabs.Screen name="Venues">{() => <VenuesTab {...venuesResult} />}</Tabs.Screen>
+        </Tabs.Navigator>
+      </CollapsingHeaderProvider>
       {invites.openedInvite && <InviteSheet key={invites.openedInvite.code} invites={invites} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  offlineBanner: { marginHorizontal: SPACING.md, marginTop: SPACING.sm },
-});

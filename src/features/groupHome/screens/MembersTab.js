@@ -3,11 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { TextButton } from '../../../components/Button';
 import { NoResultsState } from '../../../components/EmptyState';
-import { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
 import { Note } from '../../../components/Note';
 import { SearchInput } from '../../../components/SearchInput';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { SectionList } from '../../../components/SectionList';
 import { Stack } from '../../../components/Stack';
 import { LoadingState } from '../../../connection/LoadingState';
 import { useCurrentTime } from '../../../hooks/timeHooks';
@@ -27,6 +25,7 @@ import { MemberRow } from '../../members/components/MemberRow';
 import { useJoinRequestRows } from '../../members/hooks/useJoinRequestRows';
 import { formatRequestCount, isRequestListFull } from '../../members/joinRequestsSlice';
 import { getDisplayName } from '../../members/membersSlice';
+import { TabList } from '../components/TabList';
 
 const MIN_MEMBER_COUNT_FOR_SEARCH = 6;
 
@@ -149,12 +148,11 @@ export function MembersTab({ members, subscription, invites }) {
 
   return (
     <>
-      <SectionList
+      <TabList
         sections={[
           ...adminSections,
           { key: 'members', header: rosterHeader, items: results, renderItem: renderMember },
         ]}
-        bottomPadding={FLOATING_BUTTON_CLEARANCE}
       />
       {inviteToWithdraw && (
         <WithdrawInviteDialog invite={inviteToWithdraw} onClose={() => setInviteToWithdraw(null)} />

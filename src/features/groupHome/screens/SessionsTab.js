@@ -7,10 +7,8 @@ import { CourtTile } from '../../../components/art/CourtArt';
 import { RetryBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
 import { Note } from '../../../components/Note';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { SectionList } from '../../../components/SectionList';
 import { Text } from '../../../components/Text';
 import { selectIsOffline } from '../../../connection/connectionSlice';
 import { LoadingState } from '../../../connection/LoadingState';
@@ -21,6 +19,7 @@ import { SessionCard } from '../../rsvps/components/SessionCard';
 import { usePastSessions } from '../../sessions/hooks/usePastSessions';
 import { selectAreUpcomingSessionsLoaded, selectGroupSessions } from '../../sessions/sessionsSlice';
 import { FirstSteps } from '../components/FirstSteps';
+import { TabList } from '../components/TabList';
 
 /** Loads the next page of `past` (a usePastSessions result), or says why it cannot. */
 function PastSessionsFooter({ past }) {
@@ -96,7 +95,7 @@ export function SessionsTab({ subscription, invites }) {
   );
 
   return (
-    <SectionList
+    <TabList
       sections={[
         group.description !== '' && { key: 'description', header: description },
         { key: 'upcoming', header: upcomingHeader, items: upcomingSessions, ...cardProps },
@@ -112,7 +111,6 @@ export function SessionsTab({ subscription, invites }) {
         },
         !isLoading && { key: 'footer', header: <PastSessionsFooter past={past} /> },
       ]}
-      bottomPadding={FLOATING_BUTTON_CLEARANCE}
     />
   );
 }

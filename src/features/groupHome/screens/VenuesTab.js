@@ -7,15 +7,14 @@ import { canEditVenue, isSessionUpcoming, SPORTS } from '@courtfolk/functions/do
 import { CourtTile } from '../../../components/art/CourtArt';
 import { TextButton } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingButton';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { SectionList } from '../../../components/SectionList';
 import { LoadingState } from '../../../connection/LoadingState';
 import { useCurrentTime } from '../../../hooks/timeHooks';
 import { useGroup } from '../../groups/GroupContext';
 import { selectGroupSessions } from '../../sessions/sessionsSlice';
 import { VenueCard } from '../../venues/components/VenueCard';
 import { VenueMenu } from '../../venues/components/VenueMenu';
+import { TabList } from '../components/TabList';
 
 export function VenuesTab({ venues, subscription }) {
   const navigation = useNavigation();
@@ -61,9 +60,8 @@ export function VenuesTab({ venues, subscription }) {
 
   return (
     <>
-      <SectionList
+      <TabList
         sections={[{ key: 'venues', header, items: venues, renderItem: renderVenue, hasSeparateCards: true }]}
-        bottomPadding={FLOATING_BUTTON_CLEARANCE}
       />
       {menuVenue && (
         <VenueMenu
