@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  buildGroup,
   buildNetworkError,
   buildRoster,
   buildSession,
@@ -141,6 +142,27 @@ describe('cancelling', () => {
     expect(getRequests(api.cancelSession)).toEqual([
       { sessionId: 'session1', cancelReason: 'Courts flooded', scope: 'single' },
     ]);
+  });
+
+  test.each([
+    ['squash', 'No court available'],
+    ['tableTennis', 'No table available'],
+  ])('in a %s group, sends the common reason "%s"', async (sport, cancelReason) => {
+    const { api } = await launchOnSession({}, { groups: [buildGroup({ sport })] });
+    await pressButtons('Session options', 'Cancel session');
+
+    await pressControl('radio', cancelReason);
+    await pressButton('Cancel session');
+
+    expect(getRequests(api.cancelSession)).toMatchObject([{ cancelReason }]);
+  });
+
+  test('hides the common reasons beside a typed reason', async () => {
+    await openCancelDialog();
+
+    await enterText('Reason (optional)', 'Courts flooded');
+
+    expect(screen.queryByLabelText('Common reasons')).not.toBeOnTheScreen();
   });
 
   test('rejects a reason of 201 characters', async () => {

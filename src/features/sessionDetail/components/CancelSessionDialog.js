@@ -1,8 +1,9 @@
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 
-import { REQUEST_SCHEMAS, TEXT_LIMITS } from '@courtfolk/functions/domain';
+import { REQUEST_SCHEMAS, SPORTS, TEXT_LIMITS } from '@courtfolk/functions/domain';
 
 import { Button } from '../../../components/Button';
+import { ChipGroup } from '../../../components/ChipGroup';
 import { Dialog } from '../../../components/Dialog';
 import { TextField } from '../../../components/TextField';
 import { useApiMutation } from '../../../connection/useApiMutation';
@@ -12,8 +13,25 @@ import { useServices } from '../../../services/ServicesContext';
 import { useGroup } from '../../groups/GroupContext';
 import { SeriesScopeField } from '../../sessions/components/form/SeriesScopeField';
 
+/** Hidden beside a typed reason, which a chip would overwrite. */
+function CommonReasonChips({ control, sport }) {
+  const { field } = useController({ control, name: 'cancelReason' });
+  const reasons = ['Not enough players', 'Bad weather', `No ${SPORTS[sport].courtNoun} available`];
+  if (field.value !== '' && !reasons.includes(field.value)) {
+    return null;
+  }
+  return (
+    <ChipGroup
+      label="Common reasons"
+      options={reasons.map(reason => ({ value: reason, label: reason }))}
+      value={field.value}
+      onChange={field.onChange}
+    />
+  );
+}
+
 // The form's state lives inside the dialog: through the overlay's portal, each keystroke would arrive late.
-function CancelSessionForm({ session, onClose }) {
+function CancelSessionForm({ session, sport, onClose }) {
   const { api } = useServices();
   const form = useValidatedForm(REQUEST_SCHEMAS.cancelSession, {
     sessionId: session.id,
@@ -35,10 +53,11 @@ function CancelSessionForm({ session, onClose }) {
         control={form.control}
         name="cancelReason"
         label="Reason (optional)"
-        placeholder="e.g. Not enough players"
+        placeholder="Type one, or pick below"
         characterLimit={TEXT_LIMITS.cancelReason.max}
         enterKeyHint="done"
       />
+      <CommonReasonChips control={form.control} sport={sport} />
       <SubmitButton
         label={isSeries ? 'Cancel sessions' : 'Cancel session'}
         variant="destructive"
@@ -64,7 +83,7 @@ export function CancelSessionDialog({ session, onClose }) {
       message={`Everyone in ${group.name} will be told. You can't undo this.`}
       onClose={onClose}
     >
-      <CancelSessionForm session={session} onClose={onClose} />
+      <CancelSessionForm session={session} sport={group.sport} onClose={onClose} />
     </Dialog>
   );
 }
