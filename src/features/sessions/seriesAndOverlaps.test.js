@@ -89,6 +89,8 @@ describe('a proposal for Tuesday, 6:00 to 7:30 PM', () => {
   async function openProposeForm(sessions) {
     const app = await launchApp({ link: GROUP_LINK, documents: { sessions } });
     await pressButton('Propose a session');
+    await pickDate('2027-01-12');
+    await pickStartTime('18:00');
     return app;
   }
 

@@ -1,3 +1,5 @@
+import maxBy from 'lodash/maxBy';
+
 import {
   addLocalDays,
   getLocalTime,
@@ -6,6 +8,7 @@ import {
   countLocalDaysBetween,
   DAY_MS,
   DAYS_PER_WEEK,
+  DEFAULT_DURATION_MIN,
   getLocalDate,
   getStartErrorCode,
   HOUR_MS,
@@ -28,12 +31,12 @@ export const SESSION_FIELDS_BY_ERROR_CODE = {
   'capacity-below-confirmed': 'capacity',
 };
 
-/** Returns the next DEFAULT_START_TIME that is more than an hour away at a court in `timeZone`. */
-export function getDefaultStart(currentTime, timeZone) {
+/** Returns the next `startTime` (HH:mm) that is more than an hour away at a court in `timeZone`. */
+export function getDefaultStart(currentTime, timeZone, startTime = DEFAULT_START_TIME) {
   // The clock at a court in another zone can be a day ahead of the phone's.
   const maxClockLeadMs = isPhoneInTimeZone(timeZone) ? 0 : DAY_MS;
   const earliestStart = convertToPhoneDateTime(currentTime + maxClockLeadMs + HOUR_MS);
-  const sameDayStart = `${getLocalDate(earliestStart)}T${DEFAULT_START_TIME}`;
+  const sameDayStart = `${getLocalDate(earliestStart)}T${startTime}`;
   return sameDayStart > earliestStart ? sameDayStart : addLocalDays(sameDayStart, 1);
 }
 
@@ -111,4 +114,29 @@ export function findNextSession(sessions, templateSession, currentTime) {
     session.startAt > startAt &&
     isSessionUpcoming(session, currentTime);
   return sessions.find(isLaterWeek) ?? findOverlappingSessions(sessions, repeat, currentTime)[0];
+}
+
+/** Sessions store no creation time, so this is the latest start, skipping the later weeks of a series. */
+function findLastProposedSession(sessions) {
+  const activeSessions = sessions.filter(session => session.status !== 'cancelled');
+  const firstWeeks = activeSessions.filter(({ id, seriesId }) => seriesId === null || seriesId === id);
+  return maxBy(firstWeeks, 'startAt') ?? maxBy(activeSessions, 'startAt');
+}
+
+/** Returns the last venue and start time among the group's `sessions`, on the first day without an overlap. */
+export function getDefaultVenueAndStart({ sessions, venues, timeZone, currentTime }) {
+  const lastSession = findLastProposedSession(sessions);
+  const venue = venues.find(({ id }) => id === lastSession?.venueId) ?? venues[0];
+  const venueId = venue?.id ?? '';
+  const startTime = lastSession && getLocalTime(lastSession.localStartDateTime);
+  const hasOverlap = localStartDateTime => {
+    const proposal = { venueId, localStartDateTime, durationMin: DEFAULT_DURATION_MIN };
+    return findOverlappingSessions(sessions, proposal, currentTime).length > 0;
+  };
+
+  let localStartDateTime = getDefaultStart(currentTime, timeZone, startTime);
+  while (hasOverlap(localStartDateTime)) {
+    localStartDateTime = addLocalDays(localStartDateTime, 1);
+  }
+  return { venueId, localStartDateTime };
 }

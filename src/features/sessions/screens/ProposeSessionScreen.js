@@ -18,30 +18,22 @@ import { useIsVenueDeleted } from '../components/form/VenueField';
 import { useUpcomingSessionsSubscription } from '../hooks/useUpcomingSessionsSubscription';
 import {
   findStartErrors,
-  getDefaultStart,
+  getDefaultVenueAndStart,
   getNextWeeklyStart,
   SESSION_FIELDS_BY_ERROR_CODE,
 } from '../sessionFormRules';
-import { selectGroupSessions, selectSession } from '../sessionsSlice';
+import { selectGroupSessions, selectSession, selectSessionsById } from '../sessionsSlice';
 
-function getDefaultValues({ venues, templateSession, timeZone }) {
-  const {
-    venueId = venues[0]?.id ?? '',
-    localStartDateTime,
-    durationMin = DEFAULT_DURATION_MIN,
-    capacity = null,
-    note = '',
-  } = templateSession ?? {};
-  return {
-    venueId,
-    localStartDateTime: templateSession
-      ? getNextWeeklyStart(localStartDateTime, Date.now())
-      : getDefaultStart(Date.now(), timeZone),
-    durationMin,
-    capacity,
-    note,
-    weekCount: 1,
-  };
+function getDefaultValues({ sessions, venues, templateSession, timeZone }) {
+  const currentTime = Date.now();
+  const { durationMin = DEFAULT_DURATION_MIN, capacity = null, note = '' } = templateSession ?? {};
+  const { venueId, localStartDateTime } = templateSession
+    ? {
+        venueId: templateSession.venueId,
+        localStartDateTime: getNextWeeklyStart(templateSession.localStartDateTime, currentTime),
+      }
+    : getDefaultVenueAndStart({ sessions, venues, timeZone, currentTime });
+  return { venueId, localStartDateTime, durationMin, capacity, note, weekCount: 1 };
 }
 
 /** Returns the group's sessions, without those that this form creates once `recordSubmit` has been called. */
@@ -62,9 +54,13 @@ function ProposeSessionForm({ navigation, route, venues }) {
   const { api } = useServices();
   const { id: groupId, timeZone, memberCount } = useGroup().group;
   const templateSession = useSelector(state => selectSession(state, route.params.templateSessionId));
+  // Includes the fetched past sessions, for a group with nothing upcoming.
+  const sessions = Object.values(useSelector(selectSessionsById)).filter(
+    session => session.groupId === groupId,
+  );
   const form = useValidatedForm(
     sessionSchema,
-    getDefaultValues({ venues, templateSession, timeZone }),
+    getDefaultValues({ sessions, venues, templateSession, timeZone }),
     values => findStartErrors(values.localStartDateTime, timeZone),
   );
   const isVenueDeleted = useIsVenueDeleted(form.control, venues);
