@@ -14,6 +14,7 @@ import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/toasts';
 import { RequestDialog } from '../../../connection/RequestDialog';
+import { useIsCompactLayout } from '../../../hooks/accessibilityHooks';
 import { useCurrentTime } from '../../../hooks/timeHooks';
 import { useErrorReporter, useServices } from '../../../services/ServicesContext';
 import { RADII, SPACING } from '../../../theme/metrics';
@@ -31,11 +32,27 @@ function useIsDelisted(code, activeInvites) {
   return wasListed && !isListed;
 }
 
+function InviteQrCode({ inviteUrl }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View accessible role="img" aria-label="QR code of the invite link" style={styles.qrCode}>
+      <QRCode
+        value={inviteUrl}
+        size={172}
+        color={colors.qrForeground}
+        backgroundColor={colors.qrBackground}
+      />
+    </View>
+  );
+}
+
 /** Shows the `openedInvite` of `invites` (a useInvites result) while it works, and then offers a new one. */
 export function InviteSheet({ invites }) {
   const { openedInvite: invite, closeInvite: onClose } = invites;
   const styles = useStyles();
-  const { colors } = useTheme();
+  // In a compact layout the QR code comes last, so that Copy and Share need no scrolling.
+  const isCompact = useIsCompactLayout();
   const { api, inviteBaseUrl, shareService } = useServices();
   const navigation = useNavigation();
   const reportError = useErrorReporter();
@@ -100,14 +117,7 @@ export function InviteSheet({ invites }) {
       onClose={onClose}
     >
       <Stack gap="xxs" style={styles.invite}>
-        <View accessible role="img" aria-label="QR code of the invite link" style={styles.qrCode}>
-          <QRCode
-            value={inviteUrl}
-            size={172}
-            color={colors.qrForeground}
-            backgroundColor={colors.qrBackground}
-          />
-        </View>
+        {!isCompact && <InviteQrCode inviteUrl={inviteUrl} />}
         <Text variant="display" align="center" selectable style={styles.code}>
           {formatInviteCode(code)}
         </Text>
@@ -125,6 +135,7 @@ export function InviteSheet({ invites }) {
           <TextButton label="Revoke" isDestructive onPress={() => setIsRevoking(true)} />
         </Row>
       </Stack>
+      {isCompact && <InviteQrCode inviteUrl={inviteUrl} />}
     </Sheet>
   );
 }
@@ -132,6 +143,7 @@ export function InviteSheet({ invites }) {
 const useStyles = createStylesHook(colors => ({
   invite: { alignItems: 'center' },
   qrCode: {
+    alignSelf: 'center',
     marginBottom: SPACING.xs,
     padding: SPACING.lg,
     borderRadius: RADII.card,
