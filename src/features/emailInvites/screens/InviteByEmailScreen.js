@@ -19,6 +19,9 @@ import { useServices } from '../../../services/ServicesContext';
 import { useGroup } from '../../groups/GroupContext';
 import { AddressEntryList } from '../components/AddressEntryList';
 
+/** A longer list scrolls inside the field, which keeps the entry list in view. */
+const MAX_VISIBLE_LINE_COUNT = 4;
+
 const formSchema = object({ listText: string() });
 
 /** Returns the entries of `listText` that still need an invitation after `sentEmails`, one per line. */
@@ -89,6 +92,7 @@ function InviteForm({ initialText, onSent }) {
         label="Email addresses"
         placeholder="Type or paste a list"
         multiline
+        numberOfLines={MAX_VISIBLE_LINE_COUNT}
         keyboardType="email-address"
         autoCapitalize="none"
         autoCorrect={false}
