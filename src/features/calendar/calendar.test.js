@@ -1,5 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { getRequests, launchApp, pressButton, pressButtons } from '../../../test/support/app';
 
@@ -43,4 +43,16 @@ test('rotates the token once after confirmation', async () => {
   await pressButtons('Replace link', 'Replace link');
 
   expect(getRequests(api.createCalendarLink)).toEqual([{ shouldRotateToken: true }]);
+});
+
+test.each([
+  [['Copy link'], 'Link copied.'],
+  [['Replace link', 'Replace link'], 'Link replaced. Subscribe again to use the new one.'],
+])('confirms %j inside the sheet', async (buttonLabels, expectedMessage) => {
+  await openCalendarSheet();
+
+  await pressButtons(...buttonLabels);
+
+  const sheet = within(screen.getByLabelText('Your games in your calendar'));
+  expect(sheet.getByText(expectedMessage)).toBeOnTheScreen();
 });
