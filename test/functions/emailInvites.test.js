@@ -179,6 +179,12 @@ describe('accepting', () => {
     expect(await findUser()).toMatchObject({ termsVersionAccepted: 1 });
   });
 
+  test('the form carries termsVersion 0 when no terms exist', async () => {
+    const { text } = await requestPage(joinUrl);
+
+    expect(text).toContain('name="termsVersion" value="0"');
+  });
+
   test('outdated terms are asked for again, and the name is kept', async () => {
     await publishTerms(server, 'Play fair.');
     await publishTerms(server, 'Play very fair.');
