@@ -29,6 +29,16 @@ test('stays signed in across a restart', async ({ openPhone }) => {
   await expect(phone.getButton('Copy code')).toBeVisible();
 });
 
+test('retains the terms agreement across an immediate restart', async ({ openPhone }) => {
+  const phone = await openPhone({ user: await createTestUser('Maya Chen', { termsVersionAccepted: 0 }) });
+  await phone.tapButton('I agree');
+  await expect(phone.getHeading('Groups')).toBeVisible();
+
+  await phone.launchApp();
+
+  await expect(phone.getHeading('Groups')).toBeVisible();
+});
+
 test('accepts the emailed code after rejecting an incorrect code', async ({ openPhone }) => {
   const { email } = await createTestUser('Maya Chen');
   const phone = await openPhone();

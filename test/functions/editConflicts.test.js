@@ -64,7 +64,7 @@ test.each([
   ['2027-03-02T20:00', 'rsvp-reminder-cooldown'],
 ])('a second RSVP reminder after a move to %s: %s', async (localStartDateTime, expectedOutcome) => {
   await server.call('sendRsvpReminder', 'member1', { sessionId });
-  await saveForm({ localStartDateTime });
+  await server.call('updateSession', 'member1', { sessionId, localStartDateTime });
 
   expect(await settleCalls([server.call('sendRsvpReminder', 'member1', { sessionId })])).toEqual([
     expectedOutcome,
