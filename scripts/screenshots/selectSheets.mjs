@@ -6,6 +6,7 @@ import { EMAIL_SHEET } from './sheets/emailSheet.mjs';
 import { FEEDBACK_STATES_SHEET } from './sheets/feedbackStatesSheet.mjs';
 import { FORM_STATES_SHEET } from './sheets/formStatesSheet.mjs';
 import { GROUPS_SHEET } from './sheets/groupsSheet.mjs';
+import { LINE_UP_SHEETS } from './sheets/lineUpSheets.mjs';
 import { LIST_STATES_SHEET } from './sheets/listStatesSheet.mjs';
 import { LONG_CONTENT_SHEETS } from './sheets/longContentSheets.mjs';
 import { MEMBERS_SHEET } from './sheets/membersSheet.mjs';
@@ -29,6 +30,7 @@ const SHEETS = [
   ONBOARDING_SHEET,
   GROUPS_SHEET,
   SESSIONS_SHEET,
+  ...LINE_UP_SHEETS,
   MEMBERS_SHEET,
   EMAIL_INVITES_SHEET,
   SPORTS_SHEET,

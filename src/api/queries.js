@@ -132,9 +132,6 @@ export const QUERY_SUBSCRIPTIONS = {
   subscribeToSeries: ({ groupId, seriesId }) =>
     buildGroupQuery('sessions', groupId, { filters: [['seriesId', '==', seriesId]] }),
 
-  subscribeToRsvps: ({ groupId, sessionId }) =>
-    buildGroupQuery('rsvps', groupId, { filters: [['sessionId', '==', sessionId]] }),
-
   subscribeToOnMyWay: ({ groupId, sessionId }) =>
     buildGroupQuery('onMyWay', groupId, { filters: [['sessionId', '==', sessionId]] }),
 };

@@ -84,12 +84,12 @@ describe('the cache', () => {
   });
 
   test.each([
-    ['waitlist', 'Omar Haddad'],
-    ['"On my way" record', '10 min late'],
-  ])("shows a session's %s", async (description, text) => {
+    ['waitlist', 'Omar Haddad, number 1'],
+    ['"On my way" record', /, 10 min late$/],
+  ])("shows a session's %s", async (description, name) => {
     await launchOffline(buildSessionDeepLink(groupId, sessionIds.imminent));
 
-    expect(screen.getByText(text)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });
 
   test('is stored again with every field', async () => {

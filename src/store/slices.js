@@ -21,7 +21,6 @@ import {
 import { profileReducer } from '../features/profile/profileSlice';
 import { rsvpPromptsReducer } from '../features/rsvps/rsvpPromptsSlice';
 import { rsvpQueueReducer } from '../features/rsvps/rsvpQueueSlice';
-import { rsvpTimesReducer } from '../features/rsvps/rsvpTimesSlice';
 import { pastSessionsReducer } from '../features/sessions/pastSessionsSlice';
 import { sessionsReducer } from '../features/sessions/sessionsSlice';
 import { APPEARANCE_OPTIONS, settingsReducer } from '../features/settings/settingsSlice';
@@ -130,6 +129,5 @@ export const SLICES = {
     joinRequests: { reducer: joinRequestsReducer },
     notificationLimit: { reducer: notificationLimitReducer },
     pastSessions: { reducer: pastSessionsReducer },
-    rsvpTimes: { reducer: rsvpTimesReducer },
   },
 };

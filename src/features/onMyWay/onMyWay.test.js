@@ -192,12 +192,8 @@ describe('after sending', () => {
 
     await app.addDocument('onMyWay', buildOnMyWayRecord('ben', 0));
 
-    expect(getTexts(/^(Maya.*|Ben.*|On time|\d+ min late)$/)).toEqual([
-      'Maya Chen (you)',
-      '10 min late',
-      'Ben Okafor',
-      'On time',
-    ]);
+    expect(getButton('Maya Chen (you), 10 min late')).toHaveTextContent(/\+10 min/);
+    expect(getButton('Ben Okafor, On time')).toHaveTextContent(/On time/);
   });
 
   test('the button resets when the server deletes the record', async () => {

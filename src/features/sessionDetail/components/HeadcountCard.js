@@ -19,6 +19,7 @@ import { OnMyWayButton } from '../../onMyWay/components/OnMyWayButton';
 import { RsvpControls } from '../../rsvps/components/RsvpControls';
 import { CapacityMeter } from '../../sessions/components/CapacityMeter';
 import { formatHeadcount } from '../../sessions/sessionFormats';
+import { useHasCourts } from './LineUpCourts';
 import { PlayAgainButton } from './PlayAgainButton';
 
 function AvailabilityPill({ session }) {
@@ -36,6 +37,7 @@ function AvailabilityPill({ session }) {
 /** The live headcount, with the RSVP buttons while the session is upcoming and "Play again" afterwards. */
 export function HeadcountCard({ session, currentTime }) {
   const isUpcoming = isSessionUpcoming(session, currentTime);
+  const hasCourts = useHasCourts(session);
   useAnnouncement(formatHeadcount(session));
 
   return (
@@ -51,7 +53,7 @@ export function HeadcountCard({ session, currentTime }) {
       </Row>
       {isUpcoming ? (
         <>
-          <CapacityMeter session={session} />
+          {!hasCourts && <CapacityMeter session={session} />}
           {isAcceptingRsvps(session, currentTime) && <RsvpControls session={session} />}
           <OnMyWayButton session={session} currentTime={currentTime} />
         </>

@@ -30,7 +30,8 @@ export function RemindButton({ session, nonRespondentIds, currentTime }) {
   }
   return (
     <TextButton
-      label="Remind them"
+      label="Remind"
+      aria-label="Remind them"
       icon="bell-ring-outline"
       isLoading={reminder.isPending}
       onPress={() => reminder.submit({ sessionId: session.id })}

@@ -14,13 +14,8 @@ import { HeadcountCard } from '../components/HeadcountCard';
 import { SessionHeader } from '../components/SessionHeader';
 import { SessionInfoCard } from '../components/SessionInfoCard';
 
-// More text than this above the RSVP buttons would push them off a small screen.
-const MAX_INFO_LENGTH_ABOVE_RSVP = 180;
-
 function SessionDetail({ session }) {
   const currentTime = useCurrentTime();
-  const { venue, note } = session;
-  const isInfoLong = (venue.name + venue.address + venue.notes + note).length > MAX_INFO_LENGTH_ABOVE_RSVP;
 
   const summary = (
     <Stack gap="sm" style={styles.summary}>
@@ -34,9 +29,8 @@ function SessionDetail({ session }) {
           }
         />
       )}
-      {!isInfoLong && <SessionInfoCard session={session} />}
       <HeadcountCard session={session} currentTime={currentTime} />
-      {isInfoLong && <SessionInfoCard session={session} />}
+      <SessionInfoCard session={session} />
     </Stack>
   );
 
