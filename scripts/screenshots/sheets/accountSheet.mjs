@@ -61,7 +61,7 @@ export const ACCOUNT_SHEET = {
           name: 'Sign out dialog, queued RSVP',
           steps: [
             launchApp(),
-            waitForText('Answered'),
+            waitForText('Proposed by'),
             disconnectNetwork(),
             tapButton('Maybe'),
             tapButton('Back'),

@@ -57,7 +57,7 @@ export const LIST_STATES_SHEET = {
       createFixture: createLargeGroupFixture,
       scenes: [
         { name: 'Capacity above 16, card', steps: [launchApp(), waitForText('Upcoming'), waitForContent()] },
-        { name: 'Capacity above 16', steps: [tapButton(/9 in \/ 24/), waitForText('Answered')] },
+        { name: 'Capacity above 16', steps: [tapButton(/9 in \/ 24/), waitForText('Proposed by')] },
         { name: '1,000 members', steps: [tapButton('Back'), selectTab('Members'), waitForText('(you)')] },
         {
           name: 'Member search, no matches',

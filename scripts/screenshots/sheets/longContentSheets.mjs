@@ -34,7 +34,7 @@ const SCREEN_SCENES = [
   { name: 'Settings', steps: [tapButton('Back'), tapButton('Settings'), waitForText('Appearance')] },
   { name: 'Sessions', steps: [tapButton('Back'), openGroup(), waitForText('Upcoming'), waitForContent()] },
   { name: 'Session detail', steps: [openSession(), waitForText('Proposed by')] },
-  { name: 'Session players', steps: [scrollToText(/^In · \d/), waitForText('30 min late')] },
+  { name: 'Session players', steps: [scrollToText(/^In · \d/), waitForText('+30 min')] },
   { name: 'Requests', steps: [tapButton('Back'), selectTab('Members'), waitForText('Expires in')] },
   { name: 'Members', steps: [scrollToText('(you)')] },
   { name: 'Venues', steps: [selectTab('Venues'), waitForText('Directions')] },

@@ -86,7 +86,7 @@ export const NETWORK_STATES_SHEET = {
           name: 'Offline, pending RSVP',
           steps: [
             launchApp(),
-            waitForText('Answered'),
+            waitForText('Proposed by'),
             disconnectNetwork(),
             tapButton('Out'),
             waitForText("when you're back online"),

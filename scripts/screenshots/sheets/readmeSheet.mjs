@@ -20,7 +20,7 @@ export const README_SHEET = {
         { name: 'Groups', steps: [launchApp(), waitForText('1 request', '4 to answer')] },
         {
           name: 'Session detail',
-          steps: [tapButton(/Riverside Courts/), waitForText('10 min late', 'Answered')],
+          steps: [tapButton(/Riverside Courts/), waitForText('+10 min')],
         },
       ],
     },

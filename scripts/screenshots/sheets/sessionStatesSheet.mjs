@@ -28,7 +28,7 @@ export const SESSION_STATES_SHEET = {
   flows: [
     {
       createFixture: selectSampleSession('playing', 'kenji'),
-      scenes: [{ name: 'Playing now', steps: [launchApp(), waitForText('Answered')] }],
+      scenes: [{ name: 'Playing now', steps: [launchApp(), waitForText('Proposed by')] }],
     },
     {
       createFixture: selectSampleSession('completed', 'maya'),
@@ -44,14 +44,17 @@ export const SESSION_STATES_SHEET = {
     {
       createFixture: selectSampleSession('full', 'maya'),
       scenes: [
-        { name: 'On the waitlist', steps: [launchApp(), waitForText('Waitlist #2', 'Answered')] },
+        { name: 'On the waitlist', steps: [launchApp(), waitForText('Waitlist #2', 'Proposed by')] },
         { name: 'Waitlist order', steps: [scrollToText('Waitlist · 2')] },
       ],
     },
     {
       createFixture: selectSampleSession('full', 'hannah'),
       scenes: [
-        { name: 'Full, not answered', steps: [launchApp(), waitForText('joins the waitlist', 'Answered')] },
+        {
+          name: 'Full, not answered',
+          steps: [launchApp(), waitForText('joins the waitlist', 'Proposed by')],
+        },
         {
           name: 'Pending RSVP, slow network',
           steps: [suspendCallable('setRsvp'), tapButton('Maybe'), waitForText('Still sending')],
@@ -74,7 +77,7 @@ export const SESSION_STATES_SHEET = {
     {
       createFixture: async () => ({ ...(await createSessionFixture()), timeZone: 'America/New_York' }),
       scenes: [
-        { name: 'Other time zone', steps: [launchApp(), waitForText('Singapore time', 'Answered')] },
+        { name: 'Other time zone', steps: [launchApp(), waitForText('Singapore time', 'Proposed by')] },
         { name: 'Other time zone, Groups', steps: [tapButton('Back'), waitForText('Up next')] },
         {
           name: 'Other time zone, Sessions',

@@ -42,7 +42,7 @@ export const SESSIONS_SHEET = {
     {
       createFixture: selectSampleSession('startingSoon', 'maya'),
       scenes: [
-        { name: 'Session detail', steps: [launchApp(), waitForText('10 min late', 'Answered')] },
+        { name: 'Session detail', steps: [launchApp(), waitForText('+10 min')] },
         {
           name: 'On my way sheet',
           steps: [tapButton('On my way'), selectOption('Lateness', '10 minutes late')],
@@ -57,7 +57,7 @@ export const SESSIONS_SHEET = {
         },
         {
           name: 'No answer yet',
-          steps: [tapButton('Keep it'), scrollToText('Out · 1'), waitForText('Remind them')],
+          steps: [tapButton('Keep it'), scrollToText('Out · 1'), waitForText('Remind')],
         },
         { name: 'Edit session', steps: [tapButton('Edit session'), waitForText('Save changes')] },
       ],
@@ -65,7 +65,7 @@ export const SESSIONS_SHEET = {
     {
       createFixture: selectSampleSession('weekly', 'lena'),
       scenes: [
-        { name: 'Weekly session', steps: [launchApp(), waitForText('Answered')] },
+        { name: 'Weekly session', steps: [launchApp(), waitForText('Proposed by')] },
         {
           name: 'Cancel dialog, weekly',
           steps: [

@@ -8,6 +8,7 @@ import { formatLocalDateTime } from '../../../utils/dateFormats';
 import { useGroup } from '../../groups/GroupContext';
 import { PhasePill } from '../../sessions/components/PhasePill';
 import {
+  formatHeadcount,
   formatNonLocalTimeZone,
   formatSessionStart,
   getDayName,
@@ -20,15 +21,21 @@ export function SessionHeader({ session, currentTime }) {
   const { group } = useGroup();
   const { label: sportLabel, icon: sportIcon } = SPORTS[group.sport];
   const isDateInHeading = Boolean(getDayName(session, currentTime)) || isInEarlierYear(session, currentTime);
+  const title = formatSessionStart(session, currentTime, 'weekday');
   return (
-    <SportHeader sport={group.sport} actions={<SessionActions session={session} currentTime={currentTime} />}>
+    <SportHeader
+      sport={group.sport}
+      actions={<SessionActions session={session} currentTime={currentTime} />}
+      badges={<Pill tone="overlay" icon={sportIcon} label={sportLabel} />}
+      compactTitle={title}
+      compactSubtitle={session.status === 'cancelled' ? 'Cancelled' : formatHeadcount(session)}
+    >
       <Row isWrapping>
-        <Pill tone="overlay" icon={sportIcon} label={sportLabel} />
         {session.seriesId && <Pill tone="overlay" icon="repeat" label="Weekly" />}
         <PhasePill session={session} currentTime={currentTime} />
       </Row>
       <Text role="heading" variant="display" color="onSport">
-        {formatSessionStart(session, currentTime, 'weekday')}
+        {title}
       </Text>
       <Text variant="caption" color="onSportMuted" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
         {joinDetails(

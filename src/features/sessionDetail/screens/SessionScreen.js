@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
+import { CollapsingHeaderProvider } from '../../../components/CollapsingHeaderProvider';
 import { UnavailableState } from '../../../components/EmptyState';
 import { PlaceholderScreen, Screen } from '../../../components/Screen';
 import { Stack } from '../../../components/Stack';
@@ -36,8 +37,10 @@ function SessionDetail({ session }) {
 
   return (
     <Screen hasArtHeader>
-      <SessionHeader session={session} currentTime={currentTime} />
-      <AttendeeList session={session} currentTime={currentTime} header={summary} />
+      <CollapsingHeaderProvider>
+        <SessionHeader session={session} currentTime={currentTime} />
+        <AttendeeList session={session} currentTime={currentTime} header={summary} />
+      </CollapsingHeaderProvider>
     </Screen>
   );
 }
