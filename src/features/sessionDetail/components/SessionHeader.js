@@ -1,9 +1,10 @@
-import { formatDuration, SPORTS } from '@courtfolk/functions/domain';
+import { formatConfirmedCount, formatDuration, SPORTS } from '@courtfolk/functions/domain';
 
 import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
 import { HEADER_MAX_FONT_SCALE, SportHeader } from '../../../components/SportHeader';
 import { Text } from '../../../components/Text';
+import { useIsCompactLayout } from '../../../hooks/accessibilityHooks';
 import { formatLocalDateTime } from '../../../utils/dateFormats';
 import { useGroup } from '../../groups/GroupContext';
 import { PhasePill } from '../../sessions/components/PhasePill';
@@ -21,6 +22,7 @@ export function SessionHeader({ session, currentTime }) {
   const { group } = useGroup();
   const { label: sportLabel, icon: sportIcon } = SPORTS[group.sport];
   const isDateInHeading = Boolean(getDayName(session, currentTime)) || isInEarlierYear(session, currentTime);
+  const headcount = useIsCompactLayout() ? formatConfirmedCount(session) : formatHeadcount(session);
   const title = formatSessionStart(session, currentTime, 'weekday');
   return (
     <SportHeader
@@ -28,7 +30,7 @@ export function SessionHeader({ session, currentTime }) {
       actions={<SessionActions session={session} currentTime={currentTime} />}
       badges={<Pill tone="overlay" icon={sportIcon} label={sportLabel} />}
       compactTitle={title}
-      compactSubtitle={session.status === 'cancelled' ? 'Cancelled' : formatHeadcount(session)}
+      compactSubtitle={session.status === 'cancelled' ? 'Cancelled' : headcount}
     >
       <Row isWrapping>
         {session.seriesId && <Pill tone="overlay" icon="repeat" label="Weekly" />}
