@@ -1,5 +1,6 @@
 import { SetupError } from '../../dev/servers/runScript.mjs';
 import { ACCOUNT_SHEET } from './sheets/accountSheet.mjs';
+import { AGENDA_SHEETS } from './sheets/agendaSheet.mjs';
 import { CONFLICT_STATES_SHEET } from './sheets/conflictStatesSheet.mjs';
 import { EMAIL_INVITES_SHEET } from './sheets/emailInvitesSheet.mjs';
 import { EMAIL_SHEET } from './sheets/emailSheet.mjs';
@@ -29,6 +30,7 @@ import { VENUES_SHEET } from './sheets/venuesSheet.mjs';
 const SHEETS = [
   ONBOARDING_SHEET,
   GROUPS_SHEET,
+  ...AGENDA_SHEETS,
   SESSIONS_SHEET,
   ...LINE_UP_SHEETS,
   MEMBERS_SHEET,

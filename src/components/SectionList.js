@@ -13,20 +13,25 @@ const VISIBLE_CONTENT_POSITION = { disabled: true };
 const SEARCH_RESULTS_HEIGHT = 96;
 
 function flattenSection(section) {
-  const { key, header, items = [] } = section;
-  const itemRows = items.map((item, index) => ({ key: `${key}/${item.id}`, type: key, section, index }));
-  return header ? [{ key, type: `${key}/header`, header }, ...itemRows] : itemRows;
+  const { key, itemType = key, header, items = [], footer } = section;
+  return [
+    header && { key, type: `${itemType}/header`, header },
+    ...items.map((item, index) => ({ key: `${key}/${item.id}`, type: itemType, section, index })),
+    footer && { key: `${key}/footer`, type: `${itemType}/footer`, section, index: items.length },
+  ].filter(Boolean);
 }
 
 function renderRow({ item: { header, section, index } }) {
   if (header) {
     return header;
   }
-  const content = section.renderItem(section.items[index], index);
-  return section.hasSeparateCards ? (
+  const { items = [], renderItem, footer, hasSeparateCards } = section;
+  const content = index < items.length ? renderItem(items[index], index) : footer;
+  const lastIndex = footer ? items.length : items.length - 1;
+  return hasSeparateCards ? (
     <View style={styles.separateCard}>{content}</View>
   ) : (
-    <CardSegment isFirst={index === 0} isLast={index === section.items.length - 1}>
+    <CardSegment isFirst={index === 0} isLast={index === lastIndex}>
       {content}
     </CardSegment>
   );
@@ -53,8 +58,9 @@ function ListCell({ ref, style, onLayout, children }) {
 }
 
 /**
- * A virtualized list of `{ key, header, items, renderItem, hasSeparateCards }` sections. Each item has an
- * `id`. A section's items share one card unless `hasSeparateCards` is set. Falsy sections are skipped.
+ * A virtualized list of `{ key, header, items, renderItem, footer, itemType, hasSeparateCards }` sections. Each
+ * item has an `id`. A section's items and `footer` share one card unless `hasSeparateCards` is set. Sections with
+ * the same `itemType` recycle each other's rows. Falsy sections are skipped.
  */
 export function SectionList({ sections, bottomPadding, ...listProps }) {
   const insets = useSafeAreaInsets();

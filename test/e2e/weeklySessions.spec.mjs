@@ -44,8 +44,9 @@ test.describe('on the second session of a three-week series', () => {
     const group = await createTestGroup();
     await createTestSession(group, { weekCount: 3 });
     phone = await openPhone({ user: group.admin, link: group.link });
+    await phone.tapButton('Show 1 later session');
     await phone
-      .getButton(/Weekly/)
+      .getButton(/Riverside Courts/)
       .nth(1)
       .click();
   });
@@ -53,11 +54,15 @@ test.describe('on the second session of a three-week series', () => {
   test('editing "This session" leaves the other weeks unchanged', async () => {
     await phone.tapButton('Edit session');
     await phone.tapRadio('This session');
-    await phone.tapRadio('45 min');
+    await phone.tapRadio('8');
     await phone.tapButton('Save changes');
     await phone.tapButton('Back');
 
-    await expect(phone.getButton(/Weekly/)).toHaveText([/90 min/, /45 min/, /90 min/]);
+    await expect(phone.getButton(/Riverside Courts/)).toHaveText([
+      /0 in · 0 maybe/,
+      /0\sin\s\/\s8$/,
+      /0\sin$/,
+    ]);
   });
 
   test('cancelling "This and following" keeps only the first week', async () => {
@@ -66,7 +71,11 @@ test.describe('on the second session of a three-week series', () => {
     await phone.tapButton('Cancel sessions');
     await phone.tapButton('Back');
 
-    await expect(phone.getButton(/Weekly/)).toHaveText([/0 in · 0 maybe/, /Cancelled/, /Cancelled/]);
+    await expect(phone.getButton(/Riverside Courts/)).toHaveText([
+      /0 in · 0 maybe/,
+      /Cancelled/,
+      /Cancelled/,
+    ]);
   });
 });
 

@@ -1,14 +1,16 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { getSessionPhase, SPORTS } from '@courtfolk/functions/domain';
+import { formatCount, SPORTS } from '@courtfolk/functions/domain';
 
 import { CourtTile } from '../../../components/art/CourtArt';
 import { RetryBanner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
+import { Button, TextButton } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Note } from '../../../components/Note';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { selectIsOffline } from '../../../connection/connectionSlice';
 import { LoadingState } from '../../../connection/LoadingState';
@@ -16,8 +18,10 @@ import { useCurrentTime } from '../../../hooks/timeHooks';
 import { SPACING } from '../../../theme/metrics';
 import { useGroup } from '../../groups/GroupContext';
 import { SessionCard } from '../../rsvps/components/SessionCard';
+import { SessionRow } from '../../rsvps/components/SessionRow';
 import { usePastSessions } from '../../sessions/hooks/usePastSessions';
 import { selectAreUpcomingSessionsLoaded, selectGroupSessions } from '../../sessions/sessionsSlice';
+import { buildAgenda } from '../buildAgenda';
 import { FirstSteps } from '../components/FirstSteps';
 import { TabList } from '../components/TabList';
 
@@ -43,15 +47,6 @@ function PastSessionsFooter({ past }) {
   );
 }
 
-/** Returns the `sessions` that have not ended, with those in progress first. */
-function listUpcomingSessions(sessions, currentTime) {
-  const isPlaying = session => getSessionPhase(session, currentTime) === 'playing';
-  return [
-    ...sessions.filter(isPlaying),
-    ...sessions.filter(session => session.endAt > currentTime && !isPlaying(session)),
-  ];
-}
-
 function NoUpcomingSessions({ hasHistory, invites }) {
   const { group, isAdmin } = useGroup();
   if (isAdmin && !hasHistory) {
@@ -66,23 +61,59 @@ function NoUpcomingSessions({ hasHistory, invites }) {
   );
 }
 
+function buildWeekSection({ title, sessions }, renderRow) {
+  const header = (
+    <Text role="heading" variant="pill" color="textMuted" style={styles.weekTitle}>
+      {title}
+    </Text>
+  );
+  return { key: title, itemType: 'session', header, items: sessions, renderItem: renderRow };
+}
+
+/** Returns a section for each visible week of `agenda`. The toggle precedes the later weeks, so it never moves. */
+function buildWeekSections(
+  { nearWeeks, laterWeeks, laterCount },
+  { renderRow, isLaterShown, onToggleLater },
+) {
+  const toggle = (
+    <TextButton
+      label={`${isLaterShown ? 'Hide' : 'Show'} ${formatCount(laterCount, 'later session')}`}
+      aria-expanded={isLaterShown}
+      onPress={onToggleLater}
+    />
+  );
+  const nearSections = nearWeeks.map((week, index) => ({
+    ...buildWeekSection(week, renderRow),
+    footer: laterCount > 0 && index === nearWeeks.length - 1 && toggle,
+  }));
+  return [
+    ...nearSections,
+    laterCount > 0 && nearWeeks.length === 0 && { key: 'laterToggle', footer: toggle },
+    ...(isLaterShown ? laterWeeks.map(week => buildWeekSection(week, renderRow)) : []),
+  ];
+}
+
 export function SessionsTab({ subscription, invites }) {
   const { group } = useGroup();
   const currentTime = useCurrentTime();
   const sessions = useSelector(state => selectGroupSessions(state, group.id));
   const isUpcomingLoaded = useSelector(state => selectAreUpcomingSessionsLoaded(state, group.id));
-  const upcomingSessions = listUpcomingSessions(sessions, currentTime);
+  const agenda = buildAgenda(sessions, currentTime);
+  const [isLaterShown, setIsLaterShown] = useState(false);
   const isOffline = useSelector(selectIsOffline);
   const past = usePastSessions(group.id, currentTime);
   const isPastPending = !past.isLoaded && !past.error && !isOffline;
   // With no session to list, the first past page decides which empty state applies.
   const isLoading = !isUpcomingLoaded || (sessions.length + past.sessions.length === 0 && isPastPending);
-  const isEmpty = !isLoading && upcomingSessions.length === 0;
+  const isEmpty = !isLoading && agenda.isEmpty;
 
-  const cardProps = {
-    hasSeparateCards: true,
-    renderItem: session => <SessionCard session={session} currentTime={currentTime} />,
-  };
+  const renderCard = session => <SessionCard session={session} currentTime={currentTime} />;
+  const renderRow = session => <SessionRow session={session} currentTime={currentTime} />;
+  const weekSections = buildWeekSections(agenda, {
+    renderRow,
+    isLaterShown,
+    onToggleLater: () => setIsLaterShown(!isLaterShown),
+  });
   const upcomingHeader = isEmpty ? (
     <NoUpcomingSessions hasHistory={past.sessions.length > 0 || !past.isLoaded} invites={invites} />
   ) : (
@@ -98,7 +129,14 @@ export function SessionsTab({ subscription, invites }) {
     <TabList
       sections={[
         group.description !== '' && { key: 'description', header: description },
-        { key: 'upcoming', header: upcomingHeader, items: upcomingSessions, ...cardProps },
+        {
+          key: 'upcoming',
+          header: upcomingHeader,
+          items: agenda.nextSession && [agenda.nextSession],
+          renderItem: renderCard,
+          hasSeparateCards: true,
+        },
+        ...weekSections,
         isLoading && {
           key: 'loading',
           header: <LoadingState subject="sessions" subscription={subscription} />,
@@ -107,9 +145,16 @@ export function SessionsTab({ subscription, invites }) {
           key: 'past',
           header: <SectionHeader title="Past" />,
           items: past.sessions,
-          ...cardProps,
+          renderItem: renderRow,
         },
-        !isLoading && { key: 'footer', header: <PastSessionsFooter past={past} /> },
+        !isLoading && {
+          key: 'footer',
+          header: (
+            <Stack style={styles.footer}>
+              <PastSessionsFooter past={past} />
+            </Stack>
+          ),
+        },
       ]}
     />
   );
@@ -117,4 +162,11 @@ export function SessionsTab({ subscription, invites }) {
 
 const styles = StyleSheet.create({
   description: { paddingTop: SPACING.md },
+  weekTitle: {
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
+    textTransform: 'uppercase',
+    letterSpacing: 0.8,
+  },
+  footer: { paddingTop: SPACING.sm },
 });

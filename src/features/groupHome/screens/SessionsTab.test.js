@@ -34,7 +34,7 @@ describe('list', () => {
       'Upcoming',
       'Today, 11:30 AM',
       'Playing now',
-      'Thu, 6:30 PM',
+      '6:30 PM',
       'Past',
       'Yesterday, 7:00 PM',
       'Completed',
@@ -52,7 +52,7 @@ describe('list', () => {
   test('lists a cancelled session with its reason in place of the RSVP buttons', async () => {
     await openSessions([buildSession({ status: 'cancelled', cancelReason: 'Courts flooded' })]);
 
-    expect(getTexts(/Cancelled|flooded|I'm In/)).toEqual(['Cancelled', 'Courts flooded']);
+    expect(getTexts(/Cancelled|flooded|I'm In/)).toEqual(['Riverside Courts · Courts flooded', 'Cancelled']);
   });
 
   test('sends an RSVP from the card of a session without one', async () => {
@@ -63,7 +63,7 @@ describe('list', () => {
     expect(getRequests(api.setRsvp)).toMatchObject([{ sessionId: 'session1', status: 'maybe' }]);
   });
 
-  test("a card shows the user's RSVP status", async () => {
+  test("shows the user's RSVP status on the card and on each row", async () => {
     await openSessions([
       buildSession({ id: 'session1', confirmedUserIds: ['maya'] }),
       buildSession({ id: 'session2', outUserIds: ['maya'] }),
@@ -91,6 +91,71 @@ describe('list', () => {
   });
 });
 
+describe('next session', () => {
+  test('shows the waitlist count', async () => {
+    await openSessions([
+      buildSession({ capacity: 2, confirmedUserIds: ['ben', 'omar'], waitlistedUserIds: ['priya'] }),
+    ]);
+
+    expect(screen.getByText('2 in / 2 · 1 waiting')).toBeOnTheScreen();
+  });
+
+  test('skips a cancelled session', async () => {
+    await openSessions([
+      buildSession({ id: 'cancelled', status: 'cancelled' }),
+      buildSession({ id: 'scheduled', localStartDateTime: '2027-01-16T09:00' }),
+    ]);
+
+    expect(getTexts(/\d\s[AP]M$/)).toEqual(['Sat, 9:00 AM', '6:30 PM']);
+  });
+});
+
+// The clock starts on Tuesday, January 12.
+describe('weeks', () => {
+  const WEEK_TITLE_PATTERN = /^(This week|Next week|Week of .*|Later that week)$/;
+
+  function openDates(...localDates) {
+    const rowSessions = localDates.map(date =>
+      buildSession({ id: date, localStartDateTime: `${date}T09:00` }),
+    );
+    return openSessions([buildSession(), ...rowSessions]);
+  }
+
+  test.each([
+    ['2027-01-17', 'This week'],
+    ['2027-01-18', 'Next week'],
+    ['2027-01-24', 'Next week'],
+    ['2027-01-25', 'Week of Jan 25'],
+  ])('lists %s under "%s"', async (localDate, expectedTitle) => {
+    await openDates(localDate);
+
+    expect(getTexts(WEEK_TITLE_PATTERN)).toEqual([expectedTitle]);
+  });
+
+  test('folds sessions from the fifteenth day', async () => {
+    await openDates('2027-01-26', '2027-02-02');
+
+    expect(getTexts(/later session|9:00/)).toEqual(['Show 2 later sessions']);
+  });
+
+  test('shows the later sessions on request', async () => {
+    await openDates('2027-01-25', '2027-01-26', '2027-02-02');
+
+    await pressButton('Show 2 later sessions');
+
+    expect(getTexts(WEEK_TITLE_PATTERN)).toEqual(['Week of Jan 25', 'Later that week', 'Week of Feb 1']);
+  });
+
+  test('folds the later sessions again', async () => {
+    await openDates('2027-02-02');
+    await pressButton('Show 1 later session');
+
+    await pressButton('Hide 1 later session');
+
+    expect(getTexts(WEEK_TITLE_PATTERN)).toEqual([]);
+  });
+});
+
 describe('past sessions', () => {
   test('load a page at a time', async () => {
     const sessions = buildList(21, number =>
@@ -103,11 +168,11 @@ describe('past sessions', () => {
     );
     await openSessions(sessions);
     await scrollList(getHeading('Past'), 1500);
-    expect(getTexts(/^Hall 2\d/)).toEqual(['Hall 20 · 90 min']);
+    expect(getTexts(/^Hall 2\d/)).toEqual(['Hall 20 · 0\u00a0in']);
 
     await pressButton('Show earlier sessions');
 
-    expect(screen.getByText('Hall 21 · 90 min')).toBeOnTheScreen();
+    expect(screen.getByText('Hall 21 · 0 in')).toBeOnTheScreen();
   });
 
   function launchWithFailingFetch() {

@@ -4,12 +4,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import {
-  formatDuration,
-  getSessionPhase,
-  isAcceptingRsvps,
-  isSessionUpcoming,
-} from '@courtfolk/functions/domain';
+import { formatConfirmedCount, formatDuration, getSessionPhase } from '@courtfolk/functions/domain';
 
 import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
@@ -17,9 +12,8 @@ import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { RADII, SIZES, SPACING } from '../../../theme/metrics';
+import { SPACING } from '../../../theme/metrics';
 import { createStylesHook } from '../../../theme/ThemeProvider';
-import { formatDayOfMonth, formatLocalDateTime } from '../../../utils/dateFormats';
 import { selectMemberNames } from '../../members/membersSlice';
 import { CapacityMeter } from '../../sessions/components/CapacityMeter';
 import { PhasePill } from '../../sessions/components/PhasePill';
@@ -30,6 +24,7 @@ import {
   joinDetails,
 } from '../../sessions/sessionFormats';
 import { useOwnRsvp } from '../hooks/useOwnRsvp';
+import { DateTile } from './DateTile';
 import { OwnRsvpPill } from './OwnRsvpPill';
 import { RsvpControls } from './RsvpControls';
 
@@ -50,33 +45,23 @@ function AvatarStack({ groupId, userIds }) {
   );
 }
 
-function DateTile({ localDateTime, color }) {
-  const styles = useStyles();
-  return (
-    <View style={styles.dateTile}>
-      <Text variant="pill" color="textMuted" maxFontSizeMultiplier={1.5} style={styles.month}>
-        {formatLocalDateTime(localDateTime, 'month')}
-      </Text>
-      <Text variant="title" color={color}>
-        {formatDayOfMonth(localDateTime)}
-      </Text>
-    </View>
-  );
+function formatCardHeadcount(session) {
+  const waitlistCount = session.waitlistedUserIds.length;
+  return waitlistCount > 0
+    ? joinDetails(formatConfirmedCount(session), `${waitlistCount} waiting`)
+    : formatHeadcount(session);
 }
 
 function UnmemoizedSessionCard({ session, currentTime }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const ownRsvp = useOwnRsvp(session);
-  const needsAnswer = ownRsvp.status === null || ownRsvp.prompt !== undefined;
+  const { needsAnswer } = ownRsvp;
   // The buttons stay after an RSVP, so a wrong tap can be corrected and the list does not jump.
   const [retainsControls, setRetainsControls] = useRecyclingState(needsAnswer, [session.id]);
   const phase = getSessionPhase(session, currentTime);
-  const isUpcoming = isSessionUpcoming(session, currentTime);
-  const isCancelled = phase === 'cancelled';
-  const hasControls = isAcceptingRsvps(session, currentTime) && (needsAnswer || retainsControls);
+  const hasControls = needsAnswer || retainsControls;
   const hasRsvpPill = !hasControls && (phase === 'scheduled' || ownRsvp.isPending);
-  const titleColor = isUpcoming ? 'text' : 'textMuted';
 
   return (
     <Card style={phase === 'playing' && styles.playing}>
@@ -86,12 +71,10 @@ function UnmemoizedSessionCard({ session, currentTime }) {
         style={styles.summary}
       >
         <Row gap="sm">
-          <DateTile localDateTime={session.localStartDateTime} color={titleColor} />
+          <DateTile localDateTime={session.localStartDateTime} labelFormat="month" isFilled />
           <Stack gap="xxs" isFlexible>
             <Row gap="xxs" justify="space-between" isWrapping>
-              <Text variant="button" color={titleColor} style={isCancelled && styles.struckThrough}>
-                {formatSessionStart(session, currentTime, 'weekday')}
-              </Text>
+              <Text variant="button">{formatSessionStart(session, currentTime, 'weekday')}</Text>
               {phase !== 'scheduled' && <PhasePill session={session} currentTime={currentTime} />}
               {hasRsvpPill && <OwnRsvpPill ownRsvp={ownRsvp} />}
             </Row>
@@ -105,12 +88,12 @@ function UnmemoizedSessionCard({ session, currentTime }) {
             </Text>
           </Stack>
         </Row>
-        {isUpcoming && <CapacityMeter session={session} />}
+        <CapacityMeter session={session} />
         <Row>
           <Text variant="caption" color="textMuted" style={styles.footerText}>
-            {isCancelled ? session.cancelReason || 'This session is off.' : formatHeadcount(session)}
+            {formatCardHeadcount(session)}
           </Text>
-          {!isCancelled && <AvatarStack groupId={session.groupId} userIds={session.confirmedUserIds} />}
+          <AvatarStack groupId={session.groupId} userIds={session.confirmedUserIds} />
         </Row>
       </Touchable>
       {hasControls && (
@@ -120,21 +103,12 @@ function UnmemoizedSessionCard({ session, currentTime }) {
   );
 }
 
+/** The card of a group's next `session`, which is scheduled or in progress. */
 export const SessionCard = memo(UnmemoizedSessionCard);
 
 const useStyles = createStylesHook(colors => ({
   playing: { borderColor: colors.primaryText },
   summary: { gap: SPACING.sm },
-  dateTile: {
-    minWidth: SIZES.control,
-    alignItems: 'center',
-    paddingHorizontal: SPACING.xs,
-    paddingVertical: 6,
-    borderRadius: RADII.control,
-    backgroundColor: colors.surfaceMuted,
-  },
-  month: { textTransform: 'uppercase', letterSpacing: 0.6 },
-  struckThrough: { textDecorationLine: 'line-through' },
   footerText: { flex: 1 },
   stack: { flexDirection: 'row', alignItems: 'center', minHeight: 30 },
   avatar: { marginLeft: -8, borderWidth: 2, borderColor: colors.surface },
