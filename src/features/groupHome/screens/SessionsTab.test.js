@@ -52,7 +52,7 @@ describe('list', () => {
   test('lists a cancelled session with its reason in place of the RSVP buttons', async () => {
     await openSessions([buildSession({ status: 'cancelled', cancelReason: 'Courts flooded' })]);
 
-    expect(getTexts(/Cancelled|flooded|I'm In/)).toEqual(['Riverside Courts · Courts flooded', 'Cancelled']);
+    expect(getTexts(/Cancelled|flooded|I'm In/)).toEqual(['Harbour Club · Courts flooded', 'Cancelled']);
   });
 
   test('sends an RSVP from the card of a session without one', async () => {
