@@ -64,8 +64,8 @@ function CompactTitle({ title, subtitle, progress }) {
 }
 
 /**
- * A header in the colour of `sport`. Inside a CollapsingHeaderProvider it collapses to its top bar as the
- * SectionList or ScreenBody after it scrolls. It overlaps that view, so render nothing between the two.
+ * A header in the colour of `sport`. It collapses to its top bar as the SectionList or ScreenBody after it scrolls.
+ * Wrap both in a CollapsingHeaderProvider, and render nothing between them: the header overlaps that view.
  *
  * - `actions`: IconButtons at the end of the bar.
  * - `badges`: Pills beside the back button while expanded. They must fit on one line.
@@ -76,11 +76,10 @@ export function SportHeader({ sport, actions, badges, compactTitle, compactSubti
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const {
-    collapseOffset,
-    collapsibleHeight = 0,
+    collapseOffset: offset,
+    collapsibleHeight,
     setCollapsibleHeight,
-  } = useContext(CollapsingHeaderContext) ?? {};
-  const offset = useDerivedValue(() => collapseOffset?.get() ?? 0);
+  } = useContext(CollapsingHeaderContext);
   const progress = useDerivedValue(() =>
     collapsibleHeight > 0 ? Math.min(offset.get() / collapsibleHeight, 1) : 0,
   );
@@ -101,9 +100,8 @@ export function SportHeader({ sport, actions, badges, compactTitle, compactSubti
         {actions}
       </Row>
       <View
-        testID="collapsible-header"
         style={styles.clippedLayer}
-        onLayout={event => setCollapsibleHeight?.(event.nativeEvent.layout.height)}
+        onLayout={event => setCollapsibleHeight(event.nativeEvent.layout.height)}
       >
         <Animated.View style={[slideStyle, fadeStyle]}>
           <Stack gap="xxs" style={styles.content}>

@@ -71,8 +71,16 @@ describe('the cache', () => {
     expect(screen.getByText('New session: Thu, Jan 14, 6:30 PM at Harbour Club')).toBeOnTheScreen();
   });
 
+  test('shows a later session', async () => {
+    await launchOffline(GROUP_LINK);
+
+    await pressButton('Show 1 later session');
+
+    expect(screen.getByText('7:00 PM')).toBeOnTheScreen();
+  });
+
   test.each([
-    ['Sessions', 'Thu, 7:00 PM'],
+    ['Sessions', 'Today, 12:30 PM'],
     ['Members', 'Ivan Petrov'],
     ['Venues', '12 Quay Street'],
   ])('shows the %s tab', async (tabName, text) => {
