@@ -91,7 +91,7 @@ test('a retry after a lost response sends one code', async ({ openPhone }) => {
   await phone.tapButton('Retry');
 
   await expect(phone.getText('We sent a 6-digit code to')).toBeVisible();
-  expect(await readEmails({ email })).toHaveLength(1);
+  expect(await readEmails({ email }, /sign-in code$/)).toHaveLength(1);
 });
 
 test('a retry after a lost response signs in with the used code', async ({ openPhone }) => {
