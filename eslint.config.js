@@ -29,6 +29,7 @@ const IMPORT_ORDER = {
   'src/features': [
     // Screens that compose several features.
     'groupList',
+    'schedule',
     'groupHome',
     'sessionDetail',
     'settings',

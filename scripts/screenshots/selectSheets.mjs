@@ -15,6 +15,7 @@ import { NETWORK_STATES_SHEET } from './sheets/networkStatesSheet.mjs';
 import { ONBOARDING_SHEET } from './sheets/onboardingSheet.mjs';
 import { PAGE_SHEETS } from './sheets/pageSheets.mjs';
 import { README_SHEET } from './sheets/readmeSheet.mjs';
+import { ROOT_TABS_SHEET } from './sheets/rootTabsSheet.mjs';
 import { SCHEDULING_STATES_SHEET } from './sheets/schedulingStatesSheet.mjs';
 import { SESSIONS_SHEET } from './sheets/sessionsSheet.mjs';
 import { SESSION_STATES_SHEET } from './sheets/sessionStatesSheet.mjs';
@@ -31,6 +32,7 @@ const SHEETS = [
   ONBOARDING_SHEET,
   GROUPS_SHEET,
   ...AGENDA_SHEETS,
+  ROOT_TABS_SHEET,
   SESSIONS_SHEET,
   ...LINE_UP_SHEETS,
   MEMBERS_SHEET,

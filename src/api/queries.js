@@ -105,11 +105,11 @@ export const QUERY_SUBSCRIPTIONS = {
 
   subscribeToVenues: ({ groupId }) => buildGroupQuery('venues', groupId),
 
-  subscribeToNextSessions: ({ groupId }) =>
+  subscribeToNextSessions: ({ groupId, limitCount = NEXT_SESSION_COUNT }) =>
     buildGroupQuery('sessions', groupId, {
       filters: [['status', '==', 'scheduled']],
       orders: [['startAt', 'asc']],
-      limitCount: NEXT_SESSION_COUNT,
+      limitCount,
     }),
 
   subscribeToUpcomingSessions: ({ groupId }) =>

@@ -50,7 +50,7 @@ export function UnavailableState({ message }) {
       tone="neutral"
       title="No longer available"
       message={message}
-      action={{ label: 'Back to Groups', onPress: () => navigation.popToTop() }}
+      action={{ label: 'Back to Groups', onPress: () => navigation.popTo('Home', { screen: 'Groups' }) }}
     />
   );
 }

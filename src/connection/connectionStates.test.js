@@ -18,7 +18,7 @@ import {
 } from '../../test/support/app';
 
 describe.each([
-  { subject: 'your account', operationName: 'subscribeToProfile', expectedText: 'Groups' },
+  { subject: 'your account', operationName: 'subscribeToProfile', expectedText: 'Your groups' },
   { subject: 'your groups', operationName: 'subscribeToOwnMemberships', expectedText: 'Tuesday Smash' },
   {
     subject: 'sessions',
@@ -51,8 +51,14 @@ describe.each([
   {
     subject: 'your notifications',
     operationName: 'subscribeToNotifications',
-    control: ['button', 'Notifications'],
+    control: ['tab', 'Notifications'],
     expectedText: "You're all caught up",
+  },
+  {
+    subject: 'your schedule',
+    operationName: 'subscribeToNextSessions',
+    control: ['tab', 'Schedule'],
+    expectedText: 'Open a group and propose a session.',
   },
 ])('loading $subject', ({ subject, operationName, link, control, expectedText }) => {
   async function openScreen(subscribe) {

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useServerMonitor } from '../connection/useServerMonitor';
@@ -42,11 +43,21 @@ export function AccountSync({ userId, children }) {
     dispatch(notificationsReceived(items)),
   );
 
+  const [sessionFailures, setSessionFailures] = useState([]);
+  const nextSessions = {
+    error: sessionFailures[0]?.error ?? null,
+    retry: () => sessionFailures.forEach(failure => failure.retry()),
+  };
+
   return (
-    <AccountSubscriptionsContext value={{ profile, terms, memberships, notifications }}>
+    <AccountSubscriptionsContext value={{ profile, terms, memberships, notifications, nextSessions }}>
       {children}
       {ownMemberships.map(membership => (
-        <MembershipSync key={membership.groupId} membership={membership} />
+        <MembershipSync
+          key={membership.groupId}
+          membership={membership}
+          setSessionFailures={setSessionFailures}
+        />
       ))}
     </AccountSubscriptionsContext>
   );

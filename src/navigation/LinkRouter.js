@@ -6,7 +6,7 @@ import { logUnexpectedError } from '../api/errors';
 import { selectAccountStage } from '../features/account/selectAccountStage';
 import { linkHandled, selectPendingUrl } from '../features/links/linksSlice';
 import { openLink } from '../features/links/openLink';
-import { useMarkNotificationRead } from '../features/notifications/hooks/useNotificationActions';
+import { useMarkNotificationsRead } from '../features/notifications/hooks/useNotificationActions';
 import { termsReceived } from '../features/terms/termsSlice';
 import { parseNotificationId } from '../services/notificationUrls';
 import { useServices } from '../services/ServicesContext';
@@ -17,7 +17,7 @@ export function LinkRouter() {
   const navigation = useNavigation();
   const store = useStore();
   const pendingUrl = useSelector(selectPendingUrl);
-  const markNotificationRead = useMarkNotificationRead();
+  const markNotificationsRead = useMarkNotificationsRead();
 
   const openPendingLink = useEffectEvent(async url => {
     openLink(navigation, url);
@@ -34,7 +34,7 @@ export function LinkRouter() {
 
     const notificationId = parseNotificationId(url);
     if (notificationId) {
-      markNotificationRead(notificationId);
+      markNotificationsRead([notificationId]);
     }
   });
 

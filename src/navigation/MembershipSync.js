@@ -4,12 +4,15 @@ import { useDispatch } from 'react-redux';
 import { useSubscription } from '../connection/useSubscription';
 import { groupReceived, membershipsReceived } from '../features/groups/groupsSlice';
 import { joinRequestsReceived } from '../features/members/joinRequestsSlice';
-import { receiveNextSessions } from '../features/sessions/receiveNextSessions';
+import { useNextSessionsSync } from '../features/schedule/hooks/useNextSessionsSync';
 import { useServices } from '../services/ServicesContext';
 import { membershipEnded } from '../sharedActions';
 
-/** Keeps one group's summary current, and purges the group when the `membership` ends. */
-export function MembershipSync({ membership }) {
+/**
+ * Keeps one group's summary current, and purges the group when the `membership` ends.
+ * `setSessionFailures` is the setter of a list that holds each failing sessions listener's `{ error, retry }`.
+ */
+export function MembershipSync({ membership, setSessionFailures }) {
   const { api } = useServices();
   const dispatch = useDispatch();
   const { groupId, userId, groupName, requestedAt } = membership;
@@ -58,9 +61,17 @@ export function MembershipSync({ membership }) {
     }
   }, [groupError]);
 
-  useSubscription(api.subscribeToNextSessions, isActive ? { groupId } : null, sessions =>
-    dispatch(receiveNextSessions(groupId, sessions)),
-  );
+  const sessionsListener = useNextSessionsSync(isActive ? groupId : null);
+  const sessionsError = sessionsListener.error;
+  const restartSessionsListener = useEffectEvent(sessionsListener.retry);
+  useEffect(() => {
+    if (!sessionsError) {
+      return undefined;
+    }
+    const failure = { error: sessionsError, retry: () => restartSessionsListener() };
+    setSessionFailures(failures => [...failures, failure]);
+    return () => setSessionFailures(failures => failures.filter(item => item !== failure));
+  }, [sessionsError, setSessionFailures]);
 
   useSubscription(api.subscribeToJoinRequests, isAdmin ? { groupId } : null, items =>
     dispatch(joinRequestsReceived({ groupId, items })),

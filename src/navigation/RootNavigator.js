@@ -12,26 +12,24 @@ import { SignInCodeScreen } from '../features/auth/screens/SignInCodeScreen';
 import { SignInScreen } from '../features/auth/screens/SignInScreen';
 import { InviteByEmailScreen } from '../features/emailInvites/screens/InviteByEmailScreen';
 import { GroupHomeScreen } from '../features/groupHome/screens/GroupHomeScreen';
-import { GroupsScreen } from '../features/groupList/screens/GroupsScreen';
 import { GroupGate } from '../features/groups/components/GroupGate';
 import { CreateGroupScreen } from '../features/groups/screens/CreateGroupScreen';
 import { EditGroupScreen } from '../features/groups/screens/EditGroupScreen';
 import { TimeZoneScreen } from '../features/groups/screens/TimeZoneScreen';
 import { JoinGroupScreen } from '../features/invites/screens/JoinGroupScreen';
 import { ChooseAdminScreen } from '../features/members/screens/ChooseAdminScreen';
-import { NotificationsScreen } from '../features/notifications/screens/NotificationsScreen';
 import { EditProfileScreen } from '../features/profile/screens/EditProfileScreen';
 import { SessionScreen } from '../features/sessionDetail/screens/SessionScreen';
 import { EditSessionScreen } from '../features/sessions/screens/EditSessionScreen';
 import { ProposeSessionScreen } from '../features/sessions/screens/ProposeSessionScreen';
 import { DeleteAccountScreen } from '../features/settings/screens/DeleteAccountScreen';
-import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import { ViewTermsScreen } from '../features/terms/screens/ViewTermsScreen';
 import { AddVenueScreen } from '../features/venues/screens/AddVenueScreen';
 import { EditVenueScreen } from '../features/venues/screens/EditVenueScreen';
 import { useTheme } from '../theme/ThemeProvider';
 import { AccountSync } from './AccountSync';
 import { LinkRouter } from './LinkRouter';
+import { RootTabs } from './RootTabs';
 
 const RootStack = createNativeStackNavigator();
 
@@ -71,11 +69,9 @@ function StageNavigator() {
         {stage === 'profile' && <RootStack.Screen name="ProfileSetup" component={ProfileSetupScreen} />}
         {stage === 'ready' && (
           <>
-            <RootStack.Screen name="Groups" component={GroupsScreen} />
+            <RootStack.Screen name="Home" component={RootTabs} />
             <RootStack.Screen name="CreateGroup" component={CreateGroupScreen} />
             <RootStack.Screen name="JoinGroup" component={JoinGroupScreen} />
-            <RootStack.Screen name="Notifications" component={NotificationsScreen} />
-            <RootStack.Screen name="Settings" component={SettingsScreen} />
             <RootStack.Screen name="EditProfile" component={EditProfileScreen} />
             <RootStack.Screen name="ViewTerms" component={ViewTermsScreen} />
             <RootStack.Group screenLayout={renderGroupLayout}>

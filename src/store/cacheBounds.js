@@ -1,3 +1,5 @@
+import zip from 'lodash/zip';
+
 import { NOTIFICATION_PAGE_SIZE } from '../api/queries';
 
 // Together with the small slices, these budgets keep the stored cache under 2 MB at the product's limits.
@@ -28,7 +30,8 @@ export function trimSessions(sessions, { groups: { recentGroupIds } }) {
   const idsByPriority = [
     ...Object.values(nextIdsByGroupId).flatMap(ids => ids.slice(0, 1)),
     ...recentSessionIds,
-    ...Object.values(nextIdsByGroupId).flat(),
+    // Each group's second session comes before any group's third, so a full budget drops the latest ones.
+    ...zip(...Object.values(nextIdsByGroupId)).flat(),
     ...Object.values(upcomingIdsByGroupId).flat(),
   ];
   return {
@@ -40,12 +43,20 @@ export function trimSessions(sessions, { groups: { recentGroupIds } }) {
   };
 }
 
+/** The recently opened groups, then those with a next session, whose details Up next can have prefetched. */
+function listCachedGroupIds({ groups, sessions: { nextIdsByGroupId } }) {
+  const scheduledGroupIds = Object.keys(nextIdsByGroupId).filter(
+    groupId => nextIdsByGroupId[groupId].length > 0,
+  );
+  return [...groups.recentGroupIds, ...scheduledGroupIds];
+}
+
 export function trimMembers(members, cache) {
-  return pickWithinBudget(members, cache.groups.recentGroupIds, MEMBERS_BUDGET_BYTES);
+  return pickWithinBudget(members, listCachedGroupIds(cache), MEMBERS_BUDGET_BYTES);
 }
 
 export function trimVenues(venues, cache) {
-  return pickWithinBudget(venues, cache.groups.recentGroupIds, VENUES_BUDGET_BYTES);
+  return pickWithinBudget(venues, listCachedGroupIds(cache), VENUES_BUDGET_BYTES);
 }
 
 export function trimNotifications(notifications) {

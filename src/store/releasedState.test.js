@@ -10,6 +10,7 @@ import {
   getRequests,
   launchApp,
   pressButton,
+  pressTab,
   pressControl,
 } from '../../test/support/app';
 import {
@@ -66,7 +67,7 @@ describe('the cache', () => {
   test('shows the notifications', async () => {
     await launchOffline();
 
-    await pressButton('Notifications');
+    await pressTab('Notifications');
 
     expect(screen.getByText('New session: Thu, Jan 14, 6:30 PM at Harbour Club')).toBeOnTheScreen();
   });

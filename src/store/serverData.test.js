@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildNotification, getHeading, GROUP_LINK, launchApp, pressButton } from '../../test/support/app';
+import { buildNotification, getHeading, GROUP_LINK, launchApp, pressTab } from '../../test/support/app';
 
 test("a session that leaves the listener's result leaves the group's list", async () => {
   const app = await launchApp({ link: GROUP_LINK });
@@ -14,7 +14,7 @@ test("a session that leaves the listener's result leaves the group's list", asyn
 test('the Notifications screen opens no second listener', async () => {
   const { api } = await launchApp({ documents: { notifications: [buildNotification()] } });
 
-  await pressButton(/^Notifications/);
+  await pressTab(/^Notifications/);
 
   expect(getHeading('New')).toBeOnTheScreen();
   expect(api.subscribeToNotifications).toHaveBeenCalledTimes(1);

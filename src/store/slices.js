@@ -21,6 +21,7 @@ import {
 import { profileReducer } from '../features/profile/profileSlice';
 import { rsvpPromptsReducer } from '../features/rsvps/rsvpPromptsSlice';
 import { rsvpQueueReducer } from '../features/rsvps/rsvpQueueSlice';
+import { scheduleDayCountReducer } from '../features/schedule/scheduleSlice';
 import { pastSessionsReducer } from '../features/sessions/pastSessionsSlice';
 import { sessionsReducer } from '../features/sessions/sessionsSlice';
 import { APPEARANCE_OPTIONS, settingsReducer } from '../features/settings/settingsSlice';
@@ -129,5 +130,6 @@ export const SLICES = {
     joinRequests: { reducer: joinRequestsReducer },
     notificationLimit: { reducer: notificationLimitReducer },
     pastSessions: { reducer: pastSessionsReducer },
+    scheduleDayCount: { reducer: scheduleDayCountReducer },
   },
 };

@@ -2,7 +2,7 @@ import { expect, test } from '../support/e2e/fixtures.mjs';
 import { createTestGroup, createTestSession } from '../support/e2e/testData.mjs';
 
 async function openAccountDeletion(phone) {
-  await phone.tapButton('Settings');
+  await phone.tapTab('Settings');
   await phone.tapButton('Delete account');
 }
 

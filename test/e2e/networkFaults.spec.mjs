@@ -176,7 +176,7 @@ test.describe('when Firestore writes fail', () => {
     const user = await createTestUser('Maya Chen');
     const phone = await openPhone({ user });
     await blockWrites(phone);
-    await phone.tapButton('Settings');
+    await phone.tapTab('Settings');
     await phone.tapButton(/^Edit profile/);
     await phone.fillField('Display name', 'Discarded');
     await phone.tapButton('Save changes');

@@ -26,7 +26,7 @@ test.describe("a new session's notification opens the session", () => {
     await createTestSession(group);
 
     // The banner covers the header until it hides itself.
-    await phone.tapButton('Notifications, 2 unread');
+    await phone.tapTab('Notifications, 2 unread');
     await phone.tapButton(/New session.+Dink Dynasty ·/);
 
     await expect(phone.getText('Proposed by Maya Chen')).toBeVisible();
@@ -71,7 +71,7 @@ test('denied permission shows a banner until it is granted in system settings', 
 
 test('opening the last unread notification moves it to Earlier', async () => {
   await createTestSession(group);
-  await phone.tapButton('Notifications, 2 unread');
+  await phone.tapTab('Notifications, 2 unread');
   await phone.tapButton(/New session.+Dink Dynasty ·/);
   await phone.tapButton('Back');
   await expect(phone.getText('Earlier')).toBeVisible();
@@ -88,7 +88,7 @@ test('opening the last unread notification moves it to Earlier', async () => {
 
 test('an offline sign-out unregisters the phone once it reconnects', async () => {
   const devices = firestore.collection('devices').where('userId', '==', member.id);
-  await phone.tapButton('Settings');
+  await phone.tapTab('Settings');
   await phone.disconnectNetwork();
   await phone.tapButton('Sign out');
   await expect(phone.getText('Email me a code')).toBeVisible();

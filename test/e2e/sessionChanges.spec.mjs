@@ -134,7 +134,7 @@ test.describe('urgent changes by email', () => {
     const readSetting = async () =>
       (await firestore.doc(`users/${ben.id}`).get()).get('notificationSettings.urgentEmail');
 
-    await phone.tapButton('Settings');
+    await phone.tapTab('Settings');
     await phone.page.getByRole('switch', { name: 'Urgent changes by email', checked: true }).click();
     await expect.poll(readSetting).toBe(false);
     await backend.callFunction('cancelSession', group.admin.id, { sessionId: session.id });

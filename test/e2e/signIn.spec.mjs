@@ -58,7 +58,7 @@ test("clears the previous account's data on sign-out", async ({ openPhone }) => 
   const phone = await openPhone({ user: admin });
   await waitForStoredText(phone, 'Dink Dynasty');
 
-  await phone.tapButton('Settings');
+  await phone.tapTab('Settings');
   await phone.tapButton('Sign out');
   await signInByEmail(phone, nextUser.email);
 

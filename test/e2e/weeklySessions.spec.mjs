@@ -27,7 +27,10 @@ test.describe('proposing a four-week series', () => {
   });
 
   test('creates four sessions', async () => {
-    await expect(adminPhone.getText('4 to answer')).toBeVisible();
+    await adminPhone.tapTab(/^Schedule/);
+    await adminPhone.tapButton('Show later sessions');
+
+    await expect(adminPhone.getText(/ · Dink Dynasty$/).filter({ hasText: /[AP]M/ })).toHaveCount(4);
   });
 
   test('sends one push', async () => {

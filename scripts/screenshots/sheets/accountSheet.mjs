@@ -1,7 +1,7 @@
 import { disconnectNetwork } from '../faultSteps.mjs';
 import { createSessionFixture, createUserFixture } from '../fixtures.mjs';
 import { selectSampleUser } from '../sampleFixtures.mjs';
-import { launchApp, scrollToEnd, tapButton, toggleSwitch, waitForText } from '../steps.mjs';
+import { launchApp, scrollToEnd, selectTab, tapButton, toggleSwitch, waitForText } from '../steps.mjs';
 
 function suspendFirestoreCommits({ page }) {
   return page.route(/documents:commit/, () => {});
@@ -16,9 +16,9 @@ export const ACCOUNT_SHEET = {
       scenes: [
         {
           name: 'Notifications',
-          steps: [launchApp(), tapButton(/^Notifications/), waitForText('asked to join')],
+          steps: [launchApp(), selectTab('Notifications'), waitForText('asked to join')],
         },
-        { name: 'Settings', steps: [tapButton('Back'), tapButton('Settings'), waitForText('Appearance')] },
+        { name: 'Settings', steps: [selectTab('Settings'), waitForText('Appearance')] },
         { name: 'Edit profile', steps: [tapButton(/^Edit profile/), waitForText('Display name')] },
         {
           name: 'View terms',
@@ -36,7 +36,7 @@ export const ACCOUNT_SHEET = {
       scenes: [
         {
           name: 'Settings, end',
-          steps: [launchApp(), tapButton('Settings'), toggleSwitch('On my way'), scrollToEnd()],
+          steps: [launchApp(), selectTab('Settings'), toggleSwitch('On my way'), scrollToEnd()],
         },
         { name: 'Delete account', steps: [tapButton('Delete account'), waitForText('What we delete')] },
         {
@@ -50,7 +50,7 @@ export const ACCOUNT_SHEET = {
       scenes: [
         {
           name: 'Settings, saving a toggle',
-          steps: [suspendFirestoreCommits, launchApp(), tapButton('Settings'), toggleSwitch('Reminders')],
+          steps: [suspendFirestoreCommits, launchApp(), selectTab('Settings'), toggleSwitch('Reminders')],
         },
       ],
     },
@@ -65,7 +65,7 @@ export const ACCOUNT_SHEET = {
             disconnectNetwork(),
             tapButton('Maybe'),
             tapButton('Back'),
-            tapButton('Settings'),
+            selectTab('Settings'),
             tapButton('Sign out'),
             waitForText('Sign out now?'),
           ],

@@ -44,7 +44,7 @@ export const EMAIL_INVITES_SHEET = {
           steps: [
             tapButton('Keep it'),
             tapButton('Back'),
-            tapButton('Settings'),
+            selectTab('Settings'),
             toggleSwitch('Sessions by email'),
           ],
         },

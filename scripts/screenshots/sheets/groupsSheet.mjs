@@ -9,7 +9,7 @@ export const GROUPS_SHEET = {
     {
       createFixture: selectSampleUser('maya'),
       scenes: [
-        { name: 'Groups', steps: [launchApp(), waitForText('1 request', '4 to answer')] },
+        { name: 'Groups', steps: [launchApp(), waitForText('1 request', ' to answer')] },
         { name: 'Create group, blank', steps: [tapButton('Create group'), waitForText('Group name')] },
         {
           name: 'Group menu',

@@ -33,7 +33,7 @@ export const LIST_STATES_SHEET = {
         },
         {
           name: 'Notifications, empty',
-          steps: [tapButton('Back'), tapButton(/^Notifications/), waitForText("You're all caught up")],
+          steps: [tapButton('Back'), selectTab('Notifications'), waitForText("You're all caught up")],
         },
         { name: 'Group no longer available', steps: [openMissingGroup, waitForText('No longer available')] },
       ],

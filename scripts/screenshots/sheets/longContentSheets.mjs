@@ -30,9 +30,10 @@ const openSession = () => tapButton(/in \/ 64/);
 
 const SCREEN_SCENES = [
   { name: 'Groups', steps: [launchApp(), waitForText('Up next', '1 request')] },
-  { name: 'Notifications', steps: [tapButton(/^Notifications/), waitForText('30 min late')] },
-  { name: 'Settings', steps: [tapButton('Back'), tapButton('Settings'), waitForText('Appearance')] },
-  { name: 'Sessions', steps: [tapButton('Back'), openGroup(), waitForText('Upcoming'), waitForContent()] },
+  { name: 'Schedule', steps: [selectTab('Schedule'), waitForText('Today')] },
+  { name: 'Notifications', steps: [selectTab('Notifications'), waitForText('30 min late')] },
+  { name: 'Settings', steps: [selectTab('Settings'), waitForText('Appearance')] },
+  { name: 'Sessions', steps: [selectTab('Groups'), openGroup(), waitForText('Upcoming'), waitForContent()] },
   { name: 'Session detail', steps: [openSession(), waitForText('Proposed by')] },
   { name: 'Session players', steps: [scrollToText(/^In · \d/), waitForText('+30 min')] },
   { name: 'Requests', steps: [tapButton('Back'), selectTab('Members'), waitForText('Expires in')] },
@@ -44,11 +45,11 @@ const SCREEN_SCENES = [
 const FORM_AND_DIALOG_SCENES = [
   {
     name: 'Edit profile',
-    steps: [launchApp(), tapButton('Settings'), tapButton(/^Edit profile/), waitForText('Display name')],
+    steps: [launchApp(), selectTab('Settings'), tapButton(/^Edit profile/), waitForText('Display name')],
   },
   {
     name: 'Group row',
-    steps: [tapButton('Close'), tapButton('Back'), waitForText('1 request'), scrollToEnd()],
+    steps: [tapButton('Close'), selectTab('Groups'), waitForText('1 request'), scrollToEnd()],
   },
   { name: 'Group menu', steps: [openGroup(), tapButton('Group options'), waitForText('Edit group')] },
   { name: 'Edit group', steps: [tapButton('Edit group'), waitForText('Save changes')] },

@@ -32,7 +32,7 @@ export const NETWORK_STATES_SHEET = {
           name: 'Loading, sessions',
           steps: [
             launchApp(),
-            waitForText('3 to answer'),
+            waitForText(' to answer'),
             suspendReads(),
             tapButton(/^Dink Dynasty/),
             waitForSkeleton(),

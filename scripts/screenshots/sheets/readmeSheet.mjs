@@ -17,7 +17,7 @@ export const README_SHEET = {
     {
       createFixture: selectSampleUser('maya'),
       scenes: [
-        { name: 'Groups', steps: [launchApp(), waitForText('1 request', '4 to answer')] },
+        { name: 'Groups', steps: [launchApp(), waitForText('1 request', ' to answer')] },
         {
           name: 'Session detail',
           steps: [tapButton(/Riverside Courts/), waitForText('+10 min')],

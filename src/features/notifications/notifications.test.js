@@ -11,8 +11,10 @@ import {
   getRequests,
   getTexts,
   LAUNCH_TIME,
+  getTab,
   launchApp,
   pressButton,
+  pressTab,
   scrollList,
 } from '../../../test/support/app';
 
@@ -21,7 +23,7 @@ const NOTIFICATION_TITLE = 'New session at Harbour Club';
 describe('list', () => {
   async function openNotifications(notifications) {
     const app = await launchApp({ documents: { notifications } });
-    await pressButton(/^Notifications/);
+    await pressTab(/^Notifications/);
     return app;
   }
 
@@ -30,7 +32,7 @@ describe('list', () => {
 
     await app.addDocument('notifications', buildNotification());
 
-    expect(getButton('Notifications, 1 unread')).toBeOnTheScreen();
+    expect(getTab('Notifications, 1 unread')).toBeOnTheScreen();
   });
 
   test('separates unread from read notifications', async () => {
@@ -140,7 +142,7 @@ describe('unread count', () => {
   test('includes notifications beyond the first page', async () => {
     await launchApp({ documents: { notifications: buildNotifications(45) } });
 
-    expect(getButton('Notifications, 45 unread')).toBeOnTheScreen();
+    expect(getTab('Notifications, 45 unread')).toBeOnTheScreen();
   });
 
   test('falls when another phone reads an old notification', async () => {
@@ -148,7 +150,7 @@ describe('unread count', () => {
 
     await app.updateDocument('notifications', 'notification45', { readAt: LAUNCH_TIME });
 
-    expect(getButton('Notifications, 44 unread')).toBeOnTheScreen();
+    expect(getTab('Notifications, 44 unread')).toBeOnTheScreen();
   });
 
   test("falls when the server deletes a former group's old notification", async () => {
@@ -160,7 +162,7 @@ describe('unread count', () => {
 
     await app.deleteDocument('notifications', 'notification45');
 
-    expect(getButton('Notifications, 44 unread')).toBeOnTheScreen();
+    expect(getTab('Notifications, 44 unread')).toBeOnTheScreen();
   });
 
   test('is cleared when the notifications expire', async () => {
@@ -168,7 +170,7 @@ describe('unread count', () => {
 
     await advanceTime(3 * HOUR_MS);
 
-    expect(getButton(/^Notifications$/)).toBeOnTheScreen();
+    expect(getTab(/^Notifications$/)).toBeOnTheScreen();
   });
 
   test('survives an offline restart', async () => {
@@ -176,14 +178,14 @@ describe('unread count', () => {
 
     await app.restartApp({ isOffline: true });
 
-    expect(getButton('Notifications, 45 unread')).toBeOnTheScreen();
+    expect(getTab('Notifications, 45 unread')).toBeOnTheScreen();
   });
 
   test('offers "Mark all as read" when only a later page is unread', async () => {
     const notifications = buildNotifications(31, number => ({ readAt: number <= 30 ? LAUNCH_TIME : null }));
     await launchApp({ documents: { notifications } });
 
-    await pressButton('Notifications, 1 unread');
+    await pressTab('Notifications, 1 unread');
 
     expect(getButton('Mark all as read')).toBeOnTheScreen();
   });

@@ -8,6 +8,10 @@ export function queryButton(name) {
   return screen.queryByRole('button', { name });
 }
 
+export function getTab(name) {
+  return screen.getByRole('tab', { name });
+}
+
 export function getHeading(name) {
   return screen.getByRole('heading', { name });
 }

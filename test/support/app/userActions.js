@@ -15,6 +15,10 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
+export function pressTab(name) {
+  return pressControl('tab', name);
+}
+
 /** Presses each button in turn. */
 export async function pressButtons(...names) {
   for (const name of names) {

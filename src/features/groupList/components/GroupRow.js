@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { getRsvp, isAcceptingRsvps, isSessionUpcoming } from '@courtfolk/functions/domain';
+import { isSessionUpcoming } from '@courtfolk/functions/domain';
 
-import { IconTile, SportTile } from '../../../components/IconTile';
+import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
@@ -13,7 +13,8 @@ import { SPACING } from '../../../theme/metrics';
 import { formatGroupSummary } from '../../groups/formatGroupSummary';
 import { selectGroup } from '../../groups/groupsSlice';
 import { formatRequestCount, selectJoinRequests } from '../../members/joinRequestsSlice';
-import { selectQueuedRsvp } from '../../rsvps/rsvpQueueSlice';
+import { GroupTile } from '../../schedule/components/GroupTile';
+import { selectUnansweredCount } from '../../schedule/scheduleSelectors';
 import { formatNonLocalTimeZone, formatSessionStart, joinDetails } from '../../sessions/sessionFormats';
 import { selectAreNextSessionsLoaded, selectNextSessions } from '../../sessions/sessionsSlice';
 
@@ -36,20 +37,12 @@ function ActiveGroupRow({ group, membership, currentTime, onPress }) {
   const nextSessions = useSelector(state => selectNextSessions(state, group.id)).filter(session =>
     isSessionUpcoming(session, currentTime),
   );
-  const missingRsvpCount = useSelector(
-    state =>
-      nextSessions.filter(
-        session =>
-          isAcceptingRsvps(session, currentTime) &&
-          getRsvp(session, membership.userId).status === null &&
-          !selectQueuedRsvp(state, session.id),
-      ).length,
-  );
+  const unansweredCount = useSelector(state => selectUnansweredCount(state, currentTime, group.id));
   const isAdmin = membership.role === 'admin';
 
   return (
     <ListRow
-      leading={<SportTile sport={group.sport} />}
+      leading={<GroupTile group={group} />}
       title={group.name}
       subtitle={formatGroupSummary(group)}
       badge={isAdmin && <Pill label="Admin" />}
@@ -61,9 +54,9 @@ function ActiveGroupRow({ group, membership, currentTime, onPress }) {
           {formatNextSession(nextSessions[0], currentTime)}
         </Text>
       )}
-      {missingRsvpCount + requestCount > 0 && (
+      {unansweredCount + requestCount > 0 && (
         <Row gap="xxs" isWrapping style={styles.pills}>
-          {missingRsvpCount > 0 && <Pill tone="warning" label={`${missingRsvpCount} to answer`} />}
+          {unansweredCount > 0 && <Pill tone="warning" label={`${unansweredCount} to answer`} />}
           {requestCount > 0 && (
             <Pill
               tone="info"

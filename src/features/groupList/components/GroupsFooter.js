@@ -28,7 +28,7 @@ export function GroupsFooter({ isStacked }) {
   ) : (
     <Row isWrapping>
       <Button isFlexible {...joinProps} />
-      <Button isFlexible {...createProps} />
+      <Button isFlexible variant="secondary" {...createProps} />
     </Row>
   );
 }

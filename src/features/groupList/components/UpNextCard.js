@@ -18,6 +18,7 @@ import {
   joinDetails,
 } from '../../sessions/sessionFormats';
 import { selectUpNextSession } from '../selectUpNextSession';
+import { OfflinePrefetch } from './OfflinePrefetch';
 
 /** The user's next session in any group, with its RSVP buttons. */
 export function UpNextCard({ currentTime }) {
@@ -59,6 +60,7 @@ export function UpNextCard({ currentTime }) {
         isOnSport
         onAnswer={() => setPinnedSessionId(session.id)}
       />
+      <OfflinePrefetch group={group} session={session} />
     </SportCard>
   );
 }

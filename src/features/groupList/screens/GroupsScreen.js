@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { CourtFan } from '../../../components/art/CourtFan';
@@ -11,12 +12,14 @@ import { LoadingState } from '../../../connection/LoadingState';
 import { OfflineBanner } from '../../../connection/OfflineBanner';
 import { useAccountSubscriptions } from '../../../connection/useSubscription';
 import { useCurrentTime } from '../../../hooks/timeHooks';
+import { SPACING } from '../../../theme/metrics';
 import { selectAreGroupsLoaded, selectMemberships } from '../../groups/groupsSlice';
 import { PermissionBanner } from '../../notifications/components/PermissionBanner';
 import { GroupNotices } from '../components/GroupNotices';
 import { GroupRow } from '../components/GroupRow';
 import { GroupsFooter } from '../components/GroupsFooter';
 import { GroupsHeader } from '../components/GroupsHeader';
+import { UnansweredBanner } from '../components/UnansweredBanner';
 import { UpNextCard } from '../components/UpNextCard';
 
 export function GroupsScreen() {
@@ -30,7 +33,7 @@ export function GroupsScreen() {
   return (
     <Screen>
       <GroupsHeader currentTime={currentTime} />
-      <ScreenBody gap="sm" footer={<GroupsFooter isStacked={isEmpty} />}>
+      <ScreenBody gap="sm" contentStyle={styles.content}>
         <OfflineBanner />
         <GroupNotices currentTime={currentTime} />
         <PermissionBanner shouldRequest={hasGroups} />
@@ -44,7 +47,10 @@ export function GroupsScreen() {
         )}
         {hasGroups && (
           <Stack>
-            <UpNextCard currentTime={currentTime} />
+            <Stack gap="sm">
+              <UpNextCard currentTime={currentTime} />
+              <UnansweredBanner currentTime={currentTime} />
+            </Stack>
             <SectionHeader title="Your groups" />
             <CardList>
               {memberships.map(membership => (
@@ -53,7 +59,13 @@ export function GroupsScreen() {
             </CardList>
           </Stack>
         )}
+        <GroupsFooter isStacked={isEmpty} />
       </ScreenBody>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The tab bar already clears the home indicator.
+  content: { paddingBottom: SPACING.md },
+});

@@ -12,6 +12,7 @@ import {
   launchApp,
   pressButton,
   pressButtons,
+  pressTab,
   queryButton,
 } from '../../../../test/support/app';
 
@@ -132,7 +133,8 @@ describe('Up next', () => {
     const app = await launchApp({ documents: { sessions: [buildSession(), FRIDAY_SESSION] } });
     await app.disconnectNetwork();
 
-    await pressButtons('Out', 'Settings', 'Back');
+    await pressButtons('Out', 'Settings');
+    await pressTab('Groups');
 
     expect(within(getButton(/^Up next/)).getByText('Fri, Jan 15, 6:30 PM')).toBeOnTheScreen();
   });

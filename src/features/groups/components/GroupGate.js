@@ -21,7 +21,10 @@ function useCloseGroupScreens(groupId, shouldClose) {
     }
     const { routes } = navigation.getState();
     const lowestIndex = routes.findIndex(route => route.params?.groupId === groupId);
-    if (lowestIndex > 0) {
+    if (lowestIndex === 1) {
+      // Of the root tabs, only Groups says why the group is gone.
+      navigation.popTo('Home', { screen: 'Groups' });
+    } else if (lowestIndex > 1) {
       navigation.dispatch(StackActions.pop(routes.length - lowestIndex));
     }
   }, [navigation, groupId, shouldClose]);

@@ -17,7 +17,7 @@ export function PendingGroupScreen({ membership: { groupId, groupName } }) {
 
   const footer = (
     <>
-      <Button label="Back to Groups" onPress={() => navigation.popToTop()} />
+      <Button label="Back to Groups" onPress={() => navigation.popTo('Home', { screen: 'Groups' })} />
       <TextButton label="Withdraw request" isDestructive onPress={() => setIsWithdrawing(true)} />
     </>
   );

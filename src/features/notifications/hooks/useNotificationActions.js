@@ -7,14 +7,14 @@ import { useServices } from '../../../services/ServicesContext';
 import { selectUserId } from '../../auth/authSlice';
 import { openLink } from '../../links/openLink';
 
-/** Returns a function that marks the notification with the given id read. */
-export function useMarkNotificationRead() {
+/** Returns a function that marks the notifications with the given ids read. */
+export function useMarkNotificationsRead() {
   const { api } = useServices();
   const userId = useSelector(selectUserId);
 
-  async function markRead(notificationId) {
+  async function markRead(notificationIds) {
     try {
-      await api.markNotificationsRead({ userId, notificationIds: [notificationId] });
+      await api.markNotificationsRead({ userId, notificationIds });
     } catch (error) {
       // A system notification can outlive its document, and the rules deny updating a missing one.
       if (!isRulesDenial(error)) {
@@ -27,14 +27,14 @@ export function useMarkNotificationRead() {
   return useMutation({ mutationFn: markRead }).mutate;
 }
 
-/** Returns a function that opens a notification's link and marks it read. */
+/** Returns a function that opens a row of selectNotificationRows and marks its notifications read. */
 export function useOpenNotification() {
   const navigation = useNavigation();
-  const markNotificationRead = useMarkNotificationRead();
-  return notification => {
-    if (notification.readAt === null) {
-      markNotificationRead(notification.id);
+  const markNotificationsRead = useMarkNotificationsRead();
+  return ({ unreadIds, deepLinkUrl }) => {
+    if (unreadIds.length > 0) {
+      markNotificationsRead(unreadIds);
     }
-    openLink(navigation, notification.deepLinkUrl);
+    openLink(navigation, deepLinkUrl);
   };
 }

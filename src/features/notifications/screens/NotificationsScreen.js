@@ -1,3 +1,4 @@
+import { useNavigationState } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -6,9 +7,9 @@ import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
+import { RootHeader } from '../../../components/RootHeader';
 import { Screen } from '../../../components/Screen';
 import { ScreenBody } from '../../../components/ScreenBody';
-import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SectionList } from '../../../components/SectionList';
 import { LoadingState } from '../../../connection/LoadingState';
@@ -17,6 +18,7 @@ import { useApiMutation } from '../../../connection/useApiMutation';
 import { useAccountSubscriptions } from '../../../connection/useSubscription';
 import { useCurrentTime } from '../../../hooks/timeHooks';
 import { useServices } from '../../../services/ServicesContext';
+import { SPACING } from '../../../theme/metrics';
 import { formatTimeAgo } from '../../../utils/dateFormats';
 import { forceLeftToRight } from '../../../utils/text';
 import { selectUserId } from '../../auth/authSlice';
@@ -28,29 +30,28 @@ import {
   selectNotifications,
   selectUnreadCount,
 } from '../notificationsSlice';
+import { selectNotificationRows } from '../selectNotificationRows';
 
-/** Returns the unexpired `notifications`, which are undefined until loaded. */
-function useNotificationList(currentTime) {
+/** Returns a function that loads the next page. Selecting another tab returns the listener to one page. */
+function useNotificationPaging() {
   const dispatch = useDispatch();
-  const storedNotifications = useSelector(selectNotifications);
+  const loadedCount = useSelector(state => selectNotifications(state)?.length);
   const limitCount = useSelector(selectNotificationLimit);
+  // Unlike focus, this stays true under an opened notification, so the list keeps its scroll position.
+  const isTabSelected = useNavigationState(({ routes, index }) => routes[index].name === 'Notifications');
 
   useEffect(
     () => () => {
       dispatch(notificationLimitChanged(NOTIFICATION_PAGE_SIZE));
     },
-    [dispatch],
+    [isTabSelected, dispatch],
   );
 
-  function loadNextPage() {
-    if (storedNotifications.length >= limitCount) {
+  return function loadNextPage() {
+    if (isTabSelected && loadedCount >= limitCount) {
       dispatch(notificationLimitChanged(limitCount + NOTIFICATION_PAGE_SIZE));
     }
-  }
-
-  // Firestore deletes expired documents up to a day late.
-  const notifications = storedNotifications?.filter(({ expiresAt }) => expiresAt > currentTime);
-  return { notifications, loadNextPage };
+  };
 }
 
 function MarkAllReadButton() {
@@ -71,13 +72,21 @@ export function NotificationsScreen({ navigation }) {
   const currentTime = useCurrentTime();
   const openNotification = useOpenNotification();
   const subscription = useAccountSubscriptions().notifications;
-  const { notifications, loadNextPage } = useNotificationList(currentTime);
+  const notifications = useSelector(state => selectNotificationRows(state, currentTime));
+  const loadNextPage = useNotificationPaging();
   const unreadCount = useSelector(state => selectUnreadCount(state, currentTime));
+  const header = (
+    <RootHeader
+      title="Notifications"
+      caption={unreadCount > 0 ? `${unreadCount.toLocaleString()} unread` : 'The last 30 days'}
+      action={unreadCount > 0 && <MarkAllReadButton />}
+    />
+  );
 
   if (!notifications?.length) {
     return (
       <Screen>
-        <ScreenHeader title="Notifications" />
+        {header}
         <ScreenBody>
           {notifications ? (
             <EmptyState
@@ -116,14 +125,15 @@ export function NotificationsScreen({ navigation }) {
     );
   }
 
-  const unreadNotifications = notifications.filter(({ readAt }) => readAt === null);
-  const readNotifications = notifications.filter(({ readAt }) => readAt !== null);
+  const unreadNotifications = notifications.filter(({ unreadIds }) => unreadIds.length > 0);
+  const readNotifications = notifications.filter(({ unreadIds }) => unreadIds.length === 0);
   return (
     <Screen>
-      <ScreenHeader title="Notifications" action={unreadCount > 0 && <MarkAllReadButton />} />
+      {header}
       <SectionList
         ListHeaderComponent={OfflineBanner}
         sections={[buildSection('New', unreadNotifications), buildSection('Earlier', readNotifications)]}
+        bottomPadding={SPACING.md}
         onEndReached={loadNextPage}
       />
     </Screen>

@@ -7,10 +7,10 @@ import { Avatar } from '../../../components/Avatar';
 import { CardList } from '../../../components/CardList';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { ListRow, MenuRow } from '../../../components/ListRow';
+import { RootHeader } from '../../../components/RootHeader';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { ScreenBody } from '../../../components/ScreenBody';
-import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
@@ -29,7 +29,7 @@ export function SettingsScreen({ navigation }) {
 
   return (
     <Screen>
-      <ScreenHeader title="Settings" />
+      <RootHeader title="Settings" caption="Your account and this phone" />
       <ScreenBody gap="lg">
         <OfflineBanner />
         <Stack>

@@ -1,0 +1,25 @@
+import { DAY_MS } from '../../functions/domain/index.js';
+import { expect, test } from '../support/e2e/fixtures.mjs';
+import { backend, createTestGroup, createTestSession } from '../support/e2e/testData.mjs';
+
+test("an answer on Schedule, beside another group's overlapping session, reaches the organiser", async ({
+  openPhone,
+}) => {
+  const ownGroup = await createTestGroup();
+  const player = ownGroup.admin;
+  const otherGroup = await createTestGroup({ name: 'Sunday Doubles', sport: 'tennis' });
+  await backend.addMembers({ groupId: otherGroup.id, adminId: otherGroup.admin.id, userIds: [player.id] });
+  await createTestSession(ownGroup, { rsvps: { in: [player] } });
+  const { link } = await createTestSession(otherGroup);
+  await createTestSession(otherGroup, { startsInMs: 20 * DAY_MS });
+  const organiserPhone = await openPhone({ user: otherGroup.admin, link });
+  const playerPhone = await openPhone({ user: player });
+  await expect(organiserPhone.getText('0 in · 0 maybe · 0 out')).toBeVisible();
+  await playerPhone.tapTab('Schedule, 1 to answer');
+  await expect(playerPhone.getText(/^Overlaps 7:00/)).toBeVisible();
+
+  await playerPhone.tapButton('Out');
+
+  await expect(organiserPhone.getText('0 in · 0 maybe · 1 out')).toBeVisible();
+  await expect(playerPhone.page.getByRole('tab', { name: 'Schedule', exact: true })).toBeVisible();
+});
