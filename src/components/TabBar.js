@@ -7,22 +7,31 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const ICON_BY_ROUTE_NAME = { Sessions: 'calendar-month', Members: 'account-group', Venues: 'map-marker' };
+const ICON_BY_ROUTE_NAME = {
+  Groups: 'account-group',
+  Schedule: 'calendar-month',
+  Notifications: 'bell',
+  Settings: 'cog',
+  Sessions: 'calendar-month',
+  Members: 'account-group',
+  Venues: 'map-marker',
+};
 
-function Tab({ name, badge, isSelected, onPress }) {
+function Tab({ name, options, isSelected, onPress }) {
+  const { tabBarBadge: badge, tabBarAccessibilityLabel = name } = options;
   const styles = useStyles();
   const color = isSelected ? 'text' : 'textMuted';
   const icon = ICON_BY_ROUTE_NAME[name];
   return (
     <Touchable
       role="tab"
-      aria-label={badge ? `${name}, ${badge} ${badge === '1' ? 'request' : 'requests'}` : name}
+      aria-label={tabBarAccessibilityLabel}
       aria-selected={isSelected}
       onPress={onPress}
       style={styles.tab}
     >
       <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
-      <Text variant="pill" color={color} maxFontSizeMultiplier={1.5}>
+      <Text variant="pill" color={color} maxFontSizeMultiplier={1.5} numberOfLines={1} adjustsFontSizeToFit>
         {name}
       </Text>
       {badge && (
@@ -37,7 +46,7 @@ function Tab({ name, badge, isSelected, onPress }) {
 }
 
 /**
- * A screen's `tabBarBadge` option is its formatted request count, such as "200+", or undefined for none.
+ * Reads each screen's `tabBarBadge` and `tabBarAccessibilityLabel` options.
  * `action` is an optional button that is docked after the tabs.
  */
 export function TabBar({ state, descriptors, navigation, insets, action }) {
@@ -55,7 +64,7 @@ export function TabBar({ state, descriptors, navigation, insets, action }) {
           <Tab
             key={route.key}
             name={route.name}
-            badge={descriptors[route.key].options.tabBarBadge}
+            options={descriptors[route.key].options}
             isSelected={index === state.index}
             onPress={() => navigation.navigate(route.name)}
           />

@@ -63,8 +63,8 @@ test.describe('on the second session of a three-week series', () => {
 
     await expect(phone.getButton(/Riverside Courts/)).toHaveText([
       /0 in · 0 maybe/,
-      /0\sin\s\/\s8$/,
-      /0\sin$/,
+      /0 in \/ 8Riverside/,
+      /0 inRiverside/,
     ]);
   });
 

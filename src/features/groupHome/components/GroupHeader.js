@@ -1,8 +1,9 @@
-import { countCharacters } from '@courtfolk/functions/domain';
+import { countCharacters, formatCount } from '@courtfolk/functions/domain';
 
 import { IconButton } from '../../../components/IconButton';
 import { HEADER_MAX_FONT_SCALE, SportHeader } from '../../../components/SportHeader';
 import { Text } from '../../../components/Text';
+import { useIsCompactLayout } from '../../../hooks/accessibilityHooks';
 import { formatGroupSummary } from '../../groups/formatGroupSummary';
 import { useGroup } from '../../groups/GroupContext';
 import { GroupMenu } from './GroupMenu';
@@ -18,6 +19,7 @@ function getNameVariant(name) {
 
 export function GroupHeader({ invites }) {
   const { group, isAdmin } = useGroup();
+  const isCompact = useIsCompactLayout();
   const actions = (
     <>
       {isAdmin && (
@@ -38,7 +40,7 @@ export function GroupHeader({ invites }) {
       sport={group.sport}
       actions={actions}
       compactTitle={group.name}
-      compactSubtitle={formatGroupSummary(group)}
+      compactSubtitle={isCompact ? formatCount(group.memberCount, 'member') : formatGroupSummary(group)}
     >
       <Text
         role="heading"

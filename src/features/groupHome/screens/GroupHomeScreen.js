@@ -19,6 +19,17 @@ import { VenuesTab } from './VenuesTab';
 
 const Tabs = createBottomTabNavigator();
 
+function buildMembersOptions(requestCount) {
+  if (requestCount === 0) {
+    return {};
+  }
+  const badge = formatRequestCount(requestCount);
+  return {
+    tabBarBadge: badge,
+    tabBarAccessibilityLabel: `Members, ${badge} ${requestCount === 1 ? 'request' : 'requests'}`,
+  };
+}
+
 /** Group home. It holds all three tabs' listeners, so each tab is cached for offline use without a visit. */
 export function GroupHomeScreen({ navigation }) {
   const { group } = useGroup();
@@ -41,10 +52,7 @@ export function GroupHomeScreen({ navigation }) {
           <Tabs.Screen name="Sessions">
             {() => <SessionsTab subscription={sessionsSubscription} invites={invites} />}
           </Tabs.Screen>
-          <Tabs.Screen
-            name="Members"
-            options={{ tabBarBadge: requestCount > 0 ? formatRequestCount(requestCount) : undefined }}
-          >
+          <Tabs.Screen name="Members" options={buildMembersOptions(requestCount)}>
             {() => <MembersTab {...membersResult} invites={invites} />}
           </Tabs.Screen>
           <Tabs.Screen name="Venues">{() => <VenuesTab {...venuesResult} />}</Tabs.Screen>

@@ -88,7 +88,11 @@ function buildWeekSections(
   }));
   return [
     ...nearSections,
-    laterCount > 0 && nearWeeks.length === 0 && { key: 'laterToggle', footer: toggle },
+    laterCount > 0 &&
+      nearWeeks.length === 0 && {
+        ...buildWeekSection({ title: 'Later', sessions: [] }, renderRow),
+        footer: toggle,
+      },
     ...(isLaterShown ? laterWeeks.map(week => buildWeekSection(week, renderRow)) : []),
   ];
 }
@@ -99,6 +103,7 @@ export function SessionsTab({ subscription, invites }) {
   const sessions = useSelector(state => selectGroupSessions(state, group.id));
   const isUpcomingLoaded = useSelector(state => selectAreUpcomingSessionsLoaded(state, group.id));
   const agenda = buildAgenda(sessions, currentTime);
+  const { nextSession } = agenda;
   const [isLaterShown, setIsLaterShown] = useState(false);
   const isOffline = useSelector(selectIsOffline);
   const past = usePastSessions(group.id, currentTime);
@@ -107,7 +112,6 @@ export function SessionsTab({ subscription, invites }) {
   const isLoading = !isUpcomingLoaded || (sessions.length + past.sessions.length === 0 && isPastPending);
   const isEmpty = !isLoading && agenda.isEmpty;
 
-  const renderCard = session => <SessionCard session={session} currentTime={currentTime} />;
   const renderRow = session => <SessionRow session={session} currentTime={currentTime} />;
   const weekSections = buildWeekSections(agenda, {
     renderRow,
@@ -129,12 +133,10 @@ export function SessionsTab({ subscription, invites }) {
     <TabList
       sections={[
         group.description !== '' && { key: 'description', header: description },
-        {
-          key: 'upcoming',
-          header: upcomingHeader,
-          items: agenda.nextSession && [agenda.nextSession],
-          renderItem: renderCard,
-          hasSeparateCards: true,
+        { key: 'upcoming', header: upcomingHeader },
+        nextSession && {
+          key: 'nextSession',
+          header: <SessionCard session={nextSession} currentTime={currentTime} />,
         },
         ...weekSections,
         isLoading && {

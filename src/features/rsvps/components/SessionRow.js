@@ -16,21 +16,16 @@ import { formatNonLocalTimeZone, formatSessionStart, joinDetails } from '../../s
 import { DateTile } from './DateTile';
 import { QuickRsvp } from './QuickRsvp';
 
-function formatDetails(session) {
-  // No-break spaces keep the count on one line.
-  const outcome =
-    session.status === 'cancelled'
-      ? session.cancelReason
-      : formatConfirmedCount(session).replaceAll(' ', '\u00a0');
-  return joinDetails(formatNonLocalTimeZone(session), session.venue.name, outcome);
-}
-
 function UnmemoizedSessionRow({ session, currentTime }) {
   const navigation = useNavigation();
   const isCompact = useIsCompactLayout();
   const { id: sessionId, groupId, localStartDateTime } = session;
   const phase = getSessionPhase(session, currentTime);
   const hasEnded = session.endAt <= currentTime;
+  const isCancelled = phase === 'cancelled';
+  const startText = hasEnded
+    ? formatSessionStart(session, currentTime, 'weekday')
+    : formatLocalDateTime(localStartDateTime, 'time');
   const isOpen = isAcceptingRsvps(session, currentTime);
   const color = isOpen ? 'text' : 'textMuted';
   const phasePill = phase !== 'scheduled' && <PhasePill session={session} currentTime={currentTime} />;
@@ -49,13 +44,22 @@ function UnmemoizedSessionRow({ session, currentTime }) {
           color={color}
         />
         <Stack isFlexible>
-          <Text variant="bodyStrong" color={color} style={phase === 'cancelled' && styles.struckThrough}>
-            {hasEnded
-              ? formatSessionStart(session, currentTime, 'weekday')
-              : formatLocalDateTime(localStartDateTime, 'time')}
-          </Text>
+          <Row isWrapping style={styles.title}>
+            <Text variant="bodyStrong" color={color} style={isCancelled && styles.struckThrough}>
+              {startText}
+            </Text>
+            {!isCancelled && (
+              <Text variant="caption" color="textMuted">
+                {formatConfirmedCount(session)}
+              </Text>
+            )}
+          </Row>
           <Text variant="caption" color="textMuted">
-            {formatDetails(session)}
+            {joinDetails(
+              formatNonLocalTimeZone(session),
+              session.venue.name,
+              isCancelled && session.cancelReason,
+            )}
           </Text>
           {phasePill && isPillBelowText && <Row style={styles.stackedPill}>{phasePill}</Row>}
         </Stack>
@@ -77,6 +81,7 @@ const styles = StyleSheet.create({
   row: { gap: SPACING.xs, paddingVertical: SPACING.sm },
   singleLine: { flexDirection: 'row' },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: SIZES.touchTarget },
+  title: { alignItems: 'baseline', columnGap: 6, rowGap: 0 },
   flexible: { flex: 1 },
   struckThrough: { textDecorationLine: 'line-through' },
   stackedPill: { marginTop: SPACING.xxs },
