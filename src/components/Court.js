@@ -11,10 +11,10 @@ import { EmptySpot, PlayerFace } from './PlayerFace';
 // Reanimated skips it when the system asks for reduced motion.
 const PLAYER_ENTERING = FadeInDown.duration(ANIMATION_DURATION_MS);
 
-/** One spot. A `player` who arrives after the first render moves into it. */
-function Spot({ player, emptySpotProps, onPlayerPress }) {
-  return (
-    <LayoutAnimationConfig skipEntering>
+/** A player who arrives after the first render moves into their spot. */
+function SpotList({ spots, onPlayerPress }) {
+  return spots.map(({ id, player, emptySpotProps }) => (
+    <LayoutAnimationConfig key={id} skipEntering>
       <View style={styles.spot}>
         {player ? (
           <Animated.View key={player.id} entering={PLAYER_ENTERING}>
@@ -25,7 +25,7 @@ function Spot({ player, emptySpotProps, onPlayerPress }) {
         )}
       </View>
     </LayoutAnimationConfig>
-  );
+  ));
 }
 
 /**
@@ -41,14 +41,7 @@ export function Court({ sport, spots, orientation = 'horizontal', onPlayerPress 
       <CourtPlan sport={sport} orientation={orientation} />
       {chunk(spots, spots.length / 2).map(sideSpots => (
         <View key={sideSpots[0].id} style={orientation === 'vertical' ? styles.spotRow : styles.spotColumn}>
-          {sideSpots.map(spot => (
-            <Spot
-              key={spot.id}
-              player={spot.player}
-              emptySpotProps={spot.emptySpotProps}
-              onPlayerPress={onPlayerPress}
-            />
-          ))}
+          <SpotList spots={sideSpots} onPlayerPress={onPlayerPress} />
         </View>
       ))}
     </View>
@@ -66,14 +59,7 @@ export function SpotRow({ sport, spots, onPlayerPress }) {
         { backgroundColor: SPORT_COLORS[sport].background },
       ]}
     >
-      {spots.map(spot => (
-        <Spot
-          key={spot.id}
-          player={spot.player}
-          emptySpotProps={spot.emptySpotProps}
-          onPlayerPress={onPlayerPress}
-        />
-      ))}
+      <SpotList spots={spots} onPlayerPress={onPlayerPress} />
     </View>
   );
 }
