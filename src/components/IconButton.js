@@ -1,4 +1,4 @@
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { RADII, SIZES } from '../theme/metrics';
 import { createStylesHook, useTheme } from '../theme/ThemeProvider';
@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 const ICON_COLOR_BY_VARIANT = { outlined: 'text', plain: 'textMuted', onSport: 'onSport' };
 
 /** A round button. `label` is its accessible name. */
-export function IconButton({ icon, label, variant = 'outlined', hasBadge, isLoading = false, onPress }) {
+export function IconButton({ icon, label, variant = 'outlined', isLoading = false, onPress }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const iconColor = ICON_COLOR_BY_VARIANT[variant];
@@ -25,7 +25,6 @@ export function IconButton({ icon, label, variant = 'outlined', hasBadge, isLoad
       ) : (
         <Icon name={icon} size={24} color={iconColor} />
       )}
-      {hasBadge && <View style={styles.badge} />}
     </Touchable>
   );
 }
@@ -41,15 +40,4 @@ const useStyles = createStylesHook(colors => ({
   outlined: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
   plain: { backgroundColor: colors.transparent },
   onSport: { backgroundColor: colors.sportOverlay },
-  badge: {
-    position: 'absolute',
-    top: 7,
-    right: 8,
-    width: 13,
-    height: 13,
-    borderRadius: RADII.round,
-    borderWidth: 2,
-    borderColor: colors.surface,
-    backgroundColor: colors.error,
-  },
 }));
