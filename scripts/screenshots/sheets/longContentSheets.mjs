@@ -30,7 +30,7 @@ const openSession = () => tapButton(/in \/ 64/);
 
 const SCREEN_SCENES = [
   { name: 'Groups', steps: [launchApp(), waitForText('Up next', '1 request')] },
-  { name: 'Schedule', steps: [selectTab('Schedule'), waitForText('Today')] },
+  { name: 'Schedule', steps: [selectTab('Schedule'), waitForText(/[AP]M · /)] },
   { name: 'Notifications', steps: [selectTab('Notifications'), waitForText('30 min late')] },
   { name: 'Settings', steps: [selectTab('Settings'), waitForText('Appearance')] },
   { name: 'Sessions', steps: [selectTab('Groups'), openGroup(), waitForText('Upcoming'), waitForContent()] },

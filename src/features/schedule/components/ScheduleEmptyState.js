@@ -24,9 +24,7 @@ export function ScheduleEmptyState({ showLaterDays }) {
     <EmptyState
       art={<CourtFan />}
       title="Nothing planned yet"
-      message={
-        hasGroup ? 'Open a group and propose a session.' : "Once you're in a group, its sessions show here."
-      }
+      message={hasGroup ? 'Open a group and propose a session.' : 'Join a group to see its sessions here.'}
       action={{ label: 'Go to Groups', onPress: () => navigation.navigate('Groups') }}
     />
   );
