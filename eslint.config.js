@@ -59,6 +59,7 @@ const IMPORT_ORDER = {
     'notifications',
     'calendar',
     'account',
+    'messages',
     'emailInvites',
     'auth',
     'invites',

@@ -68,13 +68,19 @@ service cloud.firestore {
       // A document can lack a toggle that was added after its creation, so only the changed keys are checked.
       function isValidNotificationSettings(settings) {
         let changes = settings.diff(resource.data.notificationSettings);
-        return changes.affectedKeys().hasOnly(['newSession', 'sessionChanges', 'reminders', 'onMyWay', 'urgentEmail', 'sessionEmail'])
+        return changes.affectedKeys().hasOnly(['newSession', 'sessionChanges', 'reminders', 'onMyWay', 'sessionMessages', 'urgentEmail', 'sessionEmail'])
           && changes.removedKeys().size() == 0
           && settings.values().hasOnly([true, false]);
       }
 
+      // Rules cannot loop, so the items are checked as one string.
+      function isValidBlockList(userIds) {
+        return userIds is list && userIds.size() <= 200 && userIds.join(',').matches('([\\w-]{1,128},?)*') && userIds.join('').size() <= 200 * 128;
+      }
+
       function isValidUserUpdate(user, changedFields) {
-        return changedFields.hasOnly(['displayName', 'sports', 'termsVersionAccepted', 'notificationSettings'])
+        return changedFields.hasOnly(['displayName', 'sports', 'termsVersionAccepted', 'notificationSettings', 'blockedUserIds'])
+          && (!('blockedUserIds' in changedFields) || isValidBlockList(user.blockedUserIds))
           && (!('displayName' in changedFields) || isValidDisplayName(user.displayName))
           && (!('sports' in changedFields) || isValidSportList(user.sports))
           && (!('termsVersionAccepted' in changedFields) || isNewerPublishedVersion(user.termsVersionAccepted))
@@ -151,6 +157,10 @@ service cloud.firestore {
     }
 
     match /rsvps/{rsvpId} {
+      allow read: if canReadGroupData(resource.data.groupId);
+    }
+
+    match /sessionMessages/{messageId} {
       allow read: if canReadGroupData(resource.data.groupId);
     }
 

@@ -19,6 +19,9 @@ const linkTokenSecret = defineSecret('LINK_TOKEN_SECRET');
 const emailFromAddress = defineString('EMAIL_FROM_ADDRESS', {
   description: 'Sender of every email, for example: Courtfolk <hello@example.com>',
 });
+const supportEmailAddress = defineString('SUPPORT_EMAIL_ADDRESS', {
+  description: "The operator's mailbox, which receives users' reports",
+});
 const maxSignInCodesPerHour = defineInt('MAX_SIGN_IN_CODES_PER_HOUR', {
   description: 'Sign-in emails per hour, over all addresses',
   default: DEFAULT_MAX_SIGN_IN_CODES_PER_HOUR,
@@ -80,6 +83,11 @@ export const {
   setRsvp,
   sendRsvpReminder,
   sendOnMyWay,
+  addGuest,
+  removeGuest,
+  sendMessage,
+  deleteMessage,
+  reportContent,
   runSessionTimers,
   processOutboxEvent,
 } = createFunctions({
@@ -95,6 +103,7 @@ export const {
   getMaxSignInCodesPerHour: () => requireSetting(maxSignInCodesPerHour),
   getMaxSignInCodesPerIpPerHour: () => requireSetting(maxSignInCodesPerIpPerHour),
   getMaxEmailInvitesPerDay: () => requireSetting(maxEmailInvitesPerDay),
+  getSupportEmailAddress: () => requireSetting(supportEmailAddress),
   getLinkTokenSecret: () => requireSetting(linkTokenSecret),
   getWebBaseUrl: () => buildFunctionUrl(projectID.value(), 'web'),
   deployOptions: {

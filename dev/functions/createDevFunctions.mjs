@@ -33,6 +33,7 @@ export function createDevFunctions({ getCurrentTime, mailer = localMailer }) {
     pushSender: createRecordingPushSender(createPushSender({ firestore, getCurrentTime })),
     getCurrentTime,
     getMaxEmailInvitesPerDay: () => DEFAULT_MAX_EMAIL_INVITES_PER_DAY,
+    getSupportEmailAddress: () => 'support@courtfolk.example',
     getLinkTokenSecret: () => 'emulator-link-token-secret',
     getWebBaseUrl: () => WEB_BASE_URL,
     getSignInCodeSecret: () => 'emulator-sign-in-code-secret',

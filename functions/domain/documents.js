@@ -5,18 +5,23 @@ import { DEFAULT_NOTIFICATION_SETTINGS } from './notifications.js';
 export function parseUser(user) {
   const settings = { ...DEFAULT_NOTIFICATION_SETTINGS, ...user.notificationSettings };
   const sessionEmail = user.notificationSettings?.sessionEmail ?? settings.urgentEmail;
-  return { ...user, notificationSettings: { ...settings, sessionEmail } };
+  return { blockedUserIds: [], ...user, notificationSettings: { ...settings, sessionEmail } };
 }
 
 export function parseSession(session) {
-  return { lastEdits: {}, ...session };
+  return { lastEdits: {}, confirmedGuests: [], waitlistedGuests: [], announcement: null, ...session };
+}
+
+export function parseGroup(group) {
+  return { maxGuestsPerMember: 0, ...group };
 }
 
 const PARSERS_BY_COLLECTION_ID = {
   users: parseUser,
   devices: device => ({ registeredAt: 0, ...device }),
+  groups: parseGroup,
   sessions: parseSession,
-  rsvps: rsvp => ({ revision: 0, ...rsvp }),
+  rsvps: rsvp => ({ revision: 0, actorId: rsvp.userId, ...rsvp }),
 };
 
 /** Returns the stored `fields` of a document in `collectionId`, with the defaults of those that it lacks. */

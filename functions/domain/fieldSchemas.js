@@ -6,6 +6,7 @@ import {
   DEFAULT_DURATION_MIN,
   MAX_CAPACITY,
   MAX_DURATION_MIN,
+  MAX_GUESTS_PER_MEMBER,
   MAX_WEEK_COUNT,
   MIN_CAPACITY,
   MIN_DURATION_MIN,
@@ -78,6 +79,24 @@ export const inviteCodeSchema = createStringSchema(text => parseInviteCode(text)
   .meta({ errorCode: 'invalid-invite-code' });
 
 export const cancelReasonSchema = createTextSchema(TEXT_LIMITS.cancelReason, 'invalid-cancel-reason');
+
+export const guestNameSchema = createTextSchema(TEXT_LIMITS.guestName, 'invalid-guest-name').required();
+
+export const messageTextSchema = createTextSchema(
+  TEXT_LIMITS.message,
+  'invalid-message',
+  normalizeMultilineText,
+).required();
+
+export const reportReasonSchema = createTextSchema(
+  TEXT_LIMITS.reportReason,
+  'invalid-report-reason',
+  normalizeMultilineText,
+);
+
+export const guestAllowanceSchema = createIntegerSchema('invalid-guest-allowance')
+  .min(0)
+  .max(MAX_GUESTS_PER_MEMBER);
 
 const sportSchema = string().strict().oneOf(SPORT_IDS).meta({ errorCode: 'invalid-sport' });
 

@@ -10,6 +10,9 @@ export const TEXT_LIMITS = {
   venueNotes: { min: 0, max: 200 },
   sessionNote: { min: 0, max: 500 },
   cancelReason: { min: 0, max: 200 },
+  guestName: { min: 1, max: 40 },
+  message: { min: 1, max: 500 },
+  reportReason: { min: 0, max: 500 },
 };
 
 /** Checked before normalization, whose time is quadratic in a run of combining marks. In UTF-16 code units. */
@@ -49,3 +52,16 @@ export const MAX_ADDRESSES_PER_EMAIL_INVITE = 100;
 export const MAX_EMAIL_INVITES_PER_ADMIN_PER_DAY = 200;
 export const DEFAULT_MAX_EMAIL_INVITES_PER_DAY = 2000;
 export const CALENDAR_FEED_HISTORY_DAYS = 30;
+
+export const MAX_GUESTS_PER_MEMBER = 3;
+export const NEW_GROUP_GUESTS_PER_MEMBER = 1;
+export const MAX_GUESTS_PER_SESSION = 64;
+/** Answers for other players and guest changes, per user and group. */
+export const MAX_ATTENDANCE_CHANGES_PER_HOUR = 100;
+
+export const MESSAGE_RATE_WINDOW_MS = 10 * MINUTE_MS;
+export const MAX_MESSAGES_PER_WINDOW = 30;
+export const MAX_ANNOUNCEMENTS_PER_HOUR = 10;
+export const MAX_REPORTS_PER_DAY = 10;
+/** firestore.rules repeats it. */
+export const MAX_BLOCKED_USERS = 200;

@@ -17,6 +17,10 @@ export function buildSessionDeepLink(groupId, sessionId) {
   return `${buildGroupDeepLink(groupId)}/sessions/${sessionId}`;
 }
 
+export function buildMessagesDeepLink(groupId, sessionId) {
+  return `${buildSessionDeepLink(groupId, sessionId)}/messages`;
+}
+
 /** An https link that opens the session in the app, and reveals nothing by itself. */
 export function buildSessionWebLink(webBaseUrl, groupId, sessionId) {
   return `${webBaseUrl}/session/${groupId}/${sessionId}`;

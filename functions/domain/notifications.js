@@ -8,6 +8,7 @@ export const DEFAULT_NOTIFICATION_SETTINGS = {
   sessionChanges: true,
   reminders: true,
   onMyWay: true,
+  sessionMessages: true,
   urgentEmail: true,
   sessionEmail: true,
 };
@@ -59,6 +60,25 @@ export const NOTIFICATION_TYPES = {
     emailSettingName: 'urgentEmail',
     icon: 'arrow-up-bold',
     tone: 'success',
+  },
+  guestPromoted: {
+    settingName: null,
+    emailSettingName: 'urgentEmail',
+    icon: 'arrow-up-bold',
+    tone: 'success',
+  },
+  rsvpSetByOrganizer: {
+    settingName: null,
+    emailSettingName: 'urgentEmail',
+    icon: 'account-edit-outline',
+    tone: 'info',
+  },
+  sessionMessage: { settingName: 'sessionMessages', icon: 'message-outline', tone: 'info' },
+  sessionAnnouncement: {
+    settingName: 'sessionMessages',
+    emailSettingName: 'urgentEmail',
+    icon: 'bullhorn-outline',
+    tone: 'primary',
   },
   joinRequested: {
     settingName: null,

@@ -7,7 +7,11 @@ import {
   emailSchema,
   groupFields,
   groupSchema,
+  guestAllowanceSchema,
+  guestNameSchema,
   inviteCodeSchema,
+  messageTextSchema,
+  reportReasonSchema,
   sessionFields,
   sessionSchema,
   signInCodeSchema,
@@ -36,7 +40,7 @@ const SCHEMAS_BY_CALLABLE = {
   createCalendarLink: object({ shouldRotateToken: boolean().strict().default(false) }),
 
   createGroup: groupSchema.shape({ requestId: requestIdSchema }),
-  updateGroup: groupRequestSchema.shape(groupFields),
+  updateGroup: groupRequestSchema.shape({ ...groupFields, maxGuestsPerMember: guestAllowanceSchema }),
   deleteGroup: groupRequestSchema,
   leaveGroup: groupRequestSchema,
 
@@ -70,7 +74,11 @@ const SCHEMAS_BY_CALLABLE = {
   updateVenue: venueRequestSchema.shape(venueFields),
   deleteVenue: venueRequestSchema,
 
-  createSession: sessionSchema.shape({ requestId: requestIdSchema, groupId: documentIdSchema }),
+  createSession: sessionSchema.shape({
+    requestId: requestIdSchema,
+    groupId: documentIdSchema,
+    shouldCreateProposerRsvp: boolean().strict().default(false),
+  }),
   updateSession: sessionRequestSchema.shape({
     ...sessionFields,
     scope: seriesScopeSchema,
@@ -86,6 +94,7 @@ const SCHEMAS_BY_CALLABLE = {
   setRsvp: sessionRequestSchema
     .shape({
       status: string().strict().required().oneOf(RSVP_STATUSES),
+      userId: documentIdSchema.optional(),
       baseRevision: baseRevisionSchema,
       deviceId: documentIdSchema.optional(),
       sequenceNumber: number().strict().integer().min(0).max(Number.MAX_SAFE_INTEGER),
@@ -95,6 +104,25 @@ const SCHEMAS_BY_CALLABLE = {
       message: 'deviceId and sequenceNumber must be sent together',
       test: request => (request.deviceId === undefined) === (request.sequenceNumber === undefined),
     }),
+  addGuest: sessionRequestSchema.shape({
+    requestId: requestIdSchema,
+    name: guestNameSchema,
+    hostUserId: documentIdSchema.notRequired(),
+  }),
+  removeGuest: sessionRequestSchema.shape({ guestId: documentIdSchema }),
+
+  sendMessage: sessionRequestSchema.shape({
+    requestId: requestIdSchema,
+    text: messageTextSchema,
+    isAnnouncement: boolean().strict().default(false),
+  }),
+  deleteMessage: object({ messageId: documentIdSchema }),
+  reportContent: groupRequestSchema.shape({
+    targetType: string().strict().required().oneOf(['message', 'session', 'user']),
+    targetId: documentIdSchema,
+    reason: reportReasonSchema.default(''),
+  }),
+
   sendOnMyWay: sessionRequestSchema.shape({
     lateMinutes: createIntegerSchema('invalid-request').required().oneOf(LATE_MINUTES_OPTIONS),
   }),

@@ -1,4 +1,5 @@
-// "Attendance" is the part of a session that RSVPs change: `capacity`, `counts` and the four user id arrays.
+// "Attendance" is the part of a session that RSVPs change: `capacity`, `counts`, the four user id arrays and the
+// two guest arrays. A guest is `{ id, name, hostUserId }`, and their host, if any, is always In.
 
 export const RSVP_STATUSES = ['in', 'maybe', 'out'];
 
@@ -29,31 +30,73 @@ export function getInOrMaybeUserIds(session) {
   return [...session.confirmedUserIds, ...session.waitlistedUserIds, ...session.maybeUserIds];
 }
 
+export function getGuests(session) {
+  return [...session.confirmedGuests, ...session.waitlistedGuests];
+}
+
+export function getHostedGuests(session, hostUserId) {
+  return getGuests(session).filter(guest => guest.hostUserId === hostUserId);
+}
+
+export function countConfirmedPlayers({ confirmedUserIds, confirmedGuests }) {
+  return confirmedUserIds.length + confirmedGuests.length;
+}
+
+export function countWaitlistedPlayers({ waitlistedUserIds, waitlistedGuests }) {
+  return waitlistedUserIds.length + waitlistedGuests.length;
+}
+
 /** Returns Infinity for a session without a capacity. */
-export function countFreeSpots({ capacity, confirmedUserIds }) {
-  return capacity === null ? Infinity : capacity - confirmedUserIds.length;
+export function countFreeSpots(session) {
+  return session.capacity === null ? Infinity : session.capacity - countConfirmedPlayers(session);
 }
 
-function addCounts({ capacity, confirmedUserIds, waitlistedUserIds, maybeUserIds, outUserIds }) {
-  const counts = { in: confirmedUserIds.length, maybe: maybeUserIds.length, out: outUserIds.length };
-  return { capacity, confirmedUserIds, waitlistedUserIds, maybeUserIds, outUserIds, counts };
+function buildAttendance(session) {
+  const { capacity, confirmedUserIds, waitlistedUserIds, maybeUserIds, outUserIds } = session;
+  const { confirmedGuests, waitlistedGuests } = session;
+  const counts = { in: countConfirmedPlayers(session), maybe: maybeUserIds.length, out: outUserIds.length };
+  return {
+    capacity,
+    confirmedUserIds,
+    waitlistedUserIds,
+    maybeUserIds,
+    outUserIds,
+    confirmedGuests,
+    waitlistedGuests,
+    counts,
+  };
 }
 
-/** Fills the free spots in waitlist order. This is the only function that confirms a player. */
-function promoteFromWaitlist(attendance) {
-  const { confirmedUserIds, waitlistedUserIds } = attendance;
-  const freeSpotCount = countFreeSpots(attendance);
-  return addCounts({
-    ...attendance,
+/**
+ * Fills the free spots in waitlist order, members first, so no guest is confirmed while their host waits.
+ * This is the only function that confirms a player.
+ */
+function promoteFromWaitlist(session) {
+  const { confirmedUserIds, waitlistedUserIds, confirmedGuests, waitlistedGuests } = session;
+  const freeSpotCount = countFreeSpots(session);
+  const guestSpotCount = Math.max(freeSpotCount - waitlistedUserIds.length, 0);
+  return buildAttendance({
+    ...session,
     confirmedUserIds: [...confirmedUserIds, ...waitlistedUserIds.slice(0, freeSpotCount)],
     waitlistedUserIds: waitlistedUserIds.slice(freeSpotCount),
+    confirmedGuests: [...confirmedGuests, ...waitlistedGuests.slice(0, guestSpotCount)],
+    waitlistedGuests: waitlistedGuests.slice(guestSpotCount),
   });
 }
 
+function filterGuests(session, isRetained) {
+  return {
+    ...session,
+    confirmedGuests: session.confirmedGuests.filter(isRetained),
+    waitlistedGuests: session.waitlistedGuests.filter(isRetained),
+  };
+}
+
+/** Returns `session` without the user and their guests. */
 function excludeUser(session, userId) {
   const isOtherUser = candidateId => candidateId !== userId;
   return {
-    capacity: session.capacity,
+    ...filterGuests(session, guest => isOtherUser(guest.hostUserId)),
     confirmedUserIds: session.confirmedUserIds.filter(isOtherUser),
     waitlistedUserIds: session.waitlistedUserIds.filter(isOtherUser),
     maybeUserIds: session.maybeUserIds.filter(isOtherUser),
@@ -62,23 +105,25 @@ function excludeUser(session, userId) {
 }
 
 export function createEmptyAttendance(capacity) {
-  return addCounts({
+  return buildAttendance({
     capacity,
     confirmedUserIds: [],
     waitlistedUserIds: [],
     maybeUserIds: [],
     outUserIds: [],
+    confirmedGuests: [],
+    waitlistedGuests: [],
   });
 }
 
 /** Returns the attendance after the RSVP. Repeating the current status keeps the user's position. */
 export function applyRsvp(session, { userId, status }) {
   if (getRsvp(session, userId).status === status) {
-    return addCounts(session);
+    return buildAttendance(session);
   }
-  const attendance = excludeUser(session, userId);
+  const remainder = excludeUser(session, userId);
   const fieldName = ENTRY_FIELD_BY_STATUS[status];
-  return promoteFromWaitlist({ ...attendance, [fieldName]: [...attendance[fieldName], userId] });
+  return promoteFromWaitlist({ ...remainder, [fieldName]: [...remainder[fieldName], userId] });
 }
 
 /** Returns the attendance of an upcoming session without the user's RSVP. */
@@ -88,11 +133,19 @@ export function removeRsvp(session, userId) {
 
 /** Returns the attendance of an ended or cancelled session without the user's RSVP. */
 export function removeRsvpWithoutPromotion(session, userId) {
-  return addCounts(excludeUser(session, userId));
+  return buildAttendance(excludeUser(session, userId));
+}
+
+export function applyGuestAddition(session, guest) {
+  return promoteFromWaitlist({ ...session, waitlistedGuests: [...session.waitlistedGuests, guest] });
+}
+
+export function applyGuestRemoval(session, guestId) {
+  return promoteFromWaitlist(filterGuests(session, guest => guest.id !== guestId));
 }
 
 export function isCapacityAllowed(session, capacity) {
-  return capacity === null || capacity >= session.confirmedUserIds.length;
+  return capacity === null || capacity >= countConfirmedPlayers(session);
 }
 
 /** Returns the attendance with a new `capacity`, which must satisfy isCapacityAllowed. */
@@ -103,4 +156,9 @@ export function applyCapacity(session, capacity) {
 export function getPromotedUserIds(previousAttendance, nextAttendance) {
   const previouslyWaitlistedIds = new Set(previousAttendance.waitlistedUserIds);
   return nextAttendance.confirmedUserIds.filter(userId => previouslyWaitlistedIds.has(userId));
+}
+
+export function getPromotedGuests(previousAttendance, nextAttendance) {
+  const previouslyWaitlistedIds = new Set(previousAttendance.waitlistedGuests.map(({ id }) => id));
+  return nextAttendance.confirmedGuests.filter(({ id }) => previouslyWaitlistedIds.has(id));
 }

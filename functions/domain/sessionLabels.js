@@ -1,3 +1,5 @@
+import { getHostedGuests } from './rsvps.js';
+
 /** Returns "6 in", or "6 in / 8" with a capacity. */
 export function formatConfirmedCount({ counts, capacity }) {
   return capacity === null ? `${counts.in} in` : `${counts.in} in / ${capacity}`;
@@ -18,3 +20,16 @@ export function formatDuration(durationMin) {
 }
 
 export const RSVP_LABELS = { in: "I'm In", maybe: 'Maybe', out: 'Out' };
+
+export function formatGuestName({ name }) {
+  return `${name} (guest)`;
+}
+
+/** Returns the sentence that warns a host who stops being In, or '' if they have no guests. */
+export function formatGuestLoss(session, hostUserId) {
+  const guests = getHostedGuests(session, hostUserId);
+  const names = guests.map(({ name }) => name).join(', ');
+  return guests.length === 0
+    ? ''
+    : `Your ${guests.length === 1 ? 'guest' : 'guests'} ${names} will be taken off too.`;
+}

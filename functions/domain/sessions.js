@@ -1,7 +1,7 @@
 // Every instant in the domain (`startAt`, `endAt`, `currentTime`) is in epoch milliseconds.
 import { addYears } from 'date-fns/addYears';
 
-import { HOUR_MS } from './timeUnits.js';
+import { DAY_MS, HOUR_MS } from './timeUnits.js';
 
 const REMINDER_LEAD_MS = 2 * HOUR_MS;
 export const INVITATION_LEAD_DAYS = 6;
@@ -30,6 +30,11 @@ export function isAcceptingRsvps(session, currentTime) {
 /** Covers edits and cancellation. */
 export function isSessionEditable(session, currentTime) {
   return isSessionUpcoming(session, currentTime);
+}
+
+/** A thread stays open for a day after the end, also that of a cancelled session. */
+export function isAcceptingMessages(session, currentTime) {
+  return currentTime < session.endAt + DAY_MS;
 }
 
 export function getLatestStartTime(currentTime) {

@@ -21,8 +21,11 @@ import { redeemInvite } from './invites/redeemInvite.js';
 import { setMemberRole } from './members/adminRoles.js';
 import { approveMember, approveMembers, declineMember } from './members/joinRequests.js';
 import { leaveGroup, removeMember } from './members/memberRemoval.js';
+import { reportContent } from './messages/reports.js';
+import { deleteMessage, sendMessage } from './messages/sessionMessages.js';
 import { OUTBOX_TIMEOUT_SECONDS, processOutboxEvent } from './outbox/processOutboxEvent.js';
 import { unregisterDevice } from './push/unregisterDevice.js';
+import { addGuest, removeGuest } from './rsvps/attendanceForOthers.js';
 import { createSetRsvpHandler } from './rsvps/createSetRsvpHandler.js';
 import { sendRsvpReminder } from './rsvps/sendRsvpReminder.js';
 import { cancelSession } from './sessions/cancelSession.js';
@@ -51,6 +54,7 @@ const IDEMPOTENT_HANDLERS = {
   updateSession,
   exportSessionCalendar,
   createCalendarLink,
+  removeGuest,
 };
 
 /** Callables that run in one transaction, and that only a receipt makes safe to retry. */
@@ -67,6 +71,10 @@ const RECEIPT_HANDLERS = {
   cancelSession,
   sendRsvpReminder,
   sendOnMyWay,
+  addGuest,
+  sendMessage,
+  deleteMessage,
+  reportContent,
 };
 
 const SCHEDULE_OPTIONS = { schedule: 'every 1 minutes', timeoutSeconds: 300 };

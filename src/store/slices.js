@@ -1,7 +1,13 @@
 import mapValues from 'lodash/mapValues';
 import { array, number, object, string } from 'yup';
 
-import { documentIdSchema, parseSession, parseUser, RSVP_STATUSES } from '@courtfolk/functions/domain';
+import {
+  documentIdSchema,
+  parseGroup,
+  parseSession,
+  parseUser,
+  RSVP_STATUSES,
+} from '@courtfolk/functions/domain';
 
 import { connectionReducer, lastSyncReducer } from '../connection/connectionSlice';
 import { authReducer } from '../features/auth/authSlice';
@@ -101,6 +107,7 @@ export const SLICES = {
         groupsById: object().required(),
         recentGroupIds: array().required(),
       }),
+      parse: slice => ({ ...slice, groupsById: mapValues(slice.groupsById, parseGroup) }),
     },
     members: { reducer: membersReducer, schema: object(), trim: trimMembers },
     venues: { reducer: venuesReducer, schema: object(), trim: trimVenues },

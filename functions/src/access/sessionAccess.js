@@ -1,4 +1,4 @@
-import { isSessionEditable, canManageSession } from '../../domain/index.js';
+import { canManageSession, isAcceptingRsvps, isSessionEditable } from '../../domain/index.js';
 import { createRejection } from '../callables/createRejection.js';
 import { queryUpcomingSessions } from '../database/queries.js';
 import { readDocument, readQuery } from '../database/reads.js';
@@ -18,6 +18,21 @@ export function createSessionClosedRejection(session) {
     : createRejection('session-ended', `session ${session.id} has ended`);
 }
 
+export function assertAcceptingRsvps(session, currentTime) {
+  if (!isAcceptingRsvps(session, currentTime)) {
+    throw createSessionClosedRejection(session);
+  }
+}
+
+export function assertSessionManager(session, membership) {
+  if (!canManageSession(session, membership)) {
+    throw createRejection(
+      'not-session-manager',
+      `caller is neither an admin nor the proposer of session ${session.id}`,
+    );
+  }
+}
+
 export async function requireSession(context, sessionId) {
   const session = await readDocument(context, getSessionRef(context, sessionId));
   assertSessionExists(session, sessionId);
@@ -33,10 +48,7 @@ export async function requireSessionAccess(context, sessionId) {
 /** Returns `{ session, membership }` if the session is editable and the caller is its proposer or an admin. */
 export async function requireManageableSession(context, sessionId) {
   const { session, membership } = await requireSessionAccess(context, sessionId);
-  if (!canManageSession(session, membership)) {
-    const message = `caller is neither an admin nor the proposer of session ${sessionId}`;
-    throw createRejection('not-session-manager', message);
-  }
+  assertSessionManager(session, membership);
   if (!isSessionEditable(session, context.currentTime)) {
     throw createSessionClosedRejection(session);
   }

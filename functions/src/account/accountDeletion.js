@@ -11,6 +11,7 @@ import {
 } from '../database/references.js';
 import { enqueueEvent } from '../database/transactions.js';
 import { deactivateMemberships } from '../members/memberRemoval.js';
+import { clearAnnouncements } from '../messages/sessionMessages.js';
 import { removeFormerMemberRsvp } from '../rsvps/removeFormerMemberRsvp.js';
 
 /** Revokes access and releases the email address at once. cleanUpDeletedAccount deletes the rest. */
@@ -45,7 +46,9 @@ export async function cleanUpDeletedAccount(context, { userId }) {
   await processDocuments(getCollection(firestore, 'rsvps').where('userId', '==', userId), rsvp =>
     removeFormerMemberRsvp(context, rsvp),
   );
+  await clearAnnouncements(context, userId);
   const queries = [
+    ...queryOwnedDocuments(context, 'authorId', userId),
     ...queryOwnedDocuments(context, 'userId', userId),
     ...getUserSubcollections(getUserRef(context, userId)),
   ];

@@ -1,12 +1,14 @@
 /**
  * Every collection, in the order of deletion. Deleting a group deletes the documents that name it in a
- * `groupId` listed in `ownerFields`; deleting an account does the same for `userId`, and also empties the
- * subcollections of the user. A collection without an owner field needs a TTL or a handler that deletes from it.
+ * `groupId` listed in `ownerFields`; deleting an account does the same for `userId` and `authorId`, and also
+ * empties the subcollections of the user; deleting a message does so for `messageId`.
+ * A collection without an owner field needs a TTL or a handler that deletes from it.
  */
 export const COLLECTIONS = {
   sessions: { ownerFields: ['groupId'] },
   rsvps: { ownerFields: ['groupId', 'userId'] },
   onMyWay: { ownerFields: ['groupId', 'userId'] },
+  sessionMessages: { ownerFields: ['groupId', 'authorId'] },
   venues: { ownerFields: ['groupId'] },
   invites: { ownerFields: ['groupId'] },
   emailInvites: { ownerFields: ['groupId', 'userId'] },
@@ -15,7 +17,7 @@ export const COLLECTIONS = {
   devices: { ownerFields: ['userId'] },
   messages: { ownerFields: ['groupId', 'userId'], parentId: 'devices' },
   memberships: { ownerFields: ['groupId', 'userId'] },
-  notifications: { ownerFields: ['groupId'], parentId: 'users' },
+  notifications: { ownerFields: ['groupId', 'authorId', 'messageId'], parentId: 'users' },
   rateLimits: { ownerFields: ['groupId', 'userId'] },
   requestReceipts: { ownerFields: ['userId'] },
   groups: { ownerFields: [] },

@@ -85,3 +85,7 @@ export function getEmailInviteRefusalRef({ firestore }, emailHash) {
 export function getCalendarLinkRef({ firestore }, userId) {
   return getCollection(firestore, 'calendarLinks').doc(userId);
 }
+
+export function getSessionMessageRef({ firestore }, messageId) {
+  return getCollection(firestore, 'sessionMessages').doc(messageId);
+}

@@ -1,4 +1,4 @@
-import { pickChangedFields } from '../../domain/index.js';
+import { NEW_GROUP_GUESTS_PER_MEMBER, pickChangedFields } from '../../domain/index.js';
 import { requireGroupAdmin } from '../access/groupAccess.js';
 import { createRejection } from '../callables/createRejection.js';
 import { getCollection } from '../database/collections.js';
@@ -29,6 +29,7 @@ export async function createGroup(context, fields) {
   transaction.create(groupRef, {
     ...fields,
     joinMode: 'adminApproval',
+    maxGuestsPerMember: NEW_GROUP_GUESTS_PER_MEMBER,
     memberCount: 1,
     createdBy: callerId,
     createdAt: new Date(currentTime),

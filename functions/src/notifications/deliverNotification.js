@@ -34,7 +34,15 @@ async function sendNotificationEmails(context, { event, group, users, notificati
 
 /** Delivers to the in-app list, then by push and email side by side, so neither delays or stops the other. */
 export async function deliverNotification(context, event, notification) {
-  const { recipientIds, title, detail, deepLinkUrl } = notification;
+  const {
+    notificationId = event.id,
+    recipientIds,
+    title,
+    detail,
+    deepLinkUrl,
+    listFields,
+    blockableUserId,
+  } = notification;
   const group = await readEventGroup(context, event);
   if (group === null) {
     return;
@@ -43,10 +51,19 @@ export async function deliverNotification(context, event, notification) {
   const body = detail ? `${group.name} · ${detail}` : group.name;
   const content = { type: event.type, groupId: event.groupId, title, body, deepLinkUrl };
   const userIds = recipientIds.filter(userId => userId !== event.actorId);
-  const users = await storeNotifications(context, { event, userIds, content });
+  const users = await storeNotifications(context, {
+    event,
+    userIds,
+    notificationId,
+    blockableUserId,
+    content: { ...content, ...listFields },
+  });
+  if (notification.isSilent) {
+    return;
+  }
 
   const deliveries = [
-    sendPushes(context, { event, users, content }),
+    sendPushes(context, { event, users, content: { notificationId, ...content } }),
     sendNotificationEmails(context, { event, group, users, notification }),
   ];
   throwIfAnyRejected(await Promise.allSettled(deliveries));

@@ -17,7 +17,7 @@ export async function sendPushes({ firestore, pushSender }, { event, users, cont
   for (const userIds of splitIntoChunks(pendingUserIds, USERS_PER_SEND)) {
     const deviceIds = await readDeviceIds(firestore, userIds);
     if (deviceIds.length > 0) {
-      await pushSender.send(deviceIds, { notificationId: event.id, ...content });
+      await pushSender.send(deviceIds, content);
       await event.ref.update({ pushedUserIds: FieldValue.arrayUnion(...userIds) });
     }
   }

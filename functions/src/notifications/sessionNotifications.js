@@ -29,7 +29,7 @@ async function readUnendedSessions(context, sessionIds) {
     .sort((first, second) => first.startAt - second.startAt);
 }
 
-async function readUpcomingSessions(context, sessionIds) {
+export async function readUpcomingSessions(context, sessionIds) {
   const sessions = await readUnendedSessions(context, sessionIds);
   return sessions.filter(session => isSessionUpcoming(session, context.currentTime));
 }

@@ -10,19 +10,21 @@ import { splitIntoChunks } from '../utils/batches.js';
 const USERS_PER_TRANSACTION = 250;
 
 /** Reads the group and the users in the transaction, so nothing is written for one that is being deleted. */
-async function storeChunk(context, { event, userIds, content }) {
+async function storeChunk(context, { event, userIds, notificationId, blockableUserId, content }) {
   const { transaction } = context;
   const group = await readDocument(context, getGroupRef(context, event.groupId));
   if (!isGroupAvailable(group) && event.type !== 'groupDeleted') {
     return [];
   }
   const userRefs = userIds.map(userId => getUserRef(context, userId));
-  const users = (await readDocuments(context, userRefs)).filter(Boolean);
+  const users = (await readDocuments(context, userRefs)).filter(
+    user => user !== null && !user.blockedUserIds.includes(blockableUserId),
+  );
 
   const storedUserIds = new Set(event.storedUserIds);
   const pendingUserIds = users.map(({ id }) => id).filter(userId => !storedUserIds.has(userId));
   for (const userId of pendingUserIds) {
-    transaction.set(getNotificationRef(context, userId, event.id), {
+    transaction.set(getNotificationRef(context, userId, notificationId), {
       ...content,
       createdAt: new Date(event.createdAt),
       readAt: null,
@@ -35,12 +37,15 @@ async function storeChunk(context, { event, userIds, content }) {
   return users;
 }
 
-/** Adds `content` to each user's in-app list under the event's id. Returns the users that still exist. */
-export async function storeNotifications(services, { event, userIds, content }) {
+/**
+ * Adds `content` to each user's in-app list as `notificationId`.
+ * Returns the users that still exist and do not block `blockableUserId`.
+ */
+export async function storeNotifications(services, { userIds, ...notification }) {
   const users = [];
   for (const chunk of splitIntoChunks(userIds, USERS_PER_TRANSACTION)) {
     const chunkUsers = await runTransaction(services, context =>
-      storeChunk(context, { event, userIds: chunk, content }),
+      storeChunk(context, { ...notification, userIds: chunk }),
     );
     users.push(...chunkUsers);
   }

@@ -2,6 +2,10 @@ import { cleanUpDeletedAccount } from '../account/accountDeletion.js';
 import { deliverEmailInvites } from '../emailInvites/deliverEmailInvites.js';
 import { cleanUpDeletedGroup } from '../groups/groupDeletion.js';
 import { cleanUpRemovedMember } from '../members/memberRemoval.js';
+import { deliverReport } from '../messages/reports.js';
+import { cleanUpDeletedMessage } from '../messages/sessionMessages.js';
+import { composeGuestPromoted, composeRsvpSetByOrganizer } from '../notifications/attendanceNotifications.js';
+import { composeSessionMessage } from '../notifications/composeSessionMessage.js';
 import {
   composeAdminPromoted,
   composeEmailInviteAccepted,
@@ -25,7 +29,9 @@ import {
  * The steps of each event type. Both take `(context, event)` and reread the current state, because triggers
  * are unordered and can repeat. `runTask` must be idempotent. `composeNotification` returns
  * `{ recipientIds, title, detail?, deepLinkUrl, email? }`, or null if the event is stale. `email` is
- * `{ recipientIds?, heading?, sessions?, paragraphs?, primaryLink? }`.
+ * `{ recipientIds?, heading?, sessions?, paragraphs?, primaryLink? }`. With a `notificationId`, the notification
+ * replaces that row of the list, where it also stores `listFields`. `isSilent` sends no push or email, and a user
+ * who blocks `blockableUserId` gets nothing.
  */
 export const EVENT_HANDLERS = {
   sessionCreated: { composeNotification: composeSessionCreated },
@@ -36,6 +42,12 @@ export const EVENT_HANDLERS = {
   rsvpReminder: { composeNotification: composeRsvpRequest },
   onMyWay: { composeNotification: composeOnMyWay },
   waitlistPromoted: { composeNotification: composeWaitlistPromoted },
+  guestPromoted: { composeNotification: composeGuestPromoted },
+  rsvpSetByOrganizer: { composeNotification: composeRsvpSetByOrganizer },
+  sessionMessage: { composeNotification: composeSessionMessage },
+  sessionAnnouncement: { composeNotification: composeSessionMessage },
+  messageDeleted: { runTask: cleanUpDeletedMessage },
+  contentReported: { runTask: deliverReport },
   joinRequested: { composeNotification: composeJoinRequested },
   joinApproved: { composeNotification: composeJoinApproved },
   emailInvitesCreated: { runTask: deliverEmailInvites },

@@ -1,6 +1,6 @@
-import { applyRsvp, getRsvp, getRsvpConflictCode, isAcceptingRsvps } from '../../domain/index.js';
+import { applyRsvp, getRsvp, getRsvpConflictCode } from '../../domain/index.js';
 import { assertGroupMember } from '../access/groupAccess.js';
-import { assertSessionExists, createSessionClosedRejection } from '../access/sessionAccess.js';
+import { assertAcceptingRsvps, assertSessionExists } from '../access/sessionAccess.js';
 import { assertUserExists } from '../access/userAccess.js';
 import { createRejection } from '../callables/createRejection.js';
 import { readDocuments } from '../database/reads.js';
@@ -35,15 +35,21 @@ async function readBatch(context, { groupId, sessionId, requests }) {
       assertUserExists(user, request.actorId);
       assertSessionExists(session, sessionId);
       assertGroupMember({ group, membership }, groupId);
-      if (!isAcceptingRsvps(session, context.currentTime)) {
-        throw createSessionClosedRejection(session);
-      }
+      assertAcceptingRsvps(session, context.currentTime);
       return { request, storedRsvp };
     } catch (error) {
       return { request, error };
     }
   });
   return { session, entries };
+}
+
+/** Returns the rejection of a `request` that conflicts with a later change, or null. */
+export function findRsvpConflict(session, request, latestAnswer) {
+  const errorCode = getRsvpConflictCode(session, request, latestAnswer);
+  const message = `baseRevision ${request.baseRevision} precedes a conflicting change of session ${session.id}`;
+  const details = { status: getRsvp(session, request.playerId).status, revision: session.revision };
+  return errorCode && createRejection(errorCode, message, details);
 }
 
 /** Sequence numbers order the requests of one device only. */
@@ -69,10 +75,9 @@ function applyRequests(session, entries) {
     if (isSuperseded(request, latestAnswer)) {
       return null;
     }
-    const errorCode = getRsvpConflictCode(currentSession, request, latestAnswer);
-    if (errorCode !== null) {
-      const message = `baseRevision ${request.baseRevision} precedes a conflicting change of session ${session.id}`;
-      return createRejection(errorCode, message, { status: currentStatus, revision: session.revision });
+    const conflict = findRsvpConflict(currentSession, request, latestAnswer);
+    if (conflict !== null) {
+      return conflict;
     }
 
     // The same status from another device takes a revision too, so that an older tap conflicts with it.

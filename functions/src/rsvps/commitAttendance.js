@@ -1,4 +1,10 @@
-import { getPromotedUserIds, getRespondentIds, getRsvp, ON_MY_WAY_WINDOW_MS } from '../../domain/index.js';
+import {
+  getPromotedGuests,
+  getPromotedUserIds,
+  getRespondentIds,
+  getRsvp,
+  ON_MY_WAY_WINDOW_MS,
+} from '../../domain/index.js';
 import { getOnMyWayRef, getRsvpRef } from '../database/references.js';
 import { writeSessionRevision } from '../database/sessionWrites.js';
 import { enqueueEvent } from '../database/transactions.js';
@@ -70,6 +76,21 @@ function enqueuePromotions(context, updates, actorId) {
   }
 }
 
+function enqueueGuestPromotions(context, { session, changes }, actorId) {
+  const hostedGuests = getPromotedGuests(session, { ...session, ...changes }).filter(
+    ({ hostUserId }) => hostUserId,
+  );
+  for (const { id: guestId } of hostedGuests) {
+    enqueueEvent(context, {
+      type: 'guestPromoted',
+      groupId: session.groupId,
+      sessionId: session.id,
+      guestId,
+      actorId,
+    });
+  }
+}
+
 /**
  * Commits every change to who is playing: the session's revision, RSVP documents, promotions and "On my way"
  * records. Returns the updated sessions.
@@ -80,5 +101,6 @@ function enqueuePromotions(context, updates, actorId) {
  */
 export function commitAttendance(context, updates, { actorId = null } = {}) {
   enqueuePromotions(context, updates, actorId);
+  updates.forEach(update => enqueueGuestPromotions(context, update, actorId));
   return updates.map(update => writeSessionUpdate(context, update));
 }

@@ -1,9 +1,11 @@
 import { LRUCache } from 'lru-cache';
 
 import { requireSession } from '../access/sessionAccess.js';
+import { runCallerTransaction } from '../access/userAccess.js';
 import { runTransaction } from '../database/transactions.js';
 import { createBatcher } from '../utils/createBatcher.js';
 import { applyRsvpBatch } from './applyRsvpBatch.js';
+import { answerForPlayer } from './attendanceForOthers.js';
 
 const MAX_CACHED_SESSIONS = 10000;
 
@@ -24,7 +26,12 @@ export function createSetRsvpHandler(services) {
     return runTransaction(services, context => applyRsvpBatch(context, { groupId, sessionId, requests }));
   });
 
-  return async function setRsvp({ callerId }, { sessionId, ...fields }) {
+  return async function setRsvp({ callerId }, { sessionId, userId = callerId, ...fields }) {
+    if (userId !== callerId) {
+      return runCallerTransaction({ ...services, callerId }, context =>
+        answerForPlayer(context, { ...fields, sessionId, playerId: userId }),
+      );
+    }
     const request = {
       actorId: callerId,
       playerId: callerId,

@@ -1,6 +1,7 @@
 import {
   applyCapacity,
   buildVenueSummary,
+  countConfirmedPlayers,
   countLocalDaysBetween,
   isCapacityAllowed,
   MINUTE_MS,
@@ -39,7 +40,7 @@ function deriveScheduleChanges(session, changes, currentTime) {
 
 function deriveAttendance(session, capacity) {
   if (!isCapacityAllowed(session, capacity)) {
-    const confirmedCount = session.confirmedUserIds.length;
+    const confirmedCount = countConfirmedPlayers(session);
     const message = `capacity must be at least the confirmed count ${confirmedCount}, received ${capacity}`;
     throw createRejection('capacity-below-confirmed', message, {
       confirmedCount,

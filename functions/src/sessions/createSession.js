@@ -1,5 +1,6 @@
 import {
   addLocalWeeks,
+  applyRsvp,
   buildVenueSummary,
   createEmptyAttendance,
   MAX_UPCOMING_SESSIONS_PER_GROUP,
@@ -12,6 +13,7 @@ import { queryUpcomingSessions } from '../database/queries.js';
 import { countDocuments, readDocument } from '../database/reads.js';
 import { deriveDocumentId, getSessionRef } from '../database/references.js';
 import { enqueueEvent } from '../database/transactions.js';
+import { commitAttendance } from '../rsvps/commitAttendance.js';
 import { requireScheduleChangeLimit } from './scheduleChanges.js';
 import {
   buildEndFields,
@@ -52,11 +54,25 @@ function buildSession({ callerId, currentTime }, { request, group, venue, series
     status: 'scheduled',
     cancelReason: '',
     lastRsvpReminderAt: null,
+    announcement: null,
     lastEdits: {},
     calendarSequence: 0,
     revision: 1,
     updatedAt: new Date(currentTime),
   };
+}
+
+function confirmProposer(context, sessions) {
+  const { callerId } = context;
+  const answers = [{ playerId: callerId, actorId: callerId, deviceId: null, sequenceNumber: null }];
+  commitAttendance(
+    context,
+    sessions.map(session => ({
+      session,
+      answers,
+      changes: applyRsvp(session, { userId: callerId, status: 'in' }),
+    })),
+  );
 }
 
 export function deriveSessionId({ callerId, requestId }, groupId, weekIndex) {
@@ -83,10 +99,15 @@ export async function createSession(context, request) {
   recordAttempt(context, await requireScheduleChangeLimit(context, membership));
 
   const seriesId = weekCount > 1 ? sessionIds[0] : null;
-  sessionIds.forEach((sessionId, weekIndex) => {
-    const session = buildSession(context, { request, group, venue, seriesId, weekIndex });
-    transaction.create(getSessionRef(context, sessionId), session);
+  const sessions = sessionIds.map((id, weekIndex) => {
+    const ref = getSessionRef(context, id);
+    const fields = buildSession(context, { request, group, venue, seriesId, weekIndex });
+    transaction.create(ref, fields);
+    return { ...fields, id, ref };
   });
+  if (request.shouldCreateProposerRsvp) {
+    confirmProposer(context, sessions);
+  }
   enqueueEvent(context, { type: 'sessionCreated', groupId, sessionIds, actorId: callerId });
   return { sessionId: sessionIds[0], sessionIds };
 }

@@ -1,7 +1,10 @@
 import {
   buildSessionDeepLink,
   countFreeSpots,
+  countWaitlistedPlayers,
   formatConfirmedCount,
+  formatGuestLoss,
+  formatGuestName,
   formatOtherCounts,
   getFirstName,
   getRsvp,
@@ -23,8 +26,9 @@ async function readPlayerNames(context, session, userId) {
   const memberships = await readMemberships(context, session.groupId, otherIds.slice(0, MAX_LISTED_NAMES));
   const names = [
     ...memberships.map(({ displayName }) => getFirstName(displayName)),
+    ...session.confirmedGuests.map(formatGuestName),
     otherIds.length > MAX_LISTED_NAMES && `${otherIds.length - MAX_LISTED_NAMES} more`,
-    session.confirmedUserIds.includes(userId) && (otherIds.length > 0 ? 'you' : 'Just you so far'),
+    session.confirmedUserIds.includes(userId) && (session.counts.in > 1 ? 'you' : 'Just you so far'),
   ];
   return NAME_LIST_FORMAT.format(names.filter(Boolean)) || 'Nobody is in yet.';
 }
@@ -71,21 +75,23 @@ function describeLoss(session, { status, waitlistPosition }) {
     };
   }
   const text =
-    session.waitlistedUserIds.length > 0
+    countWaitlistedPlayers(session) > 0
       ? "It goes straight to the first player on the waitlist. If you come back, you'll be last in line."
       : 'Anyone else can then take it.';
   return { tone: 'warning', title: 'Give up your spot?', text };
 }
 
 /** Returns the step that confirms `chosenStatus`, or null if that is already the answer. */
-function buildConfirmation(session, ownRsvp, chosenStatus) {
+function buildConfirmation(session, userId, chosenStatus) {
+  const ownRsvp = getRsvp(session, userId);
   if (!RSVP_STATUSES.includes(chosenStatus) || chosenStatus === ownRsvp.status) {
     return null;
   }
+  const loss = describeLoss(session, ownRsvp);
   return {
     status: chosenStatus,
     label: `Confirm: ${RSVP_LABELS[chosenStatus]}`,
-    warning: describeLoss(session, ownRsvp),
+    warning: loss && { ...loss, text: `${loss.text} ${formatGuestLoss(session, userId)}` },
     cancelLabel: ownRsvp.status === null ? 'Choose another answer' : 'Keep my answer',
   };
 }
@@ -111,9 +117,13 @@ export async function buildAnswerPageModel(context, { user, group, session, chos
   return {
     title: 'Your answer',
     card: buildSessionCard(group, session),
-    banners: [notice, describeOwnAnswer(session, ownRsvp, getFirstName(user.displayName))],
+    banners: [
+      notice,
+      session.announcement && { tone: 'info', title: 'Announcement', text: session.announcement.text },
+      describeOwnAnswer(session, ownRsvp, getFirstName(user.displayName)),
+    ],
     baseRevision: session.revision,
-    confirmation: canAnswer && buildConfirmation(session, ownRsvp, chosenStatus),
+    confirmation: canAnswer && buildConfirmation(session, user.id, chosenStatus),
     choices: canAnswer ? listChoices(ownRsvp) : [],
     headcount: {
       confirmed: formatConfirmedCount(session),

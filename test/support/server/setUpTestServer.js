@@ -63,6 +63,7 @@ export function setUpTestServer() {
         getCurrentTime: server.getCurrentTime,
         getMaxEmailInvitesPerDay: () => 2000,
         ...LINK_SETTINGS,
+        getSupportEmailAddress: () => 'support@courtfolk.example',
         getSignInCodeSecret: () => 'test-secret',
         getMaxSignInCodesPerHour: () => 2000,
         getMaxSignInCodesPerIpPerHour: () => 200,
