@@ -37,7 +37,7 @@ const SCHEMAS_BY_CALLABLE = {
   verifySignInCode: object({ email: emailSchema, code: signInCodeSchema }),
   unregisterDevice: object({ deviceId: documentIdSchema }),
   deleteAccount: object({}),
-  createCalendarLink: object({ shouldRotateToken: boolean().strict().default(false) }),
+  createCalendarLink: object({ shouldRotateToken: boolean().strict() }),
 
   createGroup: groupSchema.shape({ requestId: requestIdSchema }),
   updateGroup: groupRequestSchema.shape({ ...groupFields, maxGuestsPerMember: guestAllowanceSchema }),
@@ -77,7 +77,7 @@ const SCHEMAS_BY_CALLABLE = {
   createSession: sessionSchema.shape({
     requestId: requestIdSchema,
     groupId: documentIdSchema,
-    shouldCreateProposerRsvp: boolean().strict().default(false),
+    shouldCreateProposerRsvp: boolean().strict(),
   }),
   updateSession: sessionRequestSchema.shape({
     ...sessionFields,
@@ -114,7 +114,7 @@ const SCHEMAS_BY_CALLABLE = {
   sendMessage: sessionRequestSchema.shape({
     requestId: requestIdSchema,
     text: messageTextSchema,
-    isAnnouncement: boolean().strict().default(false),
+    isAnnouncement: boolean().strict(),
   }),
   deleteMessage: object({ messageId: documentIdSchema }),
   reportContent: groupRequestSchema.shape({

@@ -19,6 +19,8 @@ describe('a full session', () => {
     waitlistedUserIds: ['user3', 'user4'],
     maybeUserIds: ['user5'],
     outUserIds: [],
+    confirmedGuests: [],
+    waitlistedGuests: [],
   };
 
   test.each([

@@ -1,8 +1,8 @@
 import { REQUEST_SCHEMAS } from '@courtfolk/functions/domain';
 
-import { buildValidRequests } from '../support/server/buildValidRequests.js';
+import { buildValidRequests, seedRequestTargets } from '../support/server/buildValidRequests.js';
 import { expectRejection } from '../support/server/callOutcomes.js';
-import { seedDocuments, seedGroups, STORED_EMAIL_INVITE } from '../support/server/seedData.js';
+import { seedGroups } from '../support/server/seedData.js';
 import { createTestSession } from '../support/server/sessionFixtures.js';
 import { setUpTestServer } from '../support/server/setUpTestServer.js';
 
@@ -50,6 +50,11 @@ const ERROR_CODES_BY_CALLABLE = {
   exportSessionCalendar: NON_MEMBER_ERRORS,
   setRsvp: NON_MEMBER_ERRORS,
   sendOnMyWay: NON_MEMBER_ERRORS,
+  addGuest: NON_MANAGER_ERRORS,
+  removeGuest: { ...NON_MEMBER_ERRORS, member2: 'not-guest-host' },
+  sendMessage: NON_MEMBER_ERRORS,
+  deleteMessage: { ...NON_MEMBER_ERRORS, member2: 'not-message-author' },
+  reportContent: NON_MEMBER_ERRORS,
 };
 const USER_IDS = ['admin1', 'member1', 'member2', 'pending1', 'removed1', 'nonMember'];
 
@@ -58,9 +63,9 @@ let requests;
 
 beforeEach(async () => {
   await seedGroups(server);
-  await seedDocuments(server, STORED_EMAIL_INVITE);
   const sessionId = await createTestSession(server, { localStartDateTime: '2027-03-01T07:30' });
   await server.firestore.doc(`sessions/${sessionId}`).update({ confirmedUserIds: USER_IDS });
+  await seedRequestTargets(server, sessionId);
   requests = buildValidRequests(sessionId);
 });
 

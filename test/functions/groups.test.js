@@ -36,6 +36,7 @@ describe('createGroup', () => {
       description: '',
       timeZone: 'Europe/London',
       joinMode: 'adminApproval',
+      maxGuestsPerMember: 1,
       memberCount: 1,
       createdBy: 'member1',
       createdAt: INITIAL_TIME,

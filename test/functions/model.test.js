@@ -41,7 +41,7 @@ async function readState() {
 
 function expectCountsToMatchArrays(session) {
   expect(session.counts).toEqual({
-    in: session.confirmedUserIds.length,
+    in: session.confirmedUserIds.length + session.confirmedGuests.length,
     maybe: session.maybeUserIds.length,
     out: session.outUserIds.length,
   });
@@ -60,8 +60,17 @@ function expectRsvpsToMatchArrays(session, rsvps) {
   expect(storedAnswers.sort()).toEqual(listedAnswers.sort());
 }
 
-function expectSpotsToBeFilled({ capacity, counts, waitlistedUserIds }) {
-  expect(counts.in).toBe(Math.min(capacity ?? Infinity, counts.in + waitlistedUserIds.length));
+function expectSpotsToBeFilled({ capacity, counts, waitlistedUserIds, waitlistedGuests }) {
+  const playerCount = counts.in + waitlistedUserIds.length + waitlistedGuests.length;
+  expect(counts.in).toBe(Math.min(capacity ?? Infinity, playerCount));
+}
+
+function expectHostsToBeIn({ confirmedUserIds, waitlistedUserIds, confirmedGuests, waitlistedGuests }) {
+  const getHostIds = guests => guests.map(({ hostUserId }) => hostUserId).filter(Boolean);
+  expect(confirmedUserIds).toEqual(expect.arrayContaining(getHostIds(confirmedGuests)));
+  expect([...confirmedUserIds, ...waitlistedUserIds]).toEqual(
+    expect.arrayContaining(getHostIds(waitlistedGuests)),
+  );
 }
 
 function expectInvariants({ group, members, sessions, rsvps, onMyWayRecords }) {
@@ -73,6 +82,7 @@ function expectInvariants({ group, members, sessions, rsvps, onMyWayRecords }) {
       .filter(({ sessionId }) => sessionId === session.id)
       .map(({ userId }) => userId);
     expectCountsToMatchArrays(session);
+    expectHostsToBeIn(session);
     expectRsvpsToMatchArrays(session, rsvps);
     expect(memberIds).toEqual(expect.arrayContaining(getRespondentIds(session)));
     expect(session.confirmedUserIds).toEqual(expect.arrayContaining(onMyWayUserIds));

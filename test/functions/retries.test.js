@@ -2,14 +2,9 @@
 
 import { REQUEST_SCHEMAS } from '@courtfolk/functions/domain';
 
-import { buildValidRequests } from '../support/server/buildValidRequests.js';
+import { buildValidRequests, seedRequestTargets } from '../support/server/buildValidRequests.js';
 import { expectRejection, settleCalls } from '../support/server/callOutcomes.js';
-import {
-  buildStoredMembership,
-  seedDocuments,
-  seedGroups,
-  STORED_EMAIL_INVITE,
-} from '../support/server/seedData.js';
+import { buildStoredMembership, seedDocuments, seedGroups } from '../support/server/seedData.js';
 import { readAllDocuments } from '../support/server/serverState.js';
 import { createTestSession } from '../support/server/sessionFixtures.js';
 import { setUpTestServer } from '../support/server/setUpTestServer.js';
@@ -19,12 +14,12 @@ let requests;
 
 beforeEach(async () => {
   await seedGroups(server);
-  await seedDocuments(server, STORED_EMAIL_INVITE);
   const sessionId = await createTestSession(server, {
     localStartDateTime: '2027-03-01T07:30',
     rsvps: { admin1: 'in' },
   });
   await seedDocuments(server, buildStoredMembership('group1', 'member2', { role: 'admin' }));
+  await seedRequestTargets(server, sessionId);
   requests = buildValidRequests(sessionId);
 });
 

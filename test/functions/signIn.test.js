@@ -43,11 +43,13 @@ describe('accounts', () => {
       displayName: '',
       sports: [],
       termsVersionAccepted: 0,
+      blockedUserIds: [],
       notificationSettings: {
         newSession: true,
         sessionChanges: true,
         reminders: true,
         onMyWay: true,
+        sessionMessages: true,
         urgentEmail: true,
         sessionEmail: true,
       },

@@ -8,6 +8,8 @@ import {
   MINUTE_MS,
 } from '@courtfolk/functions/domain';
 
+import { countConfirmedPlayers, parseSession } from '../../functions/domain/index.js';
+
 /** Must equal `TZ` in jest.config.js. */
 const PHONE_TIME_ZONE = 'America/New_York';
 
@@ -35,6 +37,7 @@ export function buildUser({ id = 'maya', ...fields } = {}) {
     sports: [],
     termsVersionAccepted: 1,
     notificationSettings: DEFAULT_NOTIFICATION_SETTINGS,
+    blockedUserIds: [],
     createdAt: LAUNCH_TIME - 60 * DAY_MS,
     ...fields,
   };
@@ -62,6 +65,7 @@ export function buildGroup(fields) {
     description: '',
     timeZone: PHONE_TIME_ZONE,
     joinMode: 'adminApproval',
+    maxGuestsPerMember: 0,
     memberCount: 4,
     createdBy: 'maya',
     createdAt: LAUNCH_TIME - 30 * DAY_MS,
@@ -113,7 +117,7 @@ export function buildVenue(fields) {
 
 /** Derives the end and `counts`. Without `startAt`, `localStartDateTime` is in the phone's zone. */
 export function buildSession(fields) {
-  const session = {
+  const session = parseSession({
     id: 'session1',
     groupId: 'group1',
     venueId: 'venue1',
@@ -132,14 +136,13 @@ export function buildSession(fields) {
     outUserIds: [],
     seriesId: null,
     lastRsvpReminderAt: null,
-    lastEdits: {},
     inviteAt: null,
     remindAt: null,
     calendarSequence: 0,
     revision: 1,
     updatedAt: LAUNCH_TIME - HOUR_MS,
     ...fields,
-  };
+  });
   const startAt = session.startAt ?? Date.parse(session.localStartDateTime);
   return {
     ...session,
@@ -147,7 +150,7 @@ export function buildSession(fields) {
     endAt: startAt + session.durationMin * MINUTE_MS,
     localEndDateTime: addLocalMinutes(session.localStartDateTime, session.durationMin),
     counts: {
-      in: session.confirmedUserIds.length,
+      in: countConfirmedPlayers(session),
       maybe: session.maybeUserIds.length,
       out: session.outUserIds.length,
     },
@@ -162,9 +165,23 @@ export function buildRsvp({ sessionId = 'session1', userId = 'maya', ...fields }
     userId,
     status: 'in',
     waitlisted: false,
+    actorId: userId,
     deviceId: null,
     sequenceNumber: null,
     updatedAt: LAUNCH_TIME - HOUR_MS,
+    ...fields,
+  };
+}
+
+export function buildSessionMessage(fields) {
+  return {
+    id: 'message1',
+    groupId: 'group1',
+    sessionId: 'session1',
+    authorId: 'ben',
+    text: "I'll bring new balls.",
+    isAnnouncement: false,
+    createdAt: LAUNCH_TIME - HOUR_MS,
     ...fields,
   };
 }

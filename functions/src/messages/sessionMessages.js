@@ -32,7 +32,7 @@ function requireMessageLimits(context, groupId, isAnnouncement) {
   return Promise.all(limits.map(limit => requireMemberRateLimit(context, groupId, limit)));
 }
 
-export async function sendMessage(context, { sessionId, text, isAnnouncement }) {
+export async function sendMessage(context, { sessionId, text, isAnnouncement = false }) {
   const { transaction, callerId: authorId, requestId, currentTime } = context;
   // Only an announcement writes the session, so a plain message takes no lock that RSVPs would wait for.
   const session = await requireSession(isAnnouncement ? context : withoutTransaction(context), sessionId);

@@ -72,9 +72,12 @@ export async function composeMemberRemoved(context, { groupId, userId }) {
     : null;
 }
 
-export function composeGroupDeleted(context, { groupId, recipientIds, playerIds = [] }) {
+export function composeGroupDeleted(context, { groupId, deletedGroupName, recipientIds, playerIds = [] }) {
   return {
     ...buildGroupNotification(groupId, recipientIds, 'An admin deleted the group'),
-    email: { recipientIds: playerIds, paragraphs: ['All its upcoming sessions are cancelled.'] },
+    email: {
+      recipientIds: playerIds,
+      paragraphs: [`${deletedGroupName} is gone, and its upcoming sessions are cancelled.`],
+    },
   };
 }

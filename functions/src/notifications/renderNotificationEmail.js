@@ -1,4 +1,10 @@
-import { isSessionUpcoming, NOTIFICATION_TYPES, RSVP_LABELS, RSVP_STATUSES } from '../../domain/index.js';
+import {
+  getRsvp,
+  isSessionUpcoming,
+  NOTIFICATION_TYPES,
+  RSVP_LABELS,
+  RSVP_STATUSES,
+} from '../../domain/index.js';
 import { renderEmail } from '../email/renderEmail.js';
 import { createAnswerLink, createSignedLink } from '../links/signedLinks.js';
 import { buildGroupCard, buildSessionCard, formatDatesAndVenue } from '../sessions/sessionFormatting.js';
@@ -11,6 +17,13 @@ function buildAnswerButtons(answerUrl) {
     url: `${answerUrl}?status=${status}`,
   }));
   return { primaryLink, secondaryLinks };
+}
+
+/** The buttons look the same to everyone, so the email states an answer that the user already has. */
+function describeOwnAnswer(session, userId) {
+  const { status, waitlistPosition } = getRsvp(session, userId);
+  const answer = `${RSVP_LABELS[status]}${waitlistPosition ? ' (waiting for a spot)' : ''}`;
+  return status !== null && session.status === 'scheduled' && `Your answer: ${answer}`;
 }
 
 /** The first session is a card with the answer buttons, and the next ones are links to their answer pages. */
@@ -41,7 +54,11 @@ export function renderNotificationEmail(context, { type, group, user, notificati
     subject: `${title} · ${group.name}`,
     heading,
     card: group.sport && buildGroupCard(group),
-    paragraphs: [detail, ...paragraphs].filter(Boolean),
+    paragraphs: [
+      detail,
+      ...paragraphs,
+      sessions.length > 0 && describeOwnAnswer(sessions[0], user.id),
+    ].filter(Boolean),
     primaryLink,
     ...(sessions.length > 0 && describeSessions(context, { group, user, sessions })),
     footnotes: [

@@ -1,4 +1,5 @@
-import { INVITE_CODE } from './seedData.js';
+import { buildSessionMessage, convertToStoredDocuments } from '../documentBuilders.mjs';
+import { INVITE_CODE, seedDocuments } from './seedData.js';
 import { buildSessionRequest } from './sessionFixtures.js';
 
 /** Returns a request with every field of each callable, by name, for the seeded group1 and its `sessionId`. */
@@ -47,6 +48,27 @@ export function buildValidRequests(sessionId) {
     sendRsvpReminder: { sessionId },
     exportSessionCalendar: { sessionId },
     setRsvp: { sessionId, status: 'maybe', deviceId: 'device1', sequenceNumber: 1 },
+    addGuest: { requestId: 'request1', sessionId, name: 'Sam', hostUserId: null },
+    removeGuest: { sessionId, guestId: 'guest1' },
+    sendMessage: { requestId: 'request1', sessionId, text: 'Courts are wet', isAnnouncement: false },
+    deleteMessage: { messageId: 'message1' },
+    reportContent: { groupId, targetType: 'session', targetId: sessionId, reason: 'Spam' },
     sendOnMyWay: { sessionId, lateMinutes: 10 },
   };
+}
+
+/** Seeds the documents that those requests name, beyond seedGroups. admin1 sent the invitation, member1 the message. */
+export function seedRequestTargets(server, sessionId) {
+  return seedDocuments(server, {
+    'emailInvites/emailInvite1': {
+      groupId: 'group1',
+      userId: 'admin1',
+      email: 'sam@example.com',
+      status: 'open',
+    },
+    [`sessions/${sessionId}`]: { confirmedGuests: [{ id: 'guest1', name: 'Alex', hostUserId: null }] },
+    ...convertToStoredDocuments({
+      sessionMessages: [buildSessionMessage({ sessionId, authorId: 'member1' })],
+    }),
+  });
 }

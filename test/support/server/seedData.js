@@ -13,16 +13,6 @@ import { INITIAL_TIME } from './setUpTestServer.js';
 
 export const INVITE_CODE = 'K7QM4XPD';
 
-/** An open invitation that admin1 sent, for seedDocuments. */
-export const STORED_EMAIL_INVITE = {
-  'emailInvites/emailInvite1': {
-    groupId: 'group1',
-    userId: 'admin1',
-    email: 'sam@example.com',
-    status: 'open',
-  },
-};
-
 export async function seedDocuments({ firestore }, fieldsByPath) {
   const batch = firestore.batch();
   Object.entries(fieldsByPath).forEach(([path, fields]) =>
