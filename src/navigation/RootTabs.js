@@ -8,14 +8,13 @@ import { selectUnansweredCount } from '../features/schedule/scheduleSelectors';
 import { ScheduleScreen } from '../features/schedule/screens/ScheduleScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import { useCurrentTime } from '../hooks/timeHooks';
-import { RootTabBar } from './RootTabBar';
 
 const MAX_BADGE_COUNT = 99;
 
 const Tabs = createBottomTabNavigator();
 
 function renderTabBar(tabBarProps) {
-  return <RootTabBar {...tabBarProps} />;
+  return <TabBar {...tabBarProps} />;
 }
 
 /** Returns the screen options of a tab that shows `count`, which a screen reader reads before `description`. */

@@ -23,7 +23,7 @@ test('a cold start without a network shows the cached group and session', async 
   await expect(phone.getText(/You're offline/)).toBeVisible();
   await expect(phone.getText('Pickleball · 2 members')).toBeVisible();
   await phone.tapButton(/Up next/);
-  await expect(phone.getText('Ben Okafor')).toBeVisible();
+  await expect(phone.getButton('Ben Okafor')).toBeVisible();
   await expect(phone.getText('1 in · 1 maybe · 0 out')).toBeVisible();
 });
 
@@ -63,7 +63,7 @@ test('a queued RSVP does not replace a later one from another phone', async ({ o
   phone.allowConsoleMessage(REJECTED_REQUEST_PATTERN);
   await phone.disconnectNetwork();
   await phone.tapButton('Maybe');
-  await expect(otherPhone.getText('Ben Okafor')).toBeVisible();
+  await expect(otherPhone.getButton('Ben Okafor')).toBeVisible();
   await otherPhone.tapButton('Out');
   await expect(otherPhone.getText('0 in · 1 maybe · 1 out')).toBeVisible();
 
