@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const ICON_BY_ROUTE_NAME = { Groups: 'account-group', Schedule: 'calendar-month', Notifications: 'bell', Settings: 'cog', Sessions: 'calendar-month', Members: 'account-group', Venues: 'map-marker' };
+const ICON_BY_ROUTE_NAME = {
   Groups: 'account-group',
   Schedule: 'calendar-month',
   Notifications: 'bell',
@@ -31,7 +31,7 @@ function Tab({ name, options, isSelected, onPress }) {
       style={styles.tab}
     >
       <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
-      <Text variant="pill" color={color} maxFontSizeMultiplier={1.5} numberOfLines={1} adjustsFontSizeToFit numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="pill" color={color} maxFontSizeMultiplier={1.5} numberOfLines={1} adjustsFontSizeToFit>
         {name}
       </Text>
       {badge && (

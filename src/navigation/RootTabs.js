@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSelector } from 'react-redux';
 
+import { TabBar } from '../components/TabBar';
 import { GroupsScreen } from '../features/groupList/screens/GroupsScreen';
 import { selectUnreadCount } from '../features/notifications/notificationsSlice';
 import { NotificationsScreen } from '../features/notifications/screens/NotificationsScreen';

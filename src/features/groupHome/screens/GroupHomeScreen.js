@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { CollapsingHeaderProvider } from '../../../components/CollapsingHeaderProvider';
 import { Screen } from '../../../components/Screen';
+import { TabBar } from '../../../components/TabBar';
 import { useGroup } from '../../groups/GroupContext';
 import { InviteSheet } from '../../invites/components/InviteSheet';
 import { useInvites } from '../../invites/hooks/useInvites';
