@@ -62,6 +62,10 @@ function buildClubSessions(currentTime) {
         in: ['priya', 'ben', 'lena', 'doris', 'yusuf', 'clara', 'felix', 'rosa', 'wendy'],
         maybe: ['amara'],
       },
+      subsequentRequests: [
+        { time: currentTime - 3 * HOUR_MS, name: 'setRsvp', caller: 'priya', player: 'ravi', status: 'in' },
+        { time: currentTime - 2 * HOUR_MS, name: 'addGuest', caller: 'ben', guestName: 'Alex Kim' },
+      ],
     },
     {
       start: setTimeOfDay(addDays(nextWednesday(currentTime), 7), '18:30'),
@@ -128,7 +132,8 @@ function buildClubSessions(currentTime) {
 
 /**
  * Returns the sessions of each key of SAMPLE_GROUPS. `start` is a Date in this computer's time zone.
- * `subsequentRequests` are callable requests made after the `rsvps`, in order.
+ * `subsequentRequests` are callable requests made after the `rsvps`, in order. `player` is the user key of a
+ * request's `userId`, and `guestName` is its `name`.
  */
 export function buildSampleSessions(currentTime) {
   return {

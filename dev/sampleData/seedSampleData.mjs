@@ -86,8 +86,9 @@ async function seedSession(session, { groupId, venueIds, userIds, currentTime })
       await backend.setRsvps({ sessionId, status, userIds: userKeys.map(userKey => userIds[userKey]) });
     }
   });
-  for (const { time, name, caller, ...request } of subsequentRequests) {
-    await runAtTime(time, backend => backend.callFunction(name, userIds[caller], { sessionId, ...request }));
+  for (const { time, name, caller, player, guestName, ...fields } of subsequentRequests) {
+    const request = { ...fields, sessionId, userId: userIds[player], name: guestName };
+    await runAtTime(time, backend => backend.callCreateFunction(name, userIds[caller], request));
   }
   return sessionId;
 }

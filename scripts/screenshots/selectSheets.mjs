@@ -7,6 +7,7 @@ import { EMAIL_SHEET } from './sheets/emailSheet.mjs';
 import { FEEDBACK_STATES_SHEET } from './sheets/feedbackStatesSheet.mjs';
 import { FORM_STATES_SHEET } from './sheets/formStatesSheet.mjs';
 import { GROUPS_SHEET } from './sheets/groupsSheet.mjs';
+import { GUESTS_SHEET } from './sheets/guestsSheet.mjs';
 import { LINE_UP_SHEETS } from './sheets/lineUpSheets.mjs';
 import { LIST_STATES_SHEET } from './sheets/listStatesSheet.mjs';
 import { LONG_CONTENT_SHEETS } from './sheets/longContentSheets.mjs';
@@ -35,6 +36,7 @@ const SHEETS = [
   ROOT_TABS_SHEET,
   SESSIONS_SHEET,
   ...LINE_UP_SHEETS,
+  GUESTS_SHEET,
   MEMBERS_SHEET,
   EMAIL_INVITES_SHEET,
   SPORTS_SHEET,

@@ -19,6 +19,7 @@ import { TimeZoneScreen } from '../features/groups/screens/TimeZoneScreen';
 import { JoinGroupScreen } from '../features/invites/screens/JoinGroupScreen';
 import { ChooseAdminScreen } from '../features/members/screens/ChooseAdminScreen';
 import { EditProfileScreen } from '../features/profile/screens/EditProfileScreen';
+import { AddPlayerScreen } from '../features/sessionDetail/screens/AddPlayerScreen';
 import { SessionScreen } from '../features/sessionDetail/screens/SessionScreen';
 import { EditSessionScreen } from '../features/sessions/screens/EditSessionScreen';
 import { ProposeSessionScreen } from '../features/sessions/screens/ProposeSessionScreen';
@@ -82,6 +83,7 @@ function StageNavigator() {
               <RootStack.Screen name="AddVenue" component={AddVenueScreen} />
               <RootStack.Screen name="EditVenue" component={EditVenueScreen} />
               <RootStack.Screen name="Session" component={SessionScreen} />
+              <RootStack.Screen name="AddPlayer" component={AddPlayerScreen} />
               <RootStack.Screen name="ProposeSession" component={ProposeSessionScreen} />
               <RootStack.Screen name="EditSession" component={EditSessionScreen} />
             </RootStack.Group>

@@ -46,6 +46,15 @@ describe('editing', () => {
     expect(getRequests(api.updateGroup)).toEqual([{ groupId: 'group1', description: 'All levels.' }]);
   });
 
+  test('sends the guest allowance', async () => {
+    const { api } = await openEditGroup();
+
+    await pressControl('radio', '2');
+    await pressButton('Save changes');
+
+    expect(getRequests(api.updateGroup)).toEqual([{ groupId: 'group1', maxGuestsPerMember: 2 }]);
+  });
+
   test('changes the time zone through a search by city', async () => {
     const { api } = await openEditGroup();
     await pressButton('Time zone: New York time');

@@ -1,4 +1,10 @@
-import { buildSessionWebLink, countFreeSpots, formatCount, SPORTS } from '@courtfolk/functions/domain';
+import {
+  buildSessionWebLink,
+  countFreeSpots,
+  formatCount,
+  formatGuestName,
+  SPORTS,
+} from '@courtfolk/functions/domain';
 
 import { formatLocalDateTime } from '../../utils/dateFormats';
 import { FORMER_MEMBER_NAME } from '../members/membersSlice';
@@ -17,8 +23,8 @@ function formatAvailability(session) {
 /** Returns an upcoming session's line-up as plain text for a chat. Dates are absolute, because it is read later. */
 export function formatLineUp({ session, group, memberNames, webBaseUrl }) {
   const getName = userId => memberNames[userId] ?? FORMER_MEMBER_NAME;
-  const formatNameLine = (label, userIds) =>
-    userIds.length > 0 && `${label}: ${userIds.map(getName).join(', ')}`;
+  const listNames = (userIds, guests = []) => [...userIds.map(getName), ...guests.map(formatGuestName)];
+  const formatNameLine = (label, names) => names.length > 0 && `${label}: ${names.join(', ')}`;
   const timeRange = `${formatAbsoluteStart(session)} to ${formatLocalDateTime(session.localEndDateTime, 'time')}`;
 
   const paragraphs = [
@@ -29,11 +35,13 @@ export function formatLineUp({ session, group, memberNames, webBaseUrl }) {
     ],
     [
       session.counts.in === 0 ? 'Nobody is in yet.' : `In (${session.counts.in}):`,
-      ...session.confirmedUserIds.map((userId, index) => `${index + 1}. ${getName(userId)}`),
+      ...listNames(session.confirmedUserIds, session.confirmedGuests).map(
+        (name, index) => `${index + 1}. ${name}`,
+      ),
     ],
     [
-      formatNameLine('Waitlist', session.waitlistedUserIds),
-      formatNameLine('Maybe', session.maybeUserIds),
+      formatNameLine('Waitlist', listNames(session.waitlistedUserIds, session.waitlistedGuests)),
+      formatNameLine('Maybe', listNames(session.maybeUserIds)),
       formatAvailability(session),
       buildSessionWebLink(webBaseUrl, group.id, session.id),
     ],

@@ -48,7 +48,7 @@ export function LeaveGroupDialog({ onDelete, onClose }) {
     <RequestDialog
       icon="exit-to-app"
       title="Leave this group?"
-      message={`You'll lose your spots in ${group.name}. To come back, you'll need an admin's approval.`}
+      message={`You'll lose your spots in ${group.name}, and so will any guests of yours. To come back, you'll need an admin's approval.`}
       confirmLabel="Leave group"
       cancelLabel="Stay"
       sendRequest={() => api.leaveGroup({ groupId: group.id })}

@@ -19,11 +19,12 @@ const SPORT_VARIANTS = {
   unselected: 'onSport',
 };
 
-function getButtonAppearance({ status, icon, selectedIcon }, ownRsvp, variants) {
-  if (status !== ownRsvp.status) {
+/** Returns the `icon` and `variant` of the Button for one of RSVP_OPTIONS, given the current `rsvp`. */
+export function getButtonAppearance({ status, icon, selectedIcon }, rsvp, variants = SURFACE_VARIANTS) {
+  if (status !== rsvp.status) {
     return { icon, variant: variants.unselected };
   }
-  return ownRsvp.waitlistPosition
+  return rsvp.waitlistPosition
     ? { icon: 'timer-sand', variant: 'info' }
     : { icon: selectedIcon, variant: variants[status] };
 }

@@ -4,7 +4,12 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { formatConfirmedCount, formatDuration, getSessionPhase } from '@courtfolk/functions/domain';
+import {
+  countWaitlistedPlayers,
+  formatConfirmedCount,
+  formatDuration,
+  getSessionPhase,
+} from '@courtfolk/functions/domain';
 
 import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
@@ -30,23 +35,27 @@ import { RsvpControls } from './RsvpControls';
 
 const MAX_AVATAR_COUNT = 4;
 
-function AvatarStack({ groupId, userIds }) {
+function AvatarStack({ session }) {
   const styles = useStyles();
-  const memberNames = useSelector(state => selectMemberNames(state, groupId));
+  const memberNames = useSelector(state => selectMemberNames(state, session.groupId));
+  const players = [
+    ...session.confirmedUserIds.map(id => ({ id, name: memberNames?.[id] })),
+    ...session.confirmedGuests,
+  ];
   return (
     <View aria-hidden style={styles.stack}>
-      {userIds.slice(0, MAX_AVATAR_COUNT).map(userId => (
-        <Avatar key={userId} userId={userId} name={memberNames?.[userId]} size={30} style={styles.avatar} />
+      {players.slice(0, MAX_AVATAR_COUNT).map(({ id, name }) => (
+        <Avatar key={id} userId={id} name={name} size={30} style={styles.avatar} />
       ))}
-      {userIds.length > MAX_AVATAR_COUNT && (
-        <Text variant="pill" color="textMuted">{` +${userIds.length - MAX_AVATAR_COUNT}`}</Text>
+      {players.length > MAX_AVATAR_COUNT && (
+        <Text variant="pill" color="textMuted">{` +${players.length - MAX_AVATAR_COUNT}`}</Text>
       )}
     </View>
   );
 }
 
 function formatCardHeadcount(session) {
-  const waitlistCount = session.waitlistedUserIds.length;
+  const waitlistCount = countWaitlistedPlayers(session);
   return waitlistCount > 0
     ? joinDetails(formatConfirmedCount(session), `${waitlistCount} waiting`)
     : formatHeadcount(session);
@@ -93,7 +102,7 @@ function UnmemoizedSessionCard({ session, currentTime }) {
           <Text variant="caption" color="textMuted" style={styles.footerText}>
             {formatCardHeadcount(session)}
           </Text>
-          <AvatarStack groupId={session.groupId} userIds={session.confirmedUserIds} />
+          <AvatarStack session={session} />
         </Row>
       </Touchable>
       {hasControls && (

@@ -1,7 +1,10 @@
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { formatGuestLoss } from '@courtfolk/functions/domain';
 
 import { useServices } from '../../../services/ServicesContext';
+import { selectUserId } from '../../auth/authSlice';
 import { rsvpQueued } from '../rsvpQueueSlice';
 import { useOwnRsvp } from './useOwnRsvp';
 
@@ -17,17 +20,32 @@ const WAITLIST_WARNING = {
   confirmLabel: 'Leave the waitlist',
   cancelLabel: 'Keep my place',
 };
+const GUEST_WARNING = {
+  title: 'Change your answer?',
+  message: 'Guests play only while their host is in.',
+  confirmLabel: 'Change my answer',
+  cancelLabel: 'Stay in',
+};
 
-/** Returns the dialog texts for a change to `status` that the user could not undo, or null. */
-function getLossWarning(session, { isConfirmed, waitlistPosition }, status) {
-  const waitlistCount = session.waitlistedUserIds.length;
-  if (status === 'in') {
-    return null;
-  }
-  if (isConfirmed && waitlistCount > 0) {
+function getPositionWarning(session, { isConfirmed, waitlistPosition }, userId) {
+  const memberCount = session.waitlistedUserIds.length;
+  const hasOtherGuests = session.waitlistedGuests.some(({ hostUserId }) => hostUserId !== userId);
+  if (isConfirmed && (memberCount > 0 || hasOtherGuests)) {
     return SPOT_WARNING;
   }
-  return waitlistPosition !== null && waitlistPosition < waitlistCount ? WAITLIST_WARNING : null;
+  // Waitlisted guests are irrelevant here: a member who returns goes ahead of them.
+  return waitlistPosition !== null && waitlistPosition < memberCount ? WAITLIST_WARNING : null;
+}
+
+/** Returns the dialog texts if the user would lose a spot, a waitlist position or guests by leaving In, or null. */
+function getLossWarning(session, ownRsvp, userId) {
+  const positionWarning = getPositionWarning(session, ownRsvp, userId);
+  const guestLoss = formatGuestLoss(session, userId);
+  if (guestLoss === '') {
+    return positionWarning;
+  }
+  const warning = positionWarning ?? GUEST_WARNING;
+  return { ...warning, message: `${warning.message} ${guestLoss}` };
 }
 
 /**
@@ -37,6 +55,7 @@ function getLossWarning(session, { isConfirmed, waitlistPosition }, status) {
 export function useRsvpChoice(session, { onAnswer } = {}) {
   const { hapticService } = useServices();
   const dispatch = useDispatch();
+  const userId = useSelector(selectUserId);
   const ownRsvp = useOwnRsvp(session);
   const [unconfirmedChoice, setUnconfirmedChoice] = useState(null);
 
@@ -52,7 +71,7 @@ export function useRsvpChoice(session, { onAnswer } = {}) {
       return;
     }
     const rsvp = { sessionId: session.id, groupId: session.groupId, status, baseRevision: session.revision };
-    const warning = getLossWarning(session, ownRsvp, status);
+    const warning = ownRsvp.status === 'in' && status !== 'in' && getLossWarning(session, ownRsvp, userId);
     if (warning) {
       setUnconfirmedChoice({ rsvp, warning });
     } else {

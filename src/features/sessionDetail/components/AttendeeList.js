@@ -4,7 +4,7 @@ import xor from 'lodash/xor';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { getRespondentIds, isAcceptingRsvps } from '@courtfolk/functions/domain';
+import { canManageSession, getGuests, getRespondentIds, isAcceptingRsvps } from '@courtfolk/functions/domain';
 
 import { FaceRow, useFaceColumnCount } from '../../../components/FaceRow';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -12,23 +12,36 @@ import { SectionList } from '../../../components/SectionList';
 import { LoadingState } from '../../../connection/LoadingState';
 import { SPACING } from '../../../theme/metrics';
 import { createStylesHook } from '../../../theme/ThemeProvider';
+import { useGroup } from '../../groups/GroupContext';
 import { useMembers } from '../../members/hooks/useMembers';
 import { usePlayerLookup } from '../hooks/usePlayerLookup';
+import { AddGuestDialog } from './AddGuestDialog';
+import { GuestSheet } from './GuestSheet';
 import { LineUpCourts, useHasCourts } from './LineUpCourts';
+import { LineUpHeader } from './LineUpHeader';
 import { PlayerSheet } from './PlayerSheet';
 import { RemindButton } from './RemindButton';
 import { CollapsibleStatusHeader, StatusHeader } from './StatusHeader';
 
+function listPlayerIds(userIds, guests) {
+  return [...userIds, ...guests.map(({ id }) => id)];
+}
+
 /** Lists the players of each RSVP status and the members without an RSVP, below `header`. */
 export function AttendeeList({ session, currentTime, header }) {
   const styles = useStyles();
+  const { membership } = useGroup();
   const { members, subscription } = useMembers(session.groupId);
   const getPlayer = usePlayerLookup(session, currentTime);
   const hasCourts = useHasCourts(session);
   const columnCount = useFaceColumnCount();
   const [expandedTitles, setExpandedTitles] = useState([]);
   const [selectedUserId, setSelectedUserId] = useState(null);
-  const selectPlayer = player => setSelectedUserId(player.id);
+  const [selectedGuestId, setSelectedGuestId] = useState(null);
+  const [newGuest, setNewGuest] = useState(null);
+  const selectPlayer = ({ id, guest }) => (guest ? setSelectedGuestId(id) : setSelectedUserId(id));
+  // Someone else can remove the guest while their sheet is open.
+  const isGuestSheetOpen = getGuests(session).some(({ id }) => id === selectedGuestId);
 
   // An item is `{ id, render }`: a heading or one row of faces. Only the items near the viewport are rendered.
   function buildGridItems(title, userIds, hasHeading = true) {
@@ -80,10 +93,18 @@ export function AttendeeList({ session, currentTime, header }) {
   }
 
   function buildConfirmedSection() {
-    const { confirmedUserIds } = session;
-    const heading = <SectionHeader title="In" count={confirmedUserIds.length} />;
+    const playerIds = listPlayerIds(session.confirmedUserIds, session.confirmedGuests);
+    const heading = (
+      <LineUpHeader
+        session={session}
+        currentTime={currentTime}
+        onAddGuest={hostUserId => setNewGuest({ hostUserId })}
+      />
+    );
     if (!hasCourts) {
-      return buildCardSection('grid', buildGridItems('In', confirmedUserIds, false), heading);
+      const hasAddButtons = isAcceptingRsvps(session, currentTime) && canManageSession(session, membership);
+      const emptySection = hasAddButtons && { key: 'empty', header: heading };
+      return buildCardSection('grid', buildGridItems('In', playerIds, false), heading) || emptySection;
     }
     return {
       key: 'courts',
@@ -92,7 +113,7 @@ export function AttendeeList({ session, currentTime, header }) {
           {heading}
           <LineUpCourts
             session={session}
-            players={confirmedUserIds.map(getPlayer)}
+            players={playerIds.map(getPlayer)}
             currentTime={currentTime}
             onPlayerPress={selectPlayer}
           />
@@ -123,7 +144,7 @@ export function AttendeeList({ session, currentTime, header }) {
     return [
       buildConfirmedSection(),
       buildCardSection('expanded', [
-        ...buildStatusItems('Waitlist', session.waitlistedUserIds),
+        ...buildStatusItems('Waitlist', listPlayerIds(session.waitlistedUserIds, session.waitlistedGuests)),
         ...buildStatusItems('Maybe', session.maybeUserIds),
       ]),
       buildCardSection('collapsible', [
@@ -141,8 +162,25 @@ export function AttendeeList({ session, currentTime, header }) {
           key={selectedUserId}
           session={session}
           player={getPlayer(selectedUserId)}
+          getPlayer={getPlayer}
           currentTime={currentTime}
           onClose={() => setSelectedUserId(null)}
+        />
+      )}
+      {isGuestSheetOpen && (
+        <GuestSheet
+          session={session}
+          player={getPlayer(selectedGuestId)}
+          getPlayer={getPlayer}
+          currentTime={currentTime}
+          onClose={() => setSelectedGuestId(null)}
+        />
+      )}
+      {newGuest && (
+        <AddGuestDialog
+          session={session}
+          host={newGuest.hostUserId && getPlayer(newGuest.hostUserId)}
+          onClose={() => setNewGuest(null)}
         />
       )}
     </>

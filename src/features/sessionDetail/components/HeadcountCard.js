@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import {
   countFreeSpots,
+  countWaitlistedPlayers,
   formatConfirmedCount,
   formatCount,
   formatOtherCounts,
@@ -24,7 +25,7 @@ import { PlayAgainButton } from './PlayAgainButton';
 
 function AvailabilityPill({ session }) {
   const freeSpotCount = countFreeSpots(session);
-  const waitlistCount = session.waitlistedUserIds.length;
+  const waitlistCount = countWaitlistedPlayers(session);
   if (freeSpotCount === Infinity) {
     return null;
   }

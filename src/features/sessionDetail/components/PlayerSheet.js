@@ -1,38 +1,56 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { getRsvp } from '@courtfolk/functions/domain';
+import {
+  canManageSession,
+  canOverrideRsvp,
+  getGuestErrorCode,
+  getRsvp,
+  isAcceptingRsvps,
+} from '@courtfolk/functions/domain';
 
+import { getErrorCodeMessage } from '../../../api/errorMessages';
 import { Avatar } from '../../../components/Avatar';
 import { CardList } from '../../../components/CardList';
-import { ListRow } from '../../../components/ListRow';
+import { ListRow, MenuRow } from '../../../components/ListRow';
+import { Note } from '../../../components/Note';
 import { Pill } from '../../../components/Pill';
 import { Sheet } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
 import { selectIsOffline } from '../../../connection/connectionSlice';
 import { useFetch } from '../../../connection/useSubscription';
 import { useServices } from '../../../services/ServicesContext';
 import { formatTimeAgo } from '../../../utils/dateFormats';
 import { forceLeftToRight } from '../../../utils/text';
+import { useGroup } from '../../groups/GroupContext';
+import { formatStatus } from '../attendanceFormats';
+import { AddGuestDialog, formatAddGuestLabel } from './AddGuestDialog';
+import { AnswerForPlayer } from './AnswerForPlayer';
 
-const STATUS_LABELS = { in: 'In', maybe: 'Maybe', out: 'Out' };
-
-function formatStatus({ status, waitlistPosition }) {
-  return waitlistPosition
-    ? `Number ${waitlistPosition} on the waitlist`
-    : (STATUS_LABELS[status] ?? 'No answer yet');
+function formatAnswerTime({ rsvp, getPlayer, currentTime }) {
+  const timeAgo = formatTimeAgo(rsvp.updatedAt, currentTime);
+  if (rsvp.actorId === rsvp.userId) {
+    return `Answered ${timeAgo}`;
+  }
+  const actor = getPlayer(rsvp.actorId);
+  return `Set by ${actor.isCurrentUser ? 'you' : actor.name} ${timeAgo}`;
 }
 
 /** Reads one RSVP document, so that the reads of a visit do not grow with the group. */
-function AnswerTime({ sessionId, userId, currentTime }) {
+function PlayerAnswer({ session, player, getPlayer, membership, canAnswer, currentTime }) {
   const { api } = useServices();
   const isOffline = useSelector(selectIsOffline);
-  const [rsvp, setRsvp] = useState();
-  const { error } = useFetch(api.fetchRsvp, { sessionId, userId }, setRsvp);
+  const { id, name, badge } = player;
+  const currentRsvp = getRsvp(session, id);
+  const [rsvp, setRsvp] = useState(currentRsvp.status ? undefined : null);
+  const { error } = useFetch(
+    api.fetchRsvp,
+    currentRsvp.status && { sessionId: session.id, userId: id },
+    setRsvp,
+  );
 
-  function formatAnswerTime() {
-    if (rsvp) {
-      return `Answered ${formatTimeAgo(rsvp.updatedAt, currentTime)}`;
+  function formatSubtitle() {
+    if (rsvp !== undefined) {
+      return rsvp && formatAnswerTime({ rsvp, getPlayer, currentTime });
     }
     if (isOffline) {
       return "We'll show when they answered once you're back online.";
@@ -41,31 +59,57 @@ function AnswerTime({ sessionId, userId, currentTime }) {
   }
 
   return (
-    rsvp !== null && (
-      <Text variant="caption" color="textMuted">
-        {formatAnswerTime()}
-      </Text>
-    )
-  );
-}
-
-/** The full name, status, answer time and lateness of `player` (see PlayerFace). */
-export function PlayerSheet({ session, player, currentTime, onClose }) {
-  const { id, name, isCurrentUser, badge } = player;
-  const rsvp = getRsvp(session, id);
-  return (
-    <Sheet title={isCurrentUser ? forceLeftToRight(`${name} (you)`) : name} onClose={onClose}>
+    <>
       <CardList>
         <ListRow
           leading={<Avatar userId={id} name={name} size={48} />}
-          title={formatStatus(rsvp)}
+          title={formatStatus(currentRsvp)}
+          subtitle={formatSubtitle()}
           badge={badge && <Pill tone={badge.tone} icon="run-fast" label={badge.description} />}
-        >
-          {rsvp.status && (
-            <AnswerTime key={rsvp.status} sessionId={session.id} userId={id} currentTime={currentTime} />
-          )}
-        </ListRow>
+        />
       </CardList>
+      {canAnswer &&
+        (canOverrideRsvp(rsvp, membership) ? (
+          <AnswerForPlayer session={session} player={player} getPlayer={getPlayer} />
+        ) : (
+          <Note icon="lock-outline" message={getErrorCodeMessage('own-out-protected')} />
+        ))}
+    </>
+  );
+}
+
+/** The answer of `player` (see PlayerFace), who is a member, and what the user can do for them. */
+export function PlayerSheet({ session, player, getPlayer, currentTime, onClose }) {
+  const { group, membership } = useGroup();
+  const [isAddingGuest, setIsAddingGuest] = useState(false);
+  const { id, name, isCurrentUser } = player;
+  const isOpen = isAcceptingRsvps(session, currentTime);
+  const canAddGuest = isOpen && getGuestErrorCode(session, { group, membership, hostUserId: id }) === null;
+
+  if (isAddingGuest) {
+    return <AddGuestDialog session={session} host={player} onClose={onClose} />;
+  }
+  return (
+    <Sheet title={isCurrentUser ? forceLeftToRight(`${name} (you)`) : name} onClose={onClose}>
+      <PlayerAnswer
+        key={getRsvp(session, id).status}
+        session={session}
+        player={player}
+        getPlayer={getPlayer}
+        membership={membership}
+        canAnswer={isOpen && !isCurrentUser && canManageSession(session, membership)}
+        currentTime={currentTime}
+      />
+      {canAddGuest && (
+        <CardList>
+          <MenuRow
+            icon="account-plus-outline"
+            label={formatAddGuestLabel(player)}
+            hasChevron
+            onPress={() => setIsAddingGuest(true)}
+          />
+        </CardList>
+      )}
     </Sheet>
   );
 }

@@ -2,7 +2,7 @@ import zipObject from 'lodash/zipObject';
 import { useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 
-import { isSessionUpcoming } from '@courtfolk/functions/domain';
+import { getGuests, isSessionUpcoming } from '@courtfolk/functions/domain';
 
 import { selectUserId } from '../../auth/authSlice';
 import { FORMER_MEMBER_NAME, selectMemberNames } from '../../members/membersSlice';
@@ -15,14 +15,16 @@ function buildLatenessBadge({ lateMinutes }) {
     : { tone: 'warning', label: `+${lateMinutes} min`, description: `${lateMinutes} min late` };
 }
 
-/** Returns `getPlayer(userId)`, which builds the `player` of a PlayerFace for `session`. */
+/** Returns `getPlayer(playerId)`, which builds the `player` of a PlayerFace for a user id or a guest id. */
 export function usePlayerLookup(session, currentTime) {
   const { id: sessionId, groupId, confirmedUserIds } = session;
   const currentUserId = useSelector(selectUserId);
   const memberNames = useSelector(state => selectMemberNames(state, groupId));
+  const guests = useMemo(() => getGuests(session), [session]);
   const shortNamesById = useMemo(
-    () => buildShortNames(Object.entries(memberNames ?? {}).map(([id, name]) => ({ id, name }))),
-    [memberNames],
+    () =>
+      buildShortNames([...Object.entries(memberNames ?? {}).map(([id, name]) => ({ id, name })), ...guests]),
+    [memberNames, guests],
   );
   const onMyWayRecords = useSelector(
     state => confirmedUserIds.map(userId => selectOnMyWay(state, sessionId, userId)),
@@ -32,7 +34,7 @@ export function usePlayerLookup(session, currentTime) {
     ? zipObject(confirmedUserIds, onMyWayRecords)
     : {};
 
-  return function getPlayer(userId) {
+  function buildMemberPlayer(userId) {
     const onMyWay = onMyWayByUserId[userId];
     return {
       id: userId,
@@ -43,5 +45,28 @@ export function usePlayerLookup(session, currentTime) {
       position: session.waitlistedUserIds.indexOf(userId) + 1 || undefined,
       badge: onMyWay && buildLatenessBadge(onMyWay),
     };
+  }
+
+  function describeGuest({ hostUserId }) {
+    if (hostUserId === null) {
+      return 'Guest';
+    }
+    return hostUserId === currentUserId ? 'Your guest' : `Guest of ${buildMemberPlayer(hostUserId).name}`;
+  }
+
+  // A waitlisted guest has no `position`, because a later member goes ahead of them.
+  function buildGuestPlayer(guest) {
+    return {
+      id: guest.id,
+      name: guest.name,
+      ...shortNamesById[guest.id],
+      guest,
+      badge: { tone: 'info', label: 'Guest', description: describeGuest(guest) },
+    };
+  }
+
+  return function getPlayer(playerId) {
+    const guest = guests.find(({ id }) => id === playerId);
+    return guest ? buildGuestPlayer(guest) : buildMemberPlayer(playerId);
   };
 }

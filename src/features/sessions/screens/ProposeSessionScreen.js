@@ -1,8 +1,11 @@
 import { useState } from 'react';
+import { useController } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 
-import { DEFAULT_DURATION_MIN, formatCount, sessionSchema } from '@courtfolk/functions/domain';
+import { DEFAULT_DURATION_MIN, formatCount, getRsvp, REQUEST_SCHEMAS } from '@courtfolk/functions/domain';
 
+import { CardList } from '../../../components/CardList';
+import { SwitchRow } from '../../../components/SwitchRow';
 import { showProtectedErrorToast } from '../../../components/toasts';
 import { FormScreen } from '../../../forms/FormScreen';
 import { useCreateRequest } from '../../../forms/useCreateRequest';
@@ -24,6 +27,8 @@ import {
 } from '../sessionFormRules';
 import { selectGroupSessions, selectSession, selectSessionsById } from '../sessionsSlice';
 
+const PROPOSAL_SCHEMA = REQUEST_SCHEMAS.createSession.omit(['requestId', 'groupId']);
+
 function getDefaultValues({ sessions, venues, templateSession, timeZone }) {
   const currentTime = Date.now();
   const { durationMin = DEFAULT_DURATION_MIN, capacity = null, note = '' } = templateSession ?? {};
@@ -33,7 +38,15 @@ function getDefaultValues({ sessions, venues, templateSession, timeZone }) {
         localStartDateTime: getNextWeeklyStart(templateSession.localStartDateTime, currentTime),
       }
     : getDefaultVenueAndStart({ sessions, venues, timeZone, currentTime });
-  return { venueId, localStartDateTime, durationMin, capacity, note, weekCount: 1 };
+  return {
+    venueId,
+    localStartDateTime,
+    durationMin,
+    capacity,
+    note,
+    weekCount: 1,
+    shouldCreateProposerRsvp: true,
+  };
 }
 
 /** Returns the group's sessions, without those that this form creates once `recordSubmit` has been called. */
@@ -50,6 +63,20 @@ function useOtherSessions(groupId) {
   };
 }
 
+function ProposerRsvpField({ control }) {
+  const { field } = useController({ control, name: 'shouldCreateProposerRsvp' });
+  return (
+    <CardList>
+      <SwitchRow
+        title="I'm playing"
+        subtitle="Puts you In for each session you propose here"
+        isOn={field.value}
+        onChange={field.onChange}
+      />
+    </CardList>
+  );
+}
+
 function ProposeSessionForm({ navigation, route, venues }) {
   const { api } = useServices();
   const { id: groupId, timeZone, memberCount } = useGroup().group;
@@ -59,20 +86,35 @@ function ProposeSessionForm({ navigation, route, venues }) {
     session => session.groupId === groupId,
   );
   const form = useValidatedForm(
-    sessionSchema,
+    PROPOSAL_SCHEMA,
     getDefaultValues({ sessions, venues, templateSession, timeZone }),
     values => findStartErrors(values.localStartDateTime, timeZone),
   );
   const isVenueDeleted = useIsVenueDeleted(form.control, venues);
   const { otherSessions, recordSubmit } = useOtherSessions(groupId);
 
+  async function reportStoredRsvp(sessionId, shouldBeIn) {
+    const session = await api.fetchSession(sessionId);
+    if (session && (getRsvp(session, session.proposerId).status === 'in') !== shouldBeIn) {
+      showProtectedErrorToast(
+        `Your first try had gone through, so you're ${shouldBeIn ? 'not In yet' : 'In'}.`,
+      );
+    }
+  }
+
   // The proposal's own `requestId` in `request` makes the server tell every member of the correction.
-  async function updateCreatedSessions({ sessionId, sessionIds }, { weekCount, ...request }) {
+  async function updateCreatedSessions(
+    { sessionId, sessionIds },
+    { weekCount, shouldCreateProposerRsvp, ...request },
+  ) {
     await api.updateSession({ ...request, sessionId, scope: 'following' });
     if (weekCount !== undefined && weekCount !== sessionIds.length) {
       showProtectedErrorToast(
         `Your first try had gone through, so this runs for ${formatCount(sessionIds.length, 'week')}.`,
       );
+    }
+    if (shouldCreateProposerRsvp !== undefined) {
+      await reportStoredRsvp(sessionId, shouldCreateProposerRsvp);
     }
   }
   const createSession = useCreateRequest(request => {
@@ -94,6 +136,7 @@ function ProposeSessionForm({ navigation, route, venues }) {
     >
       <SessionFields control={form.control} venues={venues} timeZone={timeZone}>
         <RepeatField control={form.control} />
+        <ProposerRsvpField control={form.control} />
       </SessionFields>
     </FormScreen>
   );

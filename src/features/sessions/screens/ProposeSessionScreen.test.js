@@ -52,6 +52,15 @@ async function enterOtherNumber(fieldLabel, text) {
 }
 
 describe('fields', () => {
+  test('sends shouldCreateProposerRsvp false when "I\'m playing" is off', async () => {
+    const { api } = await openProposeForm();
+
+    await pressControl('switch', "I'm playing");
+    await pressButton('Propose session');
+
+    expect(getRequests(api.createSession)).toMatchObject([{ shouldCreateProposerRsvp: false }]);
+  });
+
   describe.each([
     ['tennis', ['2', '4', '8'], ['60 min', '90 min', '2 hr', '3 hr']],
     ['pickleball', ['4', '8', '12'], ['45 min', '60 min', '90 min', '2 hr']],
