@@ -148,7 +148,10 @@ describe('lists', () => {
 
 describe('player sheet', () => {
   function launchWithRsvp() {
-    return launchOnSession({ confirmedUserIds: ['ben', 'priya'] }, { rsvps: [buildRsvp({ userId: 'ben' })] });
+    return launchOnSession(
+      { confirmedUserIds: ['ben', 'priya'] },
+      { memberships: buildRoster({ adminIds: ['omar'] }), rsvps: [buildRsvp({ userId: 'ben' })] },
+    );
   }
 
   test('shows the full name and the answer time', async () => {

@@ -168,6 +168,7 @@ describe('submit', () => {
         capacity: null,
         note: '',
         weekCount: 1,
+        shouldCreateProposerRsvp: true,
       },
     ]);
   });
