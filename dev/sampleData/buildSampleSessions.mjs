@@ -14,6 +14,7 @@ import { previousTuesday } from 'date-fns/previousTuesday';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../functions/domain/index.js';
+import { buildSampleThread } from './buildSampleThread.mjs';
 
 const SEASON_WEEK_COUNT = 12;
 /** Includes two users with the first name Daniel. */
@@ -49,6 +50,7 @@ function buildClubSessions(currentTime) {
         out: ['kenji'],
       },
       subsequentRequests: [
+        ...buildSampleThread(currentTime),
         { time: currentTime - 9 * MINUTE_MS, name: 'sendOnMyWay', caller: 'lena', lateMinutes: 0 },
         { time: currentTime - 2 * MINUTE_MS, name: 'sendOnMyWay', caller: 'omar', lateMinutes: 10 },
       ],

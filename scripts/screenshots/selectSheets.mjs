@@ -12,6 +12,7 @@ import { LINE_UP_SHEETS } from './sheets/lineUpSheets.mjs';
 import { LIST_STATES_SHEET } from './sheets/listStatesSheet.mjs';
 import { LONG_CONTENT_SHEETS } from './sheets/longContentSheets.mjs';
 import { MEMBERS_SHEET } from './sheets/membersSheet.mjs';
+import { MESSAGES_SHEET } from './sheets/messagesSheet.mjs';
 import { NETWORK_STATES_SHEET } from './sheets/networkStatesSheet.mjs';
 import { ONBOARDING_SHEET } from './sheets/onboardingSheet.mjs';
 import { PAGE_SHEETS } from './sheets/pageSheets.mjs';
@@ -37,6 +38,7 @@ const SHEETS = [
   SESSIONS_SHEET,
   ...LINE_UP_SHEETS,
   GUESTS_SHEET,
+  MESSAGES_SHEET,
   MEMBERS_SHEET,
   EMAIL_INVITES_SHEET,
   SPORTS_SHEET,

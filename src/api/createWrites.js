@@ -1,4 +1,6 @@
 import {
+  arrayRemove,
+  arrayUnion,
   collection,
   doc,
   getDocsFromServer,
@@ -82,6 +84,11 @@ export function createDocumentWrites(firestore) {
     updateProfile: ({ userId, displayName, sports }) => updateUser(userId, { displayName, sports }),
 
     updateNotificationSetting,
+
+    setUserBlocked: ({ userId, targetUserId, isBlocked }) =>
+      updateUser(userId, {
+        blockedUserIds: isBlocked ? arrayUnion(targetUserId) : arrayRemove(targetUserId),
+      }),
 
     markNotificationsRead,
 

@@ -61,6 +61,15 @@ export const QUERY_SUBSCRIPTIONS = {
     limitCount: WATCHED_UNREAD_COUNT,
   }),
 
+  subscribeToSessionUnread: ({ userId, sessionId }) => ({
+    collectionPath: `users/${userId}/notifications`,
+    filters: [
+      ['sessionId', '==', sessionId],
+      ['readAt', '==', null],
+    ],
+    limitCount: WATCHED_UNREAD_COUNT,
+  }),
+
   subscribeToLastRead: ({ userId }) => ({
     collectionPath: `users/${userId}/notifications`,
     filters: [['readAt', '>', new Date(0)]],
@@ -131,6 +140,13 @@ export const QUERY_SUBSCRIPTIONS = {
 
   subscribeToSeries: ({ groupId, seriesId }) =>
     buildGroupQuery('sessions', groupId, { filters: [['seriesId', '==', seriesId]] }),
+
+  subscribeToMessages: ({ groupId, sessionId, limitCount }) =>
+    buildGroupQuery('sessionMessages', groupId, {
+      filters: [['sessionId', '==', sessionId]],
+      orders: [['createdAt', 'desc']],
+      limitCount,
+    }),
 
   subscribeToOnMyWay: ({ groupId, sessionId }) =>
     buildGroupQuery('onMyWay', groupId, { filters: [['sessionId', '==', sessionId]] }),

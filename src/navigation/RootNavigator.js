@@ -18,11 +18,14 @@ import { EditGroupScreen } from '../features/groups/screens/EditGroupScreen';
 import { TimeZoneScreen } from '../features/groups/screens/TimeZoneScreen';
 import { JoinGroupScreen } from '../features/invites/screens/JoinGroupScreen';
 import { ChooseAdminScreen } from '../features/members/screens/ChooseAdminScreen';
+import { MessagesScreen } from '../features/messages/screens/MessagesScreen';
+import { ReportScreen } from '../features/moderation/screens/ReportScreen';
 import { EditProfileScreen } from '../features/profile/screens/EditProfileScreen';
 import { AddPlayerScreen } from '../features/sessionDetail/screens/AddPlayerScreen';
 import { SessionScreen } from '../features/sessionDetail/screens/SessionScreen';
 import { EditSessionScreen } from '../features/sessions/screens/EditSessionScreen';
 import { ProposeSessionScreen } from '../features/sessions/screens/ProposeSessionScreen';
+import { BlockedPeopleScreen } from '../features/settings/screens/BlockedPeopleScreen';
 import { DeleteAccountScreen } from '../features/settings/screens/DeleteAccountScreen';
 import { ViewTermsScreen } from '../features/terms/screens/ViewTermsScreen';
 import { AddVenueScreen } from '../features/venues/screens/AddVenueScreen';
@@ -74,6 +77,7 @@ function StageNavigator() {
             <RootStack.Screen name="CreateGroup" component={CreateGroupScreen} />
             <RootStack.Screen name="JoinGroup" component={JoinGroupScreen} />
             <RootStack.Screen name="EditProfile" component={EditProfileScreen} />
+            <RootStack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
             <RootStack.Screen name="ViewTerms" component={ViewTermsScreen} />
             <RootStack.Group screenLayout={renderGroupLayout}>
               <RootStack.Screen name="Group" component={GroupHomeScreen} />
@@ -84,6 +88,8 @@ function StageNavigator() {
               <RootStack.Screen name="EditVenue" component={EditVenueScreen} />
               <RootStack.Screen name="Session" component={SessionScreen} />
               <RootStack.Screen name="AddPlayer" component={AddPlayerScreen} />
+              <RootStack.Screen name="Messages" component={MessagesScreen} />
+              <RootStack.Screen name="Report" component={ReportScreen} />
               <RootStack.Screen name="ProposeSession" component={ProposeSessionScreen} />
               <RootStack.Screen name="EditSession" component={EditSessionScreen} />
             </RootStack.Group>

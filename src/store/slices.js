@@ -18,6 +18,7 @@ import { invitesReducer } from '../features/invites/invitesSlice';
 import { linksReducer } from '../features/links/linksSlice';
 import { joinRequestsReducer } from '../features/members/joinRequestsSlice';
 import { membersReducer } from '../features/members/membersSlice';
+import { messagesReducer } from '../features/messages/messagesSlice';
 import {
   formerGroupIdReducer,
   notificationLimitReducer,
@@ -135,6 +136,7 @@ export const SLICES = {
     groupNotices: { reducer: groupNoticesReducer },
     invites: { reducer: invitesReducer },
     joinRequests: { reducer: joinRequestsReducer },
+    messages: { reducer: messagesReducer },
     notificationLimit: { reducer: notificationLimitReducer },
     pastSessions: { reducer: pastSessionsReducer },
     scheduleDayCount: { reducer: scheduleDayCountReducer },

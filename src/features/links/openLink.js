@@ -6,6 +6,7 @@ const LINK_CONFIG = {
   screens: {
     JoinGroup: 'invite/:code',
     Session: 'groups/:groupId/sessions/:sessionId',
+    Messages: 'groups/:groupId/sessions/:sessionId/messages',
     Group: { path: 'groups/:groupId', screens: { Members: 'members' } },
   },
 };
@@ -28,7 +29,7 @@ export function openLink(navigation, url) {
   }
 }
 
-/** Returns undefined unless `url` is the link of a session. */
+/** Returns undefined unless `url` is the link of a session or its messages. */
 export function parseSessionId(url) {
   return parseLink(url)?.params?.sessionId;
 }

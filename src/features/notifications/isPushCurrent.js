@@ -1,5 +1,7 @@
 import { parseSessionId } from '../links/openLink';
-import { MEMBERSHIP_END_TYPES } from './notificationsSlice';
+import { MEMBERSHIP_END_TYPES, THREAD_TYPES } from './notificationsSlice';
+
+const TYPES_AFTER_CANCELLATION = ['sessionCancelled', ...THREAD_TYPES];
 
 /**
  * Resolves to false if the push's group was deleted or left, or its session cancelled, while it waited. It asks
@@ -12,7 +14,7 @@ export async function isPushCurrent(api, { type, groupId, deepLinkUrl }) {
   const sessionId = parseSessionId(deepLinkUrl);
   if (sessionId) {
     const session = await api.fetchSession(sessionId);
-    return session !== null && (session.status !== 'cancelled' || type === 'sessionCancelled');
+    return session !== null && (session.status !== 'cancelled' || TYPES_AFTER_CANCELLATION.includes(type));
   }
   const group = await api.fetchGroup(groupId);
   return group !== null && !group.deletedAt;

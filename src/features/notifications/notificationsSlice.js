@@ -2,9 +2,13 @@ import { createSlice } from '@reduxjs/toolkit';
 
 import { NOTIFICATION_PAGE_SIZE } from '../../api/queries';
 import { accountChanged, membershipEnded } from '../../sharedActions';
+import { selectBlockedUserIds } from '../profile/profileSlice';
 
 /** The notifications about a group that outlive the membership, because they say how it ended. */
 export const MEMBERSHIP_END_TYPES = ['joinDeclined', 'memberRemoved', 'groupDeleted'];
+
+/** The types of a thread's notification, which each new message rewrites. */
+export const THREAD_TYPES = ['sessionMessage', 'sessionAnnouncement'];
 
 const notificationsSlice = createSlice({
   name: 'notifications',
@@ -68,10 +72,22 @@ export const selectNotificationLimit = state => state.notificationLimit;
 /** Returns the listener's result, newest first, or null until loaded. */
 export const selectNotifications = state => state.cache.notifications;
 
-/** The live list is a lower bound while the server's count is loading or has failed. */
+export function isNotificationBlocked({ type, authorId }, blockedUserIds) {
+  return type === 'sessionMessage' && blockedUserIds.includes(authorId);
+}
+
+/** The live list is a lower bound while the server's count is loading or has failed. Both include blocked rows. */
 export function selectUnreadCount(state, currentTime) {
   const listedUnread = (selectNotifications(state) ?? []).filter(
     ({ readAt, expiresAt }) => readAt === null && expiresAt > currentTime,
   );
-  return Math.max(state.cache.unreadCount ?? 0, listedUnread.length);
+  const blockedUnread = listedUnread.filter(item => isNotificationBlocked(item, selectBlockedUserIds(state)));
+  return Math.max(state.cache.unreadCount ?? 0, listedUnread.length) - blockedUnread.length;
+}
+
+export function selectHasUnreadMessages(state, sessionId) {
+  const notification = selectNotifications(state)?.find(
+    item => THREAD_TYPES.includes(item.type) && item.sessionId === sessionId,
+  );
+  return notification?.readAt === null && !isNotificationBlocked(notification, selectBlockedUserIds(state));
 }

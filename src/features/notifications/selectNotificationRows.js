@@ -2,7 +2,8 @@ import { createSelector } from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy';
 
 import { isRequestListFull } from '../members/joinRequestsSlice';
-import { selectNotifications } from './notificationsSlice';
+import { selectBlockedUserIds } from '../profile/profileSlice';
+import { isNotificationBlocked, selectNotifications } from './notificationsSlice';
 
 /** A request and its notification have the same timestamp. False while the pending `requests` are unknown. */
 function isHandledRequest({ type, createdAt }, requests) {
@@ -23,18 +24,25 @@ function buildRow(notifications) {
 }
 
 /**
- * Returns the unexpired notifications with their `unreadIds`, newest first, or undefined until loaded.
+ * Returns the unexpired, unblocked notifications with their `unreadIds`, newest first, or undefined until loaded.
  * A group's handled join requests share one row.
  */
 export const selectNotificationRows = createSelector(
-  [selectNotifications, state => state.joinRequests, (state, currentTime) => currentTime],
-  (notifications, requestsByGroupId, currentTime) => {
+  [
+    selectNotifications,
+    state => state.joinRequests,
+    selectBlockedUserIds,
+    (state, currentTime) => currentTime,
+  ],
+  (notifications, requestsByGroupId, blockedUserIds, currentTime) => {
     if (!notifications) {
       return undefined;
     }
     // Firestore deletes expired documents up to a day late.
-    const unexpiredNotifications = notifications.filter(({ expiresAt }) => expiresAt > currentTime);
-    const notificationsByRowKey = groupBy(unexpiredNotifications, notification =>
+    const visibleNotifications = notifications.filter(
+      item => item.expiresAt > currentTime && !isNotificationBlocked(item, blockedUserIds),
+    );
+    const notificationsByRowKey = groupBy(visibleNotifications, notification =>
       isHandledRequest(notification, requestsByGroupId[notification.groupId])
         ? `handled/${notification.groupId}`
         : `single/${notification.id}`,

@@ -1,4 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
+import union from 'lodash/union';
+import without from 'lodash/without';
+
+const NO_USER_IDS = [];
 
 const profileSlice = createSlice({
   name: 'profile',
@@ -11,6 +15,13 @@ const profileSlice = createSlice({
         Object.assign(state, fields);
       }
     },
+    userBlockSaved(state, { payload: { userId, targetUserId, isBlocked } }) {
+      if (state?.id === userId) {
+        state.blockedUserIds = isBlocked
+          ? union(state.blockedUserIds, [targetUserId])
+          : without(state.blockedUserIds, targetUserId);
+      }
+    },
     notificationSettingSaved(state, { payload: { userId, settingName, isEnabled } }) {
       if (state?.id === userId) {
         state.notificationSettings[settingName] = isEnabled;
@@ -19,7 +30,9 @@ const profileSlice = createSlice({
   },
 });
 
-export const { profileReceived, profileSaved, notificationSettingSaved } = profileSlice.actions;
+export const { profileReceived, profileSaved, notificationSettingSaved, userBlockSaved } =
+  profileSlice.actions;
 export const profileReducer = profileSlice.reducer;
 
 export const selectProfile = state => state.cache.profile;
+export const selectBlockedUserIds = state => selectProfile(state)?.blockedUserIds ?? NO_USER_IDS;

@@ -15,6 +15,7 @@ export {
   buildMembership,
   buildNotification,
   buildSession,
+  buildSessionMessage,
   buildTerms,
   buildUser,
   buildVenue,
@@ -23,6 +24,7 @@ export {
 } from '../documentBuilders.mjs';
 
 export const GROUP_LINK = 'courtfolk://groups/group1';
+export const MESSAGES_LINK = 'courtfolk://groups/group1/sessions/session1/messages';
 export const MEMBERS_LINK = 'courtfolk://groups/group1/members';
 
 /** Fields for buildSession: 11:00 PM in London, which is 6:00 PM on the phone, on the day of LAUNCH_TIME. */
@@ -52,6 +54,7 @@ export function buildDocuments(collections) {
     emailInvites: [],
     rsvps: [],
     onMyWay: [],
+    sessionMessages: [],
     notifications: [],
     ...collections,
   };

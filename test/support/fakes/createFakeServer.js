@@ -115,6 +115,12 @@ export function createFakeServer(initialDocuments, initialUserId) {
         notificationSettings: { ...notificationSettings, [settingName]: isEnabled },
       });
     }),
+    setUserBlocked: createRequest(({ userId, targetUserId, isBlocked }) => {
+      const otherIds = parseUser(getDocument('users', userId)).blockedUserIds.filter(
+        id => id !== targetUserId,
+      );
+      updateDocument('users', userId, { blockedUserIds: isBlocked ? [...otherIds, targetUserId] : otherIds });
+    }),
     markAllNotificationsRead: createRequest(() =>
       documents.notifications.forEach(({ id }) =>
         updateDocument('notifications', id, { readAt: Date.now() }),

@@ -4,6 +4,7 @@ import { ActionSheet } from '../../../components/ActionSheet';
 import { RequestDialog } from '../../../connection/RequestDialog';
 import { useServices } from '../../../services/ServicesContext';
 import { useGroup } from '../../groups/GroupContext';
+import { usePersonActions } from '../../moderation/moderationActions';
 import { RoleDialog } from './RoleDialog';
 
 /** An admin's actions on another `member`: a sheet, and then the chosen action's dialog. */
@@ -11,6 +12,7 @@ export function MemberMenu({ member, onClose }) {
   const { api } = useServices();
   const { group } = useGroup();
   const [dialogName, setDialogName] = useState(null);
+  const personActions = usePersonActions({ userId: member.id, name: member.displayName });
   const isMemberAdmin = member.role === 'admin';
 
   if (dialogName === 'role') {
@@ -37,6 +39,7 @@ export function MemberMenu({ member, onClose }) {
       icon: 'shield-account-outline',
       onPress: () => setDialogName('role'),
     },
+    ...personActions,
     {
       label: 'Remove from group',
       icon: 'account-remove-outline',

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import isEqual from 'lodash/isEqual';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -7,24 +9,34 @@ import { showCardToast } from '../../../components/toasts';
 import { buildNotificationUrl } from '../../../services/notificationUrls';
 import { useServices } from '../../../services/ServicesContext';
 import { linkReceived } from '../../links/linksSlice';
+import { parseSessionId } from '../../links/openLink';
 import { getNotificationIcon } from '../getNotificationIcon';
 import { isPushCurrent } from '../isPushCurrent';
+import { THREAD_TYPES } from '../notificationsSlice';
 
 // GroupNotices reports these on Groups, where a banner would cover it.
 const TYPES_WITHOUT_BANNER = ['memberRemoved', 'groupDeleted'];
+
+function isThreadOpen({ type, deepLinkUrl }, route) {
+  return (
+    THREAD_TYPES.includes(type) &&
+    route?.name === 'Messages' &&
+    route.params.sessionId === parseSessionId(deepLinkUrl)
+  );
+}
 
 /** Returns the received payloads, oldest first, and a function that removes one. */
 function usePushQueue() {
   const { pushService } = useServices();
   const [payloads, setPayloads] = useState([]);
-  const receivedIdsRef = useRef(new Set());
+  const lastPayloadByIdRef = useRef(new Map());
 
   useEffect(
     () =>
       pushService.onMessage(payload => {
-        // Delivery is at least once.
-        if (!receivedIdsRef.current.has(payload.notificationId)) {
-          receivedIdsRef.current.add(payload.notificationId);
+        // Delivery is at least once, but a rewritten notification, such as a thread's, reuses its id.
+        if (!isEqual(lastPayloadByIdRef.current.get(payload.notificationId), payload)) {
+          lastPayloadByIdRef.current.set(payload.notificationId, payload);
           setPayloads(queue => [...queue, payload]);
         }
       }),
@@ -41,6 +53,7 @@ function usePushQueue() {
 export function usePushMessages({ canShowBanners }) {
   const { api, notificationService, logger } = useServices();
   const dispatch = useDispatch();
+  const rootNavigation = useNavigation();
   const { payloads, removePayload } = usePushQueue();
 
   const showPush = useEffectEvent(payload => {
@@ -48,7 +61,10 @@ export function usePushMessages({ canShowBanners }) {
       notificationService
         .displayNotification(payload)
         .catch(error => logger.logError('Displaying a system notification failed', error));
-    } else if (!TYPES_WITHOUT_BANNER.includes(payload.type)) {
+    } else if (
+      !TYPES_WITHOUT_BANNER.includes(payload.type) &&
+      !isThreadOpen(payload, rootNavigation.getCurrentRoute())
+    ) {
       showCardToast({
         ...getNotificationIcon(payload.type),
         title: payload.title,

@@ -20,6 +20,7 @@ import { Touchable } from '../../../components/Touchable';
 import { SPACING } from '../../../theme/metrics';
 import { createStylesHook } from '../../../theme/ThemeProvider';
 import { selectMemberNames } from '../../members/membersSlice';
+import { MessageNotice } from '../../messages/components/MessageNotices';
 import { CapacityMeter } from '../../sessions/components/CapacityMeter';
 import { PhasePill } from '../../sessions/components/PhasePill';
 import {
@@ -105,6 +106,7 @@ function UnmemoizedSessionCard({ session, currentTime }) {
           <AvatarStack session={session} />
         </Row>
       </Touchable>
+      <MessageNotice session={session} />
       {hasControls && (
         <RsvpControls key={session.id} session={session} onAnswer={() => setRetainsControls(true)} />
       )}

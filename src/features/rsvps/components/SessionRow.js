@@ -11,6 +11,7 @@ import { Touchable } from '../../../components/Touchable';
 import { useIsCompactLayout } from '../../../hooks/accessibilityHooks';
 import { SIZES, SPACING } from '../../../theme/metrics';
 import { formatLocalDateTime } from '../../../utils/dateFormats';
+import { UnreadMessagesNote } from '../../messages/components/MessageNotices';
 import { PhasePill } from '../../sessions/components/PhasePill';
 import { formatNonLocalTimeZone, formatSessionStart, joinDetails } from '../../sessions/sessionFormats';
 import { DateTile } from './DateTile';
@@ -61,6 +62,7 @@ function UnmemoizedSessionRow({ session, currentTime }) {
               isCancelled && session.cancelReason,
             )}
           </Text>
+          <UnreadMessagesNote sessionId={sessionId} />
           {phasePill && isPillBelowText && <Row style={styles.stackedPill}>{phasePill}</Row>}
         </Stack>
         {!isPillBelowText && phasePill}

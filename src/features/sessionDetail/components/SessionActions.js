@@ -10,6 +10,7 @@ import { useApiMutation } from '../../../connection/useApiMutation';
 import { useErrorReporter, useServices } from '../../../services/ServicesContext';
 import { useGroup } from '../../groups/GroupContext';
 import { selectMemberNames } from '../../members/membersSlice';
+import { useReportAction } from '../../moderation/moderationActions';
 import { formatAbsoluteStart } from '../../sessions/sessionFormats';
 import { formatLineUp } from '../formatLineUp';
 import { CancelSessionDialog } from './CancelSessionDialog';
@@ -23,6 +24,12 @@ export function SessionActions({ session, currentTime }) {
   const memberNames = useSelector(state => selectMemberNames(state, group.id));
   const [isCancelling, setIsCancelling] = useState(false);
   const canManage = canManageSession(session, membership) && isSessionEditable(session, currentTime);
+  const reportAction = useReportAction({
+    targetType: 'session',
+    targetId: session.id,
+    title: formatAbsoluteStart(session),
+    detail: session.venue.name,
+  });
 
   const calendarExport = useApiMutation(api.exportSessionCalendar, {
     onSuccess: ({ fileName, base64Content }) =>
@@ -53,6 +60,7 @@ export function SessionActions({ session, currentTime }) {
       icon: 'calendar-plus-outline',
       onPress: () => calendarExport.submit({ sessionId: session.id }),
     },
+    session.proposerId !== membership.userId && reportAction,
     canManage && editAction,
     canManage && {
       label: 'Cancel session',

@@ -13,6 +13,7 @@ const SETTINGS = [
   { settingName: 'sessionChanges', title: 'Changes and cancellations' },
   { settingName: 'reminders', title: 'Reminders' },
   { settingName: 'onMyWay', title: 'On my way' },
+  { settingName: 'sessionMessages', title: 'Messages' },
   {
     settingName: 'sessionEmail',
     title: 'Sessions by email',
@@ -21,7 +22,7 @@ const SETTINGS = [
   {
     settingName: 'urgentEmail',
     title: 'Urgent changes by email',
-    subtitle: 'If your session moves or is cancelled, or you get a spot',
+    subtitle: 'If your session moves, is cancelled or has an announcement, or you get a spot',
   },
 ];
 

@@ -73,7 +73,7 @@ export function DeleteAccountScreen() {
           <ListRow
             leading={<IconTile icon="trash-can-outline" tone="error" />}
             title="What we delete"
-            subtitle="Your profile, email address, memberships, answers and notifications. Your spots go to the waitlist."
+            subtitle="Your profile, email address, memberships, answers, messages and notifications. Your spots go to the waitlist."
           />
           <ListRow
             leading={<IconTile icon="calendar-month-outline" tone="neutral" />}

@@ -65,6 +65,12 @@ export function SettingsScreen({ navigation }) {
             onPress={() => setIsCalendarOpen(true)}
           />
           <MenuRow
+            label="Blocked people"
+            icon="cancel"
+            hasChevron
+            onPress={() => navigation.navigate('BlockedPeople')}
+          />
+          <MenuRow
             label="View terms"
             icon="file-document-outline"
             hasChevron
