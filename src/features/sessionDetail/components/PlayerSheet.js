@@ -22,6 +22,8 @@ import { useServices } from '../../../services/ServicesContext';
 import { formatTimeAgo } from '../../../utils/dateFormats';
 import { forceLeftToRight } from '../../../utils/text';
 import { useGroup } from '../../groups/GroupContext';
+import { PersonActionList } from '../../moderation/components/PersonActionList';
+import { usePersonActions } from '../../moderation/moderationActions';
 import { formatStatus } from '../attendanceFormats';
 import { AddGuestDialog, formatAddGuestLabel } from './AddGuestDialog';
 import { AnswerForPlayer } from './AnswerForPlayer';
@@ -83,6 +85,7 @@ export function PlayerSheet({ session, player, getPlayer, currentTime, onClose }
   const { group, membership } = useGroup();
   const [isAddingGuest, setIsAddingGuest] = useState(false);
   const { id, name, isCurrentUser } = player;
+  const personActions = usePersonActions({ userId: id, name });
   const isOpen = isAcceptingRsvps(session, currentTime);
   const canAddGuest = isOpen && getGuestErrorCode(session, { group, membership, hostUserId: id }) === null;
 
@@ -110,6 +113,7 @@ export function PlayerSheet({ session, player, getPlayer, currentTime, onClose }
           />
         </CardList>
       )}
+      <PersonActionList actions={personActions} />
     </Sheet>
   );
 }
