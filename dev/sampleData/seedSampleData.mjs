@@ -87,7 +87,12 @@ async function seedSession(session, { groupId, venueIds, userIds, currentTime })
     }
   });
   for (const { time, name, caller, player, guestName, ...fields } of subsequentRequests) {
-    const request = { ...fields, sessionId, userId: userIds[player], name: guestName };
+    const request = {
+      ...fields,
+      sessionId,
+      ...(player && { userId: userIds[player] }),
+      ...(guestName && { name: guestName }),
+    };
     await runAtTime(time, backend => backend.callCreateFunction(name, userIds[caller], request));
   }
   return sessionId;
