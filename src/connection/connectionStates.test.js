@@ -47,7 +47,12 @@ describe.each([
     link: SESSION_LINK,
     expectedText: 'Harbour Club',
   },
-  { subject: 'players', operationName: 'subscribeToMembers', link: SESSION_LINK, expectedText: 'Ben Okafor' },
+  {
+    subject: 'players',
+    operationName: 'subscribeToMembers',
+    link: SESSION_LINK,
+    expectedText: 'No answer yet · 4',
+  },
   {
     subject: 'your notifications',
     operationName: 'subscribeToNotifications',

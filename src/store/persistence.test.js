@@ -93,7 +93,7 @@ describe('an offline cold start', () => {
 
     await app.restartApp({ isOffline: true, link: SESSION_LINK });
 
-    expect(screen.getByText('Priya Nair')).toBeOnTheScreen();
+    expect(getButton(/^Priya Nair/)).toBeOnTheScreen();
   });
 
   test('discards a cache of another version', async () => {

@@ -42,7 +42,7 @@ test('a member removed while viewing a session returns to Groups with a removal 
   const session = await createTestSession(group, { rsvps: { in: group.members } });
   const memberPhone = await openPhone({ user: group.members[0], link: session.link });
   const adminPhone = await openPhone({ user: group.admin, link: buildMembersDeepLink(group.id) });
-  await expect(memberPhone.getText('Ben Okafor (you)')).toBeVisible();
+  await expect(memberPhone.getButton(/^Ben Okafor/)).toBeVisible();
 
   await adminPhone.tapButton(/Ben Okafor/);
   await adminPhone.tapButton('Remove from group');
@@ -155,6 +155,6 @@ test.describe('deleting a venue', () => {
     await phone.tapDialogButton('Delete this venue?', 'Delete venue');
 
     await expect(phone.getToast('Venue deleted.')).toBeVisible();
-    await expect(phone.getText('Riverside Courts')).toBeHidden();
+    await expect(phone.getButton('Options for Riverside Courts')).toBeHidden();
   });
 });

@@ -1,13 +1,5 @@
-import { selectSampleGroup, selectSampleUser } from '../sampleFixtures.mjs';
-import {
-  fillField,
-  launchApp,
-  selectChip,
-  selectOption,
-  tapButton,
-  waitForContent,
-  waitForText,
-} from '../steps.mjs';
+import { selectSampleSession, selectSampleUser } from '../sampleFixtures.mjs';
+import { launchApp, selectChip, tapButton, waitForContent, waitForText } from '../steps.mjs';
 
 /** The five screens of docs/images/screens.png. */
 export const README_SHEET = {
@@ -18,29 +10,22 @@ export const README_SHEET = {
       createFixture: selectSampleUser('maya'),
       scenes: [
         { name: 'Groups', steps: [launchApp(), waitForText('1 request', ' to answer')] },
+        { name: 'Schedule', steps: [tapTab(/^Schedule/), waitForContent()] },
         {
-          name: 'Session detail',
-          steps: [tapButton(/Riverside Courts/), waitForText('+10 min')],
+          name: 'Group home',
+          steps: [
+            tapTab('Groups'),
+            tapButton(/Dink Dynasty.*36 members/),
+            waitForText('Upcoming'),
+            waitForContent(),
+          ],
         },
+        { name: 'Propose a session', steps: [tapButton('Propose a session'), selectChip('8')] },
       ],
     },
     {
-      createFixture: selectSampleGroup('northsideShuttlers', 'priya'),
-      scenes: [
-        { name: 'Group home', steps: [launchApp(), waitForText('Completed'), waitForContent()] },
-        { name: 'Propose a session', steps: [tapButton('Propose a session'), selectChip('8')] },
-        {
-          name: 'Create group',
-          steps: [
-            tapButton('Close'),
-            tapButton('Discard'),
-            tapButton('Back'),
-            tapButton('Create group'),
-            selectOption('Sport', 'Squash'),
-            fillField('Group name', 'Lunchtime Ladder'),
-          ],
-        },
-      ],
+      createFixture: selectSampleSession('oneSpotLeft', 'maya'),
+      scenes: [{ name: 'Session detail', steps: [launchApp(), waitForText('Open'), waitForContent()] }],
     },
   ],
 };
