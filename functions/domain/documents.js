@@ -8,8 +8,25 @@ export function parseUser(user) {
   return { blockedUserIds: [], ...user, notificationSettings: { ...settings, sessionEmail } };
 }
 
+const SESSION_DEFAULTS = {
+  lastEdits: {},
+  confirmedGuests: [],
+  waitlistedGuests: [],
+  announcement: null,
+  proposal: null,
+  minPlayerCount: null,
+  isMinimumAnnounced: false,
+  minimumCheckAt: null,
+  rsvpOpenDaysBefore: null,
+  rsvpOpensAt: null,
+  allocationMode: 'fifo',
+  requestsOpenAt: null,
+  allocateAt: null,
+  lastInvitedAt: null,
+};
+
 export function parseSession(session) {
-  return { lastEdits: {}, confirmedGuests: [], waitlistedGuests: [], announcement: null, ...session };
+  return { ...SESSION_DEFAULTS, ...session };
 }
 
 export function parseGroup(group) {

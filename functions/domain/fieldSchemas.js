@@ -7,6 +7,7 @@ import {
   MAX_CAPACITY,
   MAX_DURATION_MIN,
   MAX_GUESTS_PER_MEMBER,
+  MAX_RSVP_OPEN_DAYS,
   MAX_WEEK_COUNT,
   MIN_CAPACITY,
   MIN_DURATION_MIN,
@@ -14,6 +15,7 @@ import {
   TEXT_LIMITS,
 } from './limits.js';
 import { isValidLocalDateTime } from './localDateTime.js';
+import { ALLOCATION_MODES } from './signUpRules.js';
 import { SPORT_IDS } from './sports.js';
 import {
   countCharacters,
@@ -23,6 +25,7 @@ import {
   normalizeSingleLineText,
   removeCodeSeparators,
 } from './text.js';
+import { DAYS_PER_WEEK } from './timeUnits.js';
 
 const MAX_EMAIL_LENGTH = 254;
 
@@ -53,6 +56,15 @@ export function createIntegerSchema(errorCode) {
     .transform((castValue, input) => parseDigits(input))
     .integer()
     .meta({ errorCode });
+}
+
+/** An empty field means null. */
+function createOptionalIntegerSchema(errorCode, min, max) {
+  return createIntegerSchema(errorCode)
+    .min(min)
+    .max(max)
+    .transform(value => (value === '' ? null : value))
+    .nullable();
 }
 
 export const documentIdSchema = string()
@@ -150,11 +162,10 @@ export const sessionFields = {
     test: isValidLocalDateTime,
   }),
   durationMin: createIntegerSchema('invalid-duration').min(MIN_DURATION_MIN).max(MAX_DURATION_MIN),
-  capacity: createIntegerSchema('invalid-capacity')
-    .min(MIN_CAPACITY)
-    .max(MAX_CAPACITY)
-    .transform(value => (value === '' ? null : value))
-    .nullable(),
+  capacity: createOptionalIntegerSchema('invalid-capacity', MIN_CAPACITY, MAX_CAPACITY),
+  minPlayerCount: createOptionalIntegerSchema('invalid-min-player-count', MIN_CAPACITY, MAX_CAPACITY),
+  rsvpOpenDaysBefore: createOptionalIntegerSchema('invalid-opening', 1, MAX_RSVP_OPEN_DAYS),
+  allocationMode: string().strict().oneOf(ALLOCATION_MODES),
   note: createTextSchema(TEXT_LIMITS.sessionNote, 'invalid-session-note', normalizeMultilineText),
 };
 
@@ -163,7 +174,15 @@ export const sessionSchema = object({
   localStartDateTime: sessionFields.localStartDateTime.required(),
   durationMin: sessionFields.durationMin.default(DEFAULT_DURATION_MIN),
   capacity: sessionFields.capacity.default(null),
+  minPlayerCount: sessionFields.minPlayerCount.default(null),
+  rsvpOpenDaysBefore: sessionFields.rsvpOpenDaysBefore.default(null),
+  allocationMode: sessionFields.allocationMode.strict(false).default('fifo'),
   note: sessionFields.note.default(''),
+  weekdays: array(number().required().integer().min(1).max(DAYS_PER_WEEK))
+    .strict()
+    .min(1)
+    .max(DAYS_PER_WEEK)
+    .meta({ errorCode: 'invalid-weekdays' }),
   weekCount: createIntegerSchema('invalid-week-count').min(1).max(MAX_WEEK_COUNT).default(1),
 });
 

@@ -15,6 +15,7 @@ export * from './rsvps.js';
 export * from './series.js';
 export * from './sessionLabels.js';
 export * from './sessions.js';
+export * from './signUpRules.js';
 export * from './sports.js';
 export * from './text.js';
 export * from './timeUnits.js';

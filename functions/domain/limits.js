@@ -25,6 +25,7 @@ export const DEFAULT_DURATION_MIN = 90;
 export const MIN_CAPACITY = 2;
 export const MAX_CAPACITY = 64;
 export const MAX_WEEK_COUNT = 26;
+export const MAX_RSVP_OPEN_DAYS = 14;
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MS = 10 * MINUTE_MS;

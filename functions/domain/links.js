@@ -21,6 +21,11 @@ export function buildMessagesDeepLink(groupId, sessionId) {
   return `${buildSessionDeepLink(groupId, sessionId)}/messages`;
 }
 
+/** Opens the Propose form, prefilled to continue the series that ends with that session. */
+export function buildContinueSeriesDeepLink(groupId, sessionId) {
+  return `${buildSessionDeepLink(groupId, sessionId)}/continue`;
+}
+
 /** An https link that opens the session in the app, and reveals nothing by itself. */
 export function buildSessionWebLink(webBaseUrl, groupId, sessionId) {
   return `${webBaseUrl}/session/${groupId}/${sessionId}`;

@@ -52,3 +52,8 @@ export function countLocalDaysBetween(startDateTime, endDateTime) {
 export function formatTimeZoneName(timeZone) {
   return timeZone === 'UTC' ? timeZone : `${timeZone.split('/').pop().replace(/_/g, ' ')} time`;
 }
+
+/** Returns 1 for Monday to 7 for Sunday. */
+export function getLocalWeekday(localDateTime) {
+  return parseLocalDateTime(localDateTime).getUTCDay() || DAYS_PER_WEEK;
+}

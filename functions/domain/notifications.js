@@ -61,6 +61,37 @@ export const NOTIFICATION_TYPES = {
     icon: 'arrow-up-bold',
     tone: 'success',
   },
+  spotsAllocated: { settingName: null, emailSettingName: 'urgentEmail', icon: 'scale-balance', tone: 'info' },
+  minimumReached: {
+    settingName: 'sessionChanges',
+    emailSettingName: 'sessionEmail',
+    icon: 'check-decagram-outline',
+    tone: 'success',
+  },
+  minimumLost: {
+    settingName: 'sessionChanges',
+    emailSettingName: 'urgentEmail',
+    icon: 'account-alert-outline',
+    tone: 'warning',
+  },
+  rsvpChase: {
+    settingName: 'reminders',
+    emailSettingName: 'sessionEmail',
+    icon: 'account-search-outline',
+    tone: 'info',
+  },
+  playerDroppedOut: {
+    settingName: 'sessionChanges',
+    emailSettingName: 'sessionEmail',
+    icon: 'account-minus-outline',
+    tone: 'warning',
+  },
+  seriesEnding: {
+    settingName: 'reminders',
+    emailSettingName: 'sessionEmail',
+    icon: 'calendar-refresh-outline',
+    tone: 'primary',
+  },
   guestPromoted: {
     settingName: null,
     emailSettingName: 'urgentEmail',

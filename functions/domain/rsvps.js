@@ -46,6 +46,11 @@ export function countWaitlistedPlayers({ waitlistedUserIds, waitlistedGuests }) 
   return waitlistedUserIds.length + waitlistedGuests.length;
 }
 
+/** While the spots of a Take turns session are not given out, its waitlists hold requests in the order of asking. */
+export function isAllocationPending({ allocateAt }) {
+  return Boolean(allocateAt);
+}
+
 /** Returns Infinity for a session without a capacity. */
 export function countFreeSpots(session) {
   return session.capacity === null ? Infinity : session.capacity - countConfirmedPlayers(session);
@@ -73,7 +78,7 @@ function buildAttendance(session) {
  */
 function promoteFromWaitlist(session) {
   const { confirmedUserIds, waitlistedUserIds, confirmedGuests, waitlistedGuests } = session;
-  const freeSpotCount = countFreeSpots(session);
+  const freeSpotCount = isAllocationPending(session) ? 0 : countFreeSpots(session);
   const guestSpotCount = Math.max(freeSpotCount - waitlistedUserIds.length, 0);
   return buildAttendance({
     ...session,
@@ -142,6 +147,11 @@ export function applyGuestAddition(session, guest) {
 
 export function applyGuestRemoval(session, guestId) {
   return promoteFromWaitlist(filterGuests(session, guest => guest.id !== guestId));
+}
+
+/** Returns the attendance after the requests fill the spots in their current order, with `allocateAt` cleared. */
+export function endRequestPeriod(session) {
+  return { ...promoteFromWaitlist({ ...session, allocateAt: null }), allocateAt: null };
 }
 
 export function isCapacityAllowed(session, capacity) {

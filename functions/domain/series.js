@@ -1,5 +1,6 @@
-import { addLocalWeeks, getLocalDate, getLocalTime } from './localDateTime.js';
+import { addLocalDays, addLocalWeeks, getLocalDate, getLocalTime, getLocalWeekday } from './localDateTime.js';
 import { isSessionEditable } from './sessions.js';
+import { DAYS_PER_WEEK } from './timeUnits.js';
 
 /**
  * Returns the `{ session, localStartDateTime }` of each session that "This and following" covers when
@@ -22,4 +23,14 @@ export function planFollowingSessions(firstSession, { series, localStartDateTime
       return { session, localStartDateTime: `${date}T${time}` };
     })
     .filter(({ session }) => isSessionEditable(session, currentTime));
+}
+
+/** Returns every start of a proposal in order. Each of `weekdays` begins on or after `localStartDateTime`. */
+export function listProposedStarts({ localStartDateTime, weekCount, weekdays }) {
+  const days = Array.from({ length: weekCount * DAYS_PER_WEEK }, (value, index) =>
+    addLocalDays(localStartDateTime, index),
+  );
+  return days.filter(start =>
+    (weekdays ?? [getLocalWeekday(localStartDateTime)]).includes(getLocalWeekday(start)),
+  );
 }

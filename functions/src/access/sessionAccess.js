@@ -24,6 +24,10 @@ export function assertAcceptingRsvps(session, currentTime) {
   }
 }
 
+export function createSignUpsClosedRejection(session) {
+  return createRejection('rsvp-not-open', `rsvpOpensAt of session ${session.id} is in the future`);
+}
+
 export function assertSessionManager(session, membership) {
   if (!canManageSession(session, membership)) {
     throw createRejection(

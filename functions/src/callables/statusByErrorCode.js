@@ -30,6 +30,7 @@ export const STATUS_BY_ERROR_CODE = {
   'last-admin': 'failed-precondition',
   'on-my-way-not-confirmed': 'failed-precondition',
   'on-my-way-too-early': 'failed-precondition',
+  'rsvp-not-open': 'failed-precondition',
   'rsvp-conflict': 'failed-precondition',
   'rsvp-reminder-no-recipients': 'failed-precondition',
   'session-cancelled': 'failed-precondition',
@@ -65,6 +66,9 @@ export const STATUS_BY_ERROR_CODE = {
   'venue-limit': 'resource-exhausted',
 
   'end-in-past': 'invalid-argument',
+  'minimum-above-capacity': 'invalid-argument',
+  'take-turns-needs-capacity': 'invalid-argument',
+  'take-turns-needs-opening': 'invalid-argument',
   'start-in-past': 'invalid-argument',
   'start-nonexistent': 'invalid-argument',
   'start-too-far': 'invalid-argument',

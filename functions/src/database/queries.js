@@ -1,6 +1,6 @@
 // A query that combines an equality filter with a range or an order needs an entry in firestore.indexes.json.
 
-import { CALENDAR_FEED_HISTORY_DAYS, DAY_MS } from '../../domain/index.js';
+import { CALENDAR_FEED_HISTORY_DAYS, DAY_MS, TURN_HISTORY_SESSION_COUNT } from '../../domain/index.js';
 import { getCollection } from './collections.js';
 
 export function queryLatestTerms({ firestore }) {
@@ -100,3 +100,14 @@ export function querySessionsDueForCompletion({ firestore, currentTime }) {
 
 /** The most values that Firestore accepts in an `in` filter. */
 export const MAX_IN_FILTER_VALUES = 30;
+
+/** Newest first. */
+export function queryTurnHistory({ firestore }, groupId, startAt) {
+  return getCollection(firestore, 'sessions')
+    .where('groupId', '==', groupId)
+    .where('allocationMode', '==', 'roundRobin')
+    .where('status', 'in', ['scheduled', 'completed'])
+    .where('startAt', '<', new Date(startAt))
+    .orderBy('startAt', 'desc')
+    .limit(TURN_HISTORY_SESSION_COUNT);
+}

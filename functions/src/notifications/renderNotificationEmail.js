@@ -1,5 +1,6 @@
 import {
   getRsvp,
+  areSignUpsOpen,
   isSessionUpcoming,
   NOTIFICATION_TYPES,
   RSVP_LABELS,
@@ -7,11 +8,19 @@ import {
 } from '../../domain/index.js';
 import { renderEmail } from '../email/renderEmail.js';
 import { createAnswerLink, createSignedLink } from '../links/signedLinks.js';
-import { buildGroupCard, buildSessionCard, formatDatesAndVenue } from '../sessions/sessionFormatting.js';
+import {
+  buildGroupCard,
+  buildSessionCard,
+  describeSignUps,
+  formatDatesAndVenue,
+} from '../sessions/sessionFormatting.js';
 
 const MAX_LISTED_SESSIONS = 8;
 
-function buildAnswerButtons(answerUrl) {
+function buildAnswerButtons({ currentTime }, session, answerUrl) {
+  if (!areSignUpsOpen(session, currentTime)) {
+    return { primaryLink: { label: 'See the session', url: answerUrl } };
+  }
   const [primaryLink, ...secondaryLinks] = RSVP_STATUSES.map(status => ({
     label: RSVP_LABELS[status],
     url: `${answerUrl}?status=${status}`,
@@ -32,7 +41,8 @@ function describeSessions(context, { group, user, sessions }) {
   const createUrl = session => createAnswerLink(context, user.id, session.id);
   return {
     card: buildSessionCard(group, firstSession),
-    ...(isSessionUpcoming(firstSession, context.currentTime) && buildAnswerButtons(createUrl(firstSession))),
+    ...(isSessionUpcoming(firstSession, context.currentTime) &&
+      buildAnswerButtons(context, firstSession, createUrl(firstSession))),
     listHeading:
       laterSessions.length > MAX_LISTED_SESSIONS
         ? `The next ${MAX_LISTED_SESSIONS} of ${laterSessions.length} more`
@@ -58,6 +68,7 @@ export function renderNotificationEmail(context, { type, group, user, notificati
       detail,
       ...paragraphs,
       sessions.length > 0 && describeOwnAnswer(sessions[0], user.id),
+      sessions[0]?.status === 'scheduled' && describeSignUps(sessions[0], context.currentTime),
     ].filter(Boolean),
     primaryLink,
     ...(sessions.length > 0 && describeSessions(context, { group, user, sessions })),

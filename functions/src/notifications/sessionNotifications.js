@@ -1,6 +1,8 @@
 import {
+  areSignUpsOpen,
   buildSessionDeepLink,
   countLocalDaysBetween,
+  formatCount,
   formatOnMyWayMessage,
   getInOrMaybeUserIds,
   getRespondentIds,
@@ -16,6 +18,7 @@ import { getOnMyWayRef, getSessionRef } from '../database/references.js';
 import {
   formatCourtDateTime,
   formatCourtTime,
+  formatCourtWeekday,
   formatDatesAndVenue,
   formatSessionDates,
 } from '../sessions/sessionFormatting.js';
@@ -52,7 +55,16 @@ function getAffectedUserIds(session, { previousStart }) {
   return isSameDay ? getInOrMaybeUserIds(session) : getRespondentIds(session);
 }
 
-function buildInvitationEmail(heading, session) {
+/** Returns "Weekly for 3 weeks", "Tue, Thu for 12 weeks", or '' for one session. */
+function describeRepetition(sessions) {
+  const weekdays = new Set(sessions.map(({ localStartDateTime }) => formatCourtWeekday(localStartDateTime)));
+  const frequency = weekdays.size === 1 ? 'Weekly' : [...weekdays].join(', ');
+  return sessions.length > 1
+    ? `${frequency} for ${formatCount(Math.ceil(sessions.length / weekdays.size), 'week')}`
+    : '';
+}
+
+export function buildInvitationEmail(heading, session) {
   return { heading, sessions: [session], paragraphs: [session.note] };
 }
 
@@ -64,9 +76,13 @@ export async function composeSessionCreated(context, { groupId, sessionIds }) {
   return {
     recipientIds: await readActiveMemberIds(context, groupId),
     title: `New session: ${formatDatesAndVenue([sessions[0]])}`,
-    detail: sessions.length > 1 ? `Weekly for ${sessions.length} weeks` : '',
+    detail: describeRepetition(sessions),
     deepLinkUrl: buildSessionDeepLink(groupId, sessions[0].id),
-    email: buildInvitationEmail('New session', sessions[0]),
+    // The sessions with an `inviteAt` get their own invitation later.
+    email: {
+      ...buildInvitationEmail('New session', sessions[0]),
+      sessions: sessions.filter((session, index) => index === 0 || session.inviteAt === null),
+    },
   };
 }
 
@@ -150,7 +166,7 @@ export async function composeSessionReminder(context, { groupId, sessionId, star
 
 export async function composeRsvpRequest(context, { groupId, sessionId }) {
   const [session] = await readUpcomingSessions(context, [sessionId]);
-  if (!session) {
+  if (!session || !areSignUpsOpen(session, context.currentTime)) {
     return null;
   }
   return {

@@ -24,6 +24,13 @@ import {
   composeSessionReminder,
   composeWaitlistPromoted,
 } from '../notifications/sessionNotifications.js';
+import {
+  composeMinimumNotice,
+  composePlayerDroppedOut,
+  composeRsvpChase,
+  composeSeriesEnding,
+  composeSpotsAllocated,
+} from '../notifications/signUpNotifications.js';
 
 /**
  * The steps of each event type. Both take `(context, event)` and reread the current state, because triggers
@@ -42,6 +49,12 @@ export const EVENT_HANDLERS = {
   rsvpReminder: { composeNotification: composeRsvpRequest },
   onMyWay: { composeNotification: composeOnMyWay },
   waitlistPromoted: { composeNotification: composeWaitlistPromoted },
+  spotsAllocated: { composeNotification: composeSpotsAllocated },
+  minimumReached: { composeNotification: composeMinimumNotice },
+  minimumLost: { composeNotification: composeMinimumNotice },
+  rsvpChase: { composeNotification: composeRsvpChase },
+  playerDroppedOut: { composeNotification: composePlayerDroppedOut },
+  seriesEnding: { composeNotification: composeSeriesEnding },
   guestPromoted: { composeNotification: composeGuestPromoted },
   rsvpSetByOrganizer: { composeNotification: composeRsvpSetByOrganizer },
   sessionMessage: { composeNotification: composeSessionMessage },

@@ -1,6 +1,10 @@
-import { applyRsvp, getRsvp, getRsvpConflictCode } from '../../domain/index.js';
+import { applyRsvp, getRsvp, getRsvpConflictCode, isAnswerAllowed } from '../../domain/index.js';
 import { assertGroupMember } from '../access/groupAccess.js';
-import { assertAcceptingRsvps, assertSessionExists } from '../access/sessionAccess.js';
+import {
+  assertAcceptingRsvps,
+  assertSessionExists,
+  createSignUpsClosedRejection,
+} from '../access/sessionAccess.js';
 import { assertUserExists } from '../access/userAccess.js';
 import { createRejection } from '../callables/createRejection.js';
 import { readDocuments } from '../database/reads.js';
@@ -12,6 +16,7 @@ import {
   getUserRef,
 } from '../database/references.js';
 import { splitIntoChunks } from '../utils/batches.js';
+import { readDueAllocation } from './allocation.js';
 import { commitAttendance, getRsvpFields } from './commitAttendance.js';
 
 const DOCUMENTS_PER_REQUEST = 3;
@@ -36,7 +41,7 @@ async function readBatch(context, { groupId, sessionId, requests }) {
       assertSessionExists(session, sessionId);
       assertGroupMember({ group, membership }, groupId);
       assertAcceptingRsvps(session, context.currentTime);
-      return { request, storedRsvp };
+      return { request, storedRsvp, membership };
     } catch (error) {
       return { request, error };
     }
@@ -63,11 +68,11 @@ function isSuperseded({ deviceId, sequenceNumber }, latestRsvp) {
  * Applies the entries without an `error` in order. Returns the session's `changes`, each player's last
  * effective answer, and the `errors` by entry index.
  */
-function applyRequests(session, entries) {
+function applyRequests({ currentTime }, { session, allocation, entries }) {
   const answersByPlayerId = new Map();
-  let changes = {};
+  let changes = allocation;
 
-  function applyRequest({ request, storedRsvp }) {
+  function applyRequest({ request, storedRsvp, membership }) {
     const { playerId, actorId, status, deviceId, sequenceNumber } = request;
     const currentSession = { ...session, ...changes };
     const currentStatus = getRsvp(currentSession, playerId).status;
@@ -79,11 +84,14 @@ function applyRequests(session, entries) {
     if (conflict !== null) {
       return conflict;
     }
+    if (status !== currentStatus && !isAnswerAllowed(session, { status, membership, currentTime })) {
+      return createSignUpsClosedRejection(session);
+    }
 
     // The same status from another device takes a revision too, so that an older tap conflicts with it.
     const isNewAnswer = status !== currentStatus || deviceId !== latestAnswer?.deviceId;
     if (isNewAnswer) {
-      changes = applyRsvp(currentSession, { userId: playerId, status });
+      changes = { ...changes, ...applyRsvp(currentSession, { userId: playerId, status }) };
     }
     const revision = isNewAnswer ? session.revision + 1 : latestAnswer.revision;
     answersByPlayerId.set(playerId, { playerId, actorId, deviceId, sequenceNumber, revision });
@@ -101,7 +109,8 @@ export async function applyRsvpBatch(context, batch) {
     return entries;
   }
 
-  const { changes, answers, errors } = applyRequests(session, entries);
+  const allocation = await readDueAllocation(context, session);
+  const { changes, answers, errors } = applyRequests(context, { session, allocation, entries });
   const [updatedSession] = commitAttendance(context, [{ session, changes, answers }]);
   const { revision } = updatedSession;
   return entries.map(({ request }, index) =>

@@ -9,24 +9,40 @@ import {
   getGuestErrorCode,
   getGuests,
   getRsvp,
+  isAnswerAllowed,
   MAX_ATTENDANCE_CHANGES_PER_HOUR,
 } from '../../domain/index.js';
 import { requireActiveMembership } from '../access/membershipReads.js';
-import { assertAcceptingRsvps, assertSessionManager, requireSessionAccess } from '../access/sessionAccess.js';
+import {
+  assertAcceptingRsvps,
+  assertSessionManager,
+  createSignUpsClosedRejection,
+  requireSessionAccess,
+} from '../access/sessionAccess.js';
 import { createRejection } from '../callables/createRejection.js';
 import { recordAttempt, requireMemberRateLimit } from '../callables/rateLimits.js';
 import { readDocument } from '../database/reads.js';
 import { deriveDocumentId, getRsvpRef } from '../database/references.js';
 import { enqueueEvent } from '../database/transactions.js';
+import { readDueAllocation } from './allocation.js';
 import { findRsvpConflict } from './applyRsvpBatch.js';
 import { commitAttendance, getRsvpFields } from './commitAttendance.js';
 
-function requireAttendanceChangeLimit(context, groupId) {
-  return requireMemberRateLimit(context, groupId, {
+/** Counts the change against the caller's limit and commits `applyChange(session)`. Returns the updated session. */
+async function commitChange(context, session, { applyChange, answers }) {
+  const limit = {
     keys: ['attendanceChange'],
     maxCount: MAX_ATTENDANCE_CHANGES_PER_HOUR,
     errorCode: 'attendance-change-limit',
+  };
+  const allocation = await readDueAllocation(context, session);
+  recordAttempt(context, await requireMemberRateLimit(context, session.groupId, limit));
+
+  const changes = { ...allocation, ...applyChange({ ...session, ...allocation }) };
+  const [updatedSession] = commitAttendance(context, [{ session, changes, answers }], {
+    actorId: context.callerId,
   });
+  return updatedSession;
 }
 
 function buildRsvpResponse(session, playerId) {
@@ -52,11 +68,11 @@ export async function answerForPlayer(context, { sessionId, playerId, status, ba
   if (!canOverrideRsvp(storedRsvp, membership)) {
     throw createRejection('own-out-protected', `user ${playerId} answered out, and caller is not an admin`);
   }
-  recordAttempt(context, await requireAttendanceChangeLimit(context, group.id));
 
-  const changes = applyRsvp(session, { userId: playerId, status });
-  const answers = [{ playerId, actorId, deviceId: null, sequenceNumber: null }];
-  const [updatedSession] = commitAttendance(context, [{ session, changes, answers }], { actorId });
+  const updatedSession = await commitChange(context, session, {
+    applyChange: current => applyRsvp(current, { userId: playerId, status }),
+    answers: [{ playerId, actorId, deviceId: null, sequenceNumber: null }],
+  });
   enqueueEvent(context, {
     type: 'rsvpSetByOrganizer',
     groupId: group.id,
@@ -88,10 +104,13 @@ export async function addGuest(context, { sessionId, name, hostUserId = context.
       { maxCount: group.maxGuestsPerMember },
     );
   }
-  recordAttempt(context, await requireAttendanceChangeLimit(context, group.id));
+  if (!isAnswerAllowed(session, { status: 'in', membership, currentTime })) {
+    throw createSignUpsClosedRejection(session);
+  }
 
-  const changes = applyGuestAddition(session, { id: guestId, name, hostUserId });
-  const [updatedSession] = commitAttendance(context, [{ session, changes }], { actorId: callerId });
+  const updatedSession = await commitChange(context, session, {
+    applyChange: current => applyGuestAddition(current, { id: guestId, name, hostUserId }),
+  });
   return buildGuestResponse(updatedSession, guestId);
 }
 
@@ -109,8 +128,5 @@ export async function removeGuest(context, { sessionId, guestId }) {
       `caller is not an admin, the proposer or the host of guest ${guestId}`,
     );
   }
-  recordAttempt(context, await requireAttendanceChangeLimit(context, group.id));
-  commitAttendance(context, [{ session, changes: applyGuestRemoval(session, guestId) }], {
-    actorId: context.callerId,
-  });
+  await commitChange(context, session, { applyChange: current => applyGuestRemoval(current, guestId) });
 }

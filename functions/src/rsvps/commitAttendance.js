@@ -1,5 +1,6 @@
 import {
-  getPromotedGuests,
+  countMissingPlayers,
+  MINIMUM_HOLD_MS,
   getPromotedUserIds,
   getRespondentIds,
   getRsvp,
@@ -7,7 +8,7 @@ import {
 } from '../../domain/index.js';
 import { getOnMyWayRef, getRsvpRef } from '../database/references.js';
 import { writeSessionRevision } from '../database/sessionWrites.js';
-import { enqueueEvent } from '../database/transactions.js';
+import { enqueueAttendanceEvents } from './enqueueAttendanceEvents.js';
 
 export function getRsvpFields(session, userId) {
   const { status, waitlistPosition } = getRsvp(session, userId);
@@ -42,13 +43,25 @@ function clearOnMyWay(context, session, changes) {
   }
 }
 
+/** Arms `minimumCheckAt` when the players needed are reached or lost, and clears it when that is undone. */
+function buildMinimumFields({ currentTime }, session) {
+  const isReached = countMissingPlayers(session) === 0;
+  if (session.minPlayerCount === null || session.status !== 'scheduled') {
+    return { isMinimumAnnounced: false, minimumCheckAt: null };
+  }
+  if (isReached === session.isMinimumAnnounced) {
+    return { minimumCheckAt: null };
+  }
+  return session.minimumCheckAt === null ? { minimumCheckAt: new Date(currentTime + MINIMUM_HOLD_MS) } : {};
+}
+
 function writeSessionUpdate(context, { session, changes, answers = [] }) {
   const updatedSession = { ...session, ...changes };
   const hasChanges = Object.keys(changes).length > 0;
   const promotedIds = getPromotedUserIds(session, updatedSession);
 
   if (hasChanges) {
-    writeSessionRevision(context, session, changes);
+    writeSessionRevision(context, session, { ...changes, ...buildMinimumFields(context, updatedSession) });
   }
   promotedIds.forEach(playerId => writeRsvp(context, updatedSession, { playerId }));
   const revision = hasChanges ? session.revision + 1 : session.revision;
@@ -62,35 +75,6 @@ function writeSessionUpdate(context, { session, changes, answers = [] }) {
   return { ...updatedSession, revision };
 }
 
-/** Notifies each promoted player once, also when one edit promotes them in several sessions. */
-function enqueuePromotions(context, updates, actorId) {
-  const sessionIdsByPlayerId = new Map();
-  for (const { session, changes } of updates) {
-    for (const playerId of getPromotedUserIds(session, { ...session, ...changes })) {
-      sessionIdsByPlayerId.set(playerId, [...(sessionIdsByPlayerId.get(playerId) ?? []), session.id]);
-    }
-  }
-  for (const [userId, sessionIds] of sessionIdsByPlayerId) {
-    const { groupId } = updates[0].session;
-    enqueueEvent(context, { type: 'waitlistPromoted', groupId, sessionIds, userId, actorId });
-  }
-}
-
-function enqueueGuestPromotions(context, { session, changes }, actorId) {
-  const hostedGuests = getPromotedGuests(session, { ...session, ...changes }).filter(
-    ({ hostUserId }) => hostUserId,
-  );
-  for (const { id: guestId } of hostedGuests) {
-    enqueueEvent(context, {
-      type: 'guestPromoted',
-      groupId: session.groupId,
-      sessionId: session.id,
-      guestId,
-      actorId,
-    });
-  }
-}
-
 /**
  * Commits every change to who is playing: the session's revision, RSVP documents, promotions and "On my way"
  * records. Returns the updated sessions.
@@ -100,7 +84,6 @@ function enqueueGuestPromotions(context, { session, changes }, actorId) {
  * where `actorId` gave the answer for `playerId`. The option `actorId` is the user who edited the sessions.
  */
 export function commitAttendance(context, updates, { actorId = null } = {}) {
-  enqueuePromotions(context, updates, actorId);
-  updates.forEach(update => enqueueGuestPromotions(context, update, actorId));
+  enqueueAttendanceEvents(context, updates, actorId);
   return updates.map(update => writeSessionUpdate(context, update));
 }

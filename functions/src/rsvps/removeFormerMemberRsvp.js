@@ -2,6 +2,7 @@ import { isSessionUpcoming, removeRsvp, removeRsvpWithoutPromotion } from '../..
 import { readDocuments } from '../database/reads.js';
 import { getMembershipRef, getSessionRef } from '../database/references.js';
 import { runTransaction } from '../database/transactions.js';
+import { readDueAllocation } from './allocation.js';
 import { commitAttendance } from './commitAttendance.js';
 
 /** Deletes the user's RSVP and "On my way" record of one session, unless the user has rejoined the group. */
@@ -16,9 +17,11 @@ export function removeFormerMemberRsvp(services, { groupId, sessionId, userId })
       return;
     }
 
-    const changes = isSessionUpcoming(session, context.currentTime)
-      ? removeRsvp(session, userId)
-      : removeRsvpWithoutPromotion(session, userId);
+    const allocation = await readDueAllocation(context, session);
+    const removeAnswer = isSessionUpcoming(session, context.currentTime)
+      ? removeRsvp
+      : removeRsvpWithoutPromotion;
+    const changes = { ...allocation, ...removeAnswer({ ...session, ...allocation }, userId) };
     commitAttendance(context, [{ session, changes }]);
   });
 }

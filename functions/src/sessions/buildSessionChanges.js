@@ -3,6 +3,8 @@ import {
   buildVenueSummary,
   countConfirmedPlayers,
   countLocalDaysBetween,
+  endRequestPeriod,
+  isAllocationPending,
   isCapacityAllowed,
   MINUTE_MS,
   pickChangedFields,
@@ -10,12 +12,11 @@ import {
 } from '../../domain/index.js';
 import { createRejection } from '../callables/createRejection.js';
 import { addCalendarSequence } from '../database/sessionWrites.js';
-import {
-  buildEndFields,
-  buildInvitationFields,
-  buildStartFields,
-  resolveStartTime,
-} from './sessionSchedule.js';
+import { buildEndFields, buildStartFields, resolveStartTime } from './sessionSchedule.js';
+import { assertRulesValid, buildMovedTimerFields } from './sessionTimerFields.js';
+
+const TIMER_INPUT_FIELDS = ['localStartDateTime', 'rsvpOpenDaysBefore', 'allocationMode'];
+const ATTENDANCE_INPUT_FIELDS = ['capacity', 'allocationMode'];
 
 function deriveScheduleChanges(session, changes, currentTime) {
   const { localStartDateTime, durationMin, timeZone } = { ...session, ...changes };
@@ -25,7 +26,6 @@ function deriveScheduleChanges(session, changes, currentTime) {
     return {
       ...buildStartFields(startAt, currentTime),
       ...buildEndFields(startAt, durationMin, timeZone),
-      ...(session.inviteAt && buildInvitationFields({ localStartDateTime, timeZone })),
       lastRsvpReminderAt: isSameDay ? session.lastRsvpReminderAt : null,
     };
   }
@@ -38,7 +38,8 @@ function deriveScheduleChanges(session, changes, currentTime) {
   return 'durationMin' in changes ? buildEndFields(session.startAt, durationMin, timeZone) : {};
 }
 
-function deriveAttendance(session, capacity) {
+function deriveAttendance(session) {
+  const { capacity } = session;
   if (!isCapacityAllowed(session, capacity)) {
     const confirmedCount = countConfirmedPlayers(session);
     const message = `capacity must be at least the confirmed count ${confirmedCount}, received ${capacity}`;
@@ -47,7 +48,8 @@ function deriveAttendance(session, capacity) {
       localStartDateTime: session.localStartDateTime,
     });
   }
-  return applyCapacity(session, capacity);
+  const isSwitchedToFirstCome = session.allocationMode === 'fifo' && isAllocationPending(session);
+  return isSwitchedToFirstCome ? endRequestPeriod(session) : applyCapacity(session, capacity);
 }
 
 /**
@@ -59,11 +61,20 @@ export function buildSessionChanges({ currentTime, requestId }, session, { field
   if (Object.keys(changes).length === 0) {
     return null;
   }
+  const hasChanged = fieldNames => fieldNames.some(fieldName => fieldName in changes);
+  const scheduleChanges = deriveScheduleChanges(session, changes, currentTime);
+  const editedSession = { ...session, ...changes, ...scheduleChanges };
+  assertRulesValid(editedSession, session.seriesId !== null);
+  const timerChanges = hasChanged(TIMER_INPUT_FIELDS)
+    ? buildMovedTimerFields(session, editedSession, currentTime)
+    : {};
+
   return addCalendarSequence(session, {
     ...changes,
-    ...deriveScheduleChanges(session, changes, currentTime),
+    ...scheduleChanges,
+    ...timerChanges,
     ...('venueId' in changes && { venue: buildVenueSummary(venue) }),
-    ...('capacity' in changes && deriveAttendance(session, changes.capacity)),
+    ...(hasChanged(ATTENDANCE_INPUT_FIELDS) && deriveAttendance({ ...editedSession, ...timerChanges })),
     lastEdits: recordEdits(session, Object.keys(changes), requestId),
   });
 }

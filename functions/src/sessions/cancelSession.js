@@ -3,6 +3,14 @@ import { addCalendarSequence, writeSessionRevision } from '../database/sessionWr
 import { enqueueEvent } from '../database/transactions.js';
 import { readSessionsInScope } from './sessionSeries.js';
 
+const CLEARED_TIMERS = {
+  remindAt: null,
+  inviteAt: null,
+  chaseAt: null,
+  allocateAt: null,
+  minimumCheckAt: null,
+};
+
 export async function cancelSession(context, { sessionId, cancelReason, scope }) {
   const { session: firstSession } = await requireManageableSession(context, sessionId);
   const plan = await readSessionsInScope(context, firstSession, { scope });
@@ -10,10 +18,11 @@ export async function cancelSession(context, { sessionId, cancelReason, scope })
 
   for (const session of sessions) {
     const changes = addCalendarSequence(session, {
+      ...CLEARED_TIMERS,
+      // The series goes on when only one week is cancelled.
+      ...(scope === 'following' && { renewalAt: null }),
       status: 'cancelled',
       cancelReason,
-      remindAt: null,
-      inviteAt: null,
     });
     writeSessionRevision(context, session, changes);
   }

@@ -1,15 +1,20 @@
 import {
+  areSignUpsOpen,
   formatCount,
   formatDuration,
   formatTimeZoneName,
+  isAllocationPending,
   normalizeSingleLineText,
   parseLocalDateTime,
   SPORTS,
 } from '../../domain/index.js';
+import { convertToLocalDateTime } from './timeZoneConversion.js';
 
 const TIME_OPTIONS = { timeZone: 'UTC', hour: 'numeric', minute: '2-digit' };
 const DATE_OPTIONS = { timeZone: 'UTC', weekday: 'short', month: 'short', day: 'numeric' };
 const TIME_FORMAT = new Intl.DateTimeFormat('en-US', TIME_OPTIONS);
+const DATE_FORMAT = new Intl.DateTimeFormat('en-US', DATE_OPTIONS);
+const WEEKDAY_FORMAT = new Intl.DateTimeFormat('en-US', { timeZone: 'UTC', weekday: 'short' });
 const DATE_TIME_FORMAT = new Intl.DateTimeFormat('en-US', { ...DATE_OPTIONS, ...TIME_OPTIONS });
 
 function formatWallClock(localDateTime, dateTimeFormat) {
@@ -20,6 +25,27 @@ function formatWallClock(localDateTime, dateTimeFormat) {
 /** Returns "7:00 PM". */
 export function formatCourtTime(localDateTime) {
   return formatWallClock(localDateTime, TIME_FORMAT);
+}
+
+/** Returns "Tue". */
+export function formatCourtWeekday(localDateTime) {
+  return formatWallClock(localDateTime, WEEKDAY_FORMAT);
+}
+
+/** Returns "Tue, Jan 19". */
+export function formatCourtDate(localDateTime) {
+  return formatWallClock(localDateTime, DATE_FORMAT);
+}
+
+/** Returns the sentence about a session's opening or pending allocation, or '' if neither is ahead. */
+export function describeSignUps(session, currentTime) {
+  const formatInstant = instant => formatCourtDateTime(convertToLocalDateTime(instant, session.timeZone));
+  if (!areSignUpsOpen(session, currentTime)) {
+    return `Sign-ups open ${formatInstant(session.rsvpOpensAt)}. Until then you can say you're out.`;
+  }
+  return isAllocationPending(session)
+    ? `Spots are given out ${formatInstant(session.allocateAt)}. Whoever has gone longest without a game goes first.`
+    : '';
 }
 
 /** Returns "Tue, Jan 19, 7:00 PM". */

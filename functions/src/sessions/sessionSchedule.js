@@ -3,7 +3,6 @@ import {
   addLocalMinutes,
   getReminderTime,
   getStartErrorCode,
-  INVITATION_LEAD_DAYS,
   MINUTE_MS,
 } from '../../domain/index.js';
 import { createRejection } from '../callables/createRejection.js';
@@ -50,9 +49,4 @@ export function getInstantDaysBefore({ localStartDateTime, timeZone }, dayCount)
     convertToInstant(localDateTime, timeZone) ??
     convertToInstant(addLocalMinutes(localDateTime, 60), timeZone)
   );
-}
-
-/** Returns the timer of the invitation to a later week of a series. */
-export function buildInvitationFields(session) {
-  return { inviteAt: new Date(getInstantDaysBefore(session, INVITATION_LEAD_DAYS)) };
 }

@@ -2,6 +2,7 @@ import { findConflictingFields, getPromotedUserIds, MAX_PROMOTIONS_PER_EDIT } fr
 import { requireManageableSession } from '../access/sessionAccess.js';
 import { requireGroupVenue } from '../access/venueAccess.js';
 import { createRejection } from '../callables/createRejection.js';
+import { readDueAllocation } from '../rsvps/allocation.js';
 import { commitAttendance } from '../rsvps/commitAttendance.js';
 import { buildSessionChanges } from './buildSessionChanges.js';
 import { deriveSessionId } from './createSession.js';
@@ -36,12 +37,17 @@ export async function updateSession(context, { sessionId, scope, baseRevision, .
     localStartDateTime: fields.localStartDateTime,
   });
 
-  const edits = plan
-    .map(({ session, localStartDateTime }) => ({
-      session,
-      changes: buildSessionChanges(context, session, { fields: { ...fields, localStartDateTime }, venue }),
-    }))
-    .filter(({ changes }) => changes !== null);
+  const allocations = await Promise.all(plan.map(({ session }) => readDueAllocation(context, session)));
+
+  const edits = plan.flatMap(({ session, localStartDateTime }, index) => {
+    const allocation = allocations[index];
+    const changes = buildSessionChanges(
+      context,
+      { ...session, ...allocation },
+      { fields: { ...fields, localStartDateTime }, venue },
+    );
+    return changes === null ? [] : [{ session, changes: { ...allocation, ...changes } }];
+  });
   enforcePromotionLimit(edits);
 
   // An edit under the proposal's own requestId corrects it, so it concerns everyone who was told of it.

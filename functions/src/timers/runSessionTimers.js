@@ -1,47 +1,43 @@
 import { processInTransactions } from '../database/pagination.js';
 import { querySessionsDueForCompletion, querySessionsWithDueTimer } from '../database/queries.js';
-import { writeSessionRevision } from '../database/sessionWrites.js';
-import { enqueueEvent } from '../database/transactions.js';
+import { readDueAllocation } from '../rsvps/allocation.js';
+import { commitAttendance } from '../rsvps/commitAttendance.js';
 import { throwIfAnyRejected } from '../utils/batches.js';
+import { ACTIONS_BY_TIMER } from './sessionTimers.js';
 
-function enqueueReminder(context, session) {
-  const eventFields = { groupId: session.groupId, sessionId: session.id, startAt: new Date(session.startAt) };
-  enqueueEvent(context, { type: 'sessionReminder', ...eventFields, isForWaitlist: false });
-  if (session.waitlistedUserIds.length > 0) {
-    enqueueEvent(context, { type: 'sessionReminder', ...eventFields, isForWaitlist: true });
+/** Runs everything that is due for one session. An edit or an overlapping run can have left nothing. */
+async function advanceSession(context, storedSession) {
+  const { transaction, currentTime } = context;
+  const allocation = await readDueAllocation(context, storedSession);
+  const hasEnded = storedSession.status === 'scheduled' && storedSession.endAt <= currentTime;
+  const changes = { ...allocation, ...(hasEnded && { status: 'completed' }) };
+  const [session] = commitAttendance(context, [{ session: storedSession, changes }]);
+
+  // No screen shows these fields, so they take no revision.
+  const timerChanges = {};
+  for (const [fieldName, runAction] of Object.entries(ACTIONS_BY_TIMER)) {
+    if (session[fieldName] && session[fieldName] <= currentTime) {
+      Object.assign(timerChanges, { [fieldName]: null }, runAction(context, { ...session, ...timerChanges }));
+    }
   }
-}
-
-function enqueueInvitation(context, { id: sessionId, groupId }) {
-  enqueueEvent(context, { type: 'sessionInvitation', groupId, sessionId });
-}
-
-/** A timer is a session field that holds an instant or null. Its action runs in the transaction that clears it. */
-const ACTIONS_BY_TIMER = { inviteAt: enqueueInvitation, remindAt: enqueueReminder };
-
-function fireTimer(context, session, fieldName) {
-  if (session[fieldName] !== null && session[fieldName] <= context.currentTime) {
-    context.transaction.update(session.ref, { [fieldName]: null });
-    ACTIONS_BY_TIMER[fieldName](context, session);
-  }
-}
-
-function completeSession(context, session) {
-  if (session.status === 'scheduled' && session.endAt <= context.currentTime) {
-    writeSessionRevision(context, session, { status: 'completed' });
+  if (Object.keys(timerChanges).length > 0) {
+    transaction.update(session.ref, timerChanges);
   }
 }
 
 /** Runs every due timer once, however late it is and however many runs overlap. */
 export async function runSessionTimers(services) {
-  const clock = { ...services, currentTime: services.getCurrentTime() };
-  const results = await Promise.allSettled([
-    ...Object.keys(ACTIONS_BY_TIMER).map(fieldName =>
-      processInTransactions(services, querySessionsWithDueTimer(clock, fieldName), (context, session) =>
-        fireTimer(context, session, fieldName),
-      ),
+  const context = { ...services, currentTime: services.getCurrentTime() };
+  const queries = [
+    ...['allocateAt', ...Object.keys(ACTIONS_BY_TIMER)].map(fieldName =>
+      querySessionsWithDueTimer(context, fieldName),
     ),
-    processInTransactions(services, querySessionsDueForCompletion(clock), completeSession),
-  ]);
+    querySessionsDueForCompletion(context),
+  ];
+  // One query after another, so that a session with several due timers does not contend with itself.
+  const results = [];
+  for (const query of queries) {
+    results.push(...(await Promise.allSettled([processInTransactions(services, query, advanceSession)])));
+  }
   throwIfAnyRejected(results);
 }

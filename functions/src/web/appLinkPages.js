@@ -4,6 +4,7 @@ import { basename } from 'node:path/posix';
 import { unescape } from 'node:querystring';
 
 import {
+  buildContinueSeriesDeepLink,
   buildInviteDeepLink,
   buildMembersDeepLink,
   buildSessionDeepLink,
@@ -26,6 +27,14 @@ function buildAppLinkPage(title, ids, buildDeepLink) {
 
 export function showSessionLinkPage(context, { params }) {
   return buildAppLinkPage('Open this session', [params.groupId, params.sessionId], buildSessionDeepLink);
+}
+
+export function showContinueLinkPage(context, { params }) {
+  return buildAppLinkPage(
+    'Continue your weekly sessions',
+    [params.groupId, params.sessionId],
+    buildContinueSeriesDeepLink,
+  );
 }
 
 export function showMembersLinkPage(context, { params }) {

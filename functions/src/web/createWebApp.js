@@ -8,7 +8,7 @@ import { verifyLinkToken } from '../links/signedLinks.js';
 import { createSetRsvpHandler } from '../rsvps/createSetRsvpHandler.js';
 import { renderTemplate } from '../templates/renderTemplate.js';
 import { downloadSessionFile, showAnswerPage, submitAnswerPage } from './answerPage.js';
-import { showMembersLinkPage, showSessionLinkPage } from './appLinkPages.js';
+import { showContinueLinkPage, showMembersLinkPage, showSessionLinkPage } from './appLinkPages.js';
 import { buildErrorPage } from './errorPages.js';
 import { showJoinPage, submitJoinPage } from './joinPage.js';
 import { showLeavePage, submitLeavePage } from './leavePage.js';
@@ -36,6 +36,7 @@ const ROUTES = {
   '/leave/:token': { get: showLeavePage, post: submitLeavePage },
   '/calendar/:token.ics': { get: showCalendarFeed },
   '/session/:groupId/:sessionId': { get: showSessionLinkPage },
+  '/session/:groupId/:sessionId/continue': { get: showContinueLinkPage },
   '/members/:groupId': { get: showMembersLinkPage },
 };
 
