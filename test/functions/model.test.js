@@ -21,6 +21,10 @@ const server = setUpTestServer();
 const { postForm } = setUpWebServer(server);
 
 function runOperation({ name, callerId, data }) {
+  if (name === 'runSessionTimers') {
+    server.advanceTime(4 * MINUTE_MS);
+    return server.functions.runSessionTimers.run();
+  }
   if (name === 'answerPage') {
     return postForm(createAnswerLink(LINK_SETTINGS, callerId, data.sessionId), { status: data.status });
   }
@@ -60,8 +64,9 @@ function expectRsvpsToMatchArrays(session, rsvps) {
   expect(storedAnswers.sort()).toEqual(listedAnswers.sort());
 }
 
-function expectSpotsToBeFilled({ capacity, counts, waitlistedUserIds, waitlistedGuests }) {
-  const playerCount = counts.in + waitlistedUserIds.length + waitlistedGuests.length;
+function expectSpotsToBeFilled({ capacity, counts, waitlistedUserIds, waitlistedGuests, allocateAt }) {
+  const waitingCount = allocateAt === null ? waitlistedUserIds.length + waitlistedGuests.length : 0;
+  const playerCount = counts.in + waitingCount;
   expect(counts.in).toBe(Math.min(capacity ?? Infinity, playerCount));
 }
 

@@ -22,7 +22,8 @@ async function deliverInvitationsAt(isoTime, runCount = 1) {
   server.setTime(isoTime);
   await Promise.all(Array.from({ length: runCount }, () => server.functions.runSessionTimers.run()));
   await server.drainOutbox();
-  return listEmailedUserIds(server);
+  const emails = server.mailer.emails.filter(({ subject }) => subject.startsWith('Are you in?'));
+  return listEmailedUserIds({ mailer: { emails } });
 }
 
 test('a new series sends one email to each other member', async () => {

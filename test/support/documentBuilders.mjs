@@ -137,6 +137,8 @@ export function buildSession(fields) {
     seriesId: null,
     lastRsvpReminderAt: null,
     inviteAt: null,
+    chaseAt: null,
+    renewalAt: null,
     remindAt: null,
     calendarSequence: 0,
     revision: 1,

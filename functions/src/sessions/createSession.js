@@ -19,6 +19,7 @@ import { enqueueEvent } from '../database/transactions.js';
 import { commitAttendance } from '../rsvps/commitAttendance.js';
 import { requireScheduleChangeLimit } from './scheduleChanges.js';
 import { buildEndFields, buildStartFields, resolveStartTime } from './sessionSchedule.js';
+import { readSeries } from './sessionSeries.js';
 import { assertRulesValid, buildInitialTimerFields } from './sessionTimerFields.js';
 
 async function enforceSessionLimit(context, groupId, addedSessionCount) {
@@ -97,11 +98,11 @@ function confirmProposer(context, sessions) {
   );
 }
 
-async function readProposedSessionIds(context, firstSessionId) {
-  const query = getCollection(context.firestore, 'sessions')
-    .where('proposal.id', '==', firstSessionId)
-    .select('startAt');
-  const sessions = await readQuery(context, query);
+async function readProposedSessionIds(context, firstSession) {
+  const query = getCollection(context.firestore, 'sessions').where('proposal.id', '==', firstSession.id);
+  const sessions = await (firstSession.proposal
+    ? readQuery(context, query)
+    : readSeries(context, firstSession));
   return sessions.sort((first, second) => first.startAt - second.startAt).map(({ id }) => id);
 }
 
@@ -110,8 +111,9 @@ export async function createSession(context, request) {
   const { groupId, venueId, weekCount } = request;
   const { group, membership } = await requireGroupMember(context, groupId);
   const sessionId = deriveSessionId(context, groupId, 0);
-  if (await readDocument(context, getSessionRef(context, sessionId))) {
-    return { sessionId, sessionIds: await readProposedSessionIds(context, sessionId) };
+  const existingSession = await readDocument(context, getSessionRef(context, sessionId));
+  if (existingSession) {
+    return { sessionId, sessionIds: await readProposedSessionIds(context, existingSession) };
   }
 
   assertRulesValid(request, weekCount > 1);

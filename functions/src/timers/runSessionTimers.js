@@ -1,43 +1,51 @@
+// An edit or an overlapping run can change a session after its query, so each step checks it again.
+
 import { processInTransactions } from '../database/pagination.js';
 import { querySessionsDueForCompletion, querySessionsWithDueTimer } from '../database/queries.js';
+import { writeSessionRevision } from '../database/sessionWrites.js';
 import { readDueAllocation } from '../rsvps/allocation.js';
 import { commitAttendance } from '../rsvps/commitAttendance.js';
 import { throwIfAnyRejected } from '../utils/batches.js';
 import { ACTIONS_BY_TIMER } from './sessionTimers.js';
 
-/** Runs everything that is due for one session. An edit or an overlapping run can have left nothing. */
-async function advanceSession(context, storedSession) {
-  const { transaction, currentTime } = context;
-  const allocation = await readDueAllocation(context, storedSession);
-  const hasEnded = storedSession.status === 'scheduled' && storedSession.endAt <= currentTime;
-  const changes = { ...allocation, ...(hasEnded && { status: 'completed' }) };
-  const [session] = commitAttendance(context, [{ session: storedSession, changes }]);
+async function allocateSession(context, session) {
+  commitAttendance(context, [{ session, changes: await readDueAllocation(context, session) }]);
+}
 
-  // No screen shows these fields, so they take no revision.
-  const timerChanges = {};
+/** No screen shows the fields that the timers change, so they take no revision. */
+function fireDueTimers(context, session) {
+  const changes = {};
   for (const [fieldName, runAction] of Object.entries(ACTIONS_BY_TIMER)) {
-    if (session[fieldName] && session[fieldName] <= currentTime) {
-      Object.assign(timerChanges, { [fieldName]: null }, runAction(context, { ...session, ...timerChanges }));
+    if (session[fieldName] && session[fieldName] <= context.currentTime) {
+      Object.assign(changes, { [fieldName]: null }, runAction(context, { ...session, ...changes }));
     }
   }
-  if (Object.keys(timerChanges).length > 0) {
-    transaction.update(session.ref, timerChanges);
+  if (Object.keys(changes).length > 0) {
+    context.transaction.update(session.ref, changes);
+  }
+}
+
+function completeSession(context, session) {
+  if (session.status === 'scheduled' && session.endAt <= context.currentTime) {
+    writeSessionRevision(context, session, { status: 'completed' });
   }
 }
 
 /** Runs every due timer once, however late it is and however many runs overlap. */
 export async function runSessionTimers(services) {
   const context = { ...services, currentTime: services.getCurrentTime() };
-  const queries = [
-    ...['allocateAt', ...Object.keys(ACTIONS_BY_TIMER)].map(fieldName =>
+  const steps = [
+    [querySessionsWithDueTimer(context, 'allocateAt'), allocateSession],
+    ...Object.keys(ACTIONS_BY_TIMER).map(fieldName => [
       querySessionsWithDueTimer(context, fieldName),
-    ),
-    querySessionsDueForCompletion(context),
+      fireDueTimers,
+    ]),
+    [querySessionsDueForCompletion(context), completeSession],
   ];
-  // One query after another, so that a session with several due timers does not contend with itself.
+  // One step after another, so that a session with several due timers does not contend with itself.
   const results = [];
-  for (const query of queries) {
-    results.push(...(await Promise.allSettled([processInTransactions(services, query, advanceSession)])));
+  for (const [query, processSession] of steps) {
+    results.push(...(await Promise.allSettled([processInTransactions(services, query, processSession)])));
   }
   throwIfAnyRejected(results);
 }

@@ -23,6 +23,7 @@ const NOTICES_BY_ERROR_CODE = {
     title: 'Your answer was changed somewhere else.',
     text: 'The newer answer stands. You can change it below.',
   },
+  'rsvp-not-open': null,
   'session-cancelled': null,
 };
 
@@ -35,11 +36,11 @@ async function requireAnswerAccess(context, token) {
   ]);
   assertUserExists(user, userId);
   assertSessionExists(session, sessionId);
-  const { group } = await requireGroupMember({ ...context, callerId: userId }, session.groupId);
+  const { group, membership } = await requireGroupMember({ ...context, callerId: userId }, session.groupId);
   if (context.currentTime >= session.endAt) {
     throw createRejection('session-ended', `session ${sessionId} has ended`);
   }
-  return { user, group, session };
+  return { user, group, membership, session };
 }
 
 async function buildAnswerPage(context, access, options) {

@@ -1,20 +1,26 @@
 import {
+  areSignUpsOpen,
   buildSessionDeepLink,
   countFreeSpots,
   countWaitlistedPlayers,
+  findLastTurn,
   formatConfirmedCount,
   formatGuestLoss,
   formatGuestName,
   formatOtherCounts,
+  formatPlayersNeeded,
   getFirstName,
   getRsvp,
   isAcceptingRsvps,
+  isAllocationPending,
+  isAnswerAllowed,
   RSVP_LABELS,
   RSVP_STATUSES,
 } from '../../domain/index.js';
 import { readMemberships } from '../access/membershipReads.js';
 import { createAnswerLink } from '../links/signedLinks.js';
-import { buildSessionCard } from '../sessions/sessionFormatting.js';
+import { readDueAllocation, readTurnHistory } from '../rsvps/allocation.js';
+import { buildSessionCard, describeSignUps, formatCourtDate } from '../sessions/sessionFormatting.js';
 
 const MAX_LISTED_NAMES = 40;
 const MAX_SEGMENT_COUNT = 16;
@@ -47,6 +53,13 @@ function describeOwnAnswer(session, { status, waitlistPosition }, firstName) {
   if (session.status === 'cancelled') {
     return { tone: 'error', title: 'This session is cancelled.', text: session.cancelReason };
   }
+  if (waitlistPosition && isAllocationPending(session)) {
+    return {
+      tone: 'info',
+      title: `You've asked to play, ${firstName}.`,
+      text: "We'll email you the result.",
+    };
+  }
   if (waitlistPosition) {
     return {
       tone: 'info',
@@ -59,60 +72,93 @@ function describeOwnAnswer(session, { status, waitlistPosition }, firstName) {
     maybe: { tone: 'warning', icon: 'maybe', title: `You're a maybe, ${firstName}.` },
     out: { tone: 'neutral', icon: 'out', title: `You're out, ${firstName}.` },
   };
-  const text = countFreeSpots(session) === 0 ? "It's full. “I'm In” joins the waitlist." : '';
+  const text =
+    countFreeSpots(session) === 0 && !isAllocationPending(session)
+      ? "It's full. “I'm In” joins the waitlist."
+      : '';
   return banners[status] ?? { title: `Are you in, ${firstName}?`, text };
 }
 
-function describeLoss(session, { status, waitlistPosition }) {
+/** Returns the warning for a player who stops being In, or null. A request is no loss, unless guests go with it. */
+function describeLoss(session, userId) {
+  const { status, waitlistPosition } = getRsvp(session, userId);
+  const guestText = formatGuestLoss(session, userId);
+  const buildWarning = (title, text) => ({ tone: 'warning', title, text: `${text} ${guestText}`.trim() });
   if (status !== 'in') {
     return null;
   }
-  if (waitlistPosition) {
-    return {
-      tone: 'warning',
-      title: 'Leave the waitlist?',
-      text: "If you come back, you'll be last in line.",
-    };
+  if (waitlistPosition && isAllocationPending(session)) {
+    return guestText ? buildWarning('Withdraw your request?', '') : null;
   }
-  const text =
-    countWaitlistedPlayers(session) > 0
+  if (waitlistPosition) {
+    return buildWarning('Leave the waitlist?', "If you come back, you'll be last in line.");
+  }
+  const hasWaitlist = countWaitlistedPlayers(session) > 0 && !isAllocationPending(session);
+  return buildWarning(
+    'Give up your spot?',
+    hasWaitlist
       ? "It goes straight to the first player on the waitlist. If you come back, you'll be last in line."
-      : 'Anyone else can then take it.';
-  return { tone: 'warning', title: 'Give up your spot?', text };
+      : 'Anyone else can then take it.',
+  );
+}
+
+/** Returns the banner about an opening or an allocation that is ahead, or null. */
+async function describeRules(context, session, userId) {
+  const text = session.status === 'scheduled' && describeSignUps(session, context.currentTime);
+  if (!text) {
+    return null;
+  }
+  if (!areSignUpsOpen(session, context.currentTime)) {
+    return { tone: 'info', title: 'Not open yet', text };
+  }
+  const lastTurn = findLastTurn(await readTurnHistory(context, session), userId);
+  const lastTurnText = lastTurn
+    ? `Your last spot: ${formatCourtDate(lastTurn.localStartDateTime)}.`
+    : "You haven't had a spot recently.";
+  return { tone: 'info', title: 'Take turns', text: `${text} ${lastTurnText}` };
 }
 
 /** Returns the step that confirms `chosenStatus`, or null if that is already the answer. */
 function buildConfirmation(session, userId, chosenStatus) {
   const ownRsvp = getRsvp(session, userId);
-  if (!RSVP_STATUSES.includes(chosenStatus) || chosenStatus === ownRsvp.status) {
+  if (chosenStatus === ownRsvp.status) {
     return null;
   }
-  const loss = describeLoss(session, ownRsvp);
   return {
     status: chosenStatus,
     label: `Confirm: ${RSVP_LABELS[chosenStatus]}`,
-    warning: loss && { ...loss, text: `${loss.text} ${formatGuestLoss(session, userId)}` },
+    warning: describeLoss(session, userId),
     cancelLabel: ownRsvp.status === null ? 'Choose another answer' : 'Keep my answer',
   };
 }
 
-function listChoices(ownRsvp) {
-  return RSVP_STATUSES.map(status => {
+function listChoices(session, userId, statuses) {
+  const ownRsvp = getRsvp(session, userId);
+  return statuses.map(status => {
     const isSelected = status === ownRsvp.status;
     return {
       status,
       isSelected,
       label: RSVP_LABELS[status],
       style: isSelected ? SELECTED_STYLES[status] : 'muted-fill',
-      needsConfirmation: ownRsvp.status === 'in' && !isSelected,
+      needsConfirmation: !isSelected && describeLoss(session, userId) !== null,
     };
   });
 }
 
 /** `chosenStatus` is the email button that opened the page. `notice` is a banner about a rejected answer. */
-export async function buildAnswerPageModel(context, { user, group, session, chosenStatus, notice }) {
+export async function buildAnswerPageModel(
+  context,
+  { user, group, membership, chosenStatus, notice, ...options },
+) {
+  const { currentTime } = context;
+  // Shows the result of an allocation whose timer is late. Its revision stays that of the stored session.
+  const session = { ...options.session, ...(await readDueAllocation(context, options.session)) };
   const ownRsvp = getRsvp(session, user.id);
-  const canAnswer = isAcceptingRsvps(session, context.currentTime);
+  const statuses = RSVP_STATUSES.filter(
+    status =>
+      isAcceptingRsvps(session, currentTime) && isAnswerAllowed(session, { status, membership, currentTime }),
+  );
   const { address, notes } = session.venue;
   return {
     title: 'Your answer',
@@ -121,13 +167,15 @@ export async function buildAnswerPageModel(context, { user, group, session, chos
       notice,
       session.announcement && { tone: 'info', title: 'Announcement', text: session.announcement.text },
       describeOwnAnswer(session, ownRsvp, getFirstName(user.displayName)),
+      await describeRules(context, session, user.id),
     ],
     baseRevision: session.revision,
-    confirmation: canAnswer && buildConfirmation(session, user.id, chosenStatus),
-    choices: canAnswer ? listChoices(ownRsvp) : [],
+    confirmation: statuses.includes(chosenStatus) && buildConfirmation(session, user.id, chosenStatus),
+    choices: listChoices(session, user.id, statuses),
     headcount: {
       confirmed: formatConfirmedCount(session),
       others: formatOtherCounts(session),
+      playersNeeded: formatPlayersNeeded(session),
       segments: listMeterSegments(session),
       names: await readPlayerNames(context, session, user.id),
     },

@@ -22,7 +22,7 @@ function defineOperation(weight, name, callerId, fields) {
 
 /**
  * Returns a generator of `{ name, callerId, data }` calls on group1 and its `sessionIds`. `name` is a callable,
- * or `answerPage` or `joinPage` for the form of that page.
+ * `runSessionTimers` four minutes later, or `answerPage` or `joinPage` for the form of that page.
  */
 export function generateOperation(sessionIds) {
   const sessionId = fc.constantFrom(...sessionIds);
@@ -58,6 +58,13 @@ export function generateOperation(sessionIds) {
       text: fc.constant('Wet'),
       isAnnouncement: fc.boolean(),
     }),
+    defineOperation(5, 'updateSession', adminId, {
+      sessionId,
+      allocationMode: fc.constantFrom('roundRobin', 'roundRobin', 'fifo'),
+      rsvpOpenDaysBefore: fc.constant(14),
+      minPlayerCount: fc.constantFrom(2, null),
+    }),
+    defineOperation(4, 'runSessionTimers', adminId, {}),
     defineOperation(1, 'cancelSession', adminId, { sessionId }),
     defineOperation(2, 'sendOnMyWay', userId, { sessionId, lateMinutes: fc.constant(5) }),
     defineOperation(2, 'leaveGroup', userId, group),

@@ -41,3 +41,9 @@ export function listEmailedUserIds({ mailer }) {
 export function listNotifications(server, userId) {
   return server.listDocuments(`users/${userId}/notifications`);
 }
+
+/** Returns the sorted ids of the users with a notification of `type`, once for each. */
+export async function listRecipientIds({ firestore }, type) {
+  const snapshot = await firestore.collectionGroup('notifications').where('type', '==', type).get();
+  return snapshot.docs.map(({ ref }) => ref.parent.parent.id).sort();
+}

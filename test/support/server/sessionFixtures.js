@@ -44,3 +44,10 @@ export function createFullSession(server) {
 export function readSession(server, sessionId) {
   return server.readDocument(`sessions/${sessionId}`);
 }
+
+/** Runs the timers at `isoTime` and delivers their notifications. */
+export async function deliverTimersAt(server, isoTime) {
+  server.setTime(isoTime);
+  await server.functions.runSessionTimers.run();
+  await server.drainOutbox();
+}
