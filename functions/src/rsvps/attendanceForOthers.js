@@ -116,7 +116,7 @@ export async function addGuest(context, { sessionId, name, hostUserId = context.
 
 /** Removing a guest who is already gone succeeds. */
 export async function removeGuest(context, { sessionId, guestId }) {
-  const { session, group, membership } = await requireSessionAccess(context, sessionId);
+  const { session, membership } = await requireSessionAccess(context, sessionId);
   assertAcceptingRsvps(session, context.currentTime);
   const guest = getGuests(session).find(({ id }) => id === guestId);
   if (!guest) {

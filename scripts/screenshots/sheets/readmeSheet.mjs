@@ -1,5 +1,5 @@
 import { selectSampleSession, selectSampleUser } from '../sampleFixtures.mjs';
-import { launchApp, selectChip, tapButton, waitForContent, waitForText } from '../steps.mjs';
+import { launchApp, selectChip, selectTab, tapButton, waitForContent, waitForText } from '../steps.mjs';
 
 /** The five screens of docs/images/screens.png. */
 export const README_SHEET = {
@@ -10,11 +10,11 @@ export const README_SHEET = {
       createFixture: selectSampleUser('maya'),
       scenes: [
         { name: 'Groups', steps: [launchApp(), waitForText('1 request', ' to answer')] },
-        { name: 'Schedule', steps: [tapTab(/^Schedule/), waitForContent()] },
+        { name: 'Schedule', steps: [selectTab(/^Schedule/), waitForContent()] },
         {
           name: 'Group home',
           steps: [
-            tapTab('Groups'),
+            selectTab('Groups'),
             tapButton(/Dink Dynasty.*36 members/),
             waitForText('Upcoming'),
             waitForContent(),
