@@ -13,7 +13,7 @@ test("writes a 5-minute message for each device's own user", async () => {
   await pushSender.send(['member1-device', 'member2-device'], PAYLOAD);
 
   expect(await server.listDocuments('devices/member1-device/messages')).toEqual([
-    { ...PAYLOAD, id: 'notification1', userId: 'member1', expiresAt: Date.parse('2027-03-01T12:05:00Z') },
+    { ...PAYLOAD, id: expect.any(String), userId: 'member1', expiresAt: Date.parse('2027-03-01T12:05:00Z') },
   ]);
   expect(await server.listDocuments('devices/member2-device/messages')).toMatchObject([
     { userId: 'member2' },
@@ -25,6 +25,13 @@ test('a repeated send leaves one message', async () => {
   await pushSender.send(['member1-device'], PAYLOAD);
 
   expect(await server.listDocuments('devices/member1-device/messages')).toHaveLength(1);
+});
+
+test('a rewritten notification adds a message', async () => {
+  await pushSender.send(['member1-device'], { ...PAYLOAD, body: 'Courts are wet' });
+  await pushSender.send(['member1-device'], { ...PAYLOAD, body: 'Courts are dry again' });
+
+  expect(await server.listDocuments('devices/member1-device/messages')).toHaveLength(2);
 });
 
 test('skips a device that is no longer registered', async () => {

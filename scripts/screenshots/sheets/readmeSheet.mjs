@@ -10,7 +10,7 @@ export const README_SHEET = {
       createFixture: selectSampleUser('maya'),
       scenes: [
         { name: 'Groups', steps: [launchApp(), waitForText('1 request', ' to answer')] },
-        { name: 'Schedule', steps: [selectTab(/^Schedule/), waitForContent()] },
+        { name: 'Schedule', steps: [selectTab('Schedule'), waitForContent()] },
         {
           name: 'Group home',
           steps: [

@@ -105,3 +105,12 @@ test('Add player filters the members by name', async () => {
   expect(getButton(/^Priya/)).toBeOnTheScreen();
   expect(queryButton(/^Ben/)).not.toBeOnTheScreen();
 });
+
+test("Add player does not offer the user's own row", async () => {
+  await launchOnSession();
+
+  await pressButton('Add player');
+
+  expect(screen.getByText(/\(you\)/)).toBeOnTheScreen();
+  expect(queryButton(/\(you\)/)).not.toBeOnTheScreen();
+});

@@ -41,8 +41,8 @@ function MemberSearch({ session, members }) {
           userId={id}
           displayName={displayName}
           subtitle={formatStatus(getRsvp(session, id))}
-          hasChevron
-          onPress={() => selectMember(id)}
+          // The user answers with their own RSVP buttons.
+          {...(!getPlayer(id).isCurrentUser && { hasChevron: true, onPress: () => selectMember(id) })}
         />
       )}
     >
