@@ -16,6 +16,7 @@ import { MESSAGES_SHEET } from './sheets/messagesSheet.mjs';
 import { NETWORK_STATES_SHEET } from './sheets/networkStatesSheet.mjs';
 import { ONBOARDING_SHEET } from './sheets/onboardingSheet.mjs';
 import { PAGE_SHEETS } from './sheets/pageSheets.mjs';
+import { PROPOSAL_SHEET } from './sheets/proposalSheet.mjs';
 import { README_SHEET } from './sheets/readmeSheet.mjs';
 import { ROOT_TABS_SHEET } from './sheets/rootTabsSheet.mjs';
 import { SCHEDULING_STATES_SHEET } from './sheets/schedulingStatesSheet.mjs';
@@ -49,6 +50,7 @@ const SHEETS = [
   CONFLICT_STATES_SHEET,
   FORM_STATES_SHEET,
   SCHEDULING_STATES_SHEET,
+  PROPOSAL_SHEET,
   LIST_STATES_SHEET,
   FEEDBACK_STATES_SHEET,
   EMAIL_SHEET,

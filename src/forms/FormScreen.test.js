@@ -68,7 +68,7 @@ describe('submit', () => {
     await pressButtons('Propose a session', 'Propose session');
     expect(screen.getByText('Sessions can start up to 1 year ahead.')).toBeOnTheScreen();
 
-    await pressControl('radio', '4 weeks');
+    await pressControl('radio', 'Every week');
 
     expect(screen.queryByText('Sessions can start up to 1 year ahead.')).not.toBeOnTheScreen();
   });

@@ -22,8 +22,9 @@ test.describe('proposing a four-week series', () => {
     await waitForDeviceRegistration(group.admin);
 
     await proposerPhone.tapButton('Propose a session');
-    await proposerPhone.tapRadio('4 weeks');
-    await proposerPhone.tapButton('Propose session');
+    await proposerPhone.tapRadio('Every week');
+    await proposerPhone.pickOption('For', '4 weeks');
+    await proposerPhone.tapButton('Propose 4 sessions');
   });
 
   test('creates four sessions', async () => {
@@ -99,4 +100,16 @@ test('Play again prefills the form from a past session', async ({ openPhone }) =
   await expect(phone.getRadio('45 min')).toBeChecked();
   await expect(phone.getRadio('8')).toBeChecked();
   await expect(phone.getField('Note (optional)')).toHaveValue('Bring outdoor balls.');
+});
+
+test('continuing a series proposes sessions with the same rules', async ({ openPhone }) => {
+  const group = await createTestGroup();
+  const rules = { capacity: 8, minPlayerCount: 4, rsvpOpenDaysBefore: 5, allocationMode: 'roundRobin' };
+  const { link } = await createTestSession(group, { weekCount: 2, weekdays: [2, 4, 6], ...rules });
+  const phone = await openPhone({ user: group.admin, link: `${link}/continue` });
+
+  await phone.tapButton('Propose 6 sessions');
+  await phone.tapButton('Edit session');
+
+  await expect(phone.getText('Opens 5 days before · needs 4 · take turns')).toBeVisible();
 });

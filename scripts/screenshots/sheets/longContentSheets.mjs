@@ -87,7 +87,7 @@ const FORM_AND_DIALOG_SCENES = [
     steps: [
       tapButton('Propose a session'),
       selectChip('8'),
-      selectChip('12 weeks'),
+      selectChip('Every week'),
       scrollToText('Duration'),
     ],
   },

@@ -60,7 +60,7 @@ export const SCHEDULING_STATES_SHEET = {
           name: 'Overlapping proposal',
           steps: [
             tapButton('Propose a different one'),
-            selectChip('4 weeks'),
+            selectChip('Every week'),
             waitForText('Overlaps 3 sessions'),
           ],
         },

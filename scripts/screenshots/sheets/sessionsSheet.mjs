@@ -32,7 +32,7 @@ export const SESSIONS_SHEET = {
           name: 'Propose, repeat weekly',
           steps: [
             tapButton('Done'),
-            selectChip('4 weeks'),
+            selectChip('Every week'),
             fillField('Note (optional)', 'Bring outdoor balls.'),
             scrollToEnd(),
           ],

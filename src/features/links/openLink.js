@@ -7,6 +7,7 @@ const LINK_CONFIG = {
     JoinGroup: 'invite/:code',
     Session: 'groups/:groupId/sessions/:sessionId',
     Messages: 'groups/:groupId/sessions/:sessionId/messages',
+    ProposeSession: 'groups/:groupId/sessions/:lastSessionId/continue',
     Group: { path: 'groups/:groupId', screens: { Members: 'members' } },
   },
 };

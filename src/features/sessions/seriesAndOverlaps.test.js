@@ -122,7 +122,7 @@ describe('a proposal for Tuesday, 6:00 to 7:30 PM', () => {
   test('warns of an overlap in a later week', async () => {
     await openProposeForm([buildSession({ localStartDateTime: '2027-02-02T18:30' })]);
 
-    await pressControl('radio', '4 weeks');
+    await pressControl('radio', 'Every week');
 
     expect(screen.getByText(/Overlaps a session at this venue on Tue, Feb 2, 6:30 PM/)).toBeOnTheScreen();
   });

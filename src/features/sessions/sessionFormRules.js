@@ -9,11 +9,13 @@ import {
   DAY_MS,
   DAYS_PER_WEEK,
   DEFAULT_DURATION_MIN,
+  findRuleError,
   getLocalDate,
   getStartErrorCode,
   HOUR_MS,
   isCapacityAllowed,
   isSessionUpcoming,
+  listProposedStarts,
   MINUTE_MS,
 } from '@courtfolk/functions/domain';
 
@@ -75,6 +77,11 @@ export function findCapacityErrors(capacity, session) {
     : [{ field: 'capacity', errorCode: 'capacity-below-confirmed', details }];
 }
 
+export function findRuleErrors(values, isSeries) {
+  const ruleError = findRuleError(values, isSeries);
+  return ruleError ? [ruleError] : [];
+}
+
 /** The form edits the date and the time apart. The one that still equals `baseSession`'s follows `latestSession`. */
 export function rebaseStart(localStartDateTime, baseSession, latestSession) {
   const [date, time] = [getLocalDate, getLocalTime].map(getPart => {
@@ -84,12 +91,10 @@ export function rebaseStart(localStartDateTime, baseSession, latestSession) {
   return `${date}T${time}`;
 }
 
-/** Returns the upcoming `sessions` at the proposal's venue that overlap any of its weeks. */
+/** Returns the upcoming `sessions` at the proposal's venue that overlap any of its sessions. */
 export function findOverlappingSessions(sessions, proposal, currentTime) {
-  const { venueId, localStartDateTime, durationMin, weekCount = 1 } = proposal;
-  const starts = Array.from({ length: weekCount }, (value, weekIndex) =>
-    addLocalWeeks(localStartDateTime, weekIndex),
-  );
+  const { venueId, localStartDateTime, durationMin, weekCount = 1, weekdays } = proposal;
+  const starts = listProposedStarts({ localStartDateTime, weekCount, weekdays });
   const isOverlapping = session =>
     starts.some(
       start =>

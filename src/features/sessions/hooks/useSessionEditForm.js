@@ -9,7 +9,7 @@ import { getErrorCode } from '../../../api/errors';
 import { useEditRequest } from '../../../forms/useEditRequest';
 import { useValidatedForm } from '../../../forms/useValidatedForm';
 import { useServices } from '../../../services/ServicesContext';
-import { findCapacityErrors, findStartErrors, rebaseStart } from '../sessionFormRules';
+import { findCapacityErrors, findRuleErrors, findStartErrors, rebaseStart } from '../sessionFormRules';
 
 function getDefaultValues(session) {
   return { ...pick(session, Object.keys(sessionFields)), sessionId: session.id, scope: 'single' };
@@ -25,11 +25,16 @@ export function useSessionEditForm(session) {
   const [baseSession, setBaseSession] = useState(session);
   const [rejectedFieldNames, setRejectedFieldNames] = useState([]);
 
-  function findEditErrors({ localStartDateTime, capacity }) {
+  function findEditErrors(values) {
+    const { localStartDateTime, capacity } = values;
     // A session in progress has a past start, which is valid as long as it does not move.
     const isStartMoved = localStartDateTime !== baseSession.localStartDateTime;
     const startErrors = isStartMoved ? findStartErrors(localStartDateTime, session.timeZone) : [];
-    return [...startErrors, ...findCapacityErrors(capacity, session)];
+    return [
+      ...startErrors,
+      ...findCapacityErrors(capacity, session),
+      ...findRuleErrors(values, session.seriesId !== null),
+    ];
   }
 
   const form = useValidatedForm(REQUEST_SCHEMAS.updateSession, getDefaultValues(baseSession), findEditErrors);

@@ -6,6 +6,7 @@ import { VenuesGate } from '../../venues/components/VenuesGate';
 import { ConflictBanners } from '../components/form/ConflictBanners';
 import { SeriesScopeField } from '../components/form/SeriesScopeField';
 import { SessionFields } from '../components/form/SessionFields';
+import { SignUpRulesCard } from '../components/form/SignUpRulesCard';
 import { useSessionEditForm } from '../hooks/useSessionEditForm';
 import { SESSION_FIELDS_BY_ERROR_CODE } from '../sessionFormRules';
 import { selectSession } from '../sessionsSlice';
@@ -60,7 +61,13 @@ function EditSessionForm({ navigation, route, venues }) {
           isLocked={edit.hasUnansweredAttempt}
         />
       )}
-      <SessionFields control={form.control} venues={venues} timeZone={session.timeZone} />
+      <SessionFields control={form.control} venues={venues} timeZone={session.timeZone}>
+        <SignUpRulesCard
+          control={form.control}
+          localStartDateTime={input.localStartDateTime}
+          isSeries={session.seriesId !== null}
+        />
+      </SessionFields>
     </FormScreen>
   );
 }

@@ -1,52 +1,45 @@
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 
-import { DEFAULT_DURATION_MIN, formatCount, getRsvp, REQUEST_SCHEMAS } from '@courtfolk/functions/domain';
+import { formatCount, listProposedStarts } from '@courtfolk/functions/domain';
 
-import { CardList } from '../../../components/CardList';
+import { UnavailableState } from '../../../components/EmptyState';
+import { PlaceholderScreen } from '../../../components/Screen';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { showProtectedErrorToast } from '../../../components/toasts';
+import { LoadingState } from '../../../connection/LoadingState';
 import { FormScreen } from '../../../forms/FormScreen';
-import { useCreateRequest } from '../../../forms/useCreateRequest';
 import { useValidatedForm } from '../../../forms/useValidatedForm';
-import { useServices } from '../../../services/ServicesContext';
 import { selectUserId } from '../../auth/authSlice';
 import { useGroup } from '../../groups/GroupContext';
 import { VenuesGate } from '../../venues/components/VenuesGate';
 import { OverlapWarning } from '../components/form/OverlapWarning';
-import { RepeatField } from '../components/form/RepeatField';
 import { SessionFields } from '../components/form/SessionFields';
+import { SignUpRulesCard } from '../components/form/SignUpRulesCard';
 import { useIsVenueDeleted } from '../components/form/VenueField';
+import { WhenField } from '../components/form/WhenField';
+import { useLiveSession } from '../hooks/useLiveSession';
+import { useProposalRequest } from '../hooks/useProposalRequest';
 import { useUpcomingSessionsSubscription } from '../hooks/useUpcomingSessionsSubscription';
 import {
-  findStartErrors,
-  getDefaultVenueAndStart,
-  getNextWeeklyStart,
-  SESSION_FIELDS_BY_ERROR_CODE,
-} from '../sessionFormRules';
+  buildProposal,
+  findProposalErrors,
+  getContinuationValues,
+  getInitialValues,
+  getPlayAgainValues,
+  PROPOSAL_FORM_SCHEMA,
+} from '../proposalValues';
+import { getDefaultVenueAndStart, SESSION_FIELDS_BY_ERROR_CODE } from '../sessionFormRules';
 import { selectGroupSessions, selectSession, selectSessionsById } from '../sessionsSlice';
 
-const PROPOSAL_SCHEMA = REQUEST_SCHEMAS.createSession.omit(['requestId', 'groupId']);
-
-function getDefaultValues({ sessions, venues, templateSession, timeZone }) {
+function getDefaultValues({ sessions, venues, templateSession, lastSession, timeZone }) {
   const currentTime = Date.now();
-  const { durationMin = DEFAULT_DURATION_MIN, capacity = null, note = '' } = templateSession ?? {};
-  const { venueId, localStartDateTime } = templateSession
-    ? {
-        venueId: templateSession.venueId,
-        localStartDateTime: getNextWeeklyStart(templateSession.localStartDateTime, currentTime),
-      }
-    : getDefaultVenueAndStart({ sessions, venues, timeZone, currentTime });
-  return {
-    venueId,
-    localStartDateTime,
-    durationMin,
-    capacity,
-    note,
-    weekCount: 1,
-    shouldCreateProposerRsvp: true,
-  };
+  if (lastSession) {
+    return getContinuationValues(lastSession, currentTime);
+  }
+  return templateSession
+    ? getPlayAgainValues(templateSession, currentTime)
+    : getInitialValues(getDefaultVenueAndStart({ sessions, venues, timeZone, currentTime }));
 }
 
 /** Returns the group's sessions, without those that this form creates once `recordSubmit` has been called. */
@@ -63,86 +56,91 @@ function useOtherSessions(groupId) {
   };
 }
 
-function ProposerRsvpField({ control }) {
+function ProposerRsvpRow({ control }) {
   const { field } = useController({ control, name: 'shouldCreateProposerRsvp' });
   return (
-    <CardList>
-      <SwitchRow
-        title="I'm playing"
-        subtitle="Puts you In for each session you propose here"
-        isOn={field.value}
-        onChange={field.onChange}
-      />
-    </CardList>
+    <SwitchRow
+      title="I'm playing"
+      subtitle="Puts you In for each session you propose here"
+      isOn={field.value}
+      onChange={field.onChange}
+    />
   );
 }
 
-function ProposeSessionForm({ navigation, route, venues }) {
-  const { api } = useServices();
+function ProposeSessionForm({ navigation, route, venues, lastSession }) {
   const { id: groupId, timeZone, memberCount } = useGroup().group;
   const templateSession = useSelector(state => selectSession(state, route.params.templateSessionId));
   // Includes the fetched past sessions, for a group with nothing upcoming.
   const sessions = Object.values(useSelector(selectSessionsById)).filter(
     session => session.groupId === groupId,
   );
-  const form = useValidatedForm(
-    PROPOSAL_SCHEMA,
-    getDefaultValues({ sessions, venues, templateSession, timeZone }),
-    values => findStartErrors(values.localStartDateTime, timeZone),
+  const [defaultValues] = useState(() =>
+    getDefaultValues({ sessions, venues, templateSession, lastSession, timeZone }),
   );
-  const isVenueDeleted = useIsVenueDeleted(form.control, venues);
+  const form = useValidatedForm(PROPOSAL_FORM_SCHEMA, defaultValues, values =>
+    findProposalErrors(values, timeZone),
+  );
+  const { control } = form;
+  const proposal = buildProposal(useWatch({ control }));
+  const starts = listProposedStarts(proposal);
+  const isVenueDeleted = useIsVenueDeleted(control, venues);
   const { otherSessions, recordSubmit } = useOtherSessions(groupId);
+  const sendProposal = useProposalRequest(groupId);
 
-  async function reportStoredRsvp(sessionId, shouldBeIn) {
-    const session = await api.fetchSession(sessionId);
-    if (session && (getRsvp(session, session.proposerId).status === 'in') !== shouldBeIn) {
-      showProtectedErrorToast(
-        `Your first try had gone through, so you're ${shouldBeIn ? 'not In yet' : 'In'}.`,
-      );
-    }
-  }
-
-  // The proposal's own `requestId` in `request` makes the server tell every member of the correction.
-  async function updateCreatedSessions(
-    { sessionId, sessionIds },
-    { weekCount, shouldCreateProposerRsvp, ...request },
-  ) {
-    await api.updateSession({ ...request, sessionId, scope: 'following' });
-    if (weekCount !== undefined && weekCount !== sessionIds.length) {
-      showProtectedErrorToast(
-        `Your first try had gone through, so this runs for ${formatCount(sessionIds.length, 'week')}.`,
-      );
-    }
-    if (shouldCreateProposerRsvp !== undefined) {
-      await reportStoredRsvp(sessionId, shouldCreateProposerRsvp);
-    }
-  }
-  const createSession = useCreateRequest(request => {
+  function sendRequest(values) {
     recordSubmit();
-    return api.createSession({ ...request, groupId });
-  }, updateCreatedSessions);
+    return sendProposal(values);
+  }
 
   return (
     <FormScreen
       title="Propose a session"
-      submitLabel="Propose session"
+      submitLabel={starts.length > 1 ? `Propose ${starts.length} sessions` : 'Propose session'}
       canSubmit={!isVenueDeleted}
-      footerBanner={<OverlapWarning control={form.control} sessions={otherSessions} />}
+      footerBanner={<OverlapWarning control={control} proposal={proposal} sessions={otherSessions} />}
       footerNote={memberCount > 1 && `${formatCount(memberCount - 1, 'member')} will be notified.`}
       form={form}
       fieldsByErrorCode={SESSION_FIELDS_BY_ERROR_CODE}
-      sendRequest={createSession}
+      sendRequest={sendRequest}
       onSuccess={({ sessionId }) => navigation.replace('Session', { groupId, sessionId })}
     >
-      <SessionFields control={form.control} venues={venues} timeZone={timeZone}>
-        <RepeatField control={form.control} />
-        <ProposerRsvpField control={form.control} />
+      <SessionFields control={control} venues={venues} timeZone={timeZone} DateComponent={WhenField}>
+        <SignUpRulesCard
+          control={control}
+          localStartDateTime={starts[0] ?? proposal.localStartDateTime}
+          isSeries={proposal.weekCount > 1}
+        >
+          <ProposerRsvpRow control={control} />
+        </SignUpRulesCard>
       </SessionFields>
     </FormScreen>
   );
 }
 
-/** With the param `templateSessionId`, starts from that session's details ("Play again"). */
+function ContinueSeriesForm(formProps) {
+  const { groupId, lastSessionId } = formProps.route.params;
+  const { session, isUnavailable, subscription } = useLiveSession(groupId, lastSessionId);
+  if (session && !isUnavailable) {
+    return <ProposeSessionForm lastSession={session} {...formProps} />;
+  }
+  return (
+    <PlaceholderScreen>
+      {isUnavailable ? (
+        <UnavailableState message="We can't find these weekly sessions." />
+      ) : (
+        <LoadingState subject="your weekly sessions" shape="rows" subscription={subscription} />
+      )}
+    </PlaceholderScreen>
+  );
+}
+
+/**
+ * With the param `templateSessionId`, starts from that session's details ("Play again").
+ * With `lastSessionId`, continues the series that ends with that session.
+ */
 export function ProposeSessionScreen(screenProps) {
-  return <VenuesGate>{venues => <ProposeSessionForm venues={venues} {...screenProps} />}</VenuesGate>;
+  const { lastSessionId } = screenProps.route.params;
+  const Form = lastSessionId ? ContinueSeriesForm : ProposeSessionForm;
+  return <VenuesGate>{venues => <Form key={lastSessionId} venues={venues} {...screenProps} />}</VenuesGate>;
 }

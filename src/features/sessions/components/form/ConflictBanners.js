@@ -1,4 +1,4 @@
-import { formatDuration } from '@courtfolk/functions/domain';
+import { formatCount, formatDuration } from '@courtfolk/functions/domain';
 
 import { Banner } from '../../../../components/Banner';
 import { Stack } from '../../../../components/Stack';
@@ -11,6 +11,14 @@ const DESCRIBE_CHANGE_BY_FIELD_NAME = {
   durationMin: ({ durationMin }) => `changed the duration to ${formatDuration(durationMin)}.`,
   capacity: ({ capacity }) =>
     capacity === null ? 'removed the capacity.' : `changed the capacity to ${capacity}.`,
+  minPlayerCount: ({ minPlayerCount }) =>
+    minPlayerCount === null
+      ? 'removed the players needed.'
+      : `changed the players needed to ${minPlayerCount}.`,
+  rsvpOpenDaysBefore: ({ rsvpOpenDaysBefore: dayCount }) =>
+    `set sign-ups to open ${dayCount === null ? 'right away' : `${formatCount(dayCount, 'day')} before`}.`,
+  allocationMode: ({ allocationMode }) =>
+    `switched to ${allocationMode === 'roundRobin' ? 'Take turns' : 'First come'}.`,
   note: ({ note }) => (note === '' ? 'removed the note.' : `changed the note to “${note}”`),
 };
 

@@ -1,29 +1,22 @@
 import { useState } from 'react';
 
-import { addLocalDays, getLatestStartTime, getLocalDate, getLocalTime } from '@courtfolk/functions/domain';
-
 import { TextButton } from '../../../../components/Button';
 import { Field } from '../../../../components/Field';
 import { useCurrentTime } from '../../../../hooks/timeHooks';
-import { useServices } from '../../../../services/ServicesContext';
 import { formatLocalDateTime } from '../../../../utils/dateFormats';
-import { convertToPhoneDateTime, parsePhoneDateTime } from '../../../../utils/phoneTime';
+import { convertToPhoneDateTime } from '../../../../utils/phoneTime';
+import { CalendarPicker, getEarliestDateTime } from './CalendarPicker';
 import { DateStrip } from './DateStrip';
 
 /** Changes the date of the local date-time `value`, from a strip of days or the platform's calendar. */
 export function DateField({ value, isInCourtTimeZone, onChange }) {
-  const { DateTimePicker } = useServices();
   const currentTime = useCurrentTime();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   // Remounting the strip moves it to a date picked from the calendar.
   const [pickCount, setPickCount] = useState(0);
-  const phoneDateTime = convertToPhoneDateTime(currentTime);
-  // At a court in another zone it can still be yesterday.
-  const earliestDateTime = isInCourtTimeZone ? phoneDateTime : addLocalDays(phoneDateTime, -1);
 
-  function confirmDate(date) {
-    setIsPickerOpen(false);
-    onChange(`${getLocalDate(convertToPhoneDateTime(date))}T${getLocalTime(value)}`);
+  function confirmDate(localDateTime) {
+    onChange(localDateTime);
     setPickCount(pickCount + 1);
   }
 
@@ -41,19 +34,17 @@ export function DateField({ value, isInCourtTimeZone, onChange }) {
       <DateStrip
         key={pickCount}
         value={value}
-        earliestDateTime={earliestDateTime}
-        todayDateTime={isInCourtTimeZone ? phoneDateTime : null}
+        earliestDateTime={getEarliestDateTime(currentTime, isInCourtTimeZone)}
+        todayDateTime={isInCourtTimeZone ? convertToPhoneDateTime(currentTime) : null}
         onChange={onChange}
       />
       {isPickerOpen && (
-        <DateTimePicker
-          mode="date"
+        <CalendarPicker
           title="Date"
-          value={parsePhoneDateTime(getLocalDate(value))}
-          minimumDate={parsePhoneDateTime(getLocalDate(earliestDateTime))}
-          maximumDate={new Date(getLatestStartTime(currentTime))}
-          onConfirm={confirmDate}
-          onDismiss={() => setIsPickerOpen(false)}
+          value={value}
+          isInCourtTimeZone={isInCourtTimeZone}
+          onChange={confirmDate}
+          onClose={() => setIsPickerOpen(false)}
         />
       )}
     </Field>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWatch } from 'react-hook-form';
 
 import { formatCount, sessionSchema } from '@courtfolk/functions/domain';
 
@@ -18,15 +17,13 @@ function formatOverlap(sessions) {
     : `Overlaps ${formatCount(sessions.length, 'session')} at this venue, from ${start}.`;
 }
 
-/** Warns if any week of the proposal in `control` overlaps one of `sessions`, and offers to open the first. */
-export function OverlapWarning({ control, sessions }) {
+/** Warns if any session of `proposal` overlaps one of `sessions`, and offers to open the first. */
+export function OverlapWarning({ control, proposal, sessions }) {
   const navigation = useNavigation();
   const currentTime = useCurrentTime();
-  const [venueId, localStartDateTime] = useWatch({ control, name: ['venueId', 'localStartDateTime'] });
   const durationMin = useValidValue(control, 'durationMin', sessionSchema.fields.durationMin);
-  const weekCount = useValidValue(control, 'weekCount', sessionSchema.fields.weekCount);
   const overlappingSessions = durationMin
-    ? findOverlappingSessions(sessions, { venueId, localStartDateTime, durationMin, weekCount }, currentTime)
+    ? findOverlappingSessions(sessions, { ...proposal, durationMin }, currentTime)
     : [];
   const message = overlappingSessions.length > 0 ? formatOverlap(overlappingSessions) : undefined;
   useAnnouncement(message);

@@ -13,7 +13,7 @@ import { VenueField } from './VenueField';
 const NO_LIMIT_OPTION = { value: null, label: 'No limit' };
 
 /** The fields that Propose and Edit share, with the sport's shortcuts. `children` are extra fields. */
-export function SessionFields({ control, venues, timeZone, children }) {
+export function SessionFields({ control, venues, timeZone, DateComponent, children }) {
   const { sport } = useGroup().group;
   const { durationShortcuts, capacityShortcuts, exampleNote } = SPORTS[sport];
   const capacity = useValidValue(control, 'capacity', sessionFields.capacity);
@@ -23,7 +23,7 @@ export function SessionFields({ control, venues, timeZone, children }) {
   return (
     <>
       <VenueField control={control} venues={venues} />
-      <StartFields key={defaultStart} control={control} timeZone={timeZone} />
+      <StartFields key={defaultStart} control={control} timeZone={timeZone} DateComponent={DateComponent} />
       <NumberChoiceField
         control={control}
         name="durationMin"

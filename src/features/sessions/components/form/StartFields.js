@@ -17,8 +17,8 @@ import { DateField } from './DateField';
 // It is in the future, because Hermes and the native pickers disagree about past UTC offsets.
 const TIME_PICKER_DATE = `${new Date().getFullYear() + 1}-01-15`;
 
-/** The date and the start time, which together are `localStartDateTime` in `timeZone`. */
-export function StartFields({ control, timeZone }) {
+/** The date and the start time, which together are `localStartDateTime` in `timeZone`. `DateComponent` edits the date. */
+export function StartFields({ control, timeZone, DateComponent = DateField }) {
   const { DateTimePicker } = useServices();
   const { field, fieldState } = useController({ control, name: 'localStartDateTime' });
   const durationMin = useValidValue(control, 'durationMin', sessionFields.durationMin);
@@ -32,7 +32,12 @@ export function StartFields({ control, timeZone }) {
 
   return (
     <>
-      <DateField value={field.value} isInCourtTimeZone={isInCourtTimeZone} onChange={field.onChange} />
+      <DateComponent
+        control={control}
+        value={field.value}
+        isInCourtTimeZone={isInCourtTimeZone}
+        onChange={field.onChange}
+      />
       <Field
         label="Start time"
         hint={!isInCourtTimeZone && formatTimeZoneName(timeZone)}
