@@ -51,7 +51,7 @@ describe.each([
     subject: 'players',
     operationName: 'subscribeToMembers',
     link: SESSION_LINK,
-    expectedText: 'No answer yet · 4',
+    expectedText: 'Ben',
   },
   {
     subject: 'your notifications',
