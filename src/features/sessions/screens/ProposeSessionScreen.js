@@ -61,7 +61,7 @@ function ProposerRsvpRow({ control }) {
   return (
     <SwitchRow
       title="I'm playing"
-      subtitle="Puts you In for each session you propose here"
+      subtitle="Puts you In for each session"
       isOn={field.value}
       onChange={field.onChange}
     />
