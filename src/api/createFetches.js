@@ -45,6 +45,11 @@ export function createFetches(firestore) {
       return snapshot.data().count;
     },
 
+    /** Returns the Take turns sessions before `startAt`, oldest first. */
+    async fetchTurnHistory(parameters) {
+      return (await fetchDocuments(FETCH_QUERIES.fetchTurnHistory(parameters))).reverse();
+    },
+
     /** Returns `{ sessions, nextCursor }`, newest first. `cursor` is null for the first page. */
     async fetchPastSessions(parameters) {
       const sessions = await fetchDocuments(FETCH_QUERIES.fetchPastSessions(parameters));

@@ -6,6 +6,7 @@ import {
   HOUR_MS,
   MAX_APPROVALS_PER_REQUEST,
   MAX_UPCOMING_SESSIONS_PER_GROUP,
+  TURN_HISTORY_SESSION_COUNT,
 } from '@courtfolk/functions/domain';
 
 export const NEXT_SESSION_COUNT = 5;
@@ -164,6 +165,18 @@ export const FETCH_QUERIES = {
     ],
     orders: [['expiresAt', 'desc']],
   }),
+
+  // Must select the same sessions as the server's queryTurnHistory.
+  fetchTurnHistory: ({ groupId, startAt }) =>
+    buildGroupQuery('sessions', groupId, {
+      filters: [
+        ['allocationMode', '==', 'roundRobin'],
+        ['status', 'in', ['scheduled', 'completed']],
+        ['startAt', '<', new Date(startAt)],
+      ],
+      orders: [['startAt', 'desc']],
+      limitCount: TURN_HISTORY_SESSION_COUNT,
+    }),
 
   fetchPastSessions: ({ groupId, cursor }) =>
     buildGroupQuery('sessions', groupId, {

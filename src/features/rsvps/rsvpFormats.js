@@ -1,3 +1,5 @@
+import { getRsvp, isAllocationPending } from '@courtfolk/functions/domain';
+
 export const RSVP_LABELS = { in: "I'm In", maybe: 'Maybe', out: 'Out' };
 
 export function formatRsvpPrompt({ rejectedStatus, storedStatus }) {
@@ -13,3 +15,10 @@ export const RSVP_OPTIONS = [
   { status: 'maybe', icon: 'help', selectedIcon: 'help-circle' },
   { status: 'out', icon: 'close', selectedIcon: 'close-circle' },
 ];
+
+/** Like getRsvp, but a Take turns request has `isRequest` and no `waitlistPosition`. */
+export function getDisplayedRsvp(session, userId) {
+  const { status, waitlistPosition } = getRsvp(session, userId);
+  const isRequest = waitlistPosition !== null && isAllocationPending(session);
+  return { status, isRequest, waitlistPosition: isRequest ? null : waitlistPosition };
+}

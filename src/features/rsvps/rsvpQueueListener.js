@@ -1,6 +1,8 @@
 import isUndefined from 'lodash/isUndefined';
 import omitBy from 'lodash/omitBy';
 
+import { isAllocationPending } from '@courtfolk/functions/domain';
+
 import { getErrorMessage } from '../../api/errorMessages';
 import { getErrorCode, isRetryableError, logUnexpectedError } from '../../api/errors';
 import { showProtectedErrorToast, showToast } from '../../components/toasts';
@@ -68,13 +70,15 @@ async function sendEntry(entry, { dispatch, getState, extra: { api, logger, flus
     if (!isEntryCurrent()) {
       return;
     }
-    const isCacheStale = selectSession(getState(), sessionId)?.revision < response.revision;
+    const session = selectSession(getState(), sessionId);
+    const isCacheStale = session?.revision < response.revision;
     dispatch(
       isCacheStale
         ? rsvpConfirmed({ sequenceNumber, revision: response.revision })
         : rsvpDequeued(sequenceNumber),
     );
-    if (response.waitlisted) {
+    // The server also reports a Take turns request as `waitlisted`.
+    if (response.waitlisted && !(session && isAllocationPending(session))) {
       showToast(`You're on the waitlist for ${describeSession(getState(), sessionId)}.`);
     }
   } catch (error) {

@@ -1,7 +1,9 @@
 import {
+  areSignUpsOpen,
   countLocalDaysBetween,
   getRsvp,
   isAcceptingRsvps,
+  isAllocationPending,
   isSessionUpcoming,
 } from '@courtfolk/functions/domain';
 
@@ -58,6 +60,7 @@ function selectNeedsAnswer(state, session, currentTime) {
     getRsvp(session, selectUserId(state)).status !== null;
   return (
     isAcceptingRsvps(session, currentTime) &&
+    areSignUpsOpen(session, currentTime) &&
     (!hasAnswer || selectRsvpPrompt(state, session.id) !== undefined)
   );
 }
@@ -75,7 +78,10 @@ export function selectAttendedSessions(state, currentTime) {
   const userId = selectUserId(state);
   return selectAllNextSessions(state).filter(session => {
     const queuedRsvp = selectQueuedRsvp(state, session.id);
-    const isIn = queuedRsvp ? queuedRsvp.status === 'in' : session.confirmedUserIds.includes(userId);
+    const hasSpot = session.confirmedUserIds.includes(userId);
+    const isIn = queuedRsvp
+      ? queuedRsvp.status === 'in' && (hasSpot || !isAllocationPending(session))
+      : hasSpot;
     return isIn && isSessionUpcoming(session, currentTime);
   });
 }

@@ -7,14 +7,22 @@ import {
   getPromotedGuests,
   getPromotedUserIds,
   getRsvp,
+  isAllocationPending,
 } from '@courtfolk/functions/domain';
 
 export const STATUS_LABELS = { in: 'In', maybe: 'Maybe', out: 'Out' };
 
-export function formatStatus({ status, waitlistPosition }) {
+export function formatStatus({ status, isRequest, waitlistPosition }) {
+  if (isRequest) {
+    return 'Asked to play';
+  }
   return waitlistPosition
     ? `Number ${waitlistPosition} on the waitlist`
     : (STATUS_LABELS[status] ?? 'No answer yet');
+}
+
+export function formatWaitlistTitle(session) {
+  return isAllocationPending(session) ? 'Asked to play' : 'Waitlist';
 }
 
 export function formatShortName({ shortName, nameSuffix }) {
@@ -41,6 +49,9 @@ function formatPromotion(session, nextAttendance, getPlayer) {
 export function formatAnswerEffect(session, userId, getPlayer) {
   const name = formatShortName(getPlayer(userId));
   if (getRsvp(session, userId).status !== 'in') {
+    if (isAllocationPending(session)) {
+      return `This session takes turns. “In” asks for a spot for ${name}.`;
+    }
     return countFreeSpots(session) === 0 ? `It's full. “In” puts ${name} on the waitlist.` : null;
   }
   const guestNames = getHostedGuests(session, userId).map(formatGuestName);

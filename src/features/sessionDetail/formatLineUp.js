@@ -1,16 +1,27 @@
 import {
+  areSignUpsOpen,
   buildSessionWebLink,
   countFreeSpots,
   formatCount,
   formatGuestName,
+  formatPlayersNeeded,
+  isAllocationPending,
   SPORTS,
 } from '@courtfolk/functions/domain';
 
 import { formatLocalDateTime } from '../../utils/dateFormats';
 import { FORMER_MEMBER_NAME } from '../members/membersSlice';
+import { formatAbsoluteAllocation, formatAbsoluteOpening } from '../rsvps/signUpFormats';
 import { formatAbsoluteStart, formatNonLocalTimeZone, joinDetails } from '../sessions/sessionFormats';
+import { formatWaitlistTitle } from './attendanceFormats';
 
-function formatAvailability(session) {
+function formatAvailability(session, currentTime) {
+  if (!areSignUpsOpen(session, currentTime)) {
+    return formatAbsoluteOpening(session);
+  }
+  if (isAllocationPending(session)) {
+    return `We take turns. ${formatAbsoluteAllocation(session)}`;
+  }
   const freeSpotCount = countFreeSpots(session);
   if (freeSpotCount === Infinity) {
     return 'Room for everyone.';
@@ -21,7 +32,7 @@ function formatAvailability(session) {
 }
 
 /** Returns an upcoming session's line-up as plain text for a chat. Dates are absolute, because it is read later. */
-export function formatLineUp({ session, group, memberNames, webBaseUrl }) {
+export function formatLineUp({ session, group, memberNames, webBaseUrl, currentTime }) {
   const getName = userId => memberNames[userId] ?? FORMER_MEMBER_NAME;
   const listNames = (userIds, guests = []) => [...userIds.map(getName), ...guests.map(formatGuestName)];
   const formatNameLine = (label, names) => names.length > 0 && `${label}: ${names.join(', ')}`;
@@ -40,9 +51,13 @@ export function formatLineUp({ session, group, memberNames, webBaseUrl }) {
       ),
     ],
     [
-      formatNameLine('Waitlist', listNames(session.waitlistedUserIds, session.waitlistedGuests)),
+      formatNameLine(
+        formatWaitlistTitle(session),
+        listNames(session.waitlistedUserIds, session.waitlistedGuests),
+      ),
       formatNameLine('Maybe', listNames(session.maybeUserIds)),
-      formatAvailability(session),
+      areSignUpsOpen(session, currentTime) && formatPlayersNeeded(session),
+      formatAvailability(session, currentTime),
       buildSessionWebLink(webBaseUrl, group.id, session.id),
     ],
   ];

@@ -68,6 +68,8 @@ export const FAKE_FETCHES = {
   fetchGroup: (documents, groupId) => readDocument(documents, `groups/${groupId}`),
   fetchUnreadCount: (documents, parameters) =>
     runQuery(documents, FETCH_QUERIES.fetchUnreadCount(parameters)).length,
+  fetchTurnHistory: (documents, parameters) =>
+    runQuery(documents, FETCH_QUERIES.fetchTurnHistory(parameters)).reverse(),
   fetchPastSessions(documents, parameters) {
     const sessions = runQuery(documents, FETCH_QUERIES.fetchPastSessions(parameters));
     return { sessions, nextCursor: sessions[PAST_SESSION_PAGE_SIZE - 1] ?? null };

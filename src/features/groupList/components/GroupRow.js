@@ -13,6 +13,7 @@ import { SPACING } from '../../../theme/metrics';
 import { formatGroupSummary } from '../../groups/formatGroupSummary';
 import { selectGroup } from '../../groups/groupsSlice';
 import { formatRequestCount, selectJoinRequests } from '../../members/joinRequestsSlice';
+import { hasPlayersNeededPill, PlayersNeededPill } from '../../rsvps/components/SignUpPills';
 import { GroupTile } from '../../schedule/components/GroupTile';
 import { selectUnansweredCount } from '../../schedule/scheduleSelectors';
 import { formatNonLocalTimeZone, formatSessionStart, joinDetails } from '../../sessions/sessionFormats';
@@ -34,10 +35,11 @@ function formatNextSession(session, currentTime) {
 function ActiveGroupRow({ group, membership, currentTime, onPress }) {
   const requestCount = useSelector(state => selectJoinRequests(state, group.id).length);
   const areSessionsLoaded = useSelector(state => selectAreNextSessionsLoaded(state, group.id));
-  const nextSessions = useSelector(state => selectNextSessions(state, group.id)).filter(session =>
+  const nextSession = useSelector(state => selectNextSessions(state, group.id)).find(session =>
     isSessionUpcoming(session, currentTime),
   );
   const unansweredCount = useSelector(state => selectUnansweredCount(state, currentTime, group.id));
+  const hasSessionPill = nextSession !== undefined && hasPlayersNeededPill(nextSession, currentTime);
   const isAdmin = membership.role === 'admin';
 
   return (
@@ -51,11 +53,12 @@ function ActiveGroupRow({ group, membership, currentTime, onPress }) {
     >
       {areSessionsLoaded && (
         <Text variant="caption" color="textMuted">
-          {formatNextSession(nextSessions[0], currentTime)}
+          {formatNextSession(nextSession, currentTime)}
         </Text>
       )}
-      {unansweredCount + requestCount > 0 && (
+      {(hasSessionPill || unansweredCount + requestCount > 0) && (
         <Row gap="xxs" isWrapping style={styles.pills}>
+          {hasSessionPill && <PlayersNeededPill session={nextSession} currentTime={currentTime} />}
           {unansweredCount > 0 && <Pill tone="warning" label={`${unansweredCount} to answer`} />}
           {requestCount > 0 && (
             <Pill

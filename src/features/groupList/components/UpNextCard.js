@@ -11,6 +11,7 @@ import { Touchable } from '../../../components/Touchable';
 import { SPACING } from '../../../theme/metrics';
 import { selectGroup } from '../../groups/groupsSlice';
 import { RsvpControls } from '../../rsvps/components/RsvpControls';
+import { PlayersNeededPill } from '../../rsvps/components/SignUpPills';
 import {
   formatHeadcount,
   formatNonLocalTimeZone,
@@ -41,8 +42,9 @@ export function UpNextCard({ currentTime }) {
         onPress={() => navigation.navigate('Session', { groupId: group.id, sessionId: session.id })}
         style={styles.summary}
       >
-        <Row>
+        <Row gap="xxs" isWrapping>
           <Pill tone="overlay" label={joinDetails(phaseLabel, group.name)} />
+          <PlayersNeededPill session={session} currentTime={currentTime} isOnSport />
         </Row>
         <Text variant="title" color="onSport" style={styles.start}>
           {formatSessionStart(session, currentTime, 'date')}
@@ -57,6 +59,7 @@ export function UpNextCard({ currentTime }) {
       <RsvpControls
         key={session.id}
         session={session}
+        currentTime={currentTime}
         isOnSport
         onAnswer={() => setPinnedSessionId(session.id)}
       />

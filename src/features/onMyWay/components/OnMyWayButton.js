@@ -40,7 +40,7 @@ function SentButton({ sentAt, onUpdate }) {
 export function OnMyWayButton({ session, currentTime }) {
   const userId = useSelector(selectUserId);
   const ownRecord = useSelector(state => selectOnMyWay(state, session.id, userId));
-  const { isConfirmed } = useOwnRsvp(session);
+  const { isConfirmed } = useOwnRsvp(session, currentTime);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = () => setIsSheetOpen(true);
 

@@ -7,9 +7,12 @@ const PILL_PROPS_BY_STATUS = {
 };
 
 /** Summarises the result of useOwnRsvp. Without a `pendingIcon`, a pending RSVP shows its own icon. */
-export function OwnRsvpPill({ ownRsvp: { status, isPending, waitlistPosition }, pendingIcon }) {
+export function OwnRsvpPill({ ownRsvp: { status, isPending, isRequest, waitlistPosition }, pendingIcon }) {
   if (isPending) {
     return <Pill tone="warning" icon={pendingIcon ?? PILL_PROPS_BY_STATUS[status].icon} label="pending" />;
+  }
+  if (isRequest) {
+    return <Pill tone="info" icon="scale-balance" label="You asked" />;
   }
   if (waitlistPosition) {
     return <Pill tone="info" label={`Waitlist #${waitlistPosition}`} />;

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { areSignUpsOpen } from '@courtfolk/functions/domain';
+
 import { ActionSheet } from '../../../components/ActionSheet';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
@@ -10,15 +12,17 @@ import { useDebouncedValue } from '../../../hooks/timeHooks';
 import { SIZES } from '../../../theme/metrics';
 import { formatAbsoluteStart, formatNonLocalTimeZone, joinDetails } from '../../sessions/sessionFormats';
 import { useRsvpChoice } from '../hooks/useRsvpChoice';
-import { RSVP_LABELS, RSVP_OPTIONS } from '../rsvpFormats';
+import { RSVP_LABELS } from '../rsvpFormats';
+import { formatOpeningLabel } from '../signUpFormats';
 import { OwnRsvpPill } from './OwnRsvpPill';
 import { RsvpConfirmDialog } from './RsvpConfirmDialog';
+import { OpeningPill } from './SignUpPills';
 
 // The pill replaces the buttons, so the second tap of a double tap would open its sheet.
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
-function AnswerSheet({ session, selectedStatus, onChoose, onClose }) {
-  const actions = RSVP_OPTIONS.map(({ status, icon, selectedIcon }) => ({
+function AnswerSheet({ session, title, options, selectedStatus, onChoose, onClose }) {
+  const actions = options.map(({ status, icon, selectedIcon }) => ({
     label: RSVP_LABELS[status],
     icon: status === selectedStatus ? selectedIcon : icon,
     'aria-selected': status === selectedStatus,
@@ -26,7 +30,7 @@ function AnswerSheet({ session, selectedStatus, onChoose, onClose }) {
   }));
   return (
     <ActionSheet
-      title="Change your answer"
+      title={title}
       subtitle={joinDetails(
         formatAbsoluteStart(session),
         formatNonLocalTimeZone(session),
@@ -39,8 +43,9 @@ function AnswerSheet({ session, selectedStatus, onChoose, onClose }) {
   );
 }
 
-function SessionQuickRsvp({ session }) {
-  const { ownRsvp, chooseStatus, confirmation } = useRsvpChoice(session);
+function SessionQuickRsvp({ session, currentTime }) {
+  const { ownRsvp, options, chooseStatus, confirmation } = useRsvpChoice(session, currentTime);
+  const isOpen = areSignUpsOpen(session, currentTime);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   // The pill keeps the width of the buttons that it replaces, so the text beside it does not reflow.
   const [buttonsWidth, setButtonsWidth] = useState(0);
@@ -65,12 +70,18 @@ function SessionQuickRsvp({ session }) {
           onPress={() => setIsSheetOpen(!isJustAnswered)}
           style={[styles.pillButton, { minWidth: Math.max(buttonsWidth, SIZES.touchTarget) }]}
         >
-          <OwnRsvpPill ownRsvp={ownRsvp} />
+          {ownRsvp.status ? (
+            <OwnRsvpPill ownRsvp={ownRsvp} />
+          ) : (
+            <OpeningPill session={session} currentTime={currentTime} />
+          )}
         </Touchable>
       )}
       {isSheetOpen && (
         <AnswerSheet
           session={session}
+          title={isOpen ? 'Change your answer' : formatOpeningLabel(session, currentTime)}
+          options={options}
           selectedStatus={ownRsvp.status}
           onChoose={chooseStatus}
           onClose={() => setIsSheetOpen(false)}
@@ -83,11 +94,12 @@ function SessionQuickRsvp({ session }) {
 
 /**
  * A list row's RSVP to a `session` that accepts RSVPs: Out and I'm In until it is answered, then a status pill
- * that opens all three answers. Both are controls, so render it beside a row's Touchable, not inside it.
+ * that opens the allowed answers. Before the opening, that pill names the day instead. Both are controls, so
+ * render it beside a row's Touchable, not inside it.
  */
-export function QuickRsvp({ session }) {
+export function QuickRsvp({ session, currentTime }) {
   // The key resets the state of a recycled row.
-  return <SessionQuickRsvp key={session.id} session={session} />;
+  return <SessionQuickRsvp key={session.id} session={session} currentTime={currentTime} />;
 }
 
 const styles = StyleSheet.create({

@@ -6,7 +6,7 @@ import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { useRsvpChoice } from '../hooks/useRsvpChoice';
-import { formatRsvpPrompt, RSVP_LABELS, RSVP_OPTIONS } from '../rsvpFormats';
+import { formatRsvpPrompt, RSVP_LABELS } from '../rsvpFormats';
 import { rsvpPromptRemoved } from '../rsvpPromptsSlice';
 import { RsvpConfirmDialog } from './RsvpConfirmDialog';
 import { RsvpNotice } from './RsvpNotice';
@@ -29,16 +29,16 @@ export function getButtonAppearance({ status, icon, selectedIcon }, rsvp, varian
     : { icon: selectedIcon, variant: variants[status] };
 }
 
-/** I'm In / Maybe / Out for a `session` that accepts RSVPs. `isOnSport` styles them for a SportCard. */
-export function RsvpControls({ session, isOnSport = false, onAnswer }) {
+/** The allowed answers to a `session` that accepts RSVPs. `isOnSport` styles them for a SportCard. */
+export function RsvpControls({ session, currentTime, isOnSport = false, onAnswer }) {
   const dispatch = useDispatch();
-  const { ownRsvp, chooseStatus, confirmation } = useRsvpChoice(session, { onAnswer });
+  const { ownRsvp, options, chooseStatus, confirmation } = useRsvpChoice(session, currentTime, { onAnswer });
   const variants = isOnSport ? SPORT_VARIANTS : SURFACE_VARIANTS;
 
   return (
     <Stack gap="sm">
       <Row isWrapping>
-        {RSVP_OPTIONS.map(option => (
+        {options.map(option => (
           <Button
             key={option.status}
             label={RSVP_LABELS[option.status]}
@@ -51,7 +51,12 @@ export function RsvpControls({ session, isOnSport = false, onAnswer }) {
           />
         ))}
       </Row>
-      <RsvpNotice session={session} ownRsvp={ownRsvp} color={isOnSport ? 'onSportMuted' : 'textMuted'} />
+      <RsvpNotice
+        session={session}
+        currentTime={currentTime}
+        ownRsvp={ownRsvp}
+        color={isOnSport ? 'onSportMuted' : 'textMuted'}
+      />
       {/* Groups, where the SportCard is, shows the prompt as an RsvpPromptCard. */}
       {ownRsvp.prompt && !isOnSport && (
         <Banner

@@ -5,10 +5,12 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import {
+  areSignUpsOpen,
   countWaitlistedPlayers,
   formatConfirmedCount,
   formatDuration,
   getSessionPhase,
+  isAllocationPending,
 } from '@courtfolk/functions/domain';
 
 import { Avatar } from '../../../components/Avatar';
@@ -33,6 +35,7 @@ import { useOwnRsvp } from '../hooks/useOwnRsvp';
 import { DateTile } from './DateTile';
 import { OwnRsvpPill } from './OwnRsvpPill';
 import { RsvpControls } from './RsvpControls';
+import { OpeningPill, PlayersNeededPill } from './SignUpPills';
 
 const MAX_AVATAR_COUNT = 4;
 
@@ -58,14 +61,17 @@ function AvatarStack({ session }) {
 function formatCardHeadcount(session) {
   const waitlistCount = countWaitlistedPlayers(session);
   return waitlistCount > 0
-    ? joinDetails(formatConfirmedCount(session), `${waitlistCount} waiting`)
+    ? joinDetails(
+        formatConfirmedCount(session),
+        `${waitlistCount} ${isAllocationPending(session) ? 'asked' : 'waiting'}`,
+      )
     : formatHeadcount(session);
 }
 
 function UnmemoizedSessionCard({ session, currentTime }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const ownRsvp = useOwnRsvp(session);
+  const ownRsvp = useOwnRsvp(session, currentTime);
   const { needsAnswer } = ownRsvp;
   // The buttons stay after an RSVP, so a wrong tap can be corrected and the list does not jump.
   const [retainsControls, setRetainsControls] = useRecyclingState(needsAnswer, [session.id]);
@@ -87,6 +93,10 @@ function UnmemoizedSessionCard({ session, currentTime }) {
               <Text variant="button">{formatSessionStart(session, currentTime, 'weekday')}</Text>
               {phase !== 'scheduled' && <PhasePill session={session} currentTime={currentTime} />}
               {hasRsvpPill && <OwnRsvpPill ownRsvp={ownRsvp} />}
+              {!areSignUpsOpen(session, currentTime) && (
+                <OpeningPill session={session} currentTime={currentTime} />
+              )}
+              <PlayersNeededPill session={session} currentTime={currentTime} />
             </Row>
             <Text variant="caption" color="textMuted">
               {joinDetails(
@@ -108,7 +118,12 @@ function UnmemoizedSessionCard({ session, currentTime }) {
       </Touchable>
       <MessageNotice session={session} />
       {hasControls && (
-        <RsvpControls key={session.id} session={session} onAnswer={() => setRetainsControls(true)} />
+        <RsvpControls
+          key={session.id}
+          session={session}
+          currentTime={currentTime}
+          onAnswer={() => setRetainsControls(true)}
+        />
       )}
     </Card>
   );

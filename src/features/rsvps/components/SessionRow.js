@@ -16,6 +16,7 @@ import { PhasePill } from '../../sessions/components/PhasePill';
 import { formatNonLocalTimeZone, formatSessionStart, joinDetails } from '../../sessions/sessionFormats';
 import { DateTile } from './DateTile';
 import { QuickRsvp } from './QuickRsvp';
+import { hasPlayersNeededPill, PlayersNeededPill } from './SignUpPills';
 
 function UnmemoizedSessionRow({ session, currentTime }) {
   const navigation = useNavigation();
@@ -64,12 +65,17 @@ function UnmemoizedSessionRow({ session, currentTime }) {
           </Text>
           <UnreadMessagesNote sessionId={sessionId} />
           {phasePill && isPillBelowText && <Row style={styles.stackedPill}>{phasePill}</Row>}
+          {hasPlayersNeededPill(session, currentTime) && (
+            <Row style={styles.stackedPill}>
+              <PlayersNeededPill session={session} currentTime={currentTime} />
+            </Row>
+          )}
         </Stack>
         {!isPillBelowText && phasePill}
       </Touchable>
       {isOpen && (
         <Row justify="flex-end">
-          <QuickRsvp session={session} />
+          <QuickRsvp session={session} currentTime={currentTime} />
         </Row>
       )}
     </View>

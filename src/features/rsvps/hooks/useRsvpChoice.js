@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { formatGuestLoss } from '@courtfolk/functions/domain';
+import { formatGuestLoss, isAllocationPending, isAnswerAllowed } from '@courtfolk/functions/domain';
 
 import { useServices } from '../../../services/ServicesContext';
 import { selectUserId } from '../../auth/authSlice';
+import { selectMembership } from '../../groups/groupsSlice';
+import { RSVP_OPTIONS } from '../rsvpFormats';
 import { rsvpQueued } from '../rsvpQueueSlice';
 import { useOwnRsvp } from './useOwnRsvp';
 
@@ -28,6 +30,9 @@ const GUEST_WARNING = {
 };
 
 function getPositionWarning(session, { isConfirmed, waitlistPosition }, userId) {
+  if (isAllocationPending(session)) {
+    return null;
+  }
   const memberCount = session.waitlistedUserIds.length;
   const hasOtherGuests = session.waitlistedGuests.some(({ hostUserId }) => hostUserId !== userId);
   if (isConfirmed && (memberCount > 0 || hasOtherGuests)) {
@@ -49,14 +54,19 @@ function getLossWarning(session, ownRsvp, userId) {
 }
 
 /**
- * Returns `ownRsvp` (see useOwnRsvp), `chooseStatus(status)`, which queues an RSVP to `session`, and
- * `confirmation`, which the caller passes to an RsvpConfirmDialog. `onAnswer` is called when an RSVP is queued.
+ * Returns `ownRsvp` (see useOwnRsvp), the RSVP_OPTIONS that the user can choose as `options`,
+ * `chooseStatus(status)`, which queues an RSVP to `session`, and `confirmation`, which the caller passes to an
+ * RsvpConfirmDialog. `onAnswer` is called when an RSVP is queued.
  */
-export function useRsvpChoice(session, { onAnswer } = {}) {
+export function useRsvpChoice(session, currentTime, { onAnswer } = {}) {
   const { hapticService } = useServices();
   const dispatch = useDispatch();
   const userId = useSelector(selectUserId);
-  const ownRsvp = useOwnRsvp(session);
+  const ownRsvp = useOwnRsvp(session, currentTime);
+  const role = useSelector(state => selectMembership(state, session.groupId)?.role);
+  const options = RSVP_OPTIONS.filter(({ status }) =>
+    isAnswerAllowed(session, { status, membership: { userId, role }, currentTime }),
+  );
   const [unconfirmedChoice, setUnconfirmedChoice] = useState(null);
 
   function queueRsvp(rsvp) {
@@ -84,5 +94,5 @@ export function useRsvpChoice(session, { onAnswer } = {}) {
     onConfirm: () => queueRsvp(unconfirmedChoice.rsvp),
     onClose: () => setUnconfirmedChoice(null),
   };
-  return { ownRsvp, chooseStatus, confirmation };
+  return { ownRsvp, options, chooseStatus, confirmation };
 }

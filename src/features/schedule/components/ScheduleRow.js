@@ -15,6 +15,7 @@ import { formatLocalDateTime } from '../../../utils/dateFormats';
 import { forceLeftToRight } from '../../../utils/text';
 import { selectGroup, selectMembership } from '../../groups/groupsSlice';
 import { QuickRsvp } from '../../rsvps/components/QuickRsvp';
+import { hasPlayersNeededPill, PlayersNeededPill } from '../../rsvps/components/SignUpPills';
 import { useOwnRsvp } from '../../rsvps/hooks/useOwnRsvp';
 import { PhasePill } from '../../sessions/components/PhasePill';
 import { formatNonLocalTimeZone, joinDetails } from '../../sessions/sessionFormats';
@@ -37,6 +38,9 @@ function buildPills({ session, ownRsvp, attendedSessions, currentTime }) {
     isOnMyWayWindowOpen(session, currentTime) && (
       <PhasePill key="phase" session={session} currentTime={currentTime} />
     ),
+    hasPlayersNeededPill(session, currentTime) && (
+      <PlayersNeededPill key="playersNeeded" session={session} currentTime={currentTime} />
+    ),
     overlappingSession && (
       <Pill
         key="overlap"
@@ -54,7 +58,7 @@ export function ScheduleRow({ session, attendedSessions, currentTime }) {
   const isCompact = useIsCompactLayout();
   const group = useSelector(state => selectGroup(state, session.groupId));
   const groupName = useSelector(state => selectMembership(state, session.groupId)?.groupName);
-  const ownRsvp = useOwnRsvp(session);
+  const ownRsvp = useOwnRsvp(session, currentTime);
   // An answered row keeps its height, so that a second tap cannot land on the next session's buttons.
   const [wasUnanswered] = useRecyclingState(ownRsvp.needsAnswer, [session.id]);
   const pills = buildPills({ session, ownRsvp, attendedSessions, currentTime });
@@ -76,13 +80,13 @@ export function ScheduleRow({ session, attendedSessions, currentTime }) {
             }
           />
         </Stack>
-        {!hasFooter && <QuickRsvp session={session} />}
+        {!hasFooter && <QuickRsvp session={session} currentTime={currentTime} />}
       </Row>
       {hasFooter && (
         <Row isWrapping style={styles.footer}>
           {pills}
           <Stack style={styles.rsvp}>
-            <QuickRsvp session={session} />
+            <QuickRsvp session={session} currentTime={currentTime} />
           </Stack>
         </Row>
       )}

@@ -1,6 +1,12 @@
 import { object } from 'yup';
 
-import { countFreeSpots, getGuests, guestNameSchema, TEXT_LIMITS } from '@courtfolk/functions/domain';
+import {
+  countFreeSpots,
+  getGuests,
+  guestNameSchema,
+  isAllocationPending,
+  TEXT_LIMITS,
+} from '@courtfolk/functions/domain';
 
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
@@ -15,14 +21,15 @@ import { formatShortName } from '../attendanceFormats';
 
 const GUEST_SCHEMA = object({ name: guestNameSchema });
 
-function AddGuestForm({ sessionId, hostUserId, onClose }) {
+function AddGuestForm({ session, hostUserId, onClose }) {
+  const sessionId = session.id;
   const { api } = useServices();
   const form = useValidatedForm(GUEST_SCHEMA, { name: '' });
 
   // A guest cannot be renamed, and adding them again could cost their spot.
   async function reportStoredName({ guestId }, { name }) {
-    const session = await api.fetchSession(sessionId);
-    const guest = session && getGuests(session).find(({ id }) => id === guestId);
+    const storedSession = await api.fetchSession(sessionId);
+    const guest = storedSession && getGuests(storedSession).find(({ id }) => id === guestId);
     if (guest && guest.name !== name) {
       showProtectedErrorToast(`Your first try had gone through, so they're listed as ${guest.name}.`);
     }
@@ -32,7 +39,8 @@ function AddGuestForm({ sessionId, hostUserId, onClose }) {
     reportStoredName,
   );
   const addition = useApiMutation(addGuest, {
-    getSuccessMessage: ({ waitlisted }) => (waitlisted ? 'Guest added to the waitlist.' : 'Guest added.'),
+    getSuccessMessage: ({ waitlisted }) =>
+      waitlisted && !isAllocationPending(session) ? 'Guest added to the waitlist.' : 'Guest added.',
     onSuccess: onClose,
   });
 
@@ -63,12 +71,17 @@ export function formatAddGuestLabel(host) {
   return host.isCurrentUser ? 'Bring a guest' : `Add a guest for ${formatShortName(host)}`;
 }
 
+function formatGuestSpot(session) {
+  if (isAllocationPending(session)) {
+    return 'This asks for a spot for them. Members get the spots first.';
+  }
+  return countFreeSpots(session) === 0
+    ? "It's full, so they'll wait. Members get a freed spot first."
+    : 'They count as a player and need no account.';
+}
+
 /** `host` is a player (see PlayerFace), or null for a guest without a host. */
 export function AddGuestDialog({ session, host, onClose }) {
-  const spotText =
-    countFreeSpots(session) === 0
-      ? "It's full, so they'll wait. Members get a freed spot first."
-      : 'They count as a player and need no account.';
   const hostText =
     host && `They play only while ${host.isCurrentUser ? "you're" : `${formatShortName(host)} is`} in.`;
   return (
@@ -76,10 +89,10 @@ export function AddGuestDialog({ session, host, onClose }) {
       icon="account-plus-outline"
       tone="primary"
       title={formatAddGuestLabel(host)}
-      message={[spotText, hostText].filter(Boolean).join(' ')}
+      message={[formatGuestSpot(session), hostText].filter(Boolean).join(' ')}
       onClose={onClose}
     >
-      <AddGuestForm sessionId={session.id} hostUserId={host?.id ?? null} onClose={onClose} />
+      <AddGuestForm session={session} hostUserId={host?.id ?? null} onClose={onClose} />
     </Dialog>
   );
 }

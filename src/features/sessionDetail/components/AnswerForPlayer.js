@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { getRsvp } from '@courtfolk/functions/domain';
+import { isAllocationPending } from '@courtfolk/functions/domain';
 
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -10,18 +10,20 @@ import { showErrorToast } from '../../../components/toasts';
 import { useApiMutation } from '../../../connection/useApiMutation';
 import { useServices } from '../../../services/ServicesContext';
 import { getButtonAppearance } from '../../rsvps/components/RsvpControls';
-import { RSVP_OPTIONS } from '../../rsvps/rsvpFormats';
+import { getDisplayedRsvp, RSVP_OPTIONS } from '../../rsvps/rsvpFormats';
 import { formatAnswerEffect, formatShortName, STATUS_LABELS } from '../attendanceFormats';
 
 /** In / Maybe / Out on behalf of `player`. The answer needs a connection and is never queued. */
 export function AnswerForPlayer({ session, player, getPlayer }) {
   const { api } = useServices();
   const name = formatShortName(player);
-  const rsvp = getRsvp(session, player.id);
+  const rsvp = getDisplayedRsvp(session, player.id);
   const effect = formatAnswerEffect(session, player.id, getPlayer);
   const answer = useApiMutation(api.setRsvp, {
     getSuccessMessage: ({ status, waitlisted }) =>
-      waitlisted ? `${name} is on the waitlist.` : `${name} is marked ${STATUS_LABELS[status]}.`,
+      waitlisted && !isAllocationPending(session)
+        ? `${name} is on the waitlist.`
+        : `${name} is marked ${STATUS_LABELS[status]}.`,
     errorHandlers: {
       'rsvp-conflict': () => showErrorToast(`The answer for ${name} just changed, so yours wasn't saved.`),
       'session-changed': () => showErrorToast(`The time or venue just changed. Check with ${name} first.`),

@@ -4,7 +4,13 @@ import xor from 'lodash/xor';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { canManageSession, getGuests, getRespondentIds, isAcceptingRsvps } from '@courtfolk/functions/domain';
+import {
+  areSignUpsOpen,
+  canManageSession,
+  getGuests,
+  getRespondentIds,
+  isAcceptingRsvps,
+} from '@courtfolk/functions/domain';
 
 import { FaceRow, useFaceColumnCount } from '../../../components/FaceRow';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -14,6 +20,7 @@ import { SPACING } from '../../../theme/metrics';
 import { createStylesHook } from '../../../theme/ThemeProvider';
 import { useGroup } from '../../groups/GroupContext';
 import { useMembers } from '../../members/hooks/useMembers';
+import { formatWaitlistTitle } from '../attendanceFormats';
 import { usePlayerLookup } from '../hooks/usePlayerLookup';
 import { AddGuestDialog } from './AddGuestDialog';
 import { GuestSheet } from './GuestSheet';
@@ -138,13 +145,16 @@ export function AttendeeList({ session, currentTime, header }) {
           getRespondentIds(session),
         )
       : [];
-    const remindButton = (
+    const remindButton = areSignUpsOpen(session, currentTime) ? (
       <RemindButton session={session} nonRespondentIds={nonRespondentIds} currentTime={currentTime} />
-    );
+    ) : undefined;
     return [
       buildConfirmedSection(),
       buildCardSection('expanded', [
-        ...buildStatusItems('Waitlist', listPlayerIds(session.waitlistedUserIds, session.waitlistedGuests)),
+        ...buildStatusItems(
+          formatWaitlistTitle(session),
+          listPlayerIds(session.waitlistedUserIds, session.waitlistedGuests),
+        ),
         ...buildStatusItems('Maybe', session.maybeUserIds),
       ]),
       buildCardSection('collapsible', [

@@ -1,4 +1,4 @@
-import { canRemoveGuest, isAcceptingRsvps } from '@courtfolk/functions/domain';
+import { canRemoveGuest, isAcceptingRsvps, isAllocationPending } from '@courtfolk/functions/domain';
 
 import { Avatar } from '../../../components/Avatar';
 import { Banner } from '../../../components/Banner';
@@ -11,12 +11,20 @@ import { useServices } from '../../../services/ServicesContext';
 import { useGroup } from '../../groups/GroupContext';
 import { formatGuestRemovalEffect } from '../attendanceFormats';
 
+function describeGuestStatus(session, guest) {
+  if (!session.waitlistedGuests.includes(guest)) {
+    return { title: 'In' };
+  }
+  return isAllocationPending(session)
+    ? { title: 'Asked to play', subtitle: 'Members get the spots first.' }
+    : { title: 'On the waitlist', subtitle: 'Waiting members get a freed spot first.' };
+}
+
 /** The status and host of `player`, who has a `guest`. The host or an organiser can remove them. */
 export function GuestSheet({ session, player, getPlayer, currentTime, onClose }) {
   const { api } = useServices();
   const { membership } = useGroup();
   const { guest, badge } = player;
-  const isWaitlisted = session.waitlistedGuests.includes(guest);
   const canRemove = isAcceptingRsvps(session, currentTime) && canRemoveGuest(session, guest, membership);
   const effect = canRemove && formatGuestRemovalEffect(session, guest, getPlayer);
   const removal = useApiMutation(api.removeGuest, {
@@ -29,8 +37,7 @@ export function GuestSheet({ session, player, getPlayer, currentTime, onClose })
       <CardList>
         <ListRow
           leading={<Avatar userId={guest.id} name={guest.name} size={48} />}
-          title={isWaitlisted ? 'On the waitlist' : 'In'}
-          subtitle={isWaitlisted && 'Waiting members get a freed spot first.'}
+          {...describeGuestStatus(session, guest)}
         />
       </CardList>
       {effect && <Banner tone="info" icon="swap-vertical" message={effect} />}

@@ -1,12 +1,15 @@
 import { StyleSheet } from 'react-native';
 
 import {
+  areSignUpsOpen,
   countFreeSpots,
+  countMissingPlayers,
   countWaitlistedPlayers,
   formatConfirmedCount,
   formatCount,
   formatOtherCounts,
   isAcceptingRsvps,
+  isAllocationPending,
   isSessionUpcoming,
 } from '@courtfolk/functions/domain';
 
@@ -18,15 +21,23 @@ import { useAnnouncement } from '../../../hooks/accessibilityHooks';
 import { FONT_FAMILIES } from '../../../theme/typography';
 import { OnMyWayButton } from '../../onMyWay/components/OnMyWayButton';
 import { RsvpControls } from '../../rsvps/components/RsvpControls';
+import { OpeningPill, PlayersNeededPill } from '../../rsvps/components/SignUpPills';
 import { CapacityMeter } from '../../sessions/components/CapacityMeter';
 import { formatHeadcount } from '../../sessions/sessionFormats';
 import { useHasCourts } from './LineUpCourts';
 import { PlayAgainButton } from './PlayAgainButton';
+import { TakeTurnsBanner } from './TakeTurnsBanner';
 
-function AvailabilityPill({ session }) {
+function AvailabilityPill({ session, currentTime }) {
+  if (!areSignUpsOpen(session, currentTime)) {
+    return <OpeningPill session={session} currentTime={currentTime} />;
+  }
+  if (isAllocationPending(session)) {
+    return <Pill tone="info" icon="scale-balance" label="Take turns" />;
+  }
   const freeSpotCount = countFreeSpots(session);
   const waitlistCount = countWaitlistedPlayers(session);
-  if (freeSpotCount === Infinity) {
+  if (freeSpotCount === Infinity || countMissingPlayers(session) > 0) {
     return null;
   }
   if (freeSpotCount > 0) {
@@ -50,12 +61,22 @@ export function HeadcountCard({ session, currentTime }) {
             {` · ${formatOtherCounts(session)}`}
           </Text>
         </Text>
-        {isUpcoming && <AvailabilityPill session={session} />}
+        {isUpcoming && (
+          <Row gap="xxs" isWrapping>
+            <PlayersNeededPill session={session} currentTime={currentTime} />
+            <AvailabilityPill session={session} currentTime={currentTime} />
+          </Row>
+        )}
       </Row>
       {isUpcoming ? (
         <>
-          {!hasCourts && <CapacityMeter session={session} />}
-          {isAcceptingRsvps(session, currentTime) && <RsvpControls session={session} />}
+          {!hasCourts && !isAllocationPending(session) && <CapacityMeter session={session} />}
+          {isAcceptingRsvps(session, currentTime) && (
+            <RsvpControls session={session} currentTime={currentTime} />
+          )}
+          {isAllocationPending(session) && (
+            <TakeTurnsBanner key={session.id} session={session} currentTime={currentTime} />
+          )}
           <OnMyWayButton session={session} currentTime={currentTime} />
         </>
       ) : (

@@ -3,7 +3,7 @@ import floor from 'lodash/floor';
 import range from 'lodash/range';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { isAcceptingRsvps, isSessionUpcoming, SPORTS } from '@courtfolk/functions/domain';
+import { areSignUpsOpen, isAllocationPending, isAcceptingRsvps, SPORTS } from '@courtfolk/functions/domain';
 
 import { Court, SpotRow } from '../../../components/Court';
 import { Stack } from '../../../components/Stack';
@@ -19,9 +19,15 @@ const MIN_SPOT_WIDTH = 56;
 const MAX_COLUMN_COUNT = 4;
 
 /** Returns whether the confirmed players of `session` stand on courts. Otherwise they are a grid. */
-export function useHasCourts({ capacity }) {
+export function useHasCourts(session) {
+  const { capacity } = session;
   const { fontScale } = useWindowDimensions();
-  return capacity !== null && capacity <= MAX_SPOT_COUNT && fontScale <= MAX_FONT_SCALE;
+  return (
+    !isAllocationPending(session) &&
+    capacity !== null &&
+    capacity <= MAX_SPOT_COUNT &&
+    fontScale <= MAX_FONT_SCALE
+  );
 }
 
 /** Returns the number of courts in a row, such that the rows are as even as possible. */
@@ -38,15 +44,16 @@ function getColumnCount(courtCount, spotsPerCourt, windowWidth) {
 export function LineUpCourts({ session, players, currentTime, onPlayerPress }) {
   const { sport } = useGroup().group;
   const { width } = useWindowDimensions();
-  const { ownRsvp, chooseStatus } = useRsvpChoice(session);
+  const { ownRsvp, chooseStatus } = useRsvpChoice(session, currentTime);
   const { capacity } = session;
-  const canJoin = isAcceptingRsvps(session, currentTime) && ownRsvp.status !== 'in';
+  const isOpen = isAcceptingRsvps(session, currentTime) && areSignUpsOpen(session, currentTime);
+  const canJoin = isOpen && ownRsvp.status !== 'in';
 
   const spots = range(capacity).map(index => ({
     id: index,
     player: players[index],
     emptySpotProps: {
-      label: isSessionUpcoming(session, currentTime) ? 'Open' : 'Empty',
+      label: isOpen ? 'Open' : 'Empty',
       onPress: canJoin ? () => chooseStatus('in') : undefined,
       'aria-label': 'Take an open spot',
       // Every open spot does the same, so a screen reader gets only the first.

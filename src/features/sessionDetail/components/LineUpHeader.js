@@ -1,6 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { canManageSession, getGuestErrorCode, isAcceptingRsvps } from '@courtfolk/functions/domain';
+import {
+  canManageSession,
+  getGuestErrorCode,
+  isAcceptingRsvps,
+  isAnswerAllowed,
+} from '@courtfolk/functions/domain';
 
 import { TextButton } from '../../../components/Button';
 import { Row } from '../../../components/Row';
@@ -13,7 +18,9 @@ export function LineUpHeader({ session, currentTime, onAddGuest }) {
   const { group, membership } = useGroup();
   const canManage = canManageSession(session, membership);
   const hostUserId = canManage ? null : membership.userId;
-  const canAddGuest = getGuestErrorCode(session, { group, membership, hostUserId }) === null;
+  const canAddGuest =
+    isAnswerAllowed(session, { status: 'in', membership, currentTime }) &&
+    getGuestErrorCode(session, { group, membership, hostUserId }) === null;
 
   const actions = isAcceptingRsvps(session, currentTime) && (
     <Row gap="md" isWrapping>

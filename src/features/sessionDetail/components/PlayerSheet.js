@@ -7,6 +7,7 @@ import {
   getGuestErrorCode,
   getRsvp,
   isAcceptingRsvps,
+  isAnswerAllowed,
 } from '@courtfolk/functions/domain';
 
 import { getErrorCodeMessage } from '../../../api/errorMessages';
@@ -24,6 +25,7 @@ import { forceLeftToRight } from '../../../utils/text';
 import { useGroup } from '../../groups/GroupContext';
 import { PersonActionList } from '../../moderation/components/PersonActionList';
 import { usePersonActions } from '../../moderation/moderationActions';
+import { getDisplayedRsvp } from '../../rsvps/rsvpFormats';
 import { formatStatus } from '../attendanceFormats';
 import { AddGuestDialog, formatAddGuestLabel } from './AddGuestDialog';
 import { AnswerForPlayer } from './AnswerForPlayer';
@@ -42,7 +44,7 @@ function PlayerAnswer({ session, player, getPlayer, membership, canAnswer, curre
   const { api } = useServices();
   const isOffline = useSelector(selectIsOffline);
   const { id, name, badge } = player;
-  const currentRsvp = getRsvp(session, id);
+  const currentRsvp = getDisplayedRsvp(session, id);
   const [rsvp, setRsvp] = useState(currentRsvp.status ? undefined : null);
   const { error } = useFetch(
     api.fetchRsvp,
@@ -87,7 +89,10 @@ export function PlayerSheet({ session, player, getPlayer, currentTime, onClose }
   const { id, name, isCurrentUser } = player;
   const personActions = usePersonActions({ userId: id, name });
   const isOpen = isAcceptingRsvps(session, currentTime);
-  const canAddGuest = isOpen && getGuestErrorCode(session, { group, membership, hostUserId: id }) === null;
+  const canAddGuest =
+    isOpen &&
+    isAnswerAllowed(session, { status: 'in', membership, currentTime }) &&
+    getGuestErrorCode(session, { group, membership, hostUserId: id }) === null;
 
   if (isAddingGuest) {
     return <AddGuestDialog session={session} host={player} onClose={onClose} />;

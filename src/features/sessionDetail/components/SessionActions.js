@@ -40,7 +40,7 @@ export function SessionActions({ session, currentTime }) {
 
   function shareLineUp() {
     shareService
-      .shareText(formatLineUp({ session, group, memberNames, webBaseUrl }))
+      .shareText(formatLineUp({ session, group, memberNames, webBaseUrl, currentTime }))
       .catch(error => reportError(error, "Couldn't share the line-up.", shareLineUp));
   }
 

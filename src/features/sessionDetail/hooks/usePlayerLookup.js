@@ -6,6 +6,7 @@ import { getGuests, isSessionUpcoming } from '@courtfolk/functions/domain';
 
 import { selectUserId } from '../../auth/authSlice';
 import { FORMER_MEMBER_NAME, selectMemberNames } from '../../members/membersSlice';
+import { getDisplayedRsvp } from '../../rsvps/rsvpFormats';
 import { selectOnMyWay } from '../../sessions/sessionsSlice';
 import { buildShortNames } from '../buildShortNames';
 
@@ -42,7 +43,7 @@ export function usePlayerLookup(session, currentTime) {
       shortName: FORMER_MEMBER_NAME,
       ...shortNamesById[userId],
       isCurrentUser: userId === currentUserId,
-      position: session.waitlistedUserIds.indexOf(userId) + 1 || undefined,
+      position: getDisplayedRsvp(session, userId).waitlistPosition ?? undefined,
       badge: onMyWay && buildLatenessBadge(onMyWay),
     };
   }

@@ -12,6 +12,7 @@ import { useCurrentTime } from '../../../hooks/timeHooks';
 import { PlayerRow } from '../../members/components/PlayerRow';
 import { useMembers } from '../../members/hooks/useMembers';
 import { getDisplayName } from '../../members/membersSlice';
+import { getDisplayedRsvp } from '../../rsvps/rsvpFormats';
 import { selectSession } from '../../sessions/sessionsSlice';
 import { formatStatus } from '../attendanceFormats';
 import { PlayerSheet } from '../components/PlayerSheet';
@@ -40,7 +41,7 @@ function MemberSearch({ session, members }) {
         <PlayerRow
           userId={id}
           displayName={displayName}
-          subtitle={formatStatus(getRsvp(session, id))}
+          subtitle={formatStatus(getDisplayedRsvp(session, id))}
           // The user answers with their own RSVP buttons.
           {...(!getPlayer(id).isCurrentUser && { hasChevron: true, onPress: () => selectMember(id) })}
         />
