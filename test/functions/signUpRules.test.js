@@ -53,6 +53,20 @@ describe('several weekdays', () => {
     ]);
   });
 
+  test("tell every member of a correction to the second weekday's series", async () => {
+    const { sessionIds } = await createSession({ ...fields, requestId: 'proposal1' });
+    await server.clearOutbox();
+
+    await server.call('updateSession', 'member1', {
+      requestId: 'proposal1',
+      sessionId: sessionIds[1],
+      localStartDateTime: '2027-03-08T20:00',
+    });
+    await server.drainOutbox();
+
+    expect(await listRecipientIds(server, 'sessionChanged')).toContain('member2');
+  });
+
   test('send one notification', async () => {
     await createSession(fields);
     await server.drainOutbox();

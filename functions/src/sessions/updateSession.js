@@ -51,7 +51,7 @@ export async function updateSession(context, { sessionId, scope, baseRevision, .
   enforcePromotionLimit(edits);
 
   // An edit under the proposal's own requestId corrects it, so it concerns everyone who was told of it.
-  const isForAllMembers = sessionId === deriveSessionId(context, groupId, 0);
+  const isForAllMembers = (firstSession.proposal?.id ?? sessionId) === deriveSessionId(context, groupId, 0);
   await announceScheduleChanges(context, edits, { membership, isForAllMembers });
   commitAttendance(context, edits, { actorId: context.callerId });
 }
