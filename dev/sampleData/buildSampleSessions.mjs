@@ -13,7 +13,7 @@ import { previousThursday } from 'date-fns/previousThursday';
 import { previousTuesday } from 'date-fns/previousTuesday';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../functions/domain/index.js';
+import { DAY_MS, DEFAULT_SERIES_OPEN_DAYS, HOUR_MS, MINUTE_MS } from '../../functions/domain/index.js';
 import { buildSampleThread } from './buildSampleThread.mjs';
 
 const SEASON_WEEK_COUNT = 12;
@@ -132,6 +132,37 @@ function buildClubSessions(currentTime) {
   ];
 }
 
+/** A series whose first session opened less than a day ago, so its requests are pending, and an earlier turn. */
+function buildTakeTurnsSessions(currentTime) {
+  const opening = [
+    setTimeOfDay(currentTime, '18:30'),
+    setTimeOfDay(currentTime, '09:00'),
+    setTimeOfDay(addDays(currentTime, -1), '18:30'),
+  ].find(time => time < currentTime - 2 * HOUR_MS);
+  const start = addDays(opening, DEFAULT_SERIES_OPEN_DAYS);
+  const previousStart = addDays(start, -14);
+  const details = { capacity: 4, allocationMode: 'roundRobin' };
+  return [
+    {
+      start: previousStart,
+      proposer: 'sofia',
+      venue: 'elmPark',
+      details,
+      rsvps: { in: ['sofia', 'maya', 'hugo', 'clara', 'omar'] },
+      // The first write after `allocateAt` allocates the spots.
+      subsequentRequests: [{ time: previousStart - DAY_MS, name: 'setRsvp', caller: 'owen', status: 'out' }],
+    },
+    {
+      start,
+      proposedAt: opening - 30 * MINUTE_MS,
+      proposer: 'sofia',
+      venue: 'elmPark',
+      details: { ...details, weekCount: 4, rsvpOpenDaysBefore: DEFAULT_SERIES_OPEN_DAYS },
+      rsvps: { in: ['hugo', 'maya', 'sofia', 'owen', 'omar'], maybe: ['clara'] },
+    },
+  ];
+}
+
 /**
  * Returns the sessions of each key of SAMPLE_GROUPS. `start` is a Date in this computer's time zone.
  * `subsequentRequests` are callable requests made after the `rsvps`, in order. `player` is the user key of a
@@ -194,7 +225,7 @@ export function buildSampleSessions(currentTime) {
         start: setTimeOfDay(nextSunday(currentTime), '15:00'),
         proposer: 'sofia',
         venue: 'elmPark',
-        details: { durationMin: 120, capacity: 4 },
+        details: { durationMin: 120, capacity: 4, minPlayerCount: 4 },
         rsvps: { in: ['sofia', 'hugo', 'clara'], maybe: ['omar'], out: ['owen'] },
       },
       {
@@ -204,6 +235,7 @@ export function buildSampleSessions(currentTime) {
         details: { durationMin: 60, capacity: 2 },
         rsvps: { in: ['owen', 'maya'] },
       },
+      ...buildTakeTurnsSessions(currentTime),
     ],
     northsideShuttlers: [
       {

@@ -14,6 +14,7 @@ const SAMPLE_SESSIONS = {
   openSpots: { groupKey: 'dinkDynasty', index: 6 },
   oneSpotLeft: { groupKey: 'elmParkAces', index: 0 },
   singles: { groupKey: 'elmParkAces', index: 1 },
+  takeTurns: { groupKey: 'elmParkAces', index: 3 },
   badminton: { groupKey: 'northsideShuttlers', index: 0 },
   weekly: { groupKey: 'tuesdaySmash', index: 0 },
   cancelled: { groupKey: 'sundayDoubles', index: 0 },

@@ -22,6 +22,7 @@ import { ROOT_TABS_SHEET } from './sheets/rootTabsSheet.mjs';
 import { SCHEDULING_STATES_SHEET } from './sheets/schedulingStatesSheet.mjs';
 import { SESSIONS_SHEET } from './sheets/sessionsSheet.mjs';
 import { SESSION_STATES_SHEET } from './sheets/sessionStatesSheet.mjs';
+import { SIGN_UPS_SHEET } from './sheets/signUpsSheet.mjs';
 import { SPORTS_SHEET } from './sheets/sportsSheet.mjs';
 import { VENUES_SHEET } from './sheets/venuesSheet.mjs';
 
@@ -38,6 +39,7 @@ const SHEETS = [
   ROOT_TABS_SHEET,
   SESSIONS_SHEET,
   ...LINE_UP_SHEETS,
+  SIGN_UPS_SHEET,
   GUESTS_SHEET,
   MESSAGES_SHEET,
   MEMBERS_SHEET,
