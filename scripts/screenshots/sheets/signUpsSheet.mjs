@@ -1,11 +1,16 @@
 import { backend, fireSessionTimer } from '../../../test/support/e2e/testData.mjs';
-import { selectSampleGroup, selectSampleSession, selectSampleUser } from '../sampleFixtures.mjs';
+import { selectSampleGroup, selectSampleSession } from '../sampleFixtures.mjs';
 import { launchApp, scrollToEnd, scrollToText, selectTab, tapLink, waitForText } from '../steps.mjs';
 import { buildWebScene, createEmailFixture, openEmail } from '../webScenes.mjs';
 
 async function createUnopenedFixture() {
   const fixture = await createEmailFixture({ capacity: 4, rsvpOpenDaysBefore: 1, rsvps: {} });
   return { ...fixture, user: fixture.member, link: fixture.session.link };
+}
+
+async function createShortSessionFixture() {
+  const { member } = await createEmailFixture({ minPlayerCount: 5 });
+  return { user: member };
 }
 
 async function createRequestFixture() {
@@ -36,10 +41,10 @@ export const SIGN_UPS_SHEET = {
       ],
     },
     {
-      createFixture: selectSampleUser('clara'),
+      createFixture: createShortSessionFixture,
       scenes: [
         { name: 'Groups', steps: [launchApp(), waitForText('Need 1 more')] },
-        { name: 'Schedule', steps: [selectTab('Schedule'), waitForText(/^Opens /), scrollToEnd()] },
+        { name: 'Schedule', steps: [selectTab('Schedule'), waitForText('Need 1 more')] },
       ],
     },
     {
