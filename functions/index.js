@@ -22,6 +22,17 @@ const emailFromAddress = defineString('EMAIL_FROM_ADDRESS', {
 const supportEmailAddress = defineString('SUPPORT_EMAIL_ADDRESS', {
   description: "The operator's mailbox, which receives users' reports",
 });
+const operatorName = defineString('OPERATOR_NAME', {
+  description: 'The person or company that runs this service, as the public pages name it',
+});
+const appStoreUrl = defineString('APP_STORE_URL', {
+  description: "The app's App Store address, if it has one",
+  default: '',
+});
+const playStoreUrl = defineString('PLAY_STORE_URL', {
+  description: "The app's Google Play address, if it has one",
+  default: '',
+});
 const maxSignInCodesPerHour = defineInt('MAX_SIGN_IN_CODES_PER_HOUR', {
   description: 'Sign-in emails per hour, over all addresses',
   default: DEFAULT_MAX_SIGN_IN_CODES_PER_HOUR,
@@ -96,6 +107,7 @@ export const {
   mailer: createSmtpMailer({
     getSmtpUrl: () => requireSetting(smtpUrl),
     getFromAddress: () => requireSetting(emailFromAddress),
+    isTlsRequired: true,
   }),
   pushSender: createPushSender({ firestore, getCurrentTime: Date.now }),
   getCurrentTime: Date.now,
@@ -104,13 +116,15 @@ export const {
   getMaxSignInCodesPerIpPerHour: () => requireSetting(maxSignInCodesPerIpPerHour),
   getMaxEmailInvitesPerDay: () => requireSetting(maxEmailInvitesPerDay),
   getSupportEmailAddress: () => requireSetting(supportEmailAddress),
+  getOperatorName: () => requireSetting(operatorName),
+  getStoreUrls: () => ({ appStoreUrl: appStoreUrl.value(), playStoreUrl: playStoreUrl.value() }),
   getLinkTokenSecret: () => requireSetting(linkTokenSecret),
   getWebBaseUrl: () => buildFunctionUrl(projectID.value(), 'web'),
   deployOptions: {
     requestSignInCode: { secrets: [smtpUrl, signInCodeSecret] },
     verifySignInCode: { secrets: [signInCodeSecret] },
     processOutboxEvent: { secrets: [smtpUrl, linkTokenSecret] },
-    web: { secrets: [smtpUrl, linkTokenSecret] },
+    web: { secrets: [smtpUrl, linkTokenSecret, signInCodeSecret] },
     createCalendarLink: { secrets: [linkTokenSecret] },
     setRsvp: { minInstances: rsvpMinInstances },
   },

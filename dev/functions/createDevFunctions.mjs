@@ -33,6 +33,11 @@ export function createDevFunctions({ getCurrentTime, mailer = localMailer }) {
     pushSender: createRecordingPushSender(createPushSender({ firestore, getCurrentTime })),
     getCurrentTime,
     getMaxEmailInvitesPerDay: () => DEFAULT_MAX_EMAIL_INVITES_PER_DAY,
+    getOperatorName: () => 'Example Operator',
+    getStoreUrls: () => ({
+      appStoreUrl: 'https://app-store.example',
+      playStoreUrl: 'https://play-store.example',
+    }),
     getSupportEmailAddress: () => 'support@courtfolk.example',
     getLinkTokenSecret: () => 'emulator-link-token-secret',
     getWebBaseUrl: () => WEB_BASE_URL,

@@ -35,3 +35,12 @@ export function buildSessionWebLink(webBaseUrl, groupId, sessionId) {
 export function buildFunctionUrl(projectId, functionName) {
   return `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net/${functionName}`;
 }
+
+/** The public pages of the `web` function that the app, the emails and the pages link to. */
+export function listPolicyLinks(webBaseUrl) {
+  return [
+    { label: 'Privacy', url: `${webBaseUrl}/privacy` },
+    { label: 'Terms', url: `${webBaseUrl}/terms` },
+    { label: 'Support', url: `${webBaseUrl}/support` },
+  ];
+}

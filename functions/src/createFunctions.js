@@ -77,6 +77,8 @@ const RECEIPT_HANDLERS = {
   reportContent,
 };
 
+// Bounds the bill, and keeps each function within a new project's CPU quota. An instance serves 80 requests at once.
+const MAX_INSTANCES = 5;
 const SCHEDULE_OPTIONS = { schedule: 'every 1 minutes', timeoutSeconds: 300 };
 
 function wrapInTransaction(handler) {
@@ -116,12 +118,20 @@ export function createFunctions({ deployOptions = {}, logger = functionsLogger, 
   const services = { ...dependencies, logger };
 
   function getOptions(name, options) {
-    return { region: FUNCTIONS_REGION, memory: '512MiB', ...options, ...deployOptions[name] };
+    return {
+      region: FUNCTIONS_REGION,
+      memory: '512MiB',
+      maxInstances: MAX_INSTANCES,
+      ...options,
+      ...deployOptions[name],
+    };
   }
 
   return {
     ...createCallables(services, getOptions),
-    invite: onRequest(getOptions('invite', { invoker: 'public' }), serveInvitePage),
+    invite: onRequest(getOptions('invite', { invoker: 'public' }), (request, response) =>
+      serveInvitePage(services, request, response),
+    ),
     web: onRequest(getOptions('web', { invoker: 'public' }), createWebApp(services)),
     processOutboxEvent: onDocumentCreated(
       getOptions('processOutboxEvent', {

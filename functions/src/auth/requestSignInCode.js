@@ -9,8 +9,8 @@ import { renderEmail } from '../email/renderEmail.js';
 import { hashSignInCode } from './signInCodes.js';
 import { releaseReservation, reserveSignInCode } from './signInLimits.js';
 
-function renderSignInEmail(code) {
-  return renderEmail({
+function renderSignInEmail(context, code) {
+  return renderEmail(context, {
     subject: `${code} is your Courtfolk sign-in code`,
     heading: 'Your sign-in code',
     code,
@@ -36,7 +36,7 @@ export async function requestSignInCode(context, { email }) {
 
   const reservation = await reserveSignInCode(context, email);
   try {
-    await context.mailer.send({ to: email, ...renderSignInEmail(code), isInteractive: true });
+    await context.mailer.send({ to: email, ...renderSignInEmail(context, code), isInteractive: true });
   } catch (error) {
     context.logger.error('mailer.send failed for a sign-in code', error);
     await releaseReservation(reservation);

@@ -45,7 +45,8 @@ async function checkSignInCode(context, { email, code }) {
   return { isCorrect: false, remainingAttemptCount: MAX_SIGN_IN_ATTEMPTS - failedAttemptCount };
 }
 
-export async function verifySignInCode(context, request) {
+/** Rejects unless `request.code` is the code that was emailed to `request.email`. */
+export async function consumeSignInCode(context, request) {
   const { isCorrect, remainingAttemptCount } = await runTransaction(context, transactionContext =>
     checkSignInCode(transactionContext, request),
   );
@@ -55,6 +56,10 @@ export async function verifySignInCode(context, request) {
       remainingAttemptCount,
     });
   }
+}
+
+export async function verifySignInCode(context, request) {
+  await consumeSignInCode(context, request);
   const userId = await findOrCreateUser(context, request.email);
   return { token: await context.auth.createCustomToken(userId) };
 }

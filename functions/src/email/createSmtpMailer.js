@@ -1,6 +1,6 @@
 import { createTransport } from 'nodemailer';
 
-import { SECOND_MS } from '../../domain/index.js';
+import { normalizeEmail, SECOND_MS } from '../../domain/index.js';
 
 // Nodemailer's defaults are up to 10 minutes, far longer than a user waits for a sign-in code.
 const DEFAULT_TIMEOUT_MS = 8 * SECOND_MS;
@@ -13,12 +13,20 @@ export function isAddressRefused(error) {
 }
 
 /** The settings are getters because a deployed function can read its secrets only while it handles a request. */
-export function createSmtpMailer({ getSmtpUrl, getFromAddress, timeoutMs = DEFAULT_TIMEOUT_MS }) {
+export function createSmtpMailer({
+  getSmtpUrl,
+  getFromAddress,
+  isTlsRequired = false,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+}) {
   let pooledTransport;
 
   function openTransport(options) {
     return createTransport({
       url: getSmtpUrl(),
+      // A function's host name is not a domain, so the default greeting would be [127.0.0.1], which relays refuse.
+      name: normalizeEmail(getFromAddress()).split('@').at(-1),
+      requireTLS: isTlsRequired,
       dnsTimeout: timeoutMs,
       connectionTimeout: timeoutMs,
       greetingTimeout: timeoutMs,

@@ -1,3 +1,4 @@
+import { listPolicyLinks } from '../../domain/index.js';
 import { renderTemplate } from '../templates/renderTemplate.js';
 
 function renderText({ heading, code, card, paragraphs, listHeading, footnotes, ...links }) {
@@ -30,8 +31,8 @@ function buildUnsubscribeHeaders({ url }) {
  * Returns `{ subject, text, html, headers }`. Every value of `content` is plain text, and a link is
  * `{ label, url }`. Only `subject` and `heading` are required; templates/email.liquid shows the rest.
  */
-export function renderEmail({ unsubscribeLink, ...content }) {
-  const footerLinks = unsubscribeLink ? [unsubscribeLink] : [];
+export function renderEmail({ getWebBaseUrl }, { unsubscribeLink, ...content }) {
+  const footerLinks = [unsubscribeLink, ...listPolicyLinks(getWebBaseUrl())].filter(Boolean);
   const model = {
     paragraphs: [],
     secondaryLinks: [],

@@ -31,7 +31,7 @@ async function readDeliverableInvite(context, inviteId) {
 
 function renderInviteEmail(context, { invite, group, sender }) {
   const { id: inviteId, email, sentAt, expiresAt } = invite;
-  return renderEmail({
+  return renderEmail(context, {
     subject: `${sender.displayName} invited you to ${group.name}`,
     heading: `${sender.displayName} invited you to play`,
     card: buildGroupCard(group),

@@ -75,6 +75,6 @@ export function deliverReport(context, event) {
   return sendEventEmails(context, {
     event,
     recipients: [{ id: 'support', email: context.getSupportEmailAddress() }],
-    renderMessage: () => renderEmail({ subject, heading: subject, paragraphs: event.paragraphs }),
+    renderMessage: () => renderEmail(context, { subject, heading: subject, paragraphs: event.paragraphs }),
   });
 }

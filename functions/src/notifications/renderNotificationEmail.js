@@ -60,7 +60,7 @@ export function renderNotificationEmail(context, { type, group, user, notificati
   const { emailSettingName } = NOTIFICATION_TYPES[type];
   const claims = { userId: user.id, groupId: group.id, settingName: emailSettingName };
 
-  return renderEmail({
+  return renderEmail(context, {
     subject: `${title} · ${group.name}`,
     heading,
     card: group.sport && buildGroupCard(group),

@@ -13,8 +13,7 @@ import {
   parseInviteCode,
 } from '../../domain/index.js';
 import { createRejection } from '../callables/createRejection.js';
-import { renderTemplate } from '../templates/renderTemplate.js';
-import { buildMessagePage, PAGE_HEADERS } from './pages.js';
+import { buildMessagePage, PAGE_HEADERS, renderPage } from './pages.js';
 
 function buildAppLinkPage(title, ids, buildDeepLink) {
   if (!ids.every(id => documentIdSchema.isValidSync(id))) {
@@ -41,7 +40,12 @@ export function showMembersLinkPage(context, { params }) {
   return buildAppLinkPage('See who asked to join', [params.groupId], buildMembersDeepLink);
 }
 
-function buildInvitePage(code) {
+function buildInvitePage({ getStoreUrls }, code) {
+  const { appStoreUrl, playStoreUrl } = getStoreUrls();
+  const storeLinks = [
+    { label: 'App Store', url: appStoreUrl },
+    { label: 'Google Play', url: playStoreUrl },
+  ];
   if (code === null) {
     const text = 'Ask whoever invited you to send it again, or enter their 8-character code in Courtfolk.';
     return buildMessagePage("This link isn't complete", [text], { statusCode: 404 });
@@ -50,6 +54,7 @@ function buildInvitePage(code) {
     "You're invited to play",
     ['Ask to join the group in Courtfolk, and an admin will let you in.'],
     {
+      storeLinks: storeLinks.filter(({ url }) => url),
       inviteCode: formatInviteCode(code),
       appLink: buildInviteDeepLink(code),
       footnote:
@@ -59,9 +64,13 @@ function buildInvitePage(code) {
 }
 
 /** The `invite` function, which serves `/invite/<code>`. */
-export function serveInvitePage(request, response) {
+export function serveInvitePage(services, request, response) {
   const [path] = request.url.split('?');
-  const { template, model, statusCode = 200 } = buildInvitePage(parseInviteCode(unescape(basename(path))));
+  const {
+    template,
+    model,
+    statusCode = 200,
+  } = buildInvitePage(services, parseInviteCode(unescape(basename(path))));
   response.writeHead(statusCode, PAGE_HEADERS);
-  response.end(renderTemplate(template, { ...model, webBaseUrl: '../web' }));
+  response.end(renderPage(services, { template, model }));
 }

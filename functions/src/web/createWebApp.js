@@ -6,13 +6,14 @@ import { renderCalendarFeed } from '../calendar/calendarFeed.js';
 import { createRejection } from '../callables/createRejection.js';
 import { verifyLinkToken } from '../links/signedLinks.js';
 import { createSetRsvpHandler } from '../rsvps/createSetRsvpHandler.js';
-import { renderTemplate } from '../templates/renderTemplate.js';
 import { downloadSessionFile, showAnswerPage, submitAnswerPage } from './answerPage.js';
 import { showContinueLinkPage, showMembersLinkPage, showSessionLinkPage } from './appLinkPages.js';
+import { showDeleteAccountPage, submitDeleteAccountPage } from './deleteAccountPage.js';
 import { buildErrorPage } from './errorPages.js';
 import { showJoinPage, submitJoinPage } from './joinPage.js';
 import { showLeavePage, submitLeavePage } from './leavePage.js';
-import { PAGE_HEADERS } from './pages.js';
+import { PAGE_HEADERS, renderPage } from './pages.js';
+import { showPrivacyPage, showSupportPage, showTermsPage } from './policyPages.js';
 import { showUnsubscribePage, submitUnsubscribePage } from './unsubscribePage.js';
 
 const FONT_PATH = createRequire(import.meta.url).resolve(
@@ -37,6 +38,10 @@ const ROUTES = {
   '/calendar/:token.ics': { get: showCalendarFeed },
   '/session/:groupId/:sessionId': { get: showSessionLinkPage },
   '/session/:groupId/:sessionId/continue': { get: showContinueLinkPage },
+  '/privacy': { get: showPrivacyPage },
+  '/terms': { get: showTermsPage },
+  '/support': { get: showSupportPage },
+  '/delete-account': { get: showDeleteAccountPage, post: submitDeleteAccountPage },
   '/members/:groupId': { get: showMembersLinkPage },
 };
 
@@ -51,9 +56,7 @@ function sendResult(
   } else if (calendar) {
     response.attachment(fileName ?? 'courtfolk.ics').send(calendar);
   } else {
-    response
-      .status(statusCode)
-      .send(renderTemplate(template, { ...model, webBaseUrl: services.getWebBaseUrl() }));
+    response.status(statusCode).send(renderPage(services, { template, model }));
   }
 }
 

@@ -36,7 +36,7 @@ export async function requestLeaveLink(pageContext, { userId, groupId }) {
     joinedAt: membership.joinedAt,
     expiresAt,
   });
-  const message = renderEmail({
+  const message = renderEmail(pageContext, {
     subject: `Confirm that you want to leave ${group.name}`,
     heading: 'Leave this group?',
     card: buildGroupCard(group),

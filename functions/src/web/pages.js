@@ -3,11 +3,13 @@
 
 import MarkdownIt from 'markdown-it';
 
+import { listPolicyLinks } from '../../domain/index.js';
 import { queryLatestTerms } from '../database/queries.js';
 import { readQuery } from '../database/reads.js';
+import { renderTemplate } from '../templates/renderTemplate.js';
 
 // Raw HTML in the Markdown is escaped, and an image would load from another host.
-const markdown = new MarkdownIt().disable('image');
+export const markdown = new MarkdownIt().disable('image');
 
 export const PAGE_HEADERS = {
   'Cache-Control': 'no-store',
@@ -18,6 +20,11 @@ export const PAGE_HEADERS = {
   'X-Content-Type-Options': 'nosniff',
   'X-Robots-Tag': 'noindex',
 };
+
+export function renderPage({ getWebBaseUrl }, { template, model }) {
+  const webBaseUrl = getWebBaseUrl();
+  return renderTemplate(template, { ...model, webBaseUrl, policyLinks: listPolicyLinks(webBaseUrl) });
+}
 
 export function buildMessagePage(title, paragraphs, { statusCode, ...model } = {}) {
   return { template: 'messagePage', model: { title, paragraphs, ...model }, statusCode };

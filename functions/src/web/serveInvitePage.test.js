@@ -3,7 +3,11 @@ import { createServer } from 'node:http';
 
 import { serveInvitePage } from './appLinkPages.js';
 
-const httpServer = createServer(serveInvitePage);
+const services = {
+  getWebBaseUrl: () => 'https://example.com/web',
+  getStoreUrls: () => ({ appStoreUrl: 'https://example.com/app-store', playStoreUrl: '' }),
+};
+const httpServer = createServer((request, response) => serveInvitePage(services, request, response));
 
 beforeAll(() => once(httpServer.listen(0, '127.0.0.1'), 'listening'));
 afterAll(() => once(httpServer.close(), 'close'));
@@ -46,4 +50,10 @@ test('keeps the code out of search engines and referrers', async () => {
 
   expect(headers.get('X-Robots-Tag')).toBe('noindex');
   expect(headers.get('Referrer-Policy')).toBe('no-referrer');
+});
+
+test('links to each store that has an address', async () => {
+  const { html } = await fetchPage('/K7QM4XPD');
+
+  expect(html.match(/>(App Store|Google Play)</g)).toEqual(['>App Store<']);
 });

@@ -63,6 +63,11 @@ export function setUpTestServer() {
         getCurrentTime: server.getCurrentTime,
         getMaxEmailInvitesPerDay: () => 2000,
         ...LINK_SETTINGS,
+        getOperatorName: () => 'Example Operator',
+        getStoreUrls: () => ({
+          appStoreUrl: 'https://app-store.example',
+          playStoreUrl: 'https://play-store.example',
+        }),
         getSupportEmailAddress: () => 'support@courtfolk.example',
         getSignInCodeSecret: () => 'test-secret',
         getMaxSignInCodesPerHour: () => 2000,
