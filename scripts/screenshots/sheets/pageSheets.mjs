@@ -1,6 +1,6 @@
 import { WEB_BASE_URL } from '../../../dev/devConfig.mjs';
-import { renderTemplate } from '../../../functions/src/templates/renderTemplate.js';
 import { buildErrorPage, PAGES_BY_ERROR_CODE } from '../../../functions/src/web/errorPages.js';
+import { renderPage } from '../../../functions/src/web/pages.js';
 import {
   backend,
   createTestGroup,
@@ -58,9 +58,9 @@ function outdateDisplayedTerms({ page }) {
 /** Renders the page of `errorCode` in this process, because limits and server errors are slow to reproduce. */
 function openErrorPage(errorCode) {
   return async ({ page }) => {
-    const { template, model } = buildErrorPage({ logger: SILENT_LOGGER }, { details: { errorCode } });
+    const errorPage = buildErrorPage({ logger: SILENT_LOGGER }, { details: { errorCode } });
     await page.goto(`${WEB_BASE_URL}/members/group`);
-    await page.setContent(renderTemplate(template, { ...model, webBaseUrl: WEB_BASE_URL }));
+    await page.setContent(renderPage({ getWebBaseUrl: () => WEB_BASE_URL }, errorPage));
   };
 }
 
@@ -175,6 +175,19 @@ const MESSAGE_FLOW = {
   ],
 };
 
+const POLICY_FLOW = {
+  createFixture: () => ({}),
+  scenes: [
+    ...['privacy', 'terms', 'support', 'delete-account'].map(path => buildWebScene(path, openPath(path))),
+    buildWebScene(
+      'Code',
+      fillField(/^Email/, 'nobody@example.com'),
+      tapButton(/code/),
+      waitForText('Delete my'),
+    ),
+  ],
+};
+
 function buildLongTextFlow([label, texts]) {
   return {
     createFixture: () => createEmailFixture({ texts, sport: 'tableTennis', capacity: 64 }),
@@ -198,6 +211,7 @@ export const PAGE_SHEETS = [
   { name: 'pages-join', colorSchemes: COLOR_SCHEMES, flows: JOIN_FLOWS },
   { name: 'pages-unsubscribe', colorSchemes: COLOR_SCHEMES, flows: [UNSUBSCRIBE_FLOW] },
   { name: 'pages-messages', colorSchemes: COLOR_SCHEMES, flows: [MESSAGE_FLOW] },
+  { name: 'pages-policies', colorSchemes: COLOR_SCHEMES, flows: [POLICY_FLOW] },
   {
     name: 'pages-long-320',
     viewport: NARROW_VIEWPORT,
