@@ -181,7 +181,7 @@ const POLICY_FLOW = {
     ...['privacy', 'terms', 'support', 'delete-account'].map(path => buildWebScene(path, openPath(path))),
     buildWebScene(
       'Code',
-      fillField(/^Email/, 'nobody@example.com'),
+      fillField(/^Your email/, 'nobody@example.com'),
       tapButton(/code/),
       waitForText('Delete my'),
     ),
