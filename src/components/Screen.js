@@ -1,5 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../theme/metrics';
@@ -7,19 +8,22 @@ import { createStylesHook, useTheme } from '../theme/ThemeProvider';
 import { ScreenBody } from './ScreenBody';
 import { ScreenHeader } from './ScreenHeader';
 
+export const ROOT_STACK_ID = 'RootStack';
+
 /** A screen's root. With `hasArtHeader`, its dark header extends under the status bar. */
 export function Screen({ hasArtHeader = false, children }) {
   const styles = useStyles();
   const { isDark } = useTheme();
   const insets = useSafeAreaInsets();
-  // The last mounted StatusBar wins, so a covered screen must not render one.
-  const isFocused = useIsFocused();
-  return (
-    <View style={[styles.screen, !hasArtHeader && { paddingTop: insets.top }]}>
-      {isFocused && <StatusBar barStyle={isDark || hasArtHeader ? 'light-content' : 'dark-content'} />}
-      {children}
-    </View>
-  );
+  const navigation = useNavigation();
+  const statusBarStyle = isDark || hasArtHeader ? 'light' : 'dark';
+
+  // iOS 27 ignores React Native's StatusBar, so the style is an option of the enclosing native screen.
+  useLayoutEffect(() => {
+    navigation.getParent(ROOT_STACK_ID).setOptions({ statusBarStyle });
+  }, [navigation, statusBarStyle]);
+
+  return <View style={[styles.screen, !hasArtHeader && { paddingTop: insets.top }]}>{children}</View>;
 }
 
 /** An untitled screen with a back button, for content that is loading or deleted. */

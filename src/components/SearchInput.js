@@ -1,7 +1,7 @@
 import { IconButton } from './IconButton';
 import { TextInput } from './TextInput';
 
-export function SearchInput({ label, value, onChangeText }) {
+export function SearchInput({ label, value, onChangeText, onFocus }) {
   return (
     <TextInput
       icon="magnify"
@@ -9,6 +9,7 @@ export function SearchInput({ label, value, onChangeText }) {
       placeholder={label}
       value={value}
       onChangeText={onChangeText}
+      onFocus={onFocus}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useLayoutEffect, useRef } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -60,15 +60,23 @@ function ListCell({ ref, style, onLayout, children }) {
 /**
  * A virtualized list of `{ key, header, items, renderItem, footer, itemType, hasSeparateCards }` sections. Each
  * item has an `id`. A section's items and `footer` share one card unless `hasSeparateCards` is set. Sections with
- * the same `itemType` recycle each other's rows. Falsy sections are skipped.
+ * the same `itemType` recycle each other's rows. Falsy sections are skipped. `ref` has `scrollToSection(key)`.
  */
-export function SectionList({ sections, bottomPadding, ...listProps }) {
+export function SectionList({ ref, sections, bottomPadding, ...listProps }) {
   const insets = useSafeAreaInsets();
   // A covered list can measure as 0 wide, which would collapse the rows that arrive in the meantime.
   const rowStyle = { width: useWindowDimensions().width - 2 * SPACING.md };
+  const rows = sections.filter(Boolean).flatMap(flattenSection);
+  const listRef = useRef(null);
+  useImperativeHandle(ref, () => ({
+    scrollToSection: key =>
+      listRef.current.scrollToIndex({ index: rows.findIndex(row => row.key === key), animated: true }),
+  }));
+
   return (
     <FlashList
-      data={sections.filter(Boolean).flatMap(flattenSection)}
+      ref={listRef}
+      data={rows}
       renderItem={rowInfo => <View style={rowStyle}>{renderRow(rowInfo)}</View>}
       CellRendererComponent={ListCell}
       keyExtractor={row => row.key}

@@ -7,11 +7,16 @@ import { TEXT_STYLES } from '../theme/typography';
 import { Icon } from './Icon';
 import { useFieldBoxStyle } from './useFieldBoxStyle';
 
-export function TextInput({ icon, trailing, hasError, onBlur, ...inputProps }) {
+export function TextInput({ icon, trailing, hasError, onFocus, onBlur, ...inputProps }) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useFieldBoxStyle({ isFocused, hasError });
+
+  function handleFocus() {
+    setIsFocused(true);
+    onFocus?.();
+  }
 
   function handleBlur() {
     setIsFocused(false);
@@ -26,7 +31,7 @@ export function TextInput({ icon, trailing, hasError, onBlur, ...inputProps }) {
         cursorColor={colors.primaryText}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={2}
-        onFocus={() => setIsFocused(true)}
+        onFocus={handleFocus}
         onBlur={handleBlur}
         style={[styles.input, !inputProps.value && styles.empty, inputProps.multiline && styles.multiline]}
         {...inputProps}

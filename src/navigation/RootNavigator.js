@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 
+import { ROOT_STACK_ID } from '../components/Screen';
 import { AcceptTermsScreen } from '../features/account/screens/AcceptTermsScreen';
 import { AccountLoadingScreen } from '../features/account/screens/AccountLoadingScreen';
 import { ProfileSetupScreen } from '../features/account/screens/ProfileSetupScreen';
@@ -61,7 +62,7 @@ function StageNavigator() {
 
   return (
     <>
-      <RootStack.Navigator screenOptions={screenOptions}>
+      <RootStack.Navigator id={ROOT_STACK_ID} screenOptions={screenOptions}>
         {stage === 'signIn' && (
           <>
             <RootStack.Screen name="SignIn" component={SignInScreen} />

@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
 
 import {
   getHeading,
   getTab,
+  GROUP_LINK,
   launchApp,
   navigateBack,
   pressButton,
@@ -59,4 +61,22 @@ test('a removal explains itself when the session was opened from Schedule', asyn
   await app.updateDocument('memberships', 'group1_maya', { status: 'removed', removalReason: 'removed' });
 
   expect(screen.getByText('An admin removed you from Tuesday Smash.')).toBeOnTheScreen();
+});
+
+describe('the status bar', () => {
+  function listStatusBarStyles() {
+    return screen.UNSAFE_getAllByType(ScreenStackItem).map(({ props }) => props.statusBarStyle);
+  }
+
+  test('is dark on a light screen', async () => {
+    await launchApp();
+
+    expect(listStatusBarStyles()).toEqual(['dark']);
+  });
+
+  test('is light over a court header, and unchanged on the screen below', async () => {
+    await launchApp({ link: GROUP_LINK });
+
+    expect(listStatusBarStyles()).toEqual(['dark', 'light']);
+  });
 });

@@ -73,6 +73,14 @@ const DESCRIBERS_BY_REQUEST_TYPE = {
     ),
   }),
   openCalendarFeed: ({ url }) => ({ title: 'Calendar subscription', content: url }),
+  openWebPage: ({ url }) => ({
+    title: 'Browser',
+    content: (
+      <a href={url} target="_blank" rel="noreferrer">
+        {url}
+      </a>
+    ),
+  }),
   openMaps: ({ address }) => ({ title: 'Directions', content: address }),
   openSettings: () => ({ title: 'System settings', content: 'Change the permission under Phone.' }),
   displayNotification: ({ payload }) => ({ title: 'System notification', content: payload.title }),

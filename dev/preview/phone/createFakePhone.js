@@ -67,6 +67,7 @@ export function createFakePhone({ initialUrl }) {
         getInitialUrl: async () => initialUrl,
         onUrl: subscribeToUrls,
         openMaps: address => recordRequest('openMaps', { address }),
+        openWebPage: url => recordRequest('openWebPage', { url }),
         openCalendarFeed: url => recordRequest('openCalendarFeed', { url }),
       },
       shareService: {

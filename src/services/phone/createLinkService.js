@@ -21,6 +21,10 @@ function openMaps(address) {
   return Linking.openURL(`${MAPS_URL_PREFIX}${encodeURIComponent(address)}`);
 }
 
+function openWebPage(url) {
+  return Linking.openURL(url);
+}
+
 /** Rejects if no installed app handles `webcal:`. */
 function openCalendarFeed(feedUrl) {
   return Linking.openURL(feedUrl.replace(/^https?:/, 'webcal:'));
@@ -55,5 +59,5 @@ export function createLinkService() {
   notifee.onForegroundEvent(handleNotificationEvent);
   notifee.onBackgroundEvent(handleNotificationEvent);
 
-  return { getInitialUrl, onUrl, openMaps, openCalendarFeed };
+  return { getInitialUrl, onUrl, openMaps, openWebPage, openCalendarFeed };
 }

@@ -31,6 +31,7 @@ export function createTestServices({ api, storedItems, permissionStatus = 'grant
       getInitialUrl: createAsyncMock(null),
       onUrl: jest.fn(),
       openMaps: createAsyncMock(),
+      openWebPage: createAsyncMock(),
       openCalendarFeed: createAsyncMock(),
     },
     shareService: { shareText: createAsyncMock(), shareFile: createAsyncMock() },

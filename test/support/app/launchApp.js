@@ -52,9 +52,17 @@ function mockSystemEvents(linkService) {
 /**
  * Renders the real App on fake services and a fake clock, signed in as `userId` (null for signed out).
  * `documents` replaces collections of buildDocuments, `api` replaces operations of the fake server, and `link`
- * is the launch link. Returns the services, and functions that change the phone or the server.
+ * is the launch link. `phoneServices` are real services to use instead of their fakes. Returns the fake services,
+ * and functions that change the phone or the server.
  */
-export async function launchApp({ userId = 'maya', documents, api, link, ...serviceOptions } = {}) {
+export async function launchApp({
+  userId = 'maya',
+  documents,
+  api,
+  link,
+  phoneServices,
+  ...serviceOptions
+} = {}) {
   jest.useFakeTimers({ now: LAUNCH_TIME });
   AccessibilityInfo.announceForAccessibility.mockClear();
   const server = createFakeServer(buildDocuments(documents), userId);
@@ -72,7 +80,7 @@ export async function launchApp({ userId = 'maya', documents, api, link, ...serv
     // React Query keeps its focus state in a module, which outlives a render.
     focusManager.setFocused(undefined);
     services.linkService.getInitialUrl.mockResolvedValue(launch.link ?? null);
-    render(<App services={services} />);
+    render(<App services={{ ...services, ...phoneServices }} />);
     await advanceTime(0);
   }
 

@@ -12,7 +12,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 
 // React Native's ScrollView mock has no native tag, which Reanimated's useScrollOffset requires.
 require('react-native').ScrollView.prototype.getScrollableNode.mockReturnValue(1);

@@ -7,6 +7,7 @@ import { normalizeEmail, REQUEST_SCHEMAS, SIGN_IN_CODE_LIFETIME_MS } from '@cour
 import { CourtMosaic } from '../../../components/art/CourtMosaic';
 import { Logo } from '../../../components/art/Logo';
 import { Heading } from '../../../components/Heading';
+import { PolicyLinks } from '../../../components/PolicyLinks';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { ScreenBody } from '../../../components/ScreenBody';
@@ -76,6 +77,7 @@ export function SignInScreen({ navigation }) {
           enterKeyHint="send"
           onSubmitEditing={codeRequest.isPending ? undefined : form.handleSubmit(codeRequest.submit)}
         />
+        <PolicyLinks />
       </ScreenBody>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TextButton } from '../../../components/Button';
@@ -121,13 +121,20 @@ export function MembersTab({ members, subscription, invites }) {
     : [];
   const roster = useMemo(() => sortRoster(members ?? [], membership.userId), [members, membership.userId]);
   const { query, setQuery, results } = useSearch(roster, getDisplayName);
+  const listRef = useRef(null);
 
   const rosterHeader = (
     <>
       <SectionHeader title="Members" count={group.memberCount} />
       {(roster.length >= MIN_MEMBER_COUNT_FOR_SEARCH || query !== '') && (
         <Stack style={styles.search}>
-          <SearchInput label="Search members" value={query} onChangeText={setQuery} />
+          <SearchInput
+            label="Search members"
+            value={query}
+            onChangeText={setQuery}
+            // KeyboardAwareScrollView can leave a field inside FlashList 2 behind the keyboard.
+            onFocus={() => listRef.current.scrollToSection('members')}
+          />
         </Stack>
       )}
       {!members && <LoadingState subject="members" shape="rows" subscription={subscription} />}
@@ -149,6 +156,7 @@ export function MembersTab({ members, subscription, invites }) {
   return (
     <>
       <TabList
+        ref={listRef}
         sections={[
           ...adminSections,
           { key: 'members', header: rosterHeader, items: results, renderItem: renderMember },

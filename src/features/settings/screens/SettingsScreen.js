@@ -7,6 +7,7 @@ import { Avatar } from '../../../components/Avatar';
 import { CardList } from '../../../components/CardList';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { ListRow, MenuRow } from '../../../components/ListRow';
+import { PolicyLinks } from '../../../components/PolicyLinks';
 import { RootHeader } from '../../../components/RootHeader';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
@@ -93,6 +94,7 @@ export function SettingsScreen({ navigation }) {
             onPress={() => navigation.navigate('DeleteAccount')}
           />
         </CardList>
+        <PolicyLinks />
         <Row justify="center">
           <Logo size={20} />
           <Text variant="caption" color="textMuted">
