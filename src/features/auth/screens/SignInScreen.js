@@ -7,7 +7,6 @@ import { normalizeEmail, REQUEST_SCHEMAS, SIGN_IN_CODE_LIFETIME_MS } from '@cour
 import { CourtMosaic } from '../../../components/art/CourtMosaic';
 import { Logo } from '../../../components/art/Logo';
 import { Heading } from '../../../components/Heading';
-import { PolicyLinks } from '../../../components/PolicyLinks';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { ScreenBody } from '../../../components/ScreenBody';
@@ -18,6 +17,7 @@ import { SubmitButton } from '../../../forms/SubmitButton';
 import { useValidatedForm } from '../../../forms/useValidatedForm';
 import { useServices } from '../../../services/ServicesContext';
 import { SPACING } from '../../../theme/metrics';
+import { PolicyLinks } from '../components/PolicyLinks';
 import { CODE_LIMIT_ERROR_CODES, createPendingSignIn, selectPendingSignIn } from '../pendingSignInSlice';
 
 export function SignInScreen({ navigation }) {

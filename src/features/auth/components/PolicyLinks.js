@@ -1,9 +1,9 @@
 import { listPolicyLinks } from '@courtfolk/functions/domain';
 
-import { useServices } from '../services/ServicesContext';
-import { TextButton } from './Button';
-import { Row } from './Row';
-import { showErrorToast } from './toasts';
+import { TextButton } from '../../../components/Button';
+import { Row } from '../../../components/Row';
+import { showErrorToast } from '../../../components/toasts';
+import { useServices } from '../../../services/ServicesContext';
 
 /** Opens the privacy policy, the terms and the support page in the browser. */
 export function PolicyLinks() {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, pressControl, pressTab } from '../../test/support/app';
+import { launchApp, pressControl, pressTab } from '../../../../test/support/app';
 
 test('Sign-in opens the privacy policy', async () => {
   const { linkService } = await launchApp({ userId: null });
