@@ -19,8 +19,9 @@ import { Text } from './Text';
 export const HEADER_MAX_FONT_SCALE = 1.3;
 
 // Fractions of the collapse. They overlap, so a title is visible wherever short content stops scrolling.
-const EXPANDED_FADE_RANGE = [0.1, 0.6];
-const COMPACT_FADE_RANGE = [0.3, 0.7];
+// The ranges do not overlap, because scrolling can stop anywhere.
+const EXPANDED_FADE_RANGE = [0, 0.6];
+const COMPACT_FADE_RANGE = [0.6, 1];
 
 function Backdrop({ sport, offset, progress }) {
   const backgroundColor = SPORT_COLORS[sport].background;
