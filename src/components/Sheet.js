@@ -48,7 +48,7 @@ function Panel({ title, subtitle, onClose, children }) {
     <Animated.View style={[styles.panel, dragStyle]}>
       {/* Only the handle is draggable, because a drag on the content must turn a picker wheel. */}
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.handle}>
+        <View testID="sheetHandle" collapsable={false} style={styles.handle}>
           <View style={styles.handleBar} />
         </View>
       </GestureDetector>

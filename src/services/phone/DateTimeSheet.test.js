@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { OverlayProvider } from '../../components/Overlay';
 import { DateTimeSheet } from './DateTimeSheet';
@@ -15,6 +16,7 @@ function renderSheet() {
     <OverlayProvider>
       <DateTimeSheet mode="time" title="Start time" value={INITIAL_DATE} {...callbacks} />
     </OverlayProvider>,
+    { wrapper: GestureHandlerRootView },
   );
   return callbacks;
 }
