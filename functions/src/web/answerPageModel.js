@@ -36,7 +36,10 @@ async function readPlayerNames(context, session, userId) {
     otherIds.length > MAX_LISTED_NAMES && `${otherIds.length - MAX_LISTED_NAMES} more`,
     session.confirmedUserIds.includes(userId) && (session.counts.in > 1 ? 'you' : 'Just you so far'),
   ];
-  return NAME_LIST_FORMAT.format(names.filter(Boolean)) || 'Nobody is in yet.';
+  const emptyText = isAllocationPending(session)
+    ? `${countWaitlistedPlayers(session)} asked to play.`
+    : 'Nobody is in yet.';
+  return NAME_LIST_FORMAT.format(names.filter(Boolean)) || emptyText;
 }
 
 function listMeterSegments({ capacity, counts }) {
