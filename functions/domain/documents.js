@@ -21,6 +21,7 @@ const SESSION_DEFAULTS = {
   rsvpOpensAt: null,
   allocationMode: 'fifo',
   requestsOpenAt: null,
+  localAllocationDateTime: null,
   allocateAt: null,
   lastInvitedAt: null,
 };

@@ -61,6 +61,7 @@ describe('createSession', () => {
       rsvpOpensAt: null,
       allocationMode: 'fifo',
       requestsOpenAt: null,
+      localAllocationDateTime: null,
       allocateAt: null,
       lastInvitedAt: INITIAL_TIME,
       chaseAt: Date.parse('2027-03-02T00:00:00Z'),

@@ -38,6 +38,17 @@ test.each([
   await expectRejection(createSession(fields), errorCode);
 });
 
+test('the allocation time is stored in court time across daylight saving', async () => {
+  const sessionId = await createTestSession(server, {
+    localStartDateTime: '2027-03-16T19:00',
+    capacity: 4,
+    allocationMode: 'roundRobin',
+    rsvpOpenDaysBefore: 3,
+  });
+
+  expect(await readSession(server, sessionId)).toMatchObject({ localAllocationDateTime: '2027-03-14T20:00' });
+});
+
 describe('several weekdays', () => {
   const fields = { weekdays: [1, 4], weekCount: 3 };
 

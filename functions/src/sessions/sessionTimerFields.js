@@ -10,6 +10,7 @@ import {
 } from '../../domain/index.js';
 import { createRejection } from '../callables/createRejection.js';
 import { getInstantDaysBefore } from './sessionSchedule.js';
+import { convertToLocalDateTime } from './timeZoneConversion.js';
 
 function convertToDate(instant) {
   return instant === null ? null : new Date(instant);
@@ -55,10 +56,12 @@ export function buildRenewalFields(lastSession, currentTime) {
   };
 }
 
-function buildRequestPeriod(requestsOpenAt, { startAt }) {
+function buildRequestPeriod(requestsOpenAt, { startAt, timeZone }) {
+  const allocateAt = getAllocationTime(requestsOpenAt, Number(startAt));
   return {
     requestsOpenAt: new Date(requestsOpenAt),
-    allocateAt: new Date(getAllocationTime(requestsOpenAt, Number(startAt))),
+    allocateAt: new Date(allocateAt),
+    localAllocationDateTime: convertToLocalDateTime(allocateAt, timeZone),
   };
 }
 

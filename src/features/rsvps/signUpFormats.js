@@ -1,33 +1,18 @@
 import {
   addLocalDays,
-  addLocalMinutes,
   countLocalDaysBetween,
   DAYS_PER_WEEK,
   isAllocationDue,
-  MINUTE_MS,
 } from '@courtfolk/functions/domain';
 
 import { formatLocalDateTime } from '../../utils/dateFormats';
-import { convertToPhoneDateTime, isPhoneInTimeZone } from '../../utils/phoneTime';
+import { convertToPhoneDateTime } from '../../utils/phoneTime';
 import { formatAbsoluteStart, formatNonLocalTimeZone } from '../sessions/sessionFormats';
 
 const DAY_NAMES = ['today', 'tomorrow'];
 
 function getLocalOpening({ localStartDateTime, rsvpOpenDaysBefore }) {
   return addLocalDays(localStartDateTime, -rsvpOpenDaysBefore);
-}
-
-/**
- * Hermes converts only to the phone's zone. In another zone, the result is an offset from the opening or the
- * start, and ignores a daylight saving transition between that instant and `allocateAt`.
- */
-function getLocalAllocation(session) {
-  if (isPhoneInTimeZone(session.timeZone)) {
-    return convertToPhoneDateTime(session.allocateAt);
-  }
-  return session.rsvpOpensAt === null
-    ? addLocalMinutes(session.localStartDateTime, (session.allocateAt - session.startAt) / MINUTE_MS)
-    : addLocalMinutes(getLocalOpening(session), (session.allocateAt - session.rsvpOpensAt) / MINUTE_MS);
 }
 
 /** Returns "today", "tomorrow", "Sat" within a week, or else "Jan 23". In another zone it returns the date. */
@@ -60,7 +45,7 @@ export function formatOpeningNotice(session, currentTime) {
 export function formatAllocationNotice(session, currentTime) {
   return isAllocationDue(session, currentTime)
     ? 'Spots are being given out now.'
-    : `Spots are given out ${formatDayAndTime(session, getLocalAllocation(session), currentTime)}.`;
+    : `Spots are given out ${formatDayAndTime(session, session.localAllocationDateTime, currentTime)}.`;
 }
 
 /** Returns "Sign-ups open Sat, Jan 16, 6:30 PM.", for text that is read later. */
@@ -70,5 +55,5 @@ export function formatAbsoluteOpening(session) {
 
 /** Returns "Spots are given out Sun, Jan 17, 6:30 PM.", for text that is read later. */
 export function formatAbsoluteAllocation(session) {
-  return `Spots are given out ${formatAbsoluteStart({ localStartDateTime: getLocalAllocation(session) })}.`;
+  return `Spots are given out ${formatAbsoluteStart({ localStartDateTime: session.localAllocationDateTime })}.`;
 }

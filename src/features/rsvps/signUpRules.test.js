@@ -34,6 +34,7 @@ const TAKE_TURNS = {
   capacity: 2,
   allocationMode: 'roundRobin',
   allocateAt: Date.parse('2027-01-13T09:00-05:00'),
+  localAllocationDateTime: '2027-01-13T09:00',
 };
 
 describe('before the opening', () => {
@@ -190,7 +191,12 @@ describe('while Take turns requests are pending', () => {
   });
 
   test('the allocation time is in court time', async () => {
-    await launchOnSession({ ...TAKE_TURNS, ...LONDON_START, allocateAt: LONDON_START.startAt - 3 * HOUR_MS });
+    await launchOnSession({
+      ...TAKE_TURNS,
+      ...LONDON_START,
+      allocateAt: LONDON_START.startAt - 3 * HOUR_MS,
+      localAllocationDateTime: '2027-01-12T20:00',
+    });
 
     expect(screen.getByText(/given out Jan 12 at 8:00\sPM London time/)).toBeOnTheScreen();
   });

@@ -10,6 +10,7 @@ import { Heading } from '../../../components/Heading';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { ScreenBody } from '../../../components/ScreenBody';
+import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
 import { useApiMutation } from '../../../connection/useApiMutation';
@@ -49,9 +50,12 @@ export function SignInScreen({ navigation }) {
   const footer = (
     <>
       <SubmitButton label="Email me a code" form={form} mutation={codeRequest} />
-      <Text variant="caption" color="textMuted" align="center">
-        No password needed.
-      </Text>
+      <Stack>
+        <Text variant="caption" color="textMuted" align="center">
+          No password needed.
+        </Text>
+        <PolicyLinks />
+      </Stack>
     </>
   );
 
@@ -77,7 +81,6 @@ export function SignInScreen({ navigation }) {
           enterKeyHint="send"
           onSubmitEditing={codeRequest.isPending ? undefined : form.handleSubmit(codeRequest.submit)}
         />
-        <PolicyLinks />
       </ScreenBody>
     </Screen>
   );
