@@ -34,7 +34,7 @@ export const NETWORK_STATES_SHEET = {
             launchApp(),
             waitForText(' to answer'),
             suspendReads(),
-            tapButton(/^Dink Dynasty/),
+            tapButton(/^Tuesday Smash/),
             waitForSkeleton(),
             scrollToEnd(),
           ],
@@ -43,7 +43,7 @@ export const NETWORK_STATES_SHEET = {
         { name: 'Loading, venues', steps: [selectTab('Venues'), waitForSkeleton()] },
         {
           name: 'Loading, players',
-          steps: [selectTab('Sessions'), tapButton(/Oak Park/), waitForSkeleton()],
+          steps: [selectTab('Sessions'), tapButton(/Harbour Club/), waitForSkeleton()],
         },
       ],
     },

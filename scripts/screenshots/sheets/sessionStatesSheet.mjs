@@ -34,7 +34,14 @@ export const SESSION_STATES_SHEET = {
       createFixture: selectSampleSession('completed', 'maya'),
       scenes: [
         { name: 'Completed', steps: [launchApp(), waitForText('Completed', 'Proposed by')] },
-        { name: 'Play again', steps: [tapButton('Play again'), waitForText('Propose session')] },
+        {
+          name: 'Play again',
+          steps: [
+            tapButton('Play again'),
+            tapButton('Propose a different one'),
+            waitForText('Propose session'),
+          ],
+        },
       ],
     },
     {
