@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../theme/metrics';
@@ -68,9 +69,13 @@ export function SectionList({ ref, sections, bottomPadding, ...listProps }) {
   const rowStyle = { width: useWindowDimensions().width - 2 * SPACING.md };
   const rows = sections.filter(Boolean).flatMap(flattenSection);
   const listRef = useRef(null);
+  const isMotionReduced = useReducedMotion();
   useImperativeHandle(ref, () => ({
     scrollToSection: key =>
-      listRef.current.scrollToIndex({ index: rows.findIndex(row => row.key === key), animated: true }),
+      listRef.current.scrollToIndex({
+        index: rows.findIndex(row => row.key === key),
+        animated: !isMotionReduced,
+      }),
   }));
 
   return (

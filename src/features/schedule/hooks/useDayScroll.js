@@ -1,13 +1,10 @@
-import sumBy from 'lodash/sumBy';
 import { useCallback, useRef, useState } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: 0 };
 
 /** Links the day strip to a SectionList that has one section per item of `days`, keyed by its `localDate`. */
 export function useDayScroll(days) {
   const listRef = useRef(null);
-  const isMotionReduced = useReducedMotion();
   const [visibleDates, setVisibleDates] = useState([]);
   const [tappedDate, setTappedDate] = useState(null);
 
@@ -18,13 +15,8 @@ export function useDayScroll(days) {
   );
 
   function scrollToDate(localDate) {
-    const earlierDays = days.filter(day => day.localDate < localDate);
     setTappedDate(localDate);
-    // Each day has a heading row and one row per session.
-    listRef.current.scrollToIndex({
-      index: sumBy(earlierDays, day => 1 + day.sessions.length),
-      animated: !isMotionReduced,
-    });
+    listRef.current.scrollToSection(localDate);
   }
 
   return {
