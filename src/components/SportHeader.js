@@ -18,10 +18,9 @@ import { Text } from './Text';
 /** At larger text sizes the header would leave no room for the content. */
 export const HEADER_MAX_FONT_SCALE = 1.3;
 
-// Fractions of the collapse. They overlap, so a title is visible wherever short content stops scrolling.
-// The ranges do not overlap, because scrolling can stop anywhere.
-const EXPANDED_FADE_RANGE = [0, 0.6];
-const COMPACT_FADE_RANGE = [0.6, 1];
+// Fractions of the collapse. They do not overlap, because scrolling can stop anywhere.
+const EXPANDED_FADE_RANGE = [0.25, 0.5];
+const COMPACT_FADE_RANGE = [0.5, 0.7];
 
 function Backdrop({ sport, offset, progress }) {
   const backgroundColor = SPORT_COLORS[sport].background;
