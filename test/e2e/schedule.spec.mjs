@@ -1,6 +1,6 @@
 import { DAY_MS } from '../../functions/domain/index.js';
 import { expect, test } from '../support/e2e/fixtures.mjs';
-import { backend, createTestGroup, createTestSession } from '../support/e2e/testData.mjs';
+import { backend, createTestGroup, createTestSession, createTestVenue } from '../support/e2e/testData.mjs';
 
 test("an answer on Schedule, beside another group's overlapping session, reaches the organiser", async ({
   openPhone,
@@ -22,4 +22,19 @@ test("an answer on Schedule, beside another group's overlapping session, reaches
 
   await expect(organiserPhone.getText('0 in · 0 maybe · 1 out')).toBeVisible();
   await expect(playerPhone.page.getByRole('tab', { name: 'Schedule', exact: true })).toBeVisible();
+});
+
+test('tapping a day in the strip scrolls to its session', async ({ openPhone }) => {
+  const group = await createTestGroup();
+  const venueId = await createTestVenue(group);
+  for (const dayCount of [1, 1, 2, 2, 3, 3, 4, 4]) {
+    await createTestSession(group, { venueId, startsInMs: dayCount * DAY_MS });
+  }
+  await createTestSession(group, { venueId, startsInMs: 5 * DAY_MS, capacity: 12 });
+  const phone = await openPhone({ user: group.admin });
+  await phone.tapTab(/^Schedule/);
+
+  await phone.tapButton(/, 1 session$/);
+
+  await expect(phone.getText(/0 in \/ 12$/)).toBeInViewport();
 });
