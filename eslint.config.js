@@ -68,6 +68,7 @@ const IMPORT_ORDER = {
     'groups',
     'members',
     'venues',
+    'polls',
     'sessions',
     'rsvps',
     'access',

@@ -164,6 +164,10 @@ service cloud.firestore {
       allow read: if canReadGroupData(resource.data.groupId);
     }
 
+    match /polls/{pollId} {
+      allow read: if canReadGroupData(resource.data.groupId);
+    }
+
     match /onMyWay/{recordId} {
       allow read: if canReadGroupData(resource.data.groupId);
     }

@@ -7,10 +7,12 @@ import {
   MAX_CAPACITY,
   MAX_DURATION_MIN,
   MAX_GUESTS_PER_MEMBER,
+  MAX_POLL_DAYS,
   MAX_RSVP_OPEN_DAYS,
   MAX_WEEK_COUNT,
   MIN_CAPACITY,
   MIN_DURATION_MIN,
+  MIN_POLL_DAYS,
   SIGN_IN_CODE_LENGTH,
   TEXT_LIMITS,
 } from './limits.js';
@@ -185,6 +187,32 @@ export const sessionSchema = object({
     .meta({ errorCode: 'invalid-weekdays' }),
   weekCount: createIntegerSchema('invalid-week-count').min(1).max(MAX_WEEK_COUNT).default(1),
 });
+
+export const localDateSchema = string()
+  .strict()
+  .test({
+    name: 'format',
+    message: ({ path }) => `${path} must be a calendar date formatted as YYYY-MM-DD`,
+    skipAbsent: true,
+    test: text => isValidLocalDateTime(`${text}T00:00`),
+  });
+
+export const pollSchema = sessionSchema
+  .pick(['venueId', 'durationMin', 'capacity', 'minPlayerCount', 'note'])
+  .shape({
+    localDates: array(localDateSchema.required())
+      .strict()
+      .required()
+      .min(MIN_POLL_DAYS)
+      .max(MAX_POLL_DAYS)
+      .test('distinct', 'localDates must be distinct', (dates = []) => new Set(dates).size === dates?.length)
+      .meta({ errorCode: 'invalid-poll-days' }),
+    localStartTime: string()
+      .strict()
+      .required()
+      .matches(/^([01]\d|2[0-3]):[0-5]\d$/)
+      .meta({ errorCode: 'invalid-start' }),
+  });
 
 /** Returns the entries of `fields` whose primitive value is defined and differs from that in `current`. */
 export function pickChangedFields(current, fields) {

@@ -10,6 +10,7 @@ export * from './localDateTime.js';
 export * from './notifications.js';
 export * from './onMyWay.js';
 export * from './permissions.js';
+export * from './polls.js';
 export * from './requestSchemas.js';
 export * from './rsvps.js';
 export * from './series.js';

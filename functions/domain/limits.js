@@ -66,3 +66,7 @@ export const MAX_ANNOUNCEMENTS_PER_HOUR = 10;
 export const MAX_REPORTS_PER_DAY = 10;
 /** firestore.rules repeats it. */
 export const MAX_BLOCKED_USERS = 200;
+
+export const MIN_POLL_DAYS = 2;
+export const MAX_POLL_DAYS = 7;
+export const MAX_OPEN_POLLS_PER_GROUP = 10;

@@ -26,6 +26,10 @@ export function buildContinueSeriesDeepLink(groupId, sessionId) {
   return `${buildSessionDeepLink(groupId, sessionId)}/continue`;
 }
 
+export function buildPollDeepLink(groupId, pollId) {
+  return `${buildGroupDeepLink(groupId)}/polls/${pollId}`;
+}
+
 /** An https link that opens the session in the app, and reveals nothing by itself. */
 export function buildSessionWebLink(webBaseUrl, groupId, sessionId) {
   return `${webBaseUrl}/session/${groupId}/${sessionId}`;

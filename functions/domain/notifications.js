@@ -92,6 +92,24 @@ export const NOTIFICATION_TYPES = {
     icon: 'calendar-refresh-outline',
     tone: 'primary',
   },
+  pollCreated: {
+    settingName: 'newSession',
+    emailSettingName: 'sessionEmail',
+    icon: 'calendar-search-outline',
+    tone: 'primary',
+  },
+  pollDayReady: {
+    settingName: 'sessionChanges',
+    emailSettingName: 'sessionEmail',
+    icon: 'calendar-check-outline',
+    tone: 'success',
+  },
+  pollCancelled: {
+    settingName: 'sessionChanges',
+    emailSettingName: 'sessionEmail',
+    icon: 'calendar-remove-outline',
+    tone: 'neutral',
+  },
   guestPromoted: {
     settingName: null,
     emailSettingName: 'urgentEmail',

@@ -10,7 +10,9 @@ import {
   guestAllowanceSchema,
   guestNameSchema,
   inviteCodeSchema,
+  localDateSchema,
   messageTextSchema,
+  pollSchema,
   reportReasonSchema,
   sessionFields,
   sessionSchema,
@@ -18,7 +20,7 @@ import {
   venueFields,
   venueSchema,
 } from './fieldSchemas.js';
-import { MAX_APPROVALS_PER_REQUEST } from './limits.js';
+import { MAX_APPROVALS_PER_REQUEST, MAX_POLL_DAYS } from './limits.js';
 import { LATE_MINUTES_OPTIONS } from './onMyWay.js';
 import { RSVP_STATUSES } from './rsvps.js';
 
@@ -31,6 +33,12 @@ const memberRequestSchema = groupRequestSchema.shape({ userId: documentIdSchema 
 const inviteRequestSchema = object({ code: inviteCodeSchema });
 const venueRequestSchema = object({ venueId: documentIdSchema });
 const sessionRequestSchema = object({ sessionId: documentIdSchema });
+
+const proposalFields = {
+  requestId: requestIdSchema,
+  groupId: documentIdSchema,
+  shouldCreateProposerRsvp: boolean().strict(),
+};
 
 const SCHEMAS_BY_CALLABLE = {
   requestSignInCode: object({ email: emailSchema }),
@@ -74,11 +82,7 @@ const SCHEMAS_BY_CALLABLE = {
   updateVenue: venueRequestSchema.shape(venueFields),
   deleteVenue: venueRequestSchema,
 
-  createSession: sessionSchema.shape({
-    requestId: requestIdSchema,
-    groupId: documentIdSchema,
-    shouldCreateProposerRsvp: boolean().strict(),
-  }),
+  createSession: sessionSchema.shape(proposalFields),
   updateSession: sessionRequestSchema.shape({
     ...sessionFields,
     scope: seriesScopeSchema,
@@ -110,6 +114,13 @@ const SCHEMAS_BY_CALLABLE = {
     hostUserId: documentIdSchema.notRequired(),
   }),
   removeGuest: sessionRequestSchema.shape({ guestId: documentIdSchema }),
+
+  createPoll: pollSchema.shape(proposalFields),
+  setPollVote: object({
+    pollId: documentIdSchema,
+    localDates: array(localDateSchema.required()).strict().required().max(MAX_POLL_DAYS),
+  }),
+  closePoll: object({ pollId: documentIdSchema, localDate: localDateSchema.defined().nullable() }),
 
   sendMessage: sessionRequestSchema.shape({
     requestId: requestIdSchema,

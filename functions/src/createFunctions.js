@@ -24,6 +24,7 @@ import { leaveGroup, removeMember } from './members/memberRemoval.js';
 import { reportContent } from './messages/reports.js';
 import { deleteMessage, sendMessage } from './messages/sessionMessages.js';
 import { OUTBOX_TIMEOUT_SECONDS, processOutboxEvent } from './outbox/processOutboxEvent.js';
+import { closePoll, createPoll, setPollVote } from './polls/pollCallables.js';
 import { unregisterDevice } from './push/unregisterDevice.js';
 import { addGuest, removeGuest } from './rsvps/attendanceForOthers.js';
 import { createSetRsvpHandler } from './rsvps/createSetRsvpHandler.js';
@@ -55,6 +56,9 @@ const IDEMPOTENT_HANDLERS = {
   exportSessionCalendar,
   createCalendarLink,
   removeGuest,
+  createPoll,
+  setPollVote,
+  closePoll,
 };
 
 /** Callables that run in one transaction, and that only a receipt makes safe to retry. */

@@ -14,7 +14,9 @@ import {
   MAX_JOIN_REQUESTS_PER_DAY,
   MAX_MEMBERS_PER_GROUP,
   MAX_MESSAGES_PER_WINDOW,
+  MAX_OPEN_POLLS_PER_GROUP,
   MAX_PENDING_REQUESTS_PER_GROUP,
+  MAX_POLL_DAYS,
   MAX_PROMOTIONS_PER_EDIT,
   MAX_REPORTS_PER_DAY,
   MAX_RSVP_OPEN_DAYS,
@@ -25,6 +27,7 @@ import {
   MAX_WEEK_COUNT,
   MESSAGE_RATE_WINDOW_MS,
   MIN_CAPACITY,
+  MIN_POLL_DAYS,
   MINUTE_MS,
   TEXT_LIMITS,
 } from '@courtfolk/functions/domain';
@@ -143,6 +146,12 @@ const MESSAGES_BY_ERROR_CODE = {
       : "Members of this group can't bring guests. Ask the organiser.",
   'guest-limit': `A session can have up to ${MAX_GUESTS_PER_SESSION} guests.`,
   'not-guest-host': 'Only their host or an organiser can remove a guest.',
+
+  'invalid-poll-days': `Choose ${MIN_POLL_DAYS} to ${MAX_POLL_DAYS} days.`,
+  'poll-not-found': 'This poll is no longer available.',
+  'poll-closed': 'This poll has already closed.',
+  'poll-limit': `A group can have ${MAX_OPEN_POLLS_PER_GROUP} open polls. Pick a day or cancel one first.`,
+  'venue-in-poll': 'The group is finding a day at this venue. You can delete it once that poll has closed.',
 
   'invalid-message': `Write a message of up to ${TEXT_LIMITS.message.max} characters.`,
   'message-not-found': 'That message was deleted.',

@@ -4,7 +4,7 @@ import { COLLECTIONS } from '../../functions/src/database/collections.js';
 import * as serverQueries from '../../functions/src/database/queries.js';
 import { DOCUMENT_ID_FIELD, FETCH_QUERIES, QUERY_SUBSCRIPTIONS } from '../../src/api/queries.js';
 
-const EQUALITY_OPERATORS = ['==', 'in'];
+const EQUALITY_OPERATORS = ['==', 'in', 'array-contains'];
 
 /** Stands in for the Admin SDK, and records a query in the format of src/api/queries.js. */
 function createQueryRecorder(description = { filters: [], orders: [] }) {

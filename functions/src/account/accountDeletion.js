@@ -12,6 +12,7 @@ import {
 import { enqueueEvent } from '../database/transactions.js';
 import { deactivateMemberships } from '../members/memberRemoval.js';
 import { clearAnnouncements } from '../messages/sessionMessages.js';
+import { removeFormerMemberVotes } from '../polls/pollCallables.js';
 import { removeFormerMemberRsvp } from '../rsvps/removeFormerMemberRsvp.js';
 
 /** Revokes access and releases the email address at once. cleanUpDeletedAccount deletes the rest. */
@@ -46,6 +47,7 @@ export async function cleanUpDeletedAccount(context, { userId }) {
   await processDocuments(getCollection(firestore, 'rsvps').where('userId', '==', userId), rsvp =>
     removeFormerMemberRsvp(context, rsvp),
   );
+  await removeFormerMemberVotes(context, { userId });
   await clearAnnouncements(context, userId);
   const queries = [
     ...queryOwnedDocuments(context, 'authorId', userId),

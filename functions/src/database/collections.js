@@ -9,6 +9,7 @@ export const COLLECTIONS = {
   rsvps: { ownerFields: ['groupId', 'userId'] },
   onMyWay: { ownerFields: ['groupId', 'userId'] },
   sessionMessages: { ownerFields: ['groupId', 'authorId'] },
+  polls: { ownerFields: ['groupId'] },
   venues: { ownerFields: ['groupId'] },
   invites: { ownerFields: ['groupId'] },
   emailInvites: { ownerFields: ['groupId', 'userId'] },

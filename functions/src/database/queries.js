@@ -111,3 +111,14 @@ export function queryTurnHistory({ firestore }, groupId, startAt) {
     .orderBy('startAt', 'desc')
     .limit(TURN_HISTORY_SESSION_COUNT);
 }
+
+export function queryOpenPolls({ firestore, currentTime }, groupId) {
+  return getCollection(firestore, 'polls')
+    .where('groupId', '==', groupId)
+    .where('status', '==', 'open')
+    .where('endAt', '>', new Date(currentTime));
+}
+
+export function queryPollsWithVote({ firestore }, userId) {
+  return getCollection(firestore, 'polls').where('voterIds', 'array-contains', userId);
+}

@@ -89,3 +89,7 @@ export function getCalendarLinkRef({ firestore }, userId) {
 export function getSessionMessageRef({ firestore }, messageId) {
   return getCollection(firestore, 'sessionMessages').doc(messageId);
 }
+
+export function getPollRef({ firestore }, pollId) {
+  return getCollection(firestore, 'polls').doc(pollId);
+}

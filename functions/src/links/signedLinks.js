@@ -36,3 +36,7 @@ export function verifyLinkToken(services, purpose, token) {
 export function createAnswerLink(services, userId, sessionId) {
   return createSignedLink(services, 'rsvp', { userId, sessionId });
 }
+
+export function createPollLink(services, userId, pollId) {
+  return createSignedLink(services, 'poll', { userId, pollId });
+}

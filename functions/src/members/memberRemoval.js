@@ -8,6 +8,7 @@ import { queryActiveInvites, queryUnendedSessions } from '../database/queries.js
 import { readDocument, readDocuments, readQuery } from '../database/reads.js';
 import { getEmailInviteRecipientRef, getGroupRef, getRsvpRef, getUserRef } from '../database/references.js';
 import { enqueueEvent } from '../database/transactions.js';
+import { removeFormerMemberVotes } from '../polls/pollCallables.js';
 import { removeFormerMemberRsvp } from '../rsvps/removeFormerMemberRsvp.js';
 import { throwIfAnyRejected } from '../utils/batches.js';
 import { requireOtherAdmin } from './adminRoles.js';
@@ -91,6 +92,8 @@ export async function cleanUpRemovedMember(context, { id: eventId, groupId, user
   throwIfAnyRejected(
     await Promise.allSettled(rsvps.filter(Boolean).map(rsvp => removeFormerMemberRsvp(context, rsvp))),
   );
+
+  await removeFormerMemberVotes(context, { userId, groupId });
 
   // On a retry, this event's own notification can already exist.
   const notifications = getCollection(getUserRef(context, userId), 'notifications');

@@ -7,9 +7,10 @@ import {
   RSVP_STATUSES,
 } from '../../domain/index.js';
 import { renderEmail } from '../email/renderEmail.js';
-import { createAnswerLink, createSignedLink } from '../links/signedLinks.js';
+import { createAnswerLink, createPollLink, createSignedLink } from '../links/signedLinks.js';
 import {
   buildGroupCard,
+  buildPollCard,
   buildSessionCard,
   describeSignUps,
   formatDatesAndVenue,
@@ -72,6 +73,10 @@ export function renderNotificationEmail(context, { type, group, user, notificati
     ].filter(Boolean),
     primaryLink,
     ...(sessions.length > 0 && describeSessions(context, { group, user, sessions })),
+    ...(email.poll && {
+      card: buildPollCard(group, email.poll),
+      primaryLink: { label: 'Tick your days', url: createPollLink(context, user.id, email.poll.id) },
+    }),
     footnotes: [
       "The links here act for you, so don't forward this email.",
       `You're getting this because you joined ${group.name}. You can turn these emails off in Settings in Courtfolk, or below.`,

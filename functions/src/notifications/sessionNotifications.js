@@ -68,7 +68,7 @@ export function buildInvitationEmail(heading, session) {
   return { heading, sessions: [session], paragraphs: [session.note] };
 }
 
-export async function composeSessionCreated(context, { groupId, sessionIds }) {
+export async function composeSessionCreated(context, { groupId, sessionIds, detail }) {
   const sessions = await readUpcomingSessions(context, sessionIds);
   if (sessions.length === 0) {
     return null;
@@ -76,7 +76,7 @@ export async function composeSessionCreated(context, { groupId, sessionIds }) {
   return {
     recipientIds: await readActiveMemberIds(context, groupId),
     title: `New session: ${formatDatesAndVenue([sessions[0]])}`,
-    detail: describeRepetition(sessions),
+    detail: detail || describeRepetition(sessions),
     deepLinkUrl: buildSessionDeepLink(groupId, sessions[0].id),
     // The sessions with an `inviteAt` get their own invitation later.
     email: {

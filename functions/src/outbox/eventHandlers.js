@@ -16,6 +16,11 @@ import {
   composeMemberRemoved,
 } from '../notifications/membershipNotifications.js';
 import {
+  composePollCancelled,
+  composePollCreated,
+  composePollDayReady,
+} from '../notifications/pollNotifications.js';
+import {
   composeRsvpRequest,
   composeOnMyWay,
   composeSessionCancelled,
@@ -55,6 +60,9 @@ export const EVENT_HANDLERS = {
   rsvpChase: { composeNotification: composeRsvpChase },
   playerDroppedOut: { composeNotification: composePlayerDroppedOut },
   seriesEnding: { composeNotification: composeSeriesEnding },
+  pollCreated: { composeNotification: composePollCreated },
+  pollDayReady: { composeNotification: composePollDayReady },
+  pollCancelled: { composeNotification: composePollCancelled },
   guestPromoted: { composeNotification: composeGuestPromoted },
   rsvpSetByOrganizer: { composeNotification: composeRsvpSetByOrganizer },
   sessionMessage: { composeNotification: composeSessionMessage },

@@ -1,11 +1,12 @@
 import {
-  getLocalWeekday,
-  listProposedStarts,
-  parseSession,
   applyRsvp,
   buildVenueSummary,
+  countMissingPlayers,
   createEmptyAttendance,
+  getLocalWeekday,
+  listProposedStarts,
   MAX_UPCOMING_SESSIONS_PER_GROUP,
+  parseSession,
 } from '../../domain/index.js';
 import { requireGroupMember } from '../access/groupAccess.js';
 import { requireGroupVenue } from '../access/venueAccess.js';
@@ -31,12 +32,12 @@ async function enforceSessionLimit(context, groupId, addedSessionCount) {
   }
 }
 
-function buildSession({ callerId, currentTime }, { request, group, venue, localStartDateTime }) {
+function buildSession({ currentTime }, { request, group, venue, proposerId, localStartDateTime }) {
   const { durationMin, capacity, note, minPlayerCount, rsvpOpenDaysBefore, allocationMode } = request;
   const startAt = resolveStartTime(localStartDateTime, group.timeZone, currentTime);
   return parseSession({
     groupId: group.id,
-    proposerId: callerId,
+    proposerId,
     venueId: venue.id,
     venue: buildVenueSummary(venue),
     timeZone: group.timeZone,
@@ -63,10 +64,9 @@ export function deriveSessionId({ callerId, requestId }, groupId, sessionIndex) 
 }
 
 /** Creates one series for each weekday of the proposal, and returns the sessions in start order. */
-function writeSessions(context, { request, group, venue, starts }) {
+function writeSessions(context, { request, group, venue, proposerId, starts, ids }) {
   const { transaction, currentTime } = context;
   const { weekCount } = request;
-  const ids = starts.map((start, index) => deriveSessionId(context, group.id, index));
   const weekdays = [...new Set(starts.map(getLocalWeekday))];
   const proposal = { id: ids[0], weekdays, weekCount };
 
@@ -74,7 +74,7 @@ function writeSessions(context, { request, group, venue, starts }) {
     const id = ids[index];
     const seriesId = weekCount > 1 ? ids[index % weekdays.length] : null;
     const fields = {
-      ...buildSession(context, { request, group, venue, localStartDateTime }),
+      ...buildSession(context, { request, group, venue, proposerId, localStartDateTime }),
       seriesId,
       proposal,
     };
@@ -86,16 +86,48 @@ function writeSessions(context, { request, group, venue, starts }) {
   });
 }
 
-/** "I'm playing" holds a spot also where every other answer is a request. */
-function confirmProposer(context, sessions) {
-  const { callerId } = context;
-  const answers = [{ playerId: callerId, actorId: callerId, deviceId: null, sequenceNumber: null }];
-  const applyAnswer = session =>
-    applyRsvp({ ...session, allocateAt: null }, { userId: callerId, status: 'in' });
-  commitAttendance(
-    context,
-    sessions.map(session => ({ session, answers, changes: applyAnswer(session) })),
-  );
+/** Answers In for `playerIds` in order. They hold a spot also where every other answer is a request. */
+function confirmInitialPlayers(context, sessions, playerIds) {
+  const answers = playerIds.map(playerId => ({
+    playerId,
+    actorId: playerId,
+    deviceId: null,
+    sequenceNumber: null,
+  }));
+  const updates = sessions.map(session => {
+    let changes = {};
+    for (const userId of playerIds) {
+      changes = applyRsvp({ ...session, ...changes, allocateAt: null }, { userId, status: 'in' });
+    }
+    // The announcement of the session covers it, so reaching the players needed is not announced again.
+    const isMinimumAnnounced = countMissingPlayers({ ...session, ...changes }) === 0;
+    return { session, answers, changes: { ...changes, isMinimumAnnounced } };
+  });
+  commitAttendance(context, updates);
+}
+
+/** Returns what writeProposal needs, or rejects if the group cannot take the sessions of `request`. */
+export async function prepareProposal(context, request, group) {
+  assertRulesValid(request, request.weekCount > 1);
+  const starts = listProposedStarts(request);
+  const venue = await requireGroupVenue(context, group.id, request.venueId);
+  await enforceSessionLimit(context, group.id, starts.length);
+  return { request, group, venue, starts };
+}
+
+/** Creates and announces a prepared proposal as the sessions `ids`, with `playerIds` In. */
+export function writeProposal(context, { playerIds, detail = '', ...proposal }) {
+  const sessions = writeSessions(context, proposal);
+  if (playerIds.length > 0) {
+    confirmInitialPlayers(context, sessions, playerIds);
+  }
+  enqueueEvent(context, {
+    type: 'sessionCreated',
+    groupId: proposal.group.id,
+    sessionIds: proposal.ids,
+    actorId: context.callerId,
+    detail,
+  });
 }
 
 async function readProposedSessionIds(context, firstSession) {
@@ -108,7 +140,8 @@ async function readProposedSessionIds(context, firstSession) {
 
 /** Creates all sessions or none. It reads no other member: the outbox trigger finds the recipients. */
 export async function createSession(context, request) {
-  const { groupId, venueId, weekCount } = request;
+  const { callerId } = context;
+  const { groupId, shouldCreateProposerRsvp } = request;
   const { group, membership } = await requireGroupMember(context, groupId);
   const sessionId = deriveSessionId(context, groupId, 0);
   const existingSession = await readDocument(context, getSessionRef(context, sessionId));
@@ -116,17 +149,15 @@ export async function createSession(context, request) {
     return { sessionId, sessionIds: await readProposedSessionIds(context, existingSession) };
   }
 
-  assertRulesValid(request, weekCount > 1);
-  const starts = listProposedStarts(request);
-  const venue = await requireGroupVenue(context, groupId, venueId);
-  await enforceSessionLimit(context, groupId, starts.length);
+  const proposal = await prepareProposal(context, request, group);
   recordAttempt(context, await requireScheduleChangeLimit(context, membership));
 
-  const sessions = writeSessions(context, { request, group, venue, starts });
-  if (request.shouldCreateProposerRsvp) {
-    confirmProposer(context, sessions);
-  }
-  const sessionIds = sessions.map(({ id }) => id);
-  enqueueEvent(context, { type: 'sessionCreated', groupId, sessionIds, actorId: context.callerId });
-  return { sessionId, sessionIds };
+  const ids = proposal.starts.map((start, index) => deriveSessionId(context, groupId, index));
+  writeProposal(context, {
+    ...proposal,
+    ids,
+    proposerId: callerId,
+    playerIds: shouldCreateProposerRsvp ? [callerId] : [],
+  });
+  return { sessionId, sessionIds: ids };
 }

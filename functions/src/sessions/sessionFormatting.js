@@ -3,6 +3,7 @@ import {
   formatCount,
   formatDuration,
   formatTimeZoneName,
+  getPollDayStart,
   isAllocationPending,
   normalizeSingleLineText,
   parseLocalDateTime,
@@ -88,5 +89,18 @@ export function buildSessionCard(group, session) {
     textTitle: `${title} to ${formatCourtTime(localEndDateTime)}`,
     lines: [formatVenue(session.venue), details.filter(Boolean).join(' · ')],
     isCancelled: session.status === 'cancelled',
+  };
+}
+
+export function buildPollCard(group, poll) {
+  const startTime = formatCourtTime(getPollDayStart(poll, poll.days[0]));
+  return {
+    ...buildGroupCard(group),
+    caption: `${SPORTS[group.sport].label} · ${group.name}`,
+    title: 'Which days work?',
+    lines: [
+      formatVenue(poll.venue),
+      [startTime, formatDuration(poll.durationMin), formatTimeZoneName(poll.timeZone)].join(' · '),
+    ],
   };
 }

@@ -13,6 +13,7 @@ import { queryUpcomingSessionsAtVenue } from '../database/queries.js';
 import { countDocuments, readDocument, readQuery } from '../database/reads.js';
 import { deriveDocumentId, getVenueRef } from '../database/references.js';
 import { addCalendarSequence, writeSessionRevision } from '../database/sessionWrites.js';
+import { readOpenPollsAtVenue } from '../polls/pollCallables.js';
 import { announceScheduleChanges } from '../sessions/scheduleChanges.js';
 
 export async function createVenue(context, { groupId, ...fields }) {
@@ -48,6 +49,7 @@ export async function updateVenue(context, { venueId, ...fields }) {
   }
 
   const sessions = await readQuery(context, queryUpcomingSessionsAtVenue(context, venueId));
+  const polls = await readOpenPollsAtVenue(context, venue);
   const venueSummary = buildVenueSummary({ ...venue, ...changes });
   const editedFieldNames = 'address' in changes ? ['venueAddress'] : [];
   const edits = sessions.map(session => ({
@@ -59,6 +61,7 @@ export async function updateVenue(context, { venueId, ...fields }) {
   }));
   await announceScheduleChanges(context, edits, { membership });
   context.transaction.update(venue.ref, changes);
+  polls.forEach(({ ref }) => context.transaction.update(ref, { venue: venueSummary }));
   edits.forEach(edit => writeSessionRevision(context, edit.session, edit.changes));
 }
 
@@ -71,6 +74,9 @@ export async function deleteVenue(context, { venueId }) {
     throw createRejection('venue-in-use', `venue ${venueId} has ${sessionCount} upcoming sessions`, {
       sessionCount,
     });
+  }
+  if ((await readOpenPollsAtVenue(context, venue)).length > 0) {
+    throw createRejection('venue-in-poll', `venue ${venueId} has an open poll`);
   }
   context.transaction.delete(venue.ref);
 }

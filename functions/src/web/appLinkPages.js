@@ -7,6 +7,7 @@ import {
   buildContinueSeriesDeepLink,
   buildInviteDeepLink,
   buildMembersDeepLink,
+  buildPollDeepLink,
   buildSessionDeepLink,
   documentIdSchema,
   formatInviteCode,
@@ -34,6 +35,10 @@ export function showContinueLinkPage(context, { params }) {
     [params.groupId, params.sessionId],
     buildContinueSeriesDeepLink,
   );
+}
+
+export function showPollLinkPage(context, { params }) {
+  return buildAppLinkPage('Pick the day', [params.groupId, params.pollId], buildPollDeepLink);
 }
 
 export function showMembersLinkPage(context, { params }) {

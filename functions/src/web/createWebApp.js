@@ -7,13 +7,19 @@ import { createRejection } from '../callables/createRejection.js';
 import { verifyLinkToken } from '../links/signedLinks.js';
 import { createSetRsvpHandler } from '../rsvps/createSetRsvpHandler.js';
 import { downloadSessionFile, showAnswerPage, submitAnswerPage } from './answerPage.js';
-import { showContinueLinkPage, showMembersLinkPage, showSessionLinkPage } from './appLinkPages.js';
+import {
+  showContinueLinkPage,
+  showMembersLinkPage,
+  showPollLinkPage,
+  showSessionLinkPage,
+} from './appLinkPages.js';
 import { showDeleteAccountPage, submitDeleteAccountPage } from './deleteAccountPage.js';
 import { buildErrorPage } from './errorPages.js';
 import { showJoinPage, submitJoinPage } from './joinPage.js';
 import { showLeavePage, submitLeavePage } from './leavePage.js';
 import { PAGE_HEADERS, renderPage } from './pages.js';
 import { showPrivacyPage, showSupportPage, showTermsPage } from './policyPages.js';
+import { showPollPage, submitPollPage } from './pollPage.js';
 import { showUnsubscribePage, submitUnsubscribePage } from './unsubscribePage.js';
 
 const FONT_PATH = createRequire(import.meta.url).resolve(
@@ -32,6 +38,8 @@ function rejectUnknownPath() {
 const ROUTES = {
   '/rsvp/:token': { get: showAnswerPage, post: submitAnswerPage },
   '/rsvp/:token/session.ics': { get: downloadSessionFile },
+  '/poll/:token': { get: showPollPage, post: submitPollPage },
+  '/polls/:groupId/:pollId': { get: showPollLinkPage },
   '/join/:token': { get: showJoinPage, post: submitJoinPage },
   '/unsubscribe/:token': { get: showUnsubscribePage, post: submitUnsubscribePage },
   '/leave/:token': { get: showLeavePage, post: submitLeavePage },

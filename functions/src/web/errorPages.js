@@ -27,6 +27,8 @@ export const PAGES_BY_ERROR_CODE = {
   'group-not-found': NO_ACCESS,
   'not-group-member': NO_ACCESS,
   'session-not-found': NO_ACCESS,
+  'poll-not-found': NO_ACCESS,
+  'poll-closed': [410, 'This poll has closed', 'If a day was picked, we have emailed you about it.'],
   'session-ended': [
     410,
     'This session has ended',
