@@ -55,6 +55,9 @@ const ERROR_CODES_BY_CALLABLE = {
   sendMessage: NON_MEMBER_ERRORS,
   deleteMessage: { ...NON_MEMBER_ERRORS, member2: 'not-message-author' },
   reportContent: NON_MEMBER_ERRORS,
+  createPoll: NON_MEMBER_ERRORS,
+  setPollVote: NON_MEMBER_ERRORS,
+  closePoll: NON_MANAGER_ERRORS,
 };
 const USER_IDS = ['admin1', 'member1', 'member2', 'pending1', 'removed1', 'nonMember'];
 

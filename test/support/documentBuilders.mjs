@@ -188,6 +188,42 @@ export function buildSessionMessage(fields) {
   };
 }
 
+/** `userIdsByDate` holds each day's voters. The days are in the phone's zone. */
+export function buildPoll({
+  userIdsByDate = { '2027-01-19': [], '2027-01-20': [], '2027-01-21': [] },
+  localStartTime = '18:30',
+  ...fields
+} = {}) {
+  const { groupId, proposerId, venueId, venue, timeZone, durationMin, capacity, minPlayerCount, note } =
+    buildSession();
+  const days = Object.entries(userIdsByDate).map(([localDate, userIds]) => ({
+    localDate,
+    startTime: Date.parse(`${localDate}T${localStartTime}`),
+    userIds,
+  }));
+  return {
+    id: 'poll1',
+    groupId,
+    proposerId,
+    venueId,
+    venue,
+    timeZone,
+    durationMin,
+    capacity,
+    minPlayerCount,
+    note,
+    localStartTime,
+    days,
+    voterIds: [...new Set(days.flatMap(({ userIds }) => userIds))],
+    announcedDates: [],
+    status: 'open',
+    sessionId: null,
+    pickedDate: null,
+    endAt: days.at(-1).startTime,
+    ...fields,
+  };
+}
+
 export function buildOnMyWay({ sessionId = 'session1', userId = 'maya', ...fields } = {}) {
   return {
     id: `${sessionId}_${userId}`,

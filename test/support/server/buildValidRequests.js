@@ -1,4 +1,4 @@
-import { buildSessionMessage, convertToStoredDocuments } from '../documentBuilders.mjs';
+import { buildPoll, buildSessionMessage, convertToStoredDocuments } from '../documentBuilders.mjs';
 import { INVITE_CODE, seedDocuments } from './seedData.js';
 import { buildSessionRequest } from './sessionFixtures.js';
 
@@ -53,6 +53,15 @@ export function buildValidRequests(sessionId) {
     sendMessage: { requestId: 'request1', sessionId, text: 'Courts are wet', isAnnouncement: false },
     deleteMessage: { messageId: 'message1' },
     reportContent: { groupId, targetType: 'session', targetId: sessionId, reason: 'Spam' },
+    createPoll: {
+      requestId: 'request1',
+      groupId,
+      venueId: 'venue1',
+      localDates: ['2027-03-09', '2027-03-10'],
+      localStartTime: '19:00',
+    },
+    setPollVote: { pollId: 'poll1', localDates: ['2027-03-09'] },
+    closePoll: { pollId: 'poll1', localDate: '2027-03-09' },
     sendOnMyWay: { sessionId, lateMinutes: 10 },
   };
 }
@@ -68,6 +77,7 @@ export function seedRequestTargets(server, sessionId) {
     },
     [`sessions/${sessionId}`]: { confirmedGuests: [{ id: 'guest1', name: 'Alex', hostUserId: null }] },
     ...convertToStoredDocuments({
+      polls: [buildPoll({ proposerId: 'member1', userIdsByDate: { '2027-03-09': [], '2027-03-10': [] } })],
       sessionMessages: [buildSessionMessage({ sessionId, authorId: 'member1' })],
     }),
   });
