@@ -35,6 +35,7 @@ const IMPORT_ORDER = {
     'settings',
     'account',
     // Features that each own one subject.
+    'polls',
     'onMyWay',
     'rsvps',
     'messages',

@@ -5,6 +5,7 @@ import { buildSampleSessions } from './buildSampleSessions.mjs';
 import { runAtTime, runWithoutTriggers } from './pastRequests.mjs';
 import { SAMPLE_GROUPS } from './sampleGroups.mjs';
 import { getSampleEmail, SAMPLE_USER_NAMES } from './sampleUsers.mjs';
+import { seedSamplePoll } from './seedSamplePoll.mjs';
 
 const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
 
@@ -123,6 +124,7 @@ export function seedSampleData({ currentTime = Date.now() } = {}) {
       groups[groupKey] = { ...seededGroup, sessionIds };
     }
 
+    await seedSamplePoll(groups.sundayDoubles, { userIds, currentTime, timeZone });
     await runAtTime(currentTime - REMINDER_AGE_MS, async ({ functions }) => {
       await functions.runSessionTimers.run();
     });

@@ -16,6 +16,7 @@ import { MESSAGES_SHEET } from './sheets/messagesSheet.mjs';
 import { NETWORK_STATES_SHEET } from './sheets/networkStatesSheet.mjs';
 import { ONBOARDING_SHEET } from './sheets/onboardingSheet.mjs';
 import { PAGE_SHEETS } from './sheets/pageSheets.mjs';
+import { POLLS_SHEET } from './sheets/pollsSheet.mjs';
 import { PROPOSAL_SHEET } from './sheets/proposalSheet.mjs';
 import { README_SHEET } from './sheets/readmeSheet.mjs';
 import { ROOT_TABS_SHEET } from './sheets/rootTabsSheet.mjs';
@@ -41,6 +42,7 @@ const SHEETS = [
   ...LINE_UP_SHEETS,
   SIGN_UPS_SHEET,
   GUESTS_SHEET,
+  POLLS_SHEET,
   MESSAGES_SHEET,
   MEMBERS_SHEET,
   EMAIL_INVITES_SHEET,

@@ -34,6 +34,8 @@ export function createFetches(firestore) {
 
     fetchSession: sessionId => fetchGroupDocument(`sessions/${sessionId}`),
 
+    fetchPoll: pollId => fetchGroupDocument(`polls/${pollId}`),
+
     fetchRsvp: ({ sessionId, userId }) => fetchGroupDocument(`rsvps/${sessionId}_${userId}`),
 
     fetchGroup: groupId => fetchGroupDocument(`groups/${groupId}`),

@@ -17,6 +17,15 @@ function subscribeToServerData(reference, convertSnapshot, { onData, onError }) 
   return onSnapshot(reference, LISTEN_OPTIONS, handleSnapshot, onError);
 }
 
+/** The rules deny a group's document that does not exist, because they read its `groupId`. */
+function treatDenialAsMissing(subscribe) {
+  return (parameters, { onData, onError }) =>
+    subscribe(parameters, {
+      onData,
+      onError: error => (isRulesDenial(error) ? onData(null) : onError(error)),
+    });
+}
+
 /** Each subscription takes `(parameters, { onData, onError })` and returns a function that ends it. */
 export function createSubscriptions(firestore) {
   const documentSubscriptions = mapValues(
@@ -39,11 +48,8 @@ export function createSubscriptions(firestore) {
     ...documentSubscriptions,
     ...querySubscriptions,
 
-    subscribeToSession(parameters, { onData, onError }) {
-      // The rules deny a session that does not exist, because they read its `groupId`.
-      const handleError = error => (isRulesDenial(error) ? onData(null) : onError(error));
-      return documentSubscriptions.subscribeToSession(parameters, { onData, onError: handleError });
-    },
+    subscribeToSession: treatDenialAsMissing(documentSubscriptions.subscribeToSession),
+    subscribeToPoll: treatDenialAsMissing(documentSubscriptions.subscribeToPoll),
 
     /** Emits whether Firestore currently has a connection to the server. */
     subscribeToServerConnection: ({ userId }, { onData, onError }) =>

@@ -35,6 +35,7 @@ export const DOCUMENT_SUBSCRIPTIONS = {
   subscribeToMembership: ({ groupId, userId }) => `memberships/${groupId}_${userId}`,
   subscribeToGroup: ({ groupId }) => `groups/${groupId}`,
   subscribeToSession: ({ sessionId }) => `sessions/${sessionId}`,
+  subscribeToPoll: ({ pollId }) => `polls/${pollId}`,
 };
 
 /** Each entry becomes an `api` subscription to that query. */
@@ -141,6 +142,15 @@ export const QUERY_SUBSCRIPTIONS = {
 
   subscribeToSeries: ({ groupId, seriesId }) =>
     buildGroupQuery('sessions', groupId, { filters: [['seriesId', '==', seriesId]] }),
+
+  subscribeToOpenPolls: ({ groupId }) =>
+    buildGroupQuery('polls', groupId, {
+      filters: [
+        ['status', '==', 'open'],
+        ['endAt', '>', getStartOfHour()],
+      ],
+      orders: [['endAt', 'asc']],
+    }),
 
   subscribeToMessages: ({ groupId, sessionId, limitCount }) =>
     buildGroupQuery('sessionMessages', groupId, {

@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 import { useSubscription } from '../connection/useSubscription';
 import { groupReceived, membershipsReceived } from '../features/groups/groupsSlice';
 import { joinRequestsReceived } from '../features/members/joinRequestsSlice';
+import { openPollsReceived } from '../features/polls/pollsSlice';
 import { useNextSessionsSync } from '../features/schedule/hooks/useNextSessionsSync';
 import { useServices } from '../services/ServicesContext';
 import { membershipEnded } from '../sharedActions';
@@ -72,6 +73,10 @@ export function MembershipSync({ membership, setSessionFailures }) {
     setSessionFailures(failures => [...failures, failure]);
     return () => setSessionFailures(failures => failures.filter(item => item !== failure));
   }, [sessionsError, setSessionFailures]);
+
+  useSubscription(api.subscribeToOpenPolls, isActive ? { groupId } : null, items =>
+    dispatch(openPollsReceived({ groupId, items })),
+  );
 
   useSubscription(api.subscribeToJoinRequests, isAdmin ? { groupId } : null, items =>
     dispatch(joinRequestsReceived({ groupId, items })),

@@ -21,6 +21,7 @@ import { JoinGroupScreen } from '../features/invites/screens/JoinGroupScreen';
 import { ChooseAdminScreen } from '../features/members/screens/ChooseAdminScreen';
 import { MessagesScreen } from '../features/messages/screens/MessagesScreen';
 import { ReportScreen } from '../features/moderation/screens/ReportScreen';
+import { PollScreen } from '../features/polls/screens/PollScreen';
 import { EditProfileScreen } from '../features/profile/screens/EditProfileScreen';
 import { AddPlayerScreen } from '../features/sessionDetail/screens/AddPlayerScreen';
 import { SessionScreen } from '../features/sessionDetail/screens/SessionScreen';
@@ -40,9 +41,9 @@ const RootStack = createNativeStackNavigator();
 
 /** A link can change the params of the current screen, so its state is keyed by what it shows. */
 function renderGroupLayout({ route, children }) {
-  const { groupId, sessionId } = route.params;
+  const { groupId, sessionId, pollId } = route.params;
   return (
-    <GroupGate key={sessionId ?? groupId} groupId={groupId}>
+    <GroupGate key={sessionId ?? pollId ?? groupId} groupId={groupId}>
       {children}
     </GroupGate>
   );
@@ -90,6 +91,7 @@ function StageNavigator() {
               <RootStack.Screen name="Session" component={SessionScreen} />
               <RootStack.Screen name="AddPlayer" component={AddPlayerScreen} />
               <RootStack.Screen name="Messages" component={MessagesScreen} />
+              <RootStack.Screen name="Poll" component={PollScreen} />
               <RootStack.Screen name="Report" component={ReportScreen} />
               <RootStack.Screen name="ProposeSession" component={ProposeSessionScreen} />
               <RootStack.Screen name="EditSession" component={EditSessionScreen} />

@@ -6,6 +6,7 @@ import { NOTIFICATION_PAGE_SIZE } from '../api/queries';
 const SESSIONS_BUDGET_BYTES = 700000;
 const MEMBERS_BUDGET_BYTES = 500000;
 const VENUES_BUDGET_BYTES = 200000;
+const POLLS_BUDGET_BYTES = 80000;
 const ON_MY_WAY_BUDGET_BYTES = 50000;
 
 const textEncoder = new TextEncoder();
@@ -57,6 +58,10 @@ export function trimMembers(members, cache) {
 
 export function trimVenues(venues, cache) {
   return pickWithinBudget(venues, listCachedGroupIds(cache), VENUES_BUDGET_BYTES);
+}
+
+export function trimPolls(polls) {
+  return pickWithinBudget(polls, Object.keys(polls), POLLS_BUDGET_BYTES);
 }
 
 export function trimNotifications(notifications) {

@@ -25,6 +25,7 @@ import {
   notificationsReducer,
   unreadCountReducer,
 } from '../features/notifications/notificationsSlice';
+import { pollsReducer } from '../features/polls/pollsSlice';
 import { profileReducer } from '../features/profile/profileSlice';
 import { rsvpPromptsReducer } from '../features/rsvps/rsvpPromptsSlice';
 import { rsvpQueueReducer } from '../features/rsvps/rsvpQueueSlice';
@@ -34,7 +35,7 @@ import { sessionsReducer } from '../features/sessions/sessionsSlice';
 import { APPEARANCE_OPTIONS, settingsReducer } from '../features/settings/settingsSlice';
 import { termsReducer } from '../features/terms/termsSlice';
 import { venuesReducer } from '../features/venues/venuesSlice';
-import { trimMembers, trimNotifications, trimSessions, trimVenues } from './cacheBounds';
+import { trimMembers, trimNotifications, trimPolls, trimSessions, trimVenues } from './cacheBounds';
 
 const APPEARANCES = APPEARANCE_OPTIONS.map(option => option.value);
 
@@ -111,6 +112,7 @@ export const SLICES = {
       parse: slice => ({ ...slice, groupsById: mapValues(slice.groupsById, parseGroup) }),
     },
     members: { reducer: membersReducer, schema: object(), trim: trimMembers },
+    polls: { reducer: pollsReducer, schema: object(), trim: trimPolls },
     venues: { reducer: venuesReducer, schema: object(), trim: trimVenues },
     sessions: {
       reducer: sessionsReducer,

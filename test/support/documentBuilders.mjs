@@ -216,6 +216,7 @@ export function buildPoll({
     days,
     voterIds: [...new Set(days.flatMap(({ userIds }) => userIds))],
     announcedDates: [],
+    revision: 1,
     status: 'open',
     sessionId: null,
     pickedDate: null,

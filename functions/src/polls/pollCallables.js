@@ -76,6 +76,7 @@ export async function createPoll(context, { groupId, localDates, shouldCreatePro
     days,
     voterIds,
     announcedDates: [],
+    revision: 1,
     status: 'open',
     sessionId: null,
     pickedDate: null,
@@ -96,7 +97,12 @@ export async function setPollVote(context, { pollId, localDates }) {
     .filter(day => hasEnoughVotes(poll, day) && isPollDayAvailable(day, currentTime))
     .map(({ localDate }) => localDate)
     .filter(localDate => !poll.announcedDates.includes(localDate));
-  transaction.update(poll.ref, { ...votes, announcedDates: [...poll.announcedDates, ...readyDates] });
+  const revision = poll.revision + 1;
+  transaction.update(poll.ref, {
+    ...votes,
+    revision,
+    announcedDates: [...poll.announcedDates, ...readyDates],
+  });
   if (readyDates.length > 0) {
     enqueueEvent(context, {
       type: 'pollDayReady',
@@ -106,6 +112,7 @@ export async function setPollVote(context, { pollId, localDates }) {
       actorId: callerId,
     });
   }
+  return { revision };
 }
 
 async function createPickedSession(context, { poll, group, localDate }) {

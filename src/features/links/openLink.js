@@ -8,6 +8,7 @@ const LINK_CONFIG = {
     Session: 'groups/:groupId/sessions/:sessionId',
     Messages: 'groups/:groupId/sessions/:sessionId/messages',
     ProposeSession: 'groups/:groupId/sessions/:lastSessionId/continue',
+    Poll: 'groups/:groupId/polls/:pollId',
     Group: { path: 'groups/:groupId', screens: { Members: 'members' } },
   },
 };

@@ -1,6 +1,7 @@
 import {
   areSignUpsOpen,
   countLocalDaysBetween,
+  getPollVote,
   getRsvp,
   isAcceptingRsvps,
   isAllocationPending,
@@ -11,6 +12,7 @@ import { NEXT_SESSION_COUNT } from '../../api/queries';
 import { convertToPhoneDateTime } from '../../utils/phoneTime';
 import { selectUserId } from '../auth/authSlice';
 import { selectAreGroupsLoaded, selectMemberships } from '../groups/groupsSlice';
+import { selectOpenPolls } from '../polls/pollsSlice';
 import { selectRsvpPrompt } from '../rsvps/rsvpPromptsSlice';
 import { selectQueuedRsvp } from '../rsvps/rsvpQueueSlice';
 import {
@@ -65,12 +67,16 @@ function selectNeedsAnswer(state, session, currentTime) {
   );
 }
 
-/** Counts the sessions of the next 14 days that need the user's answer, in `groupId` or else in all groups. */
+/** Counts the polls, and the sessions of the next 14 days, that need an answer in `groupId` or else in all groups. */
 export function selectUnansweredCount(state, currentTime, groupId) {
   const sessions = groupId ? selectNextSessions(state, groupId) : selectAllNextSessions(state);
-  return filterWithinDays(sessions, SCHEDULE_PAGE_DAY_COUNT, currentTime).filter(session =>
-    selectNeedsAnswer(state, session, currentTime),
-  ).length;
+  const unansweredSessions = filterWithinDays(sessions, SCHEDULE_PAGE_DAY_COUNT, currentTime).filter(
+    session => selectNeedsAnswer(state, session, currentTime),
+  );
+  const unansweredPolls = selectOpenPolls(state, currentTime, groupId).filter(
+    poll => getPollVote(poll, selectUserId(state)) === null,
+  );
+  return unansweredSessions.length + unansweredPolls.length;
 }
 
 /** The upcoming sessions in which the user has a spot or a queued "I'm In". Compare results with shallowEqual. */

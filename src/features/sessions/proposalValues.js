@@ -1,12 +1,14 @@
 import pick from 'lodash/pick';
-import { string } from 'yup';
+import { array, string } from 'yup';
 
 import {
   addLocalDays,
   DEFAULT_DURATION_MIN,
   getLocalTime,
   getLocalWeekday,
+  getPollDayStart,
   listProposedStarts,
+  pollSchema,
   REQUEST_SCHEMAS,
   sessionFields,
   sessionSchema,
@@ -18,6 +20,7 @@ const DEFAULT_VALUES = {
   scheduleType: 'once',
   weekdays: [],
   weekCount: 12,
+  localDates: [],
   durationMin: DEFAULT_DURATION_MIN,
   capacity: null,
   minPlayerCount: null,
@@ -27,21 +30,39 @@ const DEFAULT_VALUES = {
   shouldCreateProposerRsvp: true,
 };
 
-/** The Propose form retains `weekdays` and `weekCount` under every `scheduleType`. Only 'weekly' uses them. */
+/** The Propose form retains the fields of every `scheduleType`, and validates those of the chosen one. */
 export const PROPOSAL_FORM_SCHEMA = REQUEST_SCHEMAS.createSession.omit(['requestId', 'groupId']).shape({
   scheduleType: string().required(),
   weekdays: sessionSchema.fields.weekdays.when('scheduleType', {
     is: 'weekly',
     otherwise: schema => schema.min(0),
   }),
+  localDates: array().when('scheduleType', { is: 'poll', then: () => pollSchema.fields.localDates }),
 });
 
 /** Converts the form's values to the fields of a createSession request. */
-export function buildProposal({ scheduleType, weekdays, weekCount, ...fields }) {
+export function buildProposal({ scheduleType, weekdays, weekCount, localDates, ...fields }) {
   return scheduleType === 'weekly' ? { ...fields, weekdays, weekCount } : { ...fields, weekCount: 1 };
 }
 
+/** Converts the form's values to the fields of a createPoll request. */
+export function buildPollRequest(values) {
+  return {
+    ...pick(values, [...Object.keys(pollSchema.fields), 'shouldCreateProposerRsvp']),
+    localStartTime: getLocalTime(values.localStartDateTime),
+  };
+}
+
+function findPollErrors(request, timeZone) {
+  const starts = request.localDates.map(localDate => getPollDayStart(request, { localDate }));
+  const startErrors = starts.flatMap(start => findStartErrors(start, timeZone));
+  return [...startErrors.slice(0, 1), ...findRuleErrors(request, false)];
+}
+
 export function findProposalErrors(values, timeZone) {
+  if (values.scheduleType === 'poll') {
+    return findPollErrors(buildPollRequest(values), timeZone);
+  }
   const proposal = buildProposal(values);
   const startErrors = listProposedStarts(proposal).flatMap(start => findStartErrors(start, timeZone));
   return [...startErrors.slice(0, 1), ...findRuleErrors(proposal, proposal.weekCount > 1)];

@@ -14,6 +14,7 @@ export {
   buildInvite,
   buildMembership,
   buildNotification,
+  buildPoll,
   buildSession,
   buildSessionMessage,
   buildTerms,
@@ -55,6 +56,7 @@ export function buildDocuments(collections) {
     rsvps: [],
     onMyWay: [],
     sessionMessages: [],
+    polls: [],
     notifications: [],
     ...collections,
   };

@@ -6,6 +6,7 @@ import { createInProcessBackend } from '../../../dev/createInProcessBackend.mjs'
 import { firestore } from '../../../dev/functions/adminClients.mjs';
 import {
   buildGroupDeepLink,
+  buildPollDeepLink,
   buildSessionDeepLink,
   DAY_MS,
   getLocalDate,
@@ -118,4 +119,19 @@ export async function inviteNewAddress(group) {
     emailAddresses: [email],
   });
   return { email };
+}
+
+/** Creates a poll of three days next week, at 18:30 at a new venue, with the admin's vote for each. */
+export async function createTestPoll(group, details = {}) {
+  const localDates = [7, 8, 9].map(dayCount => getLocalDate(getLocalStart(dayCount * DAY_MS)));
+  const { pollId } = await backend.callCreateFunction('createPoll', group.admin.id, {
+    groupId: group.id,
+    venueId: await createTestVenue(group),
+    localDates,
+    localStartTime: '18:30',
+    shouldCreateProposerRsvp: true,
+    ...details,
+  });
+  await waitForEmptyOutbox(group.id);
+  return { id: pollId, link: buildPollDeepLink(group.id, pollId) };
 }

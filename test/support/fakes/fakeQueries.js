@@ -64,6 +64,7 @@ export const FAKE_SUBSCRIPTIONS = {
 export const FAKE_FETCHES = {
   fetchCurrentTerms: documents => runQuery(documents, FETCH_QUERIES.fetchCurrentTerms())[0],
   fetchSession: (documents, sessionId) => readDocument(documents, `sessions/${sessionId}`),
+  fetchPoll: (documents, pollId) => readDocument(documents, `polls/${pollId}`),
   fetchRsvp: (documents, { sessionId, userId }) => readDocument(documents, `rsvps/${sessionId}_${userId}`),
   fetchGroup: (documents, groupId) => readDocument(documents, `groups/${groupId}`),
   fetchUnreadCount: (documents, parameters) =>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 
 import { formatCount, SPORTS } from '@courtfolk/functions/domain';
 
@@ -17,6 +17,8 @@ import { LoadingState } from '../../../connection/LoadingState';
 import { useCurrentTime } from '../../../hooks/timeHooks';
 import { SPACING } from '../../../theme/metrics';
 import { useGroup } from '../../groups/GroupContext';
+import { OpenPollList } from '../../polls/components/OpenPollList';
+import { selectOpenPolls } from '../../polls/pollsSlice';
 import { SessionCard } from '../../rsvps/components/SessionCard';
 import { SessionRow } from '../../rsvps/components/SessionRow';
 import { usePastSessions } from '../../sessions/hooks/usePastSessions';
@@ -102,6 +104,7 @@ export function SessionsTab({ subscription, invites }) {
   const currentTime = useCurrentTime();
   const sessions = useSelector(state => selectGroupSessions(state, group.id));
   const isUpcomingLoaded = useSelector(state => selectAreUpcomingSessionsLoaded(state, group.id));
+  const polls = useSelector(state => selectOpenPolls(state, currentTime, group.id), shallowEqual);
   const agenda = buildAgenda(sessions, currentTime);
   const { nextSession } = agenda;
   const [isLaterShown, setIsLaterShown] = useState(false);
@@ -133,7 +136,8 @@ export function SessionsTab({ subscription, invites }) {
     <TabList
       sections={[
         group.description !== '' && { key: 'description', header: description },
-        { key: 'upcoming', header: upcomingHeader },
+        polls.length > 0 && { key: 'polls', header: <OpenPollList polls={polls} /> },
+        !(isEmpty && polls.length > 0) && { key: 'upcoming', header: upcomingHeader },
         nextSession && {
           key: 'nextSession',
           header: <SessionCard session={nextSession} currentTime={currentTime} />,

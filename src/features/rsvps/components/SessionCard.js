@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRecyclingState } from '@shopify/flash-list';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import {
@@ -13,7 +12,7 @@ import {
   isAllocationPending,
 } from '@courtfolk/functions/domain';
 
-import { Avatar } from '../../../components/Avatar';
+import { AvatarStack } from '../../../components/AvatarStack';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
@@ -37,25 +36,13 @@ import { OwnRsvpPill } from './OwnRsvpPill';
 import { RsvpControls } from './RsvpControls';
 import { OpeningPill, PlayersNeededPill } from './SignUpPills';
 
-const MAX_AVATAR_COUNT = 4;
-
-function AvatarStack({ session }) {
-  const styles = useStyles();
+function ConfirmedAvatars({ session }) {
   const memberNames = useSelector(state => selectMemberNames(state, session.groupId));
   const players = [
     ...session.confirmedUserIds.map(id => ({ id, name: memberNames?.[id] })),
     ...session.confirmedGuests,
   ];
-  return (
-    <View aria-hidden style={styles.stack}>
-      {players.slice(0, MAX_AVATAR_COUNT).map(({ id, name }) => (
-        <Avatar key={id} userId={id} name={name} size={30} style={styles.avatar} />
-      ))}
-      {players.length > MAX_AVATAR_COUNT && (
-        <Text variant="pill" color="textMuted">{` +${players.length - MAX_AVATAR_COUNT}`}</Text>
-      )}
-    </View>
-  );
+  return <AvatarStack players={players} />;
 }
 
 function formatCardHeadcount(session) {
@@ -113,7 +100,7 @@ function UnmemoizedSessionCard({ session, currentTime }) {
           <Text variant="caption" color="textMuted" style={styles.footerText}>
             {formatCardHeadcount(session)}
           </Text>
-          <AvatarStack session={session} />
+          <ConfirmedAvatars session={session} />
         </Row>
       </Touchable>
       <MessageNotice session={session} />
@@ -136,6 +123,4 @@ const useStyles = createStylesHook(colors => ({
   playing: { borderColor: colors.primaryText },
   summary: { gap: SPACING.sm },
   footerText: { flex: 1 },
-  stack: { flexDirection: 'row', alignItems: 'center', minHeight: 30 },
-  avatar: { marginLeft: -8, borderWidth: 2, borderColor: colors.surface },
 }));

@@ -16,6 +16,8 @@ import { useAccountSubscriptions } from '../../../connection/useSubscription';
 import { useCurrentTime } from '../../../hooks/timeHooks';
 import { SPACING } from '../../../theme/metrics';
 import { formatLocalDateTime } from '../../../utils/dateFormats';
+import { OpenPollList } from '../../polls/components/OpenPollList';
+import { selectOpenPolls } from '../../polls/pollsSlice';
 import { getDayName } from '../../sessions/sessionFormats';
 import { DayStrip } from '../components/DayStrip';
 import { ScheduleEmptyState } from '../components/ScheduleEmptyState';
@@ -58,6 +60,7 @@ export function ScheduleScreen() {
   const { memberships, nextSessions } = useAccountSubscriptions();
   const isLoaded = useSelector(selectIsScheduleLoaded);
   const attendedSessions = useSelector(state => selectAttendedSessions(state, currentTime), shallowEqual);
+  const polls = useSelector(state => selectOpenPolls(state, currentTime), shallowEqual);
   const { days, dayCount, showLaterDays } = useSchedule(currentTime);
   const { selectedDate, scrollToDate, listProps } = useDayScroll(days);
   const subscription = memberships.error ? memberships : nextSessions;
@@ -75,12 +78,13 @@ export function ScheduleScreen() {
     ),
   }));
 
-  const banners = (
+  const listHeader = (
     <Stack gap="xs">
       <OfflineBanner />
       {subscription.error && (
         <RetryBanner message="Couldn't update every group's sessions." onRetry={subscription.retry} />
       )}
+      <OpenPollList polls={polls} hasGroupNames />
     </Stack>
   );
 
@@ -99,16 +103,16 @@ export function ScheduleScreen() {
           <SectionList
             sections={sections}
             bottomPadding={SPACING.md}
-            ListHeaderComponent={banners}
+            ListHeaderComponent={listHeader}
             ListFooterComponent={<ScheduleFooter dayCount={dayCount} showLaterDays={showLaterDays} />}
             {...listProps}
           />
         </>
       ) : (
         <ScreenBody>
-          {isLoaded && banners}
+          {isLoaded && listHeader}
           {isLoaded ? (
-            <ScheduleEmptyState showLaterDays={showLaterDays} />
+            (polls.length === 0 || showLaterDays) && <ScheduleEmptyState showLaterDays={showLaterDays} />
           ) : (
             <LoadingState subject="your schedule" shape="rows" subscription={subscription} />
           )}

@@ -22,6 +22,7 @@ const UNSHARED_FIELD_NAMES = [
   'localStartDateTime',
   'weekdays',
   'weekCount',
+  'localDates',
   'shouldCreateProposerRsvp',
 ];
 

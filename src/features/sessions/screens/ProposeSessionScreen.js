@@ -19,6 +19,7 @@ import { SignUpRulesCard } from '../components/form/SignUpRulesCard';
 import { useIsVenueDeleted } from '../components/form/VenueField';
 import { WhenField } from '../components/form/WhenField';
 import { useLiveSession } from '../hooks/useLiveSession';
+import { usePollRequest } from '../hooks/usePollRequest';
 import { useProposalRequest } from '../hooks/useProposalRequest';
 import { useUpcomingSessionsSubscription } from '../hooks/useUpcomingSessionsSubscription';
 import {
@@ -56,12 +57,12 @@ function useOtherSessions(groupId) {
   };
 }
 
-function ProposerRsvpRow({ control }) {
+function ProposerRsvpRow({ control, isPoll }) {
   const { field } = useController({ control, name: 'shouldCreateProposerRsvp' });
   return (
     <SwitchRow
       title="I'm playing"
-      subtitle="Puts you In for each session"
+      subtitle={isPoll ? 'Ticks every day for you' : 'Puts you In for each session'}
       isOn={field.value}
       onChange={field.onChange}
     />
@@ -82,36 +83,51 @@ function ProposeSessionForm({ navigation, route, venues, lastSession }) {
     findProposalErrors(values, timeZone),
   );
   const { control } = form;
-  const proposal = buildProposal(useWatch({ control }));
+  const input = useWatch({ control });
+  const isPoll = input.scheduleType === 'poll';
+  const proposal = buildProposal(input);
   const starts = listProposedStarts(proposal);
   const isVenueDeleted = useIsVenueDeleted(control, venues);
   const { otherSessions, recordSubmit } = useOtherSessions(groupId);
   const sendProposal = useProposalRequest(groupId);
+  const sendPoll = usePollRequest(groupId);
+  const proposalLabel = starts.length > 1 ? `Propose ${starts.length} sessions` : 'Propose session';
 
   function sendRequest(values) {
     recordSubmit();
-    return sendProposal(values);
+    return values.scheduleType === 'poll' ? sendPoll(values) : sendProposal(values);
+  }
+
+  function openResult({ sessionId, pollId }) {
+    if (pollId) {
+      navigation.replace('Poll', { groupId, pollId });
+    } else {
+      navigation.replace('Session', { groupId, sessionId });
+    }
   }
 
   return (
     <FormScreen
       title="Propose a session"
-      submitLabel={starts.length > 1 ? `Propose ${starts.length} sessions` : 'Propose session'}
+      submitLabel={isPoll ? 'Ask the group' : proposalLabel}
       canSubmit={!isVenueDeleted}
-      footerBanner={<OverlapWarning control={control} proposal={proposal} sessions={otherSessions} />}
+      footerBanner={
+        !isPoll && <OverlapWarning control={control} proposal={proposal} sessions={otherSessions} />
+      }
       footerNote={memberCount > 1 && `${formatCount(memberCount - 1, 'member')} will be notified.`}
       form={form}
       fieldsByErrorCode={SESSION_FIELDS_BY_ERROR_CODE}
       sendRequest={sendRequest}
-      onSuccess={({ sessionId }) => navigation.replace('Session', { groupId, sessionId })}
+      onSuccess={openResult}
     >
       <SessionFields control={control} venues={venues} timeZone={timeZone} DateComponent={WhenField}>
         <SignUpRulesCard
           control={control}
           localStartDateTime={starts[0] ?? proposal.localStartDateTime}
           isSeries={proposal.weekCount > 1}
+          isPoll={isPoll}
         >
-          <ProposerRsvpRow control={control} />
+          <ProposerRsvpRow control={control} isPoll={isPoll} />
         </SignUpRulesCard>
       </SessionFields>
     </FormScreen>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { addLocalDays, countLocalDaysBetween } from '@courtfolk/functions/domain';
+import { addLocalDays, countLocalDaysBetween, getLocalDate } from '@courtfolk/functions/domain';
 
 import { Chip } from '../../../../components/Chip';
 import { SPACING } from '../../../../theme/metrics';
@@ -13,9 +13,9 @@ const LEADING_DAY_COUNT = 2;
 
 /**
  * A row of days around the initial `value` (a local date-time), none before `earliestDateTime`.
- * The day of `todayDateTime`, if given, is labelled "Today".
+ * The day of `todayDateTime`, if given, is labelled "Today". With `selectedDates`, several days can be ticked.
  */
-export function DateStrip({ value, earliestDateTime, todayDateTime, onChange }) {
+export function DateStrip({ value, earliestDateTime, todayDateTime, selectedDates, onChange }) {
   const [firstDateTime] = useState(() => {
     const availableDayCount = Math.max(countLocalDaysBetween(earliestDateTime, value), 0);
     return addLocalDays(value, -Math.min(availableDayCount, LEADING_DAY_COUNT));
@@ -28,7 +28,7 @@ export function DateStrip({ value, earliestDateTime, todayDateTime, onChange }) 
 
   return (
     <ScrollView
-      role="radiogroup"
+      role={selectedDates ? 'group' : 'radiogroup'}
       aria-label="Date"
       horizontal
       showsHorizontalScrollIndicator={false}
@@ -42,7 +42,8 @@ export function DateStrip({ value, earliestDateTime, todayDateTime, onChange }) 
           aria-label={formatLocalDateTime(dateTime, 'date')}
           label={isToday(dateTime) ? 'Today' : formatLocalDateTime(dateTime, 'weekday')}
           detail={formatDayOfMonth(dateTime)}
-          isSelected={index === selectedIndex}
+          role={selectedDates ? 'checkbox' : 'radio'}
+          isSelected={selectedDates?.includes(getLocalDate(dateTime)) ?? index === selectedIndex}
           onPress={() => onChange(dateTime)}
         />
       ))}

@@ -23,14 +23,14 @@ function formatRules({ rsvpOpenDaysBefore, minPlayerCount, allocationMode }) {
 }
 
 /** A row that summarizes the sign-up rules and opens their sheet. `children` are further rows of its card. */
-export function SignUpRulesCard({ control, localStartDateTime, isSeries, children }) {
+export function SignUpRulesCard({ control, localStartDateTime, isSeries, isPoll, children }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [rsvpOpenDaysBefore, minPlayerCount, allocationMode] = useWatch({
     control,
     name: ['rsvpOpenDaysBefore', 'minPlayerCount', 'allocationMode'],
   });
   const capacity = useValidValue(control, 'capacity', sessionFields.capacity);
-  const rules = { rsvpOpenDaysBefore, minPlayerCount, allocationMode, capacity };
+  const rules = { minPlayerCount, capacity, ...(!isPoll && { rsvpOpenDaysBefore, allocationMode }) };
   // The form updates only the error of the field that changed, and this one depends on several.
   const ruleError = findRuleError(rules, isSeries);
   const errorMessage = ruleError ? getErrorCodeMessage(ruleError.errorCode) : undefined;
@@ -41,7 +41,7 @@ export function SignUpRulesCard({ control, localStartDateTime, isSeries, childre
         <ListRow
           leading={<IconTile icon="tune-variant" />}
           title="Sign-up rules"
-          subtitle={formatRules(rules)}
+          subtitle={isPoll ? `Players needed: ${minPlayerCount ?? 'any'}` : formatRules(rules)}
           hasChevron
           onPress={() => setIsSheetOpen(true)}
         />
@@ -52,6 +52,7 @@ export function SignUpRulesCard({ control, localStartDateTime, isSeries, childre
           control={control}
           localStartDateTime={localStartDateTime}
           capacity={capacity}
+          isPoll={isPoll}
           errorMessagesByField={ruleError ? { [ruleError.field]: errorMessage } : {}}
           onClose={() => setIsSheetOpen(false)}
         />

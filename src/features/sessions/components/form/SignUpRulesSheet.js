@@ -81,7 +81,14 @@ function AllocationModeField({ value, errorMessage, onChange }) {
 }
 
 /** Edits the rules in `control` directly, so closing the sheet in any way retains them. */
-export function SignUpRulesSheet({ control, localStartDateTime, capacity, errorMessagesByField, onClose }) {
+export function SignUpRulesSheet({
+  control,
+  localStartDateTime,
+  capacity,
+  isPoll,
+  errorMessagesByField,
+  onClose,
+}) {
   const opening = useController({ control, name: 'rsvpOpenDaysBefore' }).field;
   const minPlayerCount = useController({ control, name: 'minPlayerCount' }).field;
   const allocationMode = useController({ control, name: 'allocationMode' }).field;
@@ -93,15 +100,17 @@ export function SignUpRulesSheet({ control, localStartDateTime, capacity, errorM
 
   return (
     <Sheet title="Sign-up rules" onClose={onClose}>
-      <StepperChoiceField
-        label="Sign-ups open"
-        options={OPENING_OPTIONS}
-        unit="day"
-        min={1}
-        max={MAX_RSVP_OPEN_DAYS}
-        description={formatOpening(localStartDateTime, opening.value)}
-        {...getFieldProps(opening)}
-      />
+      {!isPoll && (
+        <StepperChoiceField
+          label="Sign-ups open"
+          options={OPENING_OPTIONS}
+          unit="day"
+          min={1}
+          max={MAX_RSVP_OPEN_DAYS}
+          description={formatOpening(localStartDateTime, opening.value)}
+          {...getFieldProps(opening)}
+        />
+      )}
       <StepperChoiceField
         label="Players needed"
         options={MIN_PLAYER_OPTIONS}
@@ -110,7 +119,7 @@ export function SignUpRulesSheet({ control, localStartDateTime, capacity, errorM
         max={capacity ?? MAX_CAPACITY}
         {...getFieldProps(minPlayerCount)}
       />
-      <AllocationModeField {...getFieldProps(allocationMode)} />
+      {!isPoll && <AllocationModeField {...getFieldProps(allocationMode)} />}
       <Button label="Done" onPress={onClose} />
     </Sheet>
   );

@@ -1,10 +1,11 @@
 import { useController } from 'react-hook-form';
 
-import { DEFAULT_SERIES_OPEN_DAYS, getLocalWeekday } from '@courtfolk/functions/domain';
+import { DEFAULT_SERIES_OPEN_DAYS, getLocalDate, getLocalWeekday } from '@courtfolk/functions/domain';
 
 import { ChipGroup } from '../../../../components/ChipGroup';
 import { Field } from '../../../../components/Field';
 import { DateField } from './DateField';
+import { PollDaysField } from './PollDaysField';
 import { WeeklyFields } from './WeeklyFields';
 
 const SCHEDULE_TYPES = [
@@ -15,6 +16,7 @@ const SCHEDULE_TYPES = [
     DateComponent: WeeklyFields,
     defaultOpenDayCount: DEFAULT_SERIES_OPEN_DAYS,
   },
+  { value: 'poll', label: 'Find a day', DateComponent: PollDaysField, defaultOpenDayCount: null },
 ];
 
 function getScheduleType(value) {
@@ -26,12 +28,16 @@ export function WhenField(dateProps) {
   const { control, value: localStartDateTime } = dateProps;
   const { field } = useController({ control, name: 'scheduleType', rules: { deps: ['localStartDateTime'] } });
   const weekdays = useController({ control, name: 'weekdays' }).field;
+  const localDates = useController({ control, name: 'localDates' }).field;
   const opening = useController({ control, name: 'rsvpOpenDaysBefore' }).field;
   const { DateComponent, defaultOpenDayCount } = getScheduleType(field.value);
 
   function chooseScheduleType(value) {
     if (value === 'weekly' && weekdays.value.length === 0) {
       weekdays.onChange([getLocalWeekday(localStartDateTime)]);
+    }
+    if (value === 'poll' && field.value !== 'poll') {
+      localDates.onChange([getLocalDate(localStartDateTime)]);
     }
     if (opening.value === defaultOpenDayCount) {
       opening.onChange(getScheduleType(value).defaultOpenDayCount);
