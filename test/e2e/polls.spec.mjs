@@ -15,7 +15,7 @@ test('an organiser gets from three days to a session with its voters In', async 
   await adminPhone.page.getByRole('checkbox').nth(3).click();
   await adminPhone.tapButton('Ask the group');
   await expect(adminPhone.getText('1 can play')).toHaveCount(3);
-  await memberPhone.tapButton(/^Which days work/);
+  await memberPhone.tapButton(/^Which days work.*To answer$/);
   await memberPhone.page.getByRole('checkbox').last().click();
   await expect(adminPhone.getText('The 2 who can play will be In.')).toBeVisible();
   await adminPhone.tapButton(/^Pick /);
