@@ -70,6 +70,7 @@ const IMPORT_ORDER = {
     'members',
     'venues',
     'polls',
+    'rounds',
     'sessions',
     'rsvps',
     'access',

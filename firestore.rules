@@ -168,6 +168,10 @@ service cloud.firestore {
       allow read: if canReadGroupData(resource.data.groupId);
     }
 
+    match /rounds/{roundId} {
+      allow read: if canReadGroupData(resource.data.groupId);
+    }
+
     match /onMyWay/{recordId} {
       allow read: if canReadGroupData(resource.data.groupId);
     }

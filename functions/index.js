@@ -99,6 +99,8 @@ export const {
   createPoll,
   setPollVote,
   closePoll,
+  createRound,
+  deleteRound,
   sendMessage,
   deleteMessage,
   reportContent,

@@ -70,3 +70,7 @@ export const MAX_BLOCKED_USERS = 200;
 export const MIN_POLL_DAYS = 2;
 export const MAX_POLL_DAYS = 7;
 export const MAX_OPEN_POLLS_PER_GROUP = 10;
+
+export const MAX_ROUND_PLAYERS = 64;
+export const MAX_ROUND_COURTS = 16;
+export const MAX_ROUNDS_PER_SESSION = 30;

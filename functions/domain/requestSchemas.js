@@ -20,7 +20,13 @@ import {
   venueFields,
   venueSchema,
 } from './fieldSchemas.js';
-import { MAX_APPROVALS_PER_REQUEST, MAX_POLL_DAYS } from './limits.js';
+import {
+  MAX_APPROVALS_PER_REQUEST,
+  MAX_POLL_DAYS,
+  MAX_ROUND_COURTS,
+  MAX_ROUND_PLAYERS,
+  MAX_ROUNDS_PER_SESSION,
+} from './limits.js';
 import { LATE_MINUTES_OPTIONS } from './onMyWay.js';
 import { RSVP_STATUSES } from './rsvps.js';
 
@@ -121,6 +127,25 @@ const SCHEMAS_BY_CALLABLE = {
     localDates: array(localDateSchema.required()).strict().required().max(MAX_POLL_DAYS),
   }),
   closePoll: object({ pollId: documentIdSchema, localDate: localDateSchema.defined().nullable() }),
+
+  createRound: sessionRequestSchema.shape({
+    roundNumber: number()
+      .strict()
+      .required()
+      .integer()
+      .min(1)
+      .max(MAX_ROUNDS_PER_SESSION)
+      .meta({ errorCode: 'invalid-round-number' }),
+    playerIds: array(documentIdSchema)
+      .strict()
+      .required()
+      .min(2)
+      .max(MAX_ROUND_PLAYERS)
+      .meta({ errorCode: 'invalid-round-players' }),
+    courtCount: createIntegerSchema('invalid-court-count').required().min(1).max(MAX_ROUND_COURTS),
+    teamSize: number().strict().required().oneOf([1, 2]),
+  }),
+  deleteRound: object({ roundId: documentIdSchema }),
 
   sendMessage: sessionRequestSchema.shape({
     requestId: requestIdSchema,

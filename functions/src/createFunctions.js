@@ -26,6 +26,7 @@ import { deleteMessage, sendMessage } from './messages/sessionMessages.js';
 import { OUTBOX_TIMEOUT_SECONDS, processOutboxEvent } from './outbox/processOutboxEvent.js';
 import { closePoll, createPoll, setPollVote } from './polls/pollCallables.js';
 import { unregisterDevice } from './push/unregisterDevice.js';
+import { createRound, deleteRound } from './rounds/roundCallables.js';
 import { addGuest, removeGuest } from './rsvps/attendanceForOthers.js';
 import { createSetRsvpHandler } from './rsvps/createSetRsvpHandler.js';
 import { sendRsvpReminder } from './rsvps/sendRsvpReminder.js';
@@ -59,6 +60,7 @@ const IDEMPOTENT_HANDLERS = {
   createPoll,
   setPollVote,
   closePoll,
+  createRound,
 };
 
 /** Callables that run in one transaction, and that only a receipt makes safe to retry. */
@@ -79,6 +81,7 @@ const RECEIPT_HANDLERS = {
   sendMessage,
   deleteMessage,
   reportContent,
+  deleteRound,
 };
 
 // Bounds the bill, and keeps each function within a new project's CPU quota. An instance serves 80 requests at once.

@@ -19,6 +19,9 @@ import {
   MAX_POLL_DAYS,
   MAX_PROMOTIONS_PER_EDIT,
   MAX_REPORTS_PER_DAY,
+  MAX_ROUND_COURTS,
+  MAX_ROUND_PLAYERS,
+  MAX_ROUNDS_PER_SESSION,
   MAX_RSVP_OPEN_DAYS,
   MAX_SIGN_IN_ATTEMPTS,
   MAX_SIGN_IN_CODES_PER_EMAIL_PER_HOUR,
@@ -152,6 +155,13 @@ const MESSAGES_BY_ERROR_CODE = {
   'poll-closed': 'This poll has already closed.',
   'poll-limit': `A group can have ${MAX_OPEN_POLLS_PER_GROUP} open polls. Pick a day or cancel one first.`,
   'venue-in-poll': 'The group is finding a day at this venue. You can delete it once that poll has closed.',
+
+  'invalid-round-number': `A session can have up to ${MAX_ROUNDS_PER_SESSION} rounds.`,
+  'invalid-round-players': `Tick enough players for one game, and at most ${MAX_ROUND_PLAYERS}.`,
+  'invalid-court-count': `Enter a number from 1 to ${MAX_ROUND_COURTS}.`,
+  'mix-not-available': 'Mixing starts 60 minutes before the session, with 3 players In, or 4 for doubles.',
+  'round-out-of-order': 'Another organiser has just changed the rounds. Check the latest one.',
+  'round-player-not-found': 'Someone you ticked is no longer in the group or the session. Check who is here.',
 
   'invalid-message': `Write a message of up to ${TEXT_LIMITS.message.max} characters.`,
   'message-not-found': 'That message was deleted.',

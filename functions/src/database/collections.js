@@ -10,6 +10,7 @@ export const COLLECTIONS = {
   onMyWay: { ownerFields: ['groupId', 'userId'] },
   sessionMessages: { ownerFields: ['groupId', 'authorId'] },
   polls: { ownerFields: ['groupId'] },
+  rounds: { ownerFields: ['groupId'] },
   venues: { ownerFields: ['groupId'] },
   invites: { ownerFields: ['groupId'] },
   emailInvites: { ownerFields: ['groupId', 'userId'] },

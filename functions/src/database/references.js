@@ -93,3 +93,7 @@ export function getSessionMessageRef({ firestore }, messageId) {
 export function getPollRef({ firestore }, pollId) {
   return getCollection(firestore, 'polls').doc(pollId);
 }
+
+export function getRoundRef({ firestore }, roundId) {
+  return getCollection(firestore, 'rounds').doc(roundId);
+}
