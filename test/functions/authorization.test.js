@@ -55,6 +55,8 @@ const ERROR_CODES_BY_CALLABLE = {
   sendMessage: NON_MEMBER_ERRORS,
   deleteMessage: { ...NON_MEMBER_ERRORS, member2: 'not-message-author' },
   reportContent: NON_MEMBER_ERRORS,
+  createRound: NON_MANAGER_ERRORS,
+  deleteRound: NON_MANAGER_ERRORS,
   createPoll: NON_MEMBER_ERRORS,
   setPollVote: NON_MEMBER_ERRORS,
   closePoll: NON_MANAGER_ERRORS,

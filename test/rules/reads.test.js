@@ -38,6 +38,7 @@ test.each([
   ['invites/K7QM4XPD', ['admin']],
   ['venues/venue1', ACTIVE_ROLES],
   ['sessions/session1', ACTIVE_ROLES],
+  ['rounds/session1_1', ACTIVE_ROLES],
   ['polls/poll1', ACTIVE_ROLES],
   ['sessionMessages/message1', ACTIVE_ROLES],
   ['rsvps/session1_member', ACTIVE_ROLES],

@@ -225,6 +225,22 @@ export function buildPoll({
   };
 }
 
+export function buildRound({ sessionId = 'session1', roundNumber = 1, ...fields } = {}) {
+  return {
+    id: `${sessionId}_${roundNumber}`,
+    groupId: 'group1',
+    sessionId,
+    roundNumber,
+    courtCount: 1,
+    teamSize: 1,
+    courts: [{ teamAPlayerIds: ['maya'], teamBPlayerIds: ['ben'] }],
+    byePlayerIds: ['priya'],
+    guestNames: {},
+    createdAt: LAUNCH_TIME,
+    ...fields,
+  };
+}
+
 export function buildOnMyWay({ sessionId = 'session1', userId = 'maya', ...fields } = {}) {
   return {
     id: `${sessionId}_${userId}`,

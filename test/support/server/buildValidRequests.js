@@ -1,4 +1,9 @@
-import { buildPoll, buildSessionMessage, convertToStoredDocuments } from '../documentBuilders.mjs';
+import {
+  buildPoll,
+  buildRound,
+  buildSessionMessage,
+  convertToStoredDocuments,
+} from '../documentBuilders.mjs';
 import { INVITE_CODE, seedDocuments } from './seedData.js';
 import { buildSessionRequest } from './sessionFixtures.js';
 
@@ -62,6 +67,8 @@ export function buildValidRequests(sessionId) {
     },
     setPollVote: { pollId: 'poll1', localDates: ['2027-03-09'] },
     closePoll: { pollId: 'poll1', localDate: '2027-03-09' },
+    createRound: { sessionId, roundNumber: 1, playerIds: ['member1', 'member2'], courtCount: 1, teamSize: 1 },
+    deleteRound: { roundId: `${sessionId}_1` },
     sendOnMyWay: { sessionId, lateMinutes: 10 },
   };
 }
@@ -78,6 +85,7 @@ export function seedRequestTargets(server, sessionId) {
     [`sessions/${sessionId}`]: { confirmedGuests: [{ id: 'guest1', name: 'Alex', hostUserId: null }] },
     ...convertToStoredDocuments({
       polls: [buildPoll({ proposerId: 'member1', userIdsByDate: { '2027-03-09': [], '2027-03-10': [] } })],
+      rounds: [buildRound({ sessionId })],
       sessionMessages: [buildSessionMessage({ sessionId, authorId: 'member1' })],
     }),
   });
