@@ -36,6 +36,7 @@ const IMPORT_ORDER = {
     'account',
     // Features that each own one subject.
     'polls',
+    'rounds',
     'onMyWay',
     'rsvps',
     'messages',

@@ -166,7 +166,7 @@ function buildTakeTurnsSessions(currentTime) {
 /**
  * Returns the sessions of each key of SAMPLE_GROUPS. `start` is a Date in this computer's time zone.
  * `subsequentRequests` are callable requests made after the `rsvps`, in order. `player` is the user key of a
- * request's `userId`, and `guestName` is its `name`.
+ * request's `userId`, `players` are those of its `playerIds`, and `guestName` is its `name`.
  */
 export function buildSampleSessions(currentTime) {
   return {
@@ -260,6 +260,15 @@ export function buildSampleSessions(currentTime) {
         venue: 'oldLibrary',
         details: { capacity: 8, note: 'Spare bats available.' },
         rsvps: { in: ['kenji', 'mei', 'lukas', 'sam'], out: ['maya'] },
+        subsequentRequests: [1, 2].map(roundNumber => ({
+          time: currentTime - (20 - 8 * roundNumber) * MINUTE_MS,
+          name: 'createRound',
+          caller: 'kenji',
+          players: ['kenji', 'mei', 'lukas', 'sam'],
+          roundNumber,
+          courtCount: 1,
+          teamSize: 1,
+        })),
       },
     ],
   };

@@ -87,11 +87,12 @@ async function seedSession(session, { groupId, venueIds, userIds, currentTime })
       await backend.setRsvps({ sessionId, status, userIds: userKeys.map(userKey => userIds[userKey]) });
     }
   });
-  for (const { time, name, caller, player, guestName, ...fields } of subsequentRequests) {
+  for (const { time, name, caller, player, players, guestName, ...fields } of subsequentRequests) {
     const request = {
       ...fields,
       sessionId,
       ...(player && { userId: userIds[player] }),
+      ...(players && { playerIds: players.map(userKey => userIds[userKey]) }),
       ...(guestName && { name: guestName }),
     };
     await runAtTime(time, backend => backend.callCreateFunction(name, userIds[caller], request));

@@ -20,6 +20,7 @@ import { POLLS_SHEET } from './sheets/pollsSheet.mjs';
 import { PROPOSAL_SHEET } from './sheets/proposalSheet.mjs';
 import { README_SHEET } from './sheets/readmeSheet.mjs';
 import { ROOT_TABS_SHEET } from './sheets/rootTabsSheet.mjs';
+import { ROUNDS_SHEET } from './sheets/roundsSheet.mjs';
 import { SCHEDULING_STATES_SHEET } from './sheets/schedulingStatesSheet.mjs';
 import { SESSIONS_SHEET } from './sheets/sessionsSheet.mjs';
 import { SESSION_STATES_SHEET } from './sheets/sessionStatesSheet.mjs';
@@ -43,6 +44,7 @@ const SHEETS = [
   SIGN_UPS_SHEET,
   GUESTS_SHEET,
   POLLS_SHEET,
+  ROUNDS_SHEET,
   MESSAGES_SHEET,
   MEMBERS_SHEET,
   EMAIL_INVITES_SHEET,

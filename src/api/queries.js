@@ -159,6 +159,9 @@ export const QUERY_SUBSCRIPTIONS = {
       limitCount,
     }),
 
+  subscribeToRounds: ({ groupId, sessionId }) =>
+    buildGroupQuery('rounds', groupId, { filters: [['sessionId', '==', sessionId]] }),
+
   subscribeToOnMyWay: ({ groupId, sessionId }) =>
     buildGroupQuery('onMyWay', groupId, { filters: [['sessionId', '==', sessionId]] }),
 };

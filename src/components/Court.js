@@ -8,6 +8,9 @@ import { ANIMATION_DURATION_MS, RADII, SPACING } from '../theme/metrics';
 import { CourtPlan } from './art/CourtPlan';
 import { EmptySpot, PlayerFace } from './PlayerFace';
 
+/** With larger text, the names do not fit on a court. */
+export const COURT_MAX_FONT_SCALE = 1.2;
+
 // Reanimated skips it when the system asks for reduced motion.
 const PLAYER_ENTERING = FadeInDown.duration(ANIMATION_DURATION_MS);
 

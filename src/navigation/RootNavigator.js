@@ -23,6 +23,7 @@ import { MessagesScreen } from '../features/messages/screens/MessagesScreen';
 import { ReportScreen } from '../features/moderation/screens/ReportScreen';
 import { PollScreen } from '../features/polls/screens/PollScreen';
 import { EditProfileScreen } from '../features/profile/screens/EditProfileScreen';
+import { RoundsScreen } from '../features/rounds/screens/RoundsScreen';
 import { AddPlayerScreen } from '../features/sessionDetail/screens/AddPlayerScreen';
 import { SessionScreen } from '../features/sessionDetail/screens/SessionScreen';
 import { EditSessionScreen } from '../features/sessions/screens/EditSessionScreen';
@@ -92,6 +93,7 @@ function StageNavigator() {
               <RootStack.Screen name="AddPlayer" component={AddPlayerScreen} />
               <RootStack.Screen name="Messages" component={MessagesScreen} />
               <RootStack.Screen name="Poll" component={PollScreen} />
+              <RootStack.Screen name="Rounds" component={RoundsScreen} />
               <RootStack.Screen name="Report" component={ReportScreen} />
               <RootStack.Screen name="ProposeSession" component={ProposeSessionScreen} />
               <RootStack.Screen name="EditSession" component={EditSessionScreen} />

@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import zip from 'lodash/zip';
 
 import { NOTIFICATION_PAGE_SIZE } from '../api/queries';
@@ -7,6 +8,7 @@ const SESSIONS_BUDGET_BYTES = 700000;
 const MEMBERS_BUDGET_BYTES = 500000;
 const VENUES_BUDGET_BYTES = 200000;
 const POLLS_BUDGET_BYTES = 80000;
+const ROUNDS_BUDGET_BYTES = 30000;
 const ON_MY_WAY_BUDGET_BYTES = 50000;
 
 const textEncoder = new TextEncoder();
@@ -62,6 +64,11 @@ export function trimVenues(venues, cache) {
 
 export function trimPolls(polls) {
   return pickWithinBudget(polls, Object.keys(polls), POLLS_BUDGET_BYTES);
+}
+
+export function trimRounds(rounds, { sessions }) {
+  const lastRounds = mapValues(rounds, sessionRounds => sessionRounds.slice(-1));
+  return pickWithinBudget(lastRounds, sessions.recentSessionIds, ROUNDS_BUDGET_BYTES);
 }
 
 export function trimNotifications(notifications) {

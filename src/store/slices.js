@@ -27,6 +27,7 @@ import {
 } from '../features/notifications/notificationsSlice';
 import { pollsReducer } from '../features/polls/pollsSlice';
 import { profileReducer } from '../features/profile/profileSlice';
+import { roundsReducer } from '../features/rounds/roundsSlice';
 import { rsvpPromptsReducer } from '../features/rsvps/rsvpPromptsSlice';
 import { rsvpQueueReducer } from '../features/rsvps/rsvpQueueSlice';
 import { scheduleDayCountReducer } from '../features/schedule/scheduleSlice';
@@ -35,7 +36,14 @@ import { sessionsReducer } from '../features/sessions/sessionsSlice';
 import { APPEARANCE_OPTIONS, settingsReducer } from '../features/settings/settingsSlice';
 import { termsReducer } from '../features/terms/termsSlice';
 import { venuesReducer } from '../features/venues/venuesSlice';
-import { trimMembers, trimNotifications, trimPolls, trimSessions, trimVenues } from './cacheBounds';
+import {
+  trimMembers,
+  trimNotifications,
+  trimPolls,
+  trimRounds,
+  trimSessions,
+  trimVenues,
+} from './cacheBounds';
 
 const APPEARANCES = APPEARANCE_OPTIONS.map(option => option.value);
 
@@ -113,6 +121,7 @@ export const SLICES = {
     },
     members: { reducer: membersReducer, schema: object(), trim: trimMembers },
     polls: { reducer: pollsReducer, schema: object(), trim: trimPolls },
+    rounds: { reducer: roundsReducer, schema: object(), trim: trimRounds },
     venues: { reducer: venuesReducer, schema: object(), trim: trimVenues },
     sessions: {
       reducer: sessionsReducer,

@@ -15,6 +15,7 @@ export {
   buildMembership,
   buildNotification,
   buildPoll,
+  buildRound,
   buildSession,
   buildSessionMessage,
   buildTerms,
@@ -57,6 +58,7 @@ export function buildDocuments(collections) {
     onMyWay: [],
     sessionMessages: [],
     polls: [],
+    rounds: [],
     notifications: [],
     ...collections,
   };

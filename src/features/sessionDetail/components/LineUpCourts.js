@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { areSignUpsOpen, isAllocationPending, isAcceptingRsvps, SPORTS } from '@courtfolk/functions/domain';
 
-import { Court, SpotRow } from '../../../components/Court';
+import { Court, COURT_MAX_FONT_SCALE, SpotRow } from '../../../components/Court';
 import { Stack } from '../../../components/Stack';
 import { SPACING } from '../../../theme/metrics';
 import { useGroup } from '../../groups/GroupContext';
@@ -14,7 +14,6 @@ import { useRsvpChoice } from '../../rsvps/hooks/useRsvpChoice';
 const SINGLES_SPOT_COUNT = 2;
 const DOUBLES_SPOT_COUNT = 4;
 const MAX_SPOT_COUNT = 24;
-const MAX_FONT_SCALE = 1.2;
 const MIN_SPOT_WIDTH = 56;
 const MAX_COLUMN_COUNT = 4;
 
@@ -26,7 +25,7 @@ export function useHasCourts(session) {
     !isAllocationPending(session) &&
     capacity !== null &&
     capacity <= MAX_SPOT_COUNT &&
-    fontScale <= MAX_FONT_SCALE
+    fontScale <= COURT_MAX_FONT_SCALE
   );
 }
 

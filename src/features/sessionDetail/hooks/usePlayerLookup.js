@@ -5,10 +5,10 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { getGuests, isSessionUpcoming } from '@courtfolk/functions/domain';
 
 import { selectUserId } from '../../auth/authSlice';
+import { buildShortNames } from '../../members/buildShortNames';
 import { FORMER_MEMBER_NAME, selectMemberNames } from '../../members/membersSlice';
 import { getDisplayedRsvp } from '../../rsvps/rsvpFormats';
 import { selectOnMyWay } from '../../sessions/sessionsSlice';
-import { buildShortNames } from '../buildShortNames';
 
 function buildLatenessBadge({ lateMinutes }) {
   return lateMinutes === 0

@@ -10,6 +10,7 @@ import { OfflineBanner } from '../../../connection/OfflineBanner';
 import { useCurrentTime } from '../../../hooks/timeHooks';
 import { SPACING } from '../../../theme/metrics';
 import { MessagesRow } from '../../messages/components/MessagesRow';
+import { RoundsRow } from '../../rounds/components/RoundsRow';
 import { useLiveSession } from '../../sessions/hooks/useLiveSession';
 import { AttendeeList } from '../components/AttendeeList';
 import { HeadcountCard } from '../components/HeadcountCard';
@@ -32,6 +33,7 @@ function SessionDetail({ session }) {
         />
       )}
       <HeadcountCard session={session} currentTime={currentTime} />
+      <RoundsRow session={session} currentTime={currentTime} />
       <SessionInfoCard session={session} />
       <MessagesRow session={session} />
     </Stack>
