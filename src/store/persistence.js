@@ -6,7 +6,8 @@ import { SLICES } from './slices';
 const DEVICE_VERSION = 1;
 /** Raising it discards the stored cache, so an added field gets a default in its slice's `parse` instead. */
 const CACHE_VERSION = 1;
-const CACHE_WRITE_INTERVAL_MS = 100;
+/** redux-persist serializes one changed slice per interval, and writes after the last. All take under a second. */
+const CACHE_WRITE_INTERVAL_MS = 75;
 
 /** Returns the slices of `storedState` that match their schema. The others restart from their initial state. */
 function restoreSlices(storedState, slices, logger) {
