@@ -125,6 +125,16 @@ test('a new round replaces the one on screen', async () => {
   expect(getHeading('Round 2')).toBeOnTheScreen();
 });
 
+test('a round whose response is lost closes the setup', async () => {
+  const app = await openRound();
+  deferNextResponse(app.api.createRound);
+  await pressButtons("Change who's here", 'Start round 2');
+
+  await app.addDocument('rounds', buildRound({ roundNumber: 2 }));
+
+  expect(getHeading('Round 2')).toBeOnTheScreen();
+});
+
 test('undo names the round that was latest when it was tapped', async () => {
   const app = await openRound();
   await pressButton('Undo the latest round');

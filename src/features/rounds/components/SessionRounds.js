@@ -59,14 +59,16 @@ export function SessionRounds({ session, rounds, members, currentTime }) {
   const { api } = useServices();
   const { group, membership } = useGroup();
   const getPlayer = useRoundPlayers({ session, rounds, members });
-  const [editedSetup, setEditedSetup] = useState(null);
+  const [draft, setDraft] = useState(null);
   const [selection, setSelection] = useState(null);
   const [roundToUndo, setRoundToUndo] = useState(null);
-  const creation = useApiMutation(api.createRound, { onSuccess: () => setEditedSetup(null) });
+  const creation = useApiMutation(api.createRound);
 
   const lastRound = rounds.at(-1);
   const nextNumber = (lastRound?.roundNumber ?? 0) + 1;
-  // A new round replaces an earlier one that is on screen.
+  // A new round replaces a setup or an earlier round that is on screen, whoever started it.
+  const editedSetup = draft?.nextNumber === nextNumber ? draft.setup : null;
+  const setEditedSetup = nextSetup => setDraft({ setup: nextSetup, nextNumber });
   const round =
     (selection?.nextNumber === nextNumber && rounds.find(({ id }) => id === selection.id)) || lastRound;
   const canManage = canManageSession(session, membership) && isOnMyWayWindowOpen(session, currentTime);
