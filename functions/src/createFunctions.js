@@ -58,7 +58,6 @@ const IDEMPOTENT_HANDLERS = {
   createCalendarLink,
   removeGuest,
   createPoll,
-  setPollVote,
   closePoll,
   createRound,
 };
@@ -81,6 +80,7 @@ const RECEIPT_HANDLERS = {
   sendMessage,
   deleteMessage,
   reportContent,
+  setPollVote,
   deleteRound,
 };
 
