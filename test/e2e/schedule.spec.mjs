@@ -32,7 +32,7 @@ test('tapping a day in the strip scrolls to its session', async ({ openPhone }) 
   }
   await createTestSession(group, { venueId, startsInMs: 5 * DAY_MS, capacity: 12 });
   const phone = await openPhone({ user: group.admin });
-  await phone.tapTab(/^Schedule/);
+  await phone.tapTab('Schedule, 9 to answer');
 
   await phone.tapButton(/, 1 session$/);
 
