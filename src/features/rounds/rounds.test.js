@@ -135,6 +135,16 @@ test('a round whose response is lost closes the setup', async () => {
   expect(getHeading('Round 2')).toBeOnTheScreen();
 });
 
+test('an undone round does not reopen its setup', async () => {
+  const app = await openRound();
+  await pressButtons("Change who's here", 'Start round 2');
+  await app.addDocument('rounds', buildRound({ roundNumber: 2 }));
+
+  await app.deleteDocument('rounds', 'session1_2');
+
+  expect(getHeading('Round 1')).toBeOnTheScreen();
+});
+
 test('undo names the round that was latest when it was tapped', async () => {
   const app = await openRound();
   await pressButton('Undo the latest round');

@@ -59,18 +59,21 @@ export function SessionRounds({ session, rounds, members, currentTime }) {
   const { api } = useServices();
   const { group, membership } = useGroup();
   const getPlayer = useRoundPlayers({ session, rounds, members });
-  const [draft, setDraft] = useState(null);
-  const [selection, setSelection] = useState(null);
+  const [editedSetup, setEditedSetup] = useState(null);
+  const [selectedRoundId, setSelectedRoundId] = useState(null);
   const [roundToUndo, setRoundToUndo] = useState(null);
   const creation = useApiMutation(api.createRound);
 
   const lastRound = rounds.at(-1);
   const nextNumber = (lastRound?.roundNumber ?? 0) + 1;
-  // A new round replaces a setup or an earlier round that is on screen, whoever started it.
-  const editedSetup = draft?.nextNumber === nextNumber ? draft.setup : null;
-  const setEditedSetup = nextSetup => setDraft({ setup: nextSetup, nextNumber });
-  const round =
-    (selection?.nextNumber === nextNumber && rounds.find(({ id }) => id === selection.id)) || lastRound;
+  // A new or undone round replaces a setup or an earlier round that is on screen, whoever caused it.
+  const [previousNextNumber, setPreviousNextNumber] = useState(nextNumber);
+  if (previousNextNumber !== nextNumber) {
+    setPreviousNextNumber(nextNumber);
+    setEditedSetup(null);
+    setSelectedRoundId(null);
+  }
+  const round = rounds.find(({ id }) => id === selectedRoundId) ?? lastRound;
   const canManage = canManageSession(session, membership) && isOnMyWayWindowOpen(session, currentTime);
   const isSettingUp = canManage && (editedSetup !== null || !lastRound);
   const candidateIds = listCandidateIds(session, { rounds, memberIds: members.map(({ id }) => id) });
@@ -138,7 +141,7 @@ export function SessionRounds({ session, rounds, members, currentTime }) {
             <RoundStrip
               rounds={rounds}
               selectedRound={shownRound}
-              onSelect={({ id }) => setSelection({ id, nextNumber })}
+              onSelect={({ id }) => setSelectedRoundId(id)}
             />
             <RoundCourts round={shownRound} getPlayer={getPlayer} />
           </>
