@@ -25,12 +25,12 @@ export function withoutTransaction(context) {
   return { ...context, transaction: null };
 }
 
-/** Reads all `refs` in one round trip and returns the documents in the same order. */
-export async function readDocuments({ firestore, transaction }, refs) {
+/** Reads all `refs` in one round trip and returns the documents in the same order, with `fieldMask` if given. */
+export async function readDocuments({ firestore, transaction }, refs, fieldMask) {
   if (refs.length === 0) {
     return [];
   }
-  const snapshots = await (transaction ?? firestore).getAll(...refs);
+  const snapshots = await (transaction ?? firestore).getAll(...refs, { fieldMask });
   return snapshots.map(parseSnapshot);
 }
 

@@ -8,30 +8,37 @@ import {
 import { assertUserExists } from '../access/userAccess.js';
 import { createRejection } from '../callables/createRejection.js';
 import { readDocuments } from '../database/reads.js';
-import {
-  getGroupRef,
-  getMembershipRef,
-  getRsvpRef,
-  getSessionRef,
-  getUserRef,
-} from '../database/references.js';
+import { getGroupRef, getMembershipRef, getRsvpRef, getUserRef } from '../database/references.js';
+import { readSessionOptimistically } from '../database/sessionWrites.js';
 import { splitIntoChunks } from '../utils/batches.js';
 import { readDueAllocation } from './allocation.js';
 import { commitAttendance, getRsvpFields } from './commitAttendance.js';
 
 const DOCUMENTS_PER_REQUEST = 3;
+// What a batch uses of the group, the memberships and the RSVPs. A user only has to exist.
+const LOCKED_FIELDS = ['deletedAt', 'userId', 'status', 'role', 'deviceId', 'sequenceNumber', 'revision'];
 
-/** Reads the whole batch in one round trip. Each entry has the `request`, its `storedRsvp` and any `error`. */
+/**
+ * Returns the `session`, and for each request an entry with its `storedRsvp` and any `error`.
+ *
+ * The session is not locked, because instances that each hold a read lock on it deadlock when they write it. It is
+ * read last: any change to a player's answer writes their RSVP document, which is locked by then. So the copy stays
+ * true for these players until the commit, also in a batch that does not write the session.
+ */
 async function readBatch(context, { groupId, sessionId, requests }) {
-  const [session, group, ...requestDocuments] = await readDocuments(context, [
-    getSessionRef(context, sessionId),
-    getGroupRef(context, groupId),
-    ...requests.flatMap(({ actorId, playerId }) => [
-      getUserRef(context, actorId),
-      getMembershipRef(context, groupId, actorId),
-      getRsvpRef(context, sessionId, playerId),
-    ]),
-  ]);
+  const [group, ...requestDocuments] = await readDocuments(
+    context,
+    [
+      getGroupRef(context, groupId),
+      ...requests.flatMap(({ actorId, playerId }) => [
+        getUserRef(context, actorId),
+        getMembershipRef(context, groupId, actorId),
+        getRsvpRef(context, sessionId, playerId),
+      ]),
+    ],
+    LOCKED_FIELDS,
+  );
+  const session = await readSessionOptimistically(context, sessionId);
 
   const documentsByRequest = splitIntoChunks(requestDocuments, DOCUMENTS_PER_REQUEST);
   const entries = requests.map((request, index) => {

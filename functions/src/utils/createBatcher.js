@@ -1,8 +1,10 @@
+import { setImmediate as waitForNextTurn } from 'node:timers/promises';
+
 import AsyncLock from 'async-lock';
 
 /**
- * Returns `submitItem(key, item)`. An item starts a batch at once if none is running for its key. Items that
- * arrive while one is running share the next batch. `processBatch(key, items)` returns one result per item.
+ * Returns `submitItem(key, item)`. Items of one key share a batch if they arrive in the same turn of the event loop,
+ * or while the previous batch is running. `processBatch(key, items)` returns one result per item.
  */
 export function createBatcher(processBatch) {
   const lock = new AsyncLock();
@@ -15,7 +17,8 @@ export function createBatcher(processBatch) {
 
     if (itemIndex === 0) {
       pendingBatches.set(key, batch);
-      batch.resultsPromise = lock.acquire(key, () => {
+      batch.resultsPromise = lock.acquire(key, async () => {
+        await waitForNextTurn();
         pendingBatches.delete(key);
         return processBatch(key, batch.items);
       });
