@@ -76,3 +76,11 @@ test('writes a stored vertical tab or form feed as a line break', async () => {
 
   expect(await exportLines()).toContain('DESCRIPTION:One\\nTwo\\nThree');
 });
+
+test('folds a long note into lines of at most 75 octets', async () => {
+  await server.call('updateSession', 'member1', { sessionId, note: 'é🎾 long note '.repeat(30) });
+
+  const octetCounts = (await exportText()).split('\r\n').map(line => Buffer.byteLength(line));
+
+  expect(Math.max(...octetCounts)).toBeLessThanOrEqual(75);
+});

@@ -127,3 +127,7 @@ test('deleting the account ends the link and deletes its document', async () => 
   await server.drainOutbox();
   expect(await findOccurrences(server, 'member2')).toEqual([]);
 });
+
+test('asks for an hourly refresh', async () => {
+  expect((await requestPage(feedUrl)).text).toContain('REFRESH-INTERVAL;VALUE=DURATION:PT1H');
+});

@@ -1,29 +1,26 @@
 import { randomUUID } from 'node:crypto';
 
-import { ICalEventStatus } from 'ical-generator';
+import ICAL from 'ical.js';
 
-import { getInOrMaybeUserIds, HOUR_MS, SECOND_MS } from '../../domain/index.js';
 import { isGroupAvailable } from '../access/groupAccess.js';
 import { createRejection } from '../callables/createRejection.js';
 import { MAX_IN_FILTER_VALUES, queryCalendarSessions, queryCurrentMemberships } from '../database/queries.js';
 import { readDocument, readDocuments, readQuery } from '../database/reads.js';
-import { getCalendarLinkRef, getGroupRef, getUserRef } from '../database/references.js';
+import { getCalendarLinkRef, getGroupRef, getRsvpRef, getUserRef } from '../database/references.js';
 import { createSignedLink } from '../links/signedLinks.js';
 import { splitIntoChunks } from '../utils/batches.js';
 import { buildCalendarEvent, renderCalendar } from './calendarFiles.js';
 
-const REFRESH_INTERVAL_SECONDS = HOUR_MS / SECOND_MS;
-const FEED_FIELDS = [
-  'groupId',
-  'startAt',
-  'endAt',
-  'venue',
-  'status',
-  'calendarSequence',
-  'confirmedUserIds',
-  'waitlistedUserIds',
-  'maybeUserIds',
-];
+const REFRESH_INTERVAL = ICAL.Duration.fromData({ hours: 1 });
+// Calendar apps differ in which of each pair they read.
+const FEED_PROPERTIES = {
+  name: 'Courtfolk',
+  'x-wr-calname': 'Courtfolk',
+  'refresh-interval': REFRESH_INTERVAL,
+  'x-published-ttl': REFRESH_INTERVAL.toString(),
+};
+// The attendance arrays of a large group would be most of the response, so the user's RSVPs are read instead.
+const FEED_FIELDS = ['groupId', 'startAt', 'endAt', 'venue', 'status', 'calendarSequence'];
 
 /** A feed's token names the user's current `linkId`, so a new id ends the previous link. */
 export async function createCalendarLink(context, { shouldRotateToken }) {
@@ -38,13 +35,13 @@ export async function createCalendarLink(context, { shouldRotateToken }) {
   return { url: `${createSignedLink(context, 'calendar', { userId, linkId })}.ics` };
 }
 
-function buildFeedEvent(context, { userId, group, session }) {
+function buildFeedEvent(context, { rsvp, group, session }) {
   const event = buildCalendarEvent(context, group, session);
   if (session.status === 'cancelled') {
     // Some calendars ignore STATUS in a subscription.
     return { ...event, summary: `Cancelled: ${event.summary}` };
   }
-  return session.confirmedUserIds.includes(userId) ? event : { ...event, status: ICalEventStatus.TENTATIVE };
+  return rsvp.status === 'in' && !rsvp.waitlisted ? event : { ...event, status: 'TENTATIVE' };
 }
 
 /** Returns the feed for the claims of a calendar link. It holds no names, notes or tokens. */
@@ -68,9 +65,15 @@ export async function renderCalendarFeed(context, { userId, linkId }) {
     ),
   ]);
   const groupsById = new Map(groups.filter(isGroupAvailable).map(group => [group.id, group]));
-  const events = sessionLists
-    .flat()
-    .filter(session => groupsById.has(session.groupId) && getInOrMaybeUserIds(session).includes(userId))
-    .map(session => buildFeedEvent(context, { userId, group: groupsById.get(session.groupId), session }));
-  return renderCalendar(events, { name: 'Courtfolk', ttl: REFRESH_INTERVAL_SECONDS });
+  const sessions = sessionLists.flat().filter(session => groupsById.has(session.groupId));
+  const rsvps = await readDocuments(
+    context,
+    sessions.map(({ id }) => getRsvpRef(context, id, userId)),
+    ['status', 'waitlisted'],
+  );
+  const events = sessions
+    .map((session, index) => ({ session, rsvp: rsvps[index], group: groupsById.get(session.groupId) }))
+    .filter(({ rsvp }) => rsvp !== null && rsvp.status !== 'out')
+    .map(entry => buildFeedEvent(context, entry));
+  return renderCalendar(events, FEED_PROPERTIES);
 }
