@@ -140,6 +140,10 @@ service cloud.firestore {
       allow read: if canReadAdminData(resource.data.groupId);
     }
 
+    match /rosters/{groupId} {
+      allow get: if canReadGroupData(groupId);
+    }
+
     match /invites/{code} {
       allow read: if canReadAdminData(resource.data.groupId);
     }

@@ -12,6 +12,7 @@ export * from './onMyWay.js';
 export * from './permissions.js';
 export * from './polls.js';
 export * from './requestSchemas.js';
+export * from './rosters.js';
 export * from './rounds.js';
 export * from './rsvps.js';
 export * from './series.js';

@@ -1,4 +1,5 @@
 import { migrateDocuments } from '../../functions/src/migrations/migrateDocuments.js';
+import { RELEASED_MANIFEST } from '../support/releasedData.js';
 import { readAllDocuments } from '../support/server/serverState.js';
 import { expectOnlyChanges, setUpReleasedServer } from '../support/server/setUpReleasedServer.js';
 
@@ -14,6 +15,17 @@ test('adds an invitation timer to exactly the upcoming later weeks of a series',
   );
   expect(laterWeeks).not.toEqual([]);
   expect(sessions.filter(({ inviteAt }) => inviteAt)).toEqual(laterWeeks);
+});
+
+test('gives a group the roster of its active members', async () => {
+  await migrateDocuments(server);
+
+  const { members } = await server.readDocument(`rosters/${RELEASED_MANIFEST.groupId}`);
+  expect(
+    Object.values(members)
+      .map(({ displayName }) => displayName)
+      .sort(),
+  ).toEqual(['Ben Okafor', 'Ivan Petrov', 'Maya Chen', 'Omar Haddad', 'Priya Nair']);
 });
 
 test('changes no released field', async () => {

@@ -36,6 +36,7 @@ test.each([
   ['memberships/group1_pending', ['pending', 'admin']],
   ['memberships/group1_removed', ['removed', 'admin']],
   ['invites/K7QM4XPD', ['admin']],
+  ['rosters/group1', ACTIVE_ROLES],
   ['venues/venue1', ACTIVE_ROLES],
   ['sessions/session1', ACTIVE_ROLES],
   ['rounds/session1_1', ACTIVE_ROLES],
@@ -71,7 +72,7 @@ test.each([
     'memberships',
     [where('userId', '==', 'pending'), where('status', 'in', ['pending', 'active'])],
   ],
-  ['the roster', ACTIVE_ROLES, 'memberships', [GROUP_FILTER, where('status', '==', 'active')]],
+  ['active memberships', ACTIVE_ROLES, 'memberships', [GROUP_FILTER, where('status', '==', 'active')]],
   ['join requests', ['admin'], 'memberships', [GROUP_FILTER, where('status', '==', 'pending')]],
   ['invites', ['admin'], 'invites', [GROUP_FILTER, where('revoked', '==', false)]],
   [
@@ -89,12 +90,20 @@ test.each([
   expect(await listAllowedRoles(buildList(path, constraints))).toEqual(expectedRoles);
 });
 
-test.each(['users', 'devices', 'groups', 'memberships', 'invites', 'venues', 'sessions', 'rsvps', 'onMyWay'])(
-  'nobody can list all of %s',
-  async path => {
-    expect(await listAllowedRoles(buildList(path))).toEqual([]);
-  },
-);
+test.each([
+  'users',
+  'devices',
+  'groups',
+  'memberships',
+  'rosters',
+  'invites',
+  'venues',
+  'sessions',
+  'rsvps',
+  'onMyWay',
+])('nobody can list all of %s', async path => {
+  expect(await listAllowedRoles(buildList(path))).toEqual([]);
+});
 
 test.each(['notifications', 'messages'])('nobody can list %s across users', async collectionId => {
   expect(
@@ -114,6 +123,7 @@ test.each([
   ['groups/group1', ACTIVE_ROLES],
   ['memberships/group1_member', ['member']],
   ['invites/K7QM4XPD', []],
+  ['rosters/group1', []],
   ['venues/venue1', []],
   ['sessions/session1', []],
   ['rsvps/session1_member', []],

@@ -19,6 +19,7 @@ export const COLLECTIONS = {
   devices: { ownerFields: ['userId'] },
   messages: { ownerFields: ['groupId', 'userId'], parentId: 'devices' },
   memberships: { ownerFields: ['groupId', 'userId'] },
+  rosters: { ownerFields: ['groupId'] },
   notifications: { ownerFields: ['groupId', 'authorId', 'messageId'], parentId: 'users' },
   rateLimits: { ownerFields: ['groupId', 'userId'] },
   requestReceipts: { ownerFields: ['userId'] },

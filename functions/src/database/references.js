@@ -29,6 +29,10 @@ export function getMembershipRef({ firestore }, groupId, userId) {
   return getCollection(firestore, 'memberships').doc(`${groupId}_${userId}`);
 }
 
+export function getRosterRef({ firestore }, groupId) {
+  return getCollection(firestore, 'rosters').doc(groupId);
+}
+
 export function getInviteRef({ firestore }, code) {
   return getCollection(firestore, 'invites').doc(code);
 }

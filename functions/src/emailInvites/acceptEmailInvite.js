@@ -5,14 +5,9 @@ import { readMembership } from '../access/membershipReads.js';
 import { createProfile, readUserByEmail } from '../auth/findOrCreateUser.js';
 import { createRejection } from '../callables/createRejection.js';
 import { readDocument, readDocuments } from '../database/reads.js';
-import {
-  getEmailInviteRecipientRef,
-  getEmailInviteRef,
-  getGroupRef,
-  getMembershipRef,
-} from '../database/references.js';
+import { getEmailInviteRecipientRef, getEmailInviteRef, getGroupRef } from '../database/references.js';
 import { enqueueEvent } from '../database/transactions.js';
-import { buildJoinRequest } from '../members/joinRequests.js';
+import { createActiveMembership } from '../members/joinRequests.js';
 import { enforceGroupLimit, enforceMemberLimit } from '../members/membershipLimits.js';
 
 /** Returns `{ invite, group, recipient }` for the claims of a join link, or rejects if that link no longer works. */
@@ -49,7 +44,7 @@ function saveProfile(context, { email, user, displayName, termsVersion }) {
  * also for a repetition of the `requestId` that accepted it.
  */
 export async function acceptEmailInvite(context, claims, { requestId, displayName, termsVersion }) {
-  const { transaction, currentTime } = context;
+  const { transaction } = context;
   const storedInvite = await readDocument(context, getEmailInviteRef(context, claims.inviteId));
   if (storedInvite?.acceptRequestId === requestId) {
     return { groupId: storedInvite.groupId, userId: storedInvite.userId };
@@ -68,11 +63,7 @@ export async function acceptEmailInvite(context, claims, { requestId, displayNam
 
   const caller = saveProfile(context, { email: invite.email, user, displayName, termsVersion });
   if (!isMember) {
-    transaction.set(getMembershipRef(context, group.id, caller.id), {
-      ...buildJoinRequest({ ...context, caller }, group),
-      status: 'active',
-      joinedAt: new Date(currentTime),
-    });
+    createActiveMembership({ ...context, caller }, group, 'member');
     transaction.update(group.ref, { memberCount: group.memberCount + 1 });
     enqueueEvent(context, { type: 'emailInviteAccepted', groupId: group.id, actorId: caller.id });
   }

@@ -3,8 +3,8 @@ import { requireGroupAdmin } from '../access/groupAccess.js';
 import { createRejection } from '../callables/createRejection.js';
 import { getCollection } from '../database/collections.js';
 import { readDocument, readQuery } from '../database/reads.js';
-import { deriveDocumentId, getGroupRef, getMembershipRef } from '../database/references.js';
-import { buildJoinRequest } from '../members/joinRequests.js';
+import { deriveDocumentId, getGroupRef } from '../database/references.js';
+import { createActiveMembership } from '../members/joinRequests.js';
 import { enforceGroupLimit } from '../members/membershipLimits.js';
 
 function assertTimeZoneExists(timeZone) {
@@ -35,12 +35,7 @@ export async function createGroup(context, fields) {
     createdAt: new Date(currentTime),
     deletedAt: null,
   });
-  transaction.create(getMembershipRef(context, groupId, callerId), {
-    ...buildJoinRequest(context, { id: groupId, name: fields.name }),
-    role: 'admin',
-    status: 'active',
-    joinedAt: new Date(currentTime),
-  });
+  createActiveMembership(context, { id: groupId, name: fields.name }, 'admin');
   return { groupId };
 }
 

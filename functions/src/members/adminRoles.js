@@ -5,6 +5,7 @@ import { MAX_IN_FILTER_VALUES, queryAdminMemberships } from '../database/queries
 import { readDocuments, readQuery } from '../database/reads.js';
 import { getGroupRef } from '../database/references.js';
 import { enqueueEvent } from '../database/transactions.js';
+import { writeRosterEntries } from '../database/writeRosterEntries.js';
 import { splitIntoChunks } from '../utils/batches.js';
 
 /** Returns the `groupIds` whose group is available and has exactly one admin. */
@@ -42,6 +43,7 @@ export async function setMemberRole(context, { groupId, userId, role }) {
   await requireOtherAdmin(context, [membership]);
 
   context.transaction.update(membership.ref, { role });
+  writeRosterEntries(context, groupId, [{ ...membership, role }]);
   if (role === 'admin') {
     enqueueEvent(context, { type: 'adminPromoted', groupId, userId });
   }

@@ -3,7 +3,9 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { requireGroupAdmin } from '../access/groupAccess.js';
 import { readMembership, readMemberships } from '../access/membershipReads.js';
 import { createRejection } from '../callables/createRejection.js';
+import { getMembershipRef } from '../database/references.js';
 import { enqueueEvent } from '../database/transactions.js';
+import { writeRosterEntries } from '../database/writeRosterEntries.js';
 import { enforceMemberLimit } from './membershipLimits.js';
 
 /** Returns the fields of the caller's pending membership of `group`. */
@@ -20,6 +22,18 @@ export function buildJoinRequest({ caller, currentTime }, group) {
   };
 }
 
+/** Makes the caller an active member of `group` without a request. The group's `memberCount` is not changed. */
+export function createActiveMembership(context, group, role) {
+  const membership = {
+    ...buildJoinRequest(context, group),
+    role,
+    status: 'active',
+    joinedAt: new Date(context.currentTime),
+  };
+  context.transaction.set(getMembershipRef(context, group.id, membership.userId), membership);
+  writeRosterEntries(context, group.id, [membership]);
+}
+
 function assertJoinRequestPending(membership, userId) {
   if (membership?.status !== 'pending') {
     throw createRejection('join-request-not-found', `user ${userId} has no pending membership`);
@@ -31,13 +45,13 @@ function activateMemberships(context, group, memberships) {
   const { transaction, currentTime } = context;
   enforceMemberLimit(group, memberships.length);
 
-  for (const { ref } of memberships) {
-    transaction.update(ref, {
-      status: 'active',
-      joinedAt: new Date(currentTime),
-      wasRemoved: FieldValue.delete(),
-    });
-  }
+  const changes = { status: 'active', joinedAt: new Date(currentTime), wasRemoved: FieldValue.delete() };
+  memberships.forEach(({ ref }) => transaction.update(ref, changes));
+  writeRosterEntries(
+    context,
+    group.id,
+    memberships.map(membership => ({ ...membership, ...changes })),
+  );
   transaction.update(group.ref, { memberCount: group.memberCount + memberships.length });
   enqueueEvent(context, {
     type: 'joinApproved',

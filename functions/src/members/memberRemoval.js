@@ -8,6 +8,7 @@ import { queryActiveInvites, queryUnendedSessions } from '../database/queries.js
 import { readDocument, readDocuments, readQuery } from '../database/reads.js';
 import { getEmailInviteRecipientRef, getGroupRef, getRsvpRef, getUserRef } from '../database/references.js';
 import { enqueueEvent } from '../database/transactions.js';
+import { writeRosterEntries } from '../database/writeRosterEntries.js';
 import { removeFormerMemberVotes } from '../polls/pollCallables.js';
 import { removeFormerMemberRsvp } from '../rsvps/removeFormerMemberRsvp.js';
 import { throwIfAnyRejected } from '../utils/batches.js';
@@ -45,8 +46,9 @@ export async function deactivateMemberships(context, memberships, removalReason)
   if (removalReason === 'removed') {
     await voidInvites(context, memberships[0]);
   }
-  for (const { ref, groupId } of memberships) {
+  for (const { ref, groupId, userId } of memberships) {
     transaction.update(ref, { status: 'removed', role: 'member', removalReason });
+    writeRosterEntries(context, groupId, [{ userId, status: 'removed' }]);
     transaction.update(getGroupRef(context, groupId), { memberCount: FieldValue.increment(-1) });
   }
 }

@@ -1,6 +1,11 @@
-import { processInTransactions } from '../database/pagination.js';
-import { queryAllUpcomingSessions } from '../database/queries.js';
-import { withoutTransaction } from '../database/reads.js';
+import { buildRosterDocument } from '../../domain/index.js';
+import { isGroupAvailable } from '../access/groupAccess.js';
+import { getCollection } from '../database/collections.js';
+import { processDocuments, processInTransactions } from '../database/pagination.js';
+import { queryActiveMemberships, queryAllUpcomingSessions } from '../database/queries.js';
+import { readDocument, readQuery, withoutTransaction } from '../database/reads.js';
+import { getGroupRef, getRosterRef } from '../database/references.js';
+import { runTransaction } from '../database/transactions.js';
 import { readSeries } from '../sessions/sessionSeries.js';
 import {
   buildChaseFields,
@@ -25,8 +30,22 @@ async function addTimers(context, session) {
   }
 }
 
+/** A group of format version 1 has no roster, or one with only the members who changed since the deployment. */
+export function rebuildRoster(services, groupId) {
+  return runTransaction(services, async context => {
+    const group = await readDocument(context, getGroupRef(context, groupId));
+    if (isGroupAvailable(group)) {
+      const memberships = await readQuery(context, queryActiveMemberships(context, groupId));
+      context.transaction.set(getRosterRef(context, groupId), buildRosterDocument(groupId, memberships));
+    }
+  });
+}
+
 /** Adds what a default cannot supply to the documents of earlier releases. It is safe to repeat. */
-export function migrateDocuments(services) {
-  const query = queryAllUpcomingSessions({ ...services, currentTime: services.getCurrentTime() });
-  return processInTransactions(services, query, addTimers);
+export async function migrateDocuments(services) {
+  await processDocuments(getCollection(services.firestore, 'groups'), ({ id }) =>
+    rebuildRoster(services, id),
+  );
+  const sessionsQuery = queryAllUpcomingSessions({ ...services, currentTime: services.getCurrentTime() });
+  await processInTransactions(services, sessionsQuery, addTimers);
 }

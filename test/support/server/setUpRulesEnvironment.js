@@ -48,6 +48,7 @@ export const SEEDED_DOCUMENTS = {
     terms: [buildTerms({ version: 1 }), buildTerms({ version: 2 })],
   }),
   'devices/member-device/messages/message1': { userId: 'member' },
+  'rosters/group1': { groupId, members: {} },
   'emailInvites/open': { groupId, userId: 'member', status: 'open' },
   'emailInvites/accepted': { groupId, userId: 'member', status: 'accepted' },
   'emailInviteRecipients/hash': { groupId },
