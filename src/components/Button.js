@@ -65,12 +65,12 @@ export function Button({
 }
 
 /** A Button without a fill, for secondary actions beside text. */
-export function TextButton({ isDestructive = false, style, ...buttonProps }) {
+export function TextButton({ isDestructive = false, ...buttonProps }) {
   return (
     <Button
       variant={isDestructive ? 'destructiveText' : 'text'}
       size="small"
-      style={[styles.unpadded, style]}
+      style={styles.unpadded}
       {...buttonProps}
     />
   );

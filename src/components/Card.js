@@ -2,9 +2,9 @@ import { RADII, SPACING } from '../theme/metrics';
 import { createStylesHook } from '../theme/ThemeProvider';
 import { Stack } from './Stack';
 
-export function Card({ gap = 'sm', style, ...stackProps }) {
+export function Card({ style, ...stackProps }) {
   const styles = useStyles();
-  return <Stack gap={gap} style={[styles.card, style]} {...stackProps} />;
+  return <Stack gap="sm" style={[styles.card, style]} {...stackProps} />;
 }
 
 const useStyles = createStylesHook(colors => ({

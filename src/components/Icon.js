@@ -1,4 +1,5 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Rect } from 'react-native-svg';
 
@@ -16,8 +17,7 @@ function PickleballIcon({ size, color }) {
   );
 }
 
-/** A decorative Material Design icon, or 'pickleball', which that set lacks. */
-export function Icon({ name, size = 20, color = 'text' }) {
+function UnmemoizedIcon({ name, size = 20, color = 'text' }) {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
@@ -29,3 +29,6 @@ export function Icon({ name, size = 20, color = 'text' }) {
     </View>
   );
 }
+
+/** A decorative Material Design icon, or 'pickleball', which that set lacks. */
+export const Icon = memo(UnmemoizedIcon);

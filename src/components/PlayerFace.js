@@ -1,3 +1,5 @@
+import isEqual from 'lodash/isEqual';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { TONES } from '../theme/colors';
@@ -42,11 +44,7 @@ function FaceBadge({ label, tone, style }) {
   );
 }
 
-/**
- * A button with a player's avatar and short name. `player` is `{ id, name, shortName }`, and optionally
- * `nameSuffix` (never truncated), `isCurrentUser`, `position` and a `badge` of `{ label, description, tone }`.
- */
-export function PlayerFace({ player, isOnCourt = false, onPress }) {
+function UnmemoizedPlayerFace({ player, isOnCourt = false, onPress }) {
   const styles = useStyles();
   const { id, name, shortName, nameSuffix, isCurrentUser, position, badge } = player;
   const labelParts = [
@@ -79,6 +77,13 @@ export function PlayerFace({ player, isOnCourt = false, onPress }) {
     </Touchable>
   );
 }
+
+/**
+ * A button with a player's avatar and short name. `player` is `{ id, name, shortName }`, and optionally
+ * `nameSuffix` (never truncated), `isCurrentUser`, `position` and a `badge` of `{ label, description, tone }`.
+ * It is compared by value, so an RSVP renders only the faces that it changes.
+ */
+export const PlayerFace = memo(UnmemoizedPlayerFace, isEqual);
 
 /** A spot without a player. It is a button if it has `onPress`, and otherwise decorative. */
 export function EmptySpot({ label, onPress, ...touchableProps }) {

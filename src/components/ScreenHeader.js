@@ -7,8 +7,8 @@ import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
-/** A back button (a close button with `isModal`), a centred title and an optional IconButton as `action`. */
-export function ScreenHeader({ title, isModal = false, action }) {
+/** A back button (a close button with `isModal`) and a centred title. */
+export function ScreenHeader({ title, isModal = false }) {
   const navigation = useNavigation();
   return (
     <Row style={[styles.header, !title && styles.untitled]}>
@@ -24,7 +24,7 @@ export function ScreenHeader({ title, isModal = false, action }) {
           </Text>
         )}
       </Stack>
-      <View style={styles.action}>{action}</View>
+      <View style={styles.spacer} />
     </Row>
   );
 }
@@ -32,5 +32,6 @@ export function ScreenHeader({ title, isModal = false, action }) {
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.xxs },
   untitled: { paddingBottom: SPACING.sm },
-  action: { width: SIZES.touchTarget },
+  // Balances the button, so that the title is centred on the screen.
+  spacer: { width: SIZES.touchTarget },
 });

@@ -7,16 +7,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPORT_COLORS } from '@courtfolk/functions/domain';
 
 import { RADII, SPACING } from '../theme/metrics';
-import { CourtArt } from './art/CourtArt';
 import { FadeOverlay } from './art/FadeOverlay';
 import { CollapsingHeaderContext } from './CollapsingHeaderProvider';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
+import { BarTitle, HeaderCourt } from './sportHeaderParts';
 import { Stack } from './Stack';
-import { Text } from './Text';
-
-/** At larger text sizes the header would leave no room for the content. */
-export const HEADER_MAX_FONT_SCALE = 1.3;
 
 // Fractions of the collapse. They do not overlap, because scrolling can stop anywhere.
 const EXPANDED_FADE_RANGE = [0.25, 0.5];
@@ -37,7 +33,7 @@ function Backdrop({ sport, offset, progress }) {
   return (
     <Animated.View style={[StyleSheet.absoluteFill, styles.clippedLayer, { backgroundColor }, backdropStyle]}>
       <Animated.View style={courtStyle}>
-        <CourtArt sport={sport} width={340} hasBall={false} style={styles.court} />
+        <HeaderCourt sport={sport} />
       </Animated.View>
       <FadeOverlay color={backgroundColor} direction="right" solidFraction={0.35} />
     </Animated.View>
@@ -50,15 +46,9 @@ function CompactTitle({ title, subtitle, progress }) {
     // `display` keeps a screen reader from reading the title twice.
     return { opacity, display: opacity > 0 ? 'flex' : 'none' };
   });
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: HEADER_MAX_FONT_SCALE };
   return (
     <Animated.View testID="compact-title" style={[styles.compactTitle, fadeStyle]}>
-      <Text role="heading" variant="heading" color="onSport" {...textProps}>
-        {title}
-      </Text>
-      <Text variant="caption" color="onSportMuted" {...textProps}>
-        {subtitle}
-      </Text>
+      <BarTitle title={title} subtitle={subtitle} />
     </Animated.View>
   );
 }
@@ -117,7 +107,6 @@ const styles = StyleSheet.create({
   // Touches below the bar reach the scroll view under the header.
   header: { zIndex: 1, pointerEvents: 'box-none' },
   clippedLayer: { overflow: 'hidden', pointerEvents: 'none' },
-  court: { position: 'absolute', top: -28, right: -112, opacity: 0.55 },
   bar: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
   barCenter: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
   badges: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

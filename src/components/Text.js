@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText } from 'react-native';
 
 import { useTheme } from '../theme/ThemeProvider';
@@ -7,8 +8,7 @@ import { TEXT_STYLES } from '../theme/typography';
 const MAX_FONT_SCALE_BY_VARIANT = { display: 1.3, title: 1.5 };
 const DEFAULT_MAX_FONT_SCALE = 2;
 
-/** `variant` is a key of TEXT_STYLES and `color` is a theme colour name. */
-export function Text({ variant = 'body', color = 'text', align = 'left', style, ...textProps }) {
+function UnmemoizedText({ variant = 'body', color = 'text', align = 'left', style, ...textProps }) {
   const { colors } = useTheme();
   return (
     <NativeText
@@ -18,3 +18,6 @@ export function Text({ variant = 'body', color = 'text', align = 'left', style, 
     />
   );
 }
+
+/** `variant` is a key of TEXT_STYLES and `color` is a theme colour name. */
+export const Text = memo(UnmemoizedText);

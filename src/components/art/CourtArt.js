@@ -1,19 +1,23 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import Svg, { Circle } from 'react-native-svg';
 
-import { COURTS, SPORT_COLORS } from '@courtfolk/functions/domain';
+import { SPORT_COLORS } from '@courtfolk/functions/domain';
 
 import { RADII } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
+import { CourtShapes } from './CourtShapes';
 
 const VIEW_BOX_WIDTH = 220;
 const VIEW_BOX_HEIGHT = 150;
-const NET_OVERHANG = 7;
+const SHAPE_PROPS = {
+  netOverhang: 7,
+  outlineProps: { strokeWidth: 1.6, strokeOpacity: 0.8 },
+  lineProps: { strokeWidth: 1.6, strokeOpacity: 0.7 },
+  netProps: { strokeWidth: 3.2, strokeLinecap: 'round' },
+};
 
 export function CourtArt({ sport, width, hasBall = true, style }) {
   const { colors } = useTheme();
-  const { halfWidth, hasNet, lines } = COURTS[sport];
-  const netHalfLength = halfWidth + NET_OVERHANG;
   return (
     <View aria-hidden style={[styles.court, style]}>
       <Svg
@@ -21,20 +25,7 @@ export function CourtArt({ sport, width, hasBall = true, style }) {
         height={(width * VIEW_BOX_HEIGHT) / VIEW_BOX_WIDTH}
         viewBox={`${-VIEW_BOX_WIDTH / 2} ${-VIEW_BOX_HEIGHT / 2} ${VIEW_BOX_WIDTH} ${VIEW_BOX_HEIGHT}`}
       >
-        <G stroke={colors.onSport} strokeWidth={1.6}>
-          <Rect
-            x={-100}
-            y={-halfWidth}
-            width={200}
-            height={2 * halfWidth}
-            fill={SPORT_COLORS[sport].court}
-            strokeOpacity={0.8}
-          />
-          <Path d={lines} fill="none" strokeOpacity={0.7} />
-          {hasNet && (
-            <Path d={`M0 ${-netHalfLength}V${netHalfLength}`} strokeWidth={3.2} strokeLinecap="round" />
-          )}
-        </G>
+        <CourtShapes sport={sport} {...SHAPE_PROPS} />
         {hasBall && <Circle cx={-42} cy={17} r={6} fill={colors.primary} />}
       </Svg>
     </View>
