@@ -153,6 +153,9 @@ export const NOTIFICATION_TYPES = {
   },
 };
 
+/** The types of a thread's notification, which each new message rewrites. */
+export const THREAD_TYPES = ['sessionMessage', 'sessionAnnouncement'];
+
 export function isPushEnabled(notificationType, notificationSettings) {
   const { settingName } = NOTIFICATION_TYPES[notificationType];
   return settingName === null || notificationSettings[settingName];

@@ -36,7 +36,7 @@ export async function composePollDayReady(context, { groupId, pollId, localDates
   return {
     recipientIds: await filterActiveMemberIds(context, groupId, [poll.proposerId]),
     title: `Enough players for ${formatPollDays(poll, days)}`,
-    detail: 'You can pick the day now.',
+    detail: 'You can pick the day now',
     deepLinkUrl: buildPollDeepLink(groupId, pollId),
     email: {
       primaryLink: { label: 'Pick the day', url: `${context.getWebBaseUrl()}/polls/${groupId}/${pollId}` },

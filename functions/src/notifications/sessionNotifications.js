@@ -64,7 +64,7 @@ function describeRepetition(sessions) {
     : '';
 }
 
-export function buildInvitationEmail(heading, session) {
+function buildInvitationEmail(heading, session) {
   return { heading, sessions: [session], paragraphs: [session.note] };
 }
 

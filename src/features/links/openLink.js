@@ -17,7 +17,7 @@ const LINK_CONFIG = {
 const LINK_PATTERN = new RegExp(`^${DEEP_LINK_PREFIX}([\\w/-]+)`, 'i');
 
 /** Returns the `{ name, params }` of the screen for a courtfolk:// link, or null for any other `url`. */
-function parseLink(url) {
+export function parseLink(url) {
   const path = url.match(LINK_PATTERN)?.[1];
   const state = path && getStateFromPath(path, LINK_CONFIG);
   return state ? getActionFromState(state, LINK_CONFIG).payload : null;

@@ -23,6 +23,9 @@ export function formatPickOutcome({ capacity }, { userIds: { length: voterCount 
   if (voterCount === 0) {
     return 'Nobody has ticked this day yet.';
   }
+  if (voterCount === 1) {
+    return 'Only 1 can play so far.';
+  }
   return capacity !== null && voterCount > capacity
     ? `The first ${capacity} who ticked it will be In, and ${voterCount - capacity} will wait.`
     : `The ${voterCount} who can play will be In.`;

@@ -30,7 +30,7 @@ function launchOnPoll(pollFields, documents) {
 const getCheckbox = name => screen.getByRole('checkbox', { name });
 
 describe('voting', () => {
-  test('a tick shows before the response', async () => {
+  test('a vote is shown before the response', async () => {
     const { api } = await launchOnPoll();
     deferNextResponse(api.setPollVote);
 
@@ -39,7 +39,7 @@ describe('voting', () => {
     expect(getCheckbox(TUESDAY)).toBeChecked();
   });
 
-  test('a tick stays between the response and the snapshot', async () => {
+  test('a vote is retained between the response and the snapshot', async () => {
     const { api } = await launchOnPoll();
     api.setPollVote.mockResolvedValueOnce({ revision: 2 });
 
@@ -48,7 +48,7 @@ describe('voting', () => {
     expect(getCheckbox(TUESDAY)).toBeChecked();
   });
 
-  test('a second tick is sent after the first, with both days', async () => {
+  test('a second vote is sent after the first, with both days', async () => {
     const { api } = await launchOnPoll();
     const response = deferNextResponse(api.setPollVote);
     await pressControl('checkbox', TUESDAY);
@@ -60,7 +60,7 @@ describe('voting', () => {
     expect(getRequests(api.setPollVote)[1].localDates).toEqual(['2027-01-19', '2027-01-21']);
   });
 
-  test('a failed tick is taken back', async () => {
+  test('a failed vote is reverted', async () => {
     const { api } = await launchOnPoll();
     api.setPollVote.mockRejectedValueOnce(buildNetworkError());
 
@@ -125,10 +125,16 @@ test.each([
   expect(getHeading(expectedHeading)).toBeOnTheScreen();
 });
 
-test('an open poll needs an answer, and opens from Schedule', async () => {
+test('an open poll needs an answer', async () => {
   await launchApp({ documents: { polls: [buildPoll()], sessions: [] } });
 
-  await pressTab('Schedule, 1 to answer');
+  expect(getTab('Schedule, 1 to answer')).toBeOnTheScreen();
+});
+
+test('a poll opens from Schedule', async () => {
+  await launchApp({ documents: { polls: [buildPoll()], sessions: [] } });
+  await pressTab(/^Schedule/);
+
   await pressButton(/Jan 19, Jan 20, Jan 21/);
 
   expect(getHeading('Which days work?')).toBeOnTheScreen();
@@ -174,7 +180,7 @@ describe('"Find a day" in the Propose form', () => {
     expect(screen.queryByText('Sign-ups open')).not.toBeOnTheScreen();
   });
 
-  test('says so when an unanswered attempt was stored with other days', async () => {
+  test('reports that a request whose response was lost stored other days', async () => {
     const { api } = await openForm();
     api.createPoll.mockRejectedValueOnce(buildNetworkError());
     await pressControl('checkbox', 'Fri, Jan 15');
@@ -184,5 +190,38 @@ describe('"Find a day" in the Propose form', () => {
     await pressButton('Ask the group');
 
     expect(screen.getByText(/^Your first try had gone through/)).toBeOnTheScreen();
+  });
+});
+
+test('a day with one voter says so above its Pick button', async () => {
+  await launchOnPoll({ proposerId: 'maya', userIdsByDate: { '2027-01-19': ['ben'] } });
+
+  expect(screen.getByText('Only 1 can play so far.')).toBeOnTheScreen();
+});
+
+describe('a push that a day has enough players', () => {
+  const PUSH_PAYLOAD = {
+    notificationId: 'notification1',
+    type: 'pollDayReady',
+    groupId: 'group1',
+    title: 'Enough players for Wed, Jan 20',
+    body: 'Tuesday Smash',
+    deepLinkUrl: POLL_LINK,
+  };
+
+  test('shows no banner on its poll', async () => {
+    const app = await launchOnPoll();
+
+    await app.receivePush(PUSH_PAYLOAD);
+
+    expect(screen.queryByText(PUSH_PAYLOAD.title)).toBeNull();
+  });
+
+  test('shows a banner on another poll', async () => {
+    const app = await launchOnPoll();
+
+    await app.receivePush({ ...PUSH_PAYLOAD, deepLinkUrl: 'courtfolk://groups/group1/polls/poll2' });
+
+    expect(screen.getByText(PUSH_PAYLOAD.title)).toBeOnTheScreen();
   });
 });

@@ -1,27 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import isEqual from 'lodash/isEqual';
+import isMatch from 'lodash/isMatch';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
+
+import { THREAD_TYPES } from '@courtfolk/functions/domain';
 
 import { logUnexpectedError } from '../../../api/errors';
 import { showCardToast } from '../../../components/toasts';
 import { buildNotificationUrl } from '../../../services/notificationUrls';
 import { useServices } from '../../../services/ServicesContext';
 import { linkReceived } from '../../links/linksSlice';
-import { parseSessionId } from '../../links/openLink';
+import { parseLink } from '../../links/openLink';
 import { getNotificationIcon } from '../getNotificationIcon';
 import { isPushCurrent } from '../isPushCurrent';
-import { THREAD_TYPES } from '../notificationsSlice';
 
 // GroupNotices reports these on Groups, where a banner would cover it.
 const TYPES_WITHOUT_BANNER = ['memberRemoved', 'groupDeleted'];
 
-function isThreadOpen({ type, deepLinkUrl }, route) {
+/** An open thread or poll already shows what its push says, and a banner would cover it. */
+function isShownOnScreen({ type, deepLinkUrl }, route) {
+  const target = parseLink(deepLinkUrl);
   return (
-    THREAD_TYPES.includes(type) &&
-    route?.name === 'Messages' &&
-    route.params.sessionId === parseSessionId(deepLinkUrl)
+    [...THREAD_TYPES, 'pollDayReady'].includes(type) &&
+    route?.name === target?.name &&
+    isMatch(route?.params, target?.params)
   );
 }
 
@@ -63,7 +67,7 @@ export function usePushMessages({ canShowBanners }) {
         .catch(error => logger.logError('Displaying a system notification failed', error));
     } else if (
       !TYPES_WITHOUT_BANNER.includes(payload.type) &&
-      !isThreadOpen(payload, rootNavigation.getCurrentRoute())
+      !isShownOnScreen(payload, rootNavigation.getCurrentRoute())
     ) {
       showCardToast({
         ...getNotificationIcon(payload.type),
