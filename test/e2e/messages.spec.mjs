@@ -59,15 +59,26 @@ test('opening a thread clears its unread state', async ({ openPhone }) => {
   await expect(phone.getButton('Messages, Ben Okafor: New balls')).toBeVisible();
 });
 
-test('blocking hides messages and is undone in Settings', async ({ openPhone }) => {
+async function blockOnlyAuthor(openPhone) {
   const thread = await createThread();
   await sendAsMember(thread, 'Buy my paddles');
   const phone = await openPhone({ user: thread.group.admin, link: thread.link });
-
   await phone.tapButton('Ben Okafor: Buy my paddles');
   await phone.tapButton('Block this person');
+  return phone;
+}
+
+test('blocking a member hides their messages', async ({ openPhone }) => {
+  const phone = await blockOnlyAuthor(openPhone);
+
+  await expect(phone.getHeading('No messages')).toBeVisible();
+});
+
+test('a blocked member can be unblocked in Settings', async ({ openPhone }) => {
+  const phone = await blockOnlyAuthor(openPhone);
   await expect(phone.getHeading('No messages')).toBeVisible();
   await phone.tapButton('Back');
+
   await phone.tapTab('Settings');
   await phone.tapButton('Blocked people');
   await phone.tapButton('Unblock Ben Okafor');
@@ -85,4 +96,24 @@ test('a member reports a message', async ({ openPhone }) => {
   await phone.tapButton('Send report');
 
   await expect(phone.getToast('Report sent.')).toBeVisible();
+});
+
+test.describe('the Messages row', () => {
+  /** Returns the distance by which the row is below the heading of the line-up. */
+  async function measureRowOffset(openPhone, capacity) {
+    const group = await createTestGroup();
+    const { link } = await createTestSession(group, { capacity, rsvps: { in: [group.admin] } });
+    const phone = await openPhone({ user: group.admin, link });
+    const headingBox = await phone.getText('In · 1').boundingBox();
+    const rowBox = await phone.getButton(/^Messages/).boundingBox();
+    return rowBox.y - headingBox.y;
+  }
+
+  test('follows a line-up on courts', async ({ openPhone }) => {
+    expect(await measureRowOffset(openPhone, 4)).toBeGreaterThan(0);
+  });
+
+  test('precedes a grid of faces', async ({ openPhone }) => {
+    expect(await measureRowOffset(openPhone, null)).toBeLessThan(0);
+  });
 });

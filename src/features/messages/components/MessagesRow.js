@@ -3,7 +3,6 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { normalizeSingleLineText } from '@courtfolk/functions/domain';
 
-import { Banner } from '../../../components/Banner';
 import { CardList } from '../../../components/CardList';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
@@ -47,29 +46,26 @@ function useMessagePreview({ id: sessionId, groupId }) {
   return forceLeftToRight(`${authorName}: ${normalizeSingleLineText(message.text)}`);
 }
 
-/** Opens the thread from Session detail, and shows the session's announcement in full. */
+/** Opens the thread from Session detail. */
 export function MessagesRow({ session }) {
   const navigation = useNavigation();
-  const { id: sessionId, groupId, announcement } = session;
+  const { id: sessionId, groupId } = session;
   const previewText = useMessagePreview(session);
   const isUnread = useSelector(state => selectHasUnreadMessages(state, sessionId));
   return (
-    <>
-      {announcement && <Banner tone="primary" icon="bullhorn-outline" message={announcement.text} />}
-      <CardList>
-        <ListRow
-          aria-label={`Messages, ${isUnread ? 'new, ' : ''}${previewText}`}
-          leading={<IconTile icon="message-outline" tone="info" />}
-          title="Messages"
-          badge={isUnread && <Pill tone="accent" label="New" />}
-          hasChevron
-          onPress={() => navigation.navigate('Messages', { groupId, sessionId })}
-        >
-          <Text variant="caption" color={isUnread ? 'text' : 'textMuted'} numberOfLines={1}>
-            {previewText}
-          </Text>
-        </ListRow>
-      </CardList>
-    </>
+    <CardList>
+      <ListRow
+        aria-label={`Messages, ${isUnread ? 'new, ' : ''}${previewText}`}
+        leading={<IconTile icon="message-outline" tone="info" />}
+        title="Messages"
+        badge={isUnread && <Pill tone="accent" label="New" />}
+        hasChevron
+        onPress={() => navigation.navigate('Messages', { groupId, sessionId })}
+      >
+        <Text variant="caption" color={isUnread ? 'text' : 'textMuted'} numberOfLines={1}>
+          {previewText}
+        </Text>
+      </ListRow>
+    </CardList>
   );
 }

@@ -1,7 +1,7 @@
 import chunk from 'lodash/chunk';
 import difference from 'lodash/difference';
 import xor from 'lodash/xor';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import {
@@ -20,6 +20,7 @@ import { SPACING } from '../../../theme/metrics';
 import { createStylesHook } from '../../../theme/ThemeProvider';
 import { useGroup } from '../../groups/GroupContext';
 import { useMembers } from '../../members/hooks/useMembers';
+import { MessagesRow } from '../../messages/components/MessagesRow';
 import { formatWaitlistTitle } from '../attendanceFormats';
 import { usePlayerLookup } from '../hooks/usePlayerLookup';
 import { AddGuestDialog } from './AddGuestDialog';
@@ -46,7 +47,10 @@ export function AttendeeList({ session, currentTime, header }) {
   const [selectedUserId, setSelectedUserId] = useState(null);
   const [selectedGuestId, setSelectedGuestId] = useState(null);
   const [newGuest, setNewGuest] = useState(null);
-  const selectPlayer = ({ id, guest }) => (guest ? setSelectedGuestId(id) : setSelectedUserId(id));
+  const selectPlayer = useCallback(
+    ({ id, guest }) => (guest ? setSelectedGuestId(id) : setSelectedUserId(id)),
+    [],
+  );
   // Someone else can remove the guest while their sheet is open.
   const isGuestSheetOpen = getGuests(session).some(({ id }) => id === selectedGuestId);
 
@@ -129,15 +133,30 @@ export function AttendeeList({ session, currentTime, header }) {
     };
   }
 
+  /** Messages follow the courts, but precede a grid of faces, which can be several screens long. */
+  function addMessagesSection(lineUpSection) {
+    const messagesSection = {
+      key: 'messages',
+      header: (
+        <View style={styles.messages}>
+          <MessagesRow session={session} />
+        </View>
+      ),
+    };
+    return hasCourts ? [lineUpSection, messagesSection] : [messagesSection, lineUpSection];
+  }
+
   function buildSections() {
     if (!members) {
-      return [
-        { key: 'players', header: <SectionHeader title="Players" /> },
-        {
-          key: 'loading',
-          header: <LoadingState subject="players" shape="rows" subscription={subscription} />,
-        },
-      ];
+      return addMessagesSection({
+        key: 'loading',
+        header: (
+          <>
+            <SectionHeader title="Players" />
+            <LoadingState subject="players" shape="rows" subscription={subscription} />
+          </>
+        ),
+      });
     }
     const nonRespondentIds = isAcceptingRsvps(session, currentTime)
       ? difference(
@@ -149,7 +168,7 @@ export function AttendeeList({ session, currentTime, header }) {
       <RemindButton session={session} nonRespondentIds={nonRespondentIds} currentTime={currentTime} />
     ) : undefined;
     return [
-      buildConfirmedSection(),
+      ...addMessagesSection(buildConfirmedSection()),
       buildCardSection('expanded', [
         ...buildStatusItems(
           formatWaitlistTitle(session),
@@ -199,6 +218,7 @@ export function AttendeeList({ session, currentTime, header }) {
 
 const useStyles = createStylesHook(colors => ({
   cardGap: { height: SPACING.sm },
+  messages: { paddingTop: SPACING.sm },
   firstRow: { paddingTop: SPACING.xs },
   // Covers the card's divider, which belongs only between two statuses.
   continuedRow: { marginTop: -1, paddingTop: 1, backgroundColor: colors.surface },

@@ -9,7 +9,6 @@ import { LoadingState } from '../../../connection/LoadingState';
 import { OfflineBanner } from '../../../connection/OfflineBanner';
 import { useCurrentTime } from '../../../hooks/timeHooks';
 import { SPACING } from '../../../theme/metrics';
-import { MessagesRow } from '../../messages/components/MessagesRow';
 import { RoundsRow } from '../../rounds/components/RoundsRow';
 import { useLiveSession } from '../../sessions/hooks/useLiveSession';
 import { AttendeeList } from '../components/AttendeeList';
@@ -18,6 +17,7 @@ import { SessionHeader } from '../components/SessionHeader';
 import { SessionInfoCard } from '../components/SessionInfoCard';
 
 function SessionDetail({ session }) {
+  const { groupId, venue, note, proposerId, announcement } = session;
   const currentTime = useCurrentTime();
 
   const summary = (
@@ -34,8 +34,8 @@ function SessionDetail({ session }) {
       )}
       <HeadcountCard session={session} currentTime={currentTime} />
       <RoundsRow session={session} currentTime={currentTime} />
-      <SessionInfoCard session={session} />
-      <MessagesRow session={session} />
+      <SessionInfoCard groupId={groupId} venue={venue} note={note} proposerId={proposerId} />
+      {announcement && <Banner tone="primary" icon="bullhorn-outline" message={announcement.text} />}
     </Stack>
   );
 
