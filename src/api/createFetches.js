@@ -2,7 +2,7 @@ import { doc, getCountFromServer, getDocFromServer, getDocsFromServer } from 'fi
 
 import { isRulesDenial } from './errors';
 import { convertDocument, convertQuery } from './firestoreConversion';
-import { FETCH_QUERIES, PAST_SESSION_PAGE_SIZE } from './queries';
+import { FETCH_QUERIES } from './queries';
 
 /** One-time reads. Each rejects when the server cannot be reached. */
 export function createFetches(firestore) {
@@ -54,8 +54,9 @@ export function createFetches(firestore) {
 
     /** Returns `{ sessions, nextCursor }`, newest first. `cursor` is null for the first page. */
     async fetchPastSessions(parameters) {
-      const sessions = await fetchDocuments(FETCH_QUERIES.fetchPastSessions(parameters));
-      return { sessions, nextCursor: sessions[PAST_SESSION_PAGE_SIZE - 1] ?? null };
+      const description = FETCH_QUERIES.fetchPastSessions(parameters);
+      const sessions = await fetchDocuments(description);
+      return { sessions, nextCursor: sessions[description.limitCount - 1] ?? null };
     },
   };
 }

@@ -51,6 +51,15 @@ export function createSubscriptions(firestore) {
     subscribeToSession: treatDenialAsMissing(documentSubscriptions.subscribeToSession),
     subscribeToPoll: treatDenialAsMissing(documentSubscriptions.subscribeToPoll),
 
+    subscribeToRoster: (parameters, { onData, onError }) =>
+      documentSubscriptions.subscribeToRoster(parameters, {
+        onData: roster =>
+          roster?.members
+            ? onData(roster)
+            : onError(new Error(`rosters/${parameters.groupId} has no members; run \`npm run migrate\``)),
+        onError,
+      }),
+
     /** Emits whether Firestore currently has a connection to the server. */
     subscribeToServerConnection: ({ userId }, { onData, onError }) =>
       onSnapshot(

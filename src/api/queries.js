@@ -6,17 +6,21 @@ import {
   HOUR_MS,
   MAX_APPROVALS_PER_REQUEST,
   MAX_UPCOMING_SESSIONS_PER_GROUP,
+  THREAD_TYPES,
   TURN_HISTORY_SESSION_COUNT,
 } from '@courtfolk/functions/domain';
 
-export const NEXT_SESSION_COUNT = 5;
-export const PAST_SESSION_PAGE_SIZE = 20;
+export const NEXT_SESSION_COUNT = 10;
+export const LATEST_NOTIFICATION_COUNT = 5;
 export const NOTIFICATION_PAGE_SIZE = 30;
 export const DOCUMENT_ID_FIELD = '__name__';
 
 const WATCHED_UNREAD_COUNT = 5;
+const WATCHED_THREAD_COUNT = 10;
+const FIRST_PAST_PAGE_SIZE = 3;
+const LATER_PAST_PAGE_SIZE = 20;
 
-// Cancelled sessions stay listed but do not count toward the group's limit.
+// Cancelled sessions, and ended ones that are not yet marked, do not count toward the group's limit.
 export const MAX_LISTED_UPCOMING_SESSIONS = 2 * MAX_UPCOMING_SESSIONS_PER_GROUP;
 
 /** A bound that stays the same for an hour lets Firestore serve equal queries from one listener. */
@@ -34,6 +38,7 @@ export const DOCUMENT_SUBSCRIPTIONS = {
   subscribeToProfile: ({ userId }) => `users/${userId}`,
   subscribeToMembership: ({ groupId, userId }) => `memberships/${groupId}_${userId}`,
   subscribeToGroup: ({ groupId }) => `groups/${groupId}`,
+  subscribeToRoster: ({ groupId }) => `rosters/${groupId}`,
   subscribeToSession: ({ sessionId }) => `sessions/${sessionId}`,
   subscribeToPoll: ({ pollId }) => `polls/${pollId}`,
 };
@@ -46,12 +51,14 @@ export const QUERY_SUBSCRIPTIONS = {
     limitCount,
   }),
 
-  // Every notification has the same lifetime, so this order is newest first and shares the count's index.
-  subscribeToNewestUnread: ({ userId }) => ({
+  subscribeToUnreadThreads: ({ userId }) => ({
     collectionPath: `users/${userId}/notifications`,
-    filters: [['readAt', '==', null]],
-    orders: [['expiresAt', 'desc']],
-    limitCount: WATCHED_UNREAD_COUNT,
+    filters: [
+      ['readAt', '==', null],
+      ['type', 'in', THREAD_TYPES],
+    ],
+    orders: [['createdAt', 'desc']],
+    limitCount: WATCHED_THREAD_COUNT,
   }),
 
   subscribeToGroupUnread: ({ userId, groupId }) => ({
@@ -61,6 +68,14 @@ export const QUERY_SUBSCRIPTIONS = {
       ['readAt', '==', null],
     ],
     limitCount: WATCHED_UNREAD_COUNT,
+  }),
+
+  subscribeToRequestOutcomes: ({ userId, groupId }) => ({
+    collectionPath: `users/${userId}/notifications`,
+    filters: [
+      ['groupId', '==', groupId],
+      ['type', 'in', ['joinDeclined', 'groupDeleted']],
+    ],
   }),
 
   subscribeToSessionUnread: ({ userId, sessionId }) => ({
@@ -87,9 +102,6 @@ export const QUERY_SUBSCRIPTIONS = {
     ],
   }),
 
-  subscribeToMembers: ({ groupId }) =>
-    buildGroupQuery('memberships', groupId, { filters: [['status', '==', 'active']] }),
-
   subscribeToJoinRequests: ({ groupId }) =>
     buildGroupQuery('memberships', groupId, {
       filters: [['status', '==', 'pending']],
@@ -114,30 +126,24 @@ export const QUERY_SUBSCRIPTIONS = {
       ],
     }),
 
-  subscribeToVenues: ({ groupId }) => buildGroupQuery('venues', groupId),
+  subscribeToVenues: ({ groupId, limitCount }) => buildGroupQuery('venues', groupId, { limitCount }),
 
-  subscribeToNextSessions: ({ groupId, limitCount = NEXT_SESSION_COUNT }) =>
+  subscribeToNextSessions: ({ groupId, limitCount }) =>
     buildGroupQuery('sessions', groupId, {
       filters: [['status', '==', 'scheduled']],
       orders: [['startAt', 'asc']],
       limitCount,
     }),
 
-  subscribeToUpcomingSessions: ({ groupId }) =>
-    buildGroupQuery('sessions', groupId, {
-      filters: [['endAt', '>', getStartOfHour()]],
-      orders: [['endAt', 'asc']],
-      limitCount: MAX_LISTED_UPCOMING_SESSIONS,
-    }),
-
-  subscribeToUncancelledSessions: ({ groupId }) =>
+  // What a group's list shows beside its next sessions: the cancelled ones, and those that end while it is open.
+  subscribeToClosedSessions: ({ groupId, openedAt, limitCount }) =>
     buildGroupQuery('sessions', groupId, {
       filters: [
-        ['status', 'in', ['scheduled', 'completed']],
-        ['endAt', '>', getStartOfHour()],
+        ['status', 'in', ['cancelled', 'completed']],
+        ['endAt', '>', new Date(openedAt)],
       ],
       orders: [['endAt', 'asc']],
-      limitCount: MAX_LISTED_UPCOMING_SESSIONS,
+      limitCount,
     }),
 
   subscribeToSeries: ({ groupId, seriesId }) =>
@@ -199,6 +205,6 @@ export const FETCH_QUERIES = {
         [DOCUMENT_ID_FIELD, 'desc'],
       ],
       startAfterValues: cursor && [new Date(cursor.endAt), cursor.id],
-      limitCount: PAST_SESSION_PAGE_SIZE,
+      limitCount: cursor ? LATER_PAST_PAGE_SIZE : FIRST_PAST_PAGE_SIZE,
     }),
 };

@@ -22,11 +22,11 @@ describe.each([
   { subject: 'your groups', operationName: 'subscribeToOwnMemberships', expectedText: 'Tuesday Smash' },
   {
     subject: 'sessions',
-    operationName: 'subscribeToUpcomingSessions',
+    operationName: 'subscribeToNextSessions',
     link: GROUP_LINK,
     expectedText: 'Cancelled',
   },
-  { subject: 'members', operationName: 'subscribeToMembers', link: MEMBERS_LINK, expectedText: 'Ben Okafor' },
+  { subject: 'members', operationName: 'subscribeToRoster', link: MEMBERS_LINK, expectedText: 'Ben Okafor' },
   {
     subject: 'venues',
     operationName: 'subscribeToVenues',
@@ -49,7 +49,7 @@ describe.each([
   },
   {
     subject: 'players',
-    operationName: 'subscribeToMembers',
+    operationName: 'subscribeToRoster',
     link: SESSION_LINK,
     expectedText: 'Ben',
   },

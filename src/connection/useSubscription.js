@@ -9,6 +9,7 @@ import { selectHasNetwork } from './connectionSlice';
 /**
  * Runs an `api.subscribeTo…` function with `parameters` (any JSON, or null to pause), and passes each result
  * to `onData`. A Firestore listener ends after an error, so it is restarted with backoff.
+ * Do not call it in a `memo` component, where React 19.2 does not update effect events.
  * Returns `{ error, retry }`, where `error` is null unless the latest attempt failed.
  */
 export function useSubscription(subscribe, parameters, onData) {

@@ -109,8 +109,10 @@ describe('submit', () => {
   test('discarding the form after a failure removes Retry', async () => {
     const { api } = await openEditedForm();
     api.createGroup.mockRejectedValueOnce(buildNetworkError());
+    await pressButton('Create group');
+    expect(getButton('Retry')).toBeOnTheScreen();
 
-    await pressButtons('Create group', 'Close', 'Discard');
+    await pressButtons('Close', 'Discard');
 
     expect(queryButton('Retry')).not.toBeOnTheScreen();
   });
@@ -136,7 +138,7 @@ describe('closing', () => {
     expect(queryButton('Discard')).not.toBeOnTheScreen();
   });
 
-  test('an unedited form is refused while its save is in flight', async () => {
+  test('is refused for an unedited form while its save is in flight', async () => {
     const { api } = await launchApp({ link: GROUP_LINK });
     deferNextResponse(api.createSession);
     await pressButtons('Propose a session', 'Propose session');

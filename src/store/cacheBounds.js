@@ -38,11 +38,10 @@ export function trimSessions(sessions, { groups: { recentGroupIds } }) {
     ...Object.values(upcomingIdsByGroupId).flat(),
   ];
   return {
+    ...sessions,
     sessionsById: pickWithinBudget(sessionsById, idsByPriority, SESSIONS_BUDGET_BYTES),
     onMyWayBySessionId: pickWithinBudget(onMyWayBySessionId, recentSessionIds, ON_MY_WAY_BUDGET_BYTES),
-    nextIdsByGroupId,
     upcomingIdsByGroupId,
-    recentSessionIds,
   };
 }
 

@@ -14,11 +14,11 @@ import { groupOpened, groupReceived, membershipsReceived } from '../features/gro
 import { membersReceived } from '../features/members/membersSlice';
 import { notificationsReceived } from '../features/notifications/notificationsSlice';
 import {
+  closedSessionsReceived,
   nextSessionsReceived,
   onMyWayReceived,
   sessionOpened,
   sessionsReceived,
-  upcomingSessionsReceived,
 } from '../features/sessions/sessionsSlice';
 import { venuesReceived } from '../features/venues/venuesSlice';
 import { createStore } from './createStore';
@@ -83,7 +83,7 @@ function buildActionsAtLimits(character) {
     ]),
     ...groupIds.slice(0, 3).flatMap(groupId => [
       groupOpened(groupId),
-      upcomingSessionsReceived({ groupId, sessions: buildSessions(groupId, 200) }),
+      closedSessionsReceived({ groupId, sessions: buildSessions(groupId, 200) }),
       membersReceived({
         groupId,
         items: userIds.map(id => ({
@@ -110,7 +110,7 @@ function buildGroupVisitActions(groupId) {
     groupOpened(groupId),
     membersReceived({ groupId, items: [] }),
     venuesReceived({ groupId, items: [] }),
-    upcomingSessionsReceived({ groupId, sessions: [buildSession({ id: `${groupId}-session`, groupId })] }),
+    closedSessionsReceived({ groupId, sessions: [buildSession({ id: `${groupId}-session`, groupId })] }),
   ];
 }
 

@@ -24,6 +24,7 @@ import {
   notificationLimitReducer,
   notificationsReducer,
   unreadCountReducer,
+  unreadThreadsReducer,
 } from '../features/notifications/notificationsSlice';
 import { pollsReducer } from '../features/polls/pollsSlice';
 import { profileReducer } from '../features/profile/profileSlice';
@@ -31,6 +32,7 @@ import { roundsReducer } from '../features/rounds/roundsSlice';
 import { rsvpPromptsReducer } from '../features/rsvps/rsvpPromptsSlice';
 import { rsvpQueueReducer } from '../features/rsvps/rsvpQueueSlice';
 import { scheduleDayCountReducer } from '../features/schedule/scheduleSlice';
+import { expandedGroupsReducer } from '../features/sessions/expandedGroupsSlice';
 import { pastSessionsReducer } from '../features/sessions/pastSessionsSlice';
 import { sessionsReducer } from '../features/sessions/sessionsSlice';
 import { APPEARANCE_OPTIONS, settingsReducer } from '../features/settings/settingsSlice';
@@ -133,7 +135,11 @@ export const SLICES = {
         recentSessionIds: array().required(),
       }),
       trim: trimSessions,
-      parse: slice => ({ ...slice, sessionsById: mapValues(slice.sessionsById, parseSession) }),
+      parse: slice => ({
+        isPartialByGroupId: {},
+        ...slice,
+        sessionsById: mapValues(slice.sessionsById, parseSession),
+      }),
     },
     notifications: { reducer: notificationsReducer, schema: array(), trim: trimNotifications },
     unreadCount: { reducer: unreadCountReducer, schema: number() },
@@ -143,6 +149,7 @@ export const SLICES = {
   // State that is never stored, at the root.
   memory: {
     connection: { reducer: connectionReducer },
+    expandedGroups: { reducer: expandedGroupsReducer },
     formerGroupId: { reducer: formerGroupIdReducer },
     groupNotices: { reducer: groupNoticesReducer },
     invites: { reducer: invitesReducer },
@@ -151,5 +158,6 @@ export const SLICES = {
     notificationLimit: { reducer: notificationLimitReducer },
     pastSessions: { reducer: pastSessionsReducer },
     scheduleDayCount: { reducer: scheduleDayCountReducer },
+    unreadThreads: { reducer: unreadThreadsReducer },
   },
 };

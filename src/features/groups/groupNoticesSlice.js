@@ -11,6 +11,11 @@ const groupNoticesSlice = createSlice({
   name: 'groupNotices',
   initialState: {},
   reducers: {
+    groupNoticeResolved(state, { payload: { groupId, reason } }) {
+      if (groupId in state) {
+        state[groupId].reason = reason;
+      }
+    },
     groupNoticeDismissed(state, { payload: groupId }) {
       delete state[groupId];
     },
@@ -32,7 +37,7 @@ const groupNoticesSlice = createSlice({
   },
 });
 
-export const { groupNoticeDismissed } = groupNoticesSlice.actions;
+export const { groupNoticeResolved, groupNoticeDismissed } = groupNoticesSlice.actions;
 export const groupNoticesReducer = groupNoticesSlice.reducer;
 
 export const selectGroupNotices = state => state.groupNotices;

@@ -78,7 +78,7 @@ describe('reading', () => {
 });
 
 describe('sending', () => {
-  test('sends trimmed text and empties the input', async () => {
+  test('sends trimmed text', async () => {
     const { api } = await launchOnThread();
 
     await sendText('  See you there \n');
@@ -86,6 +86,13 @@ describe('sending', () => {
     expect(getRequests(api.sendMessage)).toMatchObject([
       { sessionId: 'session1', text: 'See you there', isAnnouncement: false },
     ]);
+  });
+
+  test('clears the input after sending', async () => {
+    await launchOnThread();
+
+    await sendText('See you there');
+
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
   });
 
@@ -100,7 +107,7 @@ describe('sending', () => {
     expect(getButton('Send')).toBeDisabled();
   });
 
-  test('keeps the text after a failure and resends it with the same requestId', async () => {
+  test('resends the retained text with the same requestId after a failure', async () => {
     const { api } = await launchOnThread();
     api.sendMessage.mockRejectedValueOnce(buildNetworkError());
     await sendText('Running late');
@@ -108,6 +115,7 @@ describe('sending', () => {
     await pressButton('Send');
 
     const [firstRequest, secondRequest] = getRequests(api.sendMessage);
+    expect(api.sendMessage).toHaveBeenCalledTimes(2);
     expect(secondRequest).toEqual(firstRequest);
   });
 
@@ -143,13 +151,21 @@ describe('sending', () => {
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Half a thought');
   });
 
-  test('turns the switch off after an announcement', async () => {
+  test('sends isAnnouncement when the switch is on', async () => {
     const { api } = await launchOnThread();
     await pressControl('switch', ANNOUNCE_SWITCH);
 
     await sendText('Courts are wet');
 
     expect(getRequests(api.sendMessage)).toMatchObject([{ isAnnouncement: true }]);
+  });
+
+  test('turns the switch off after an announcement', async () => {
+    await launchOnThread();
+    await pressControl('switch', ANNOUNCE_SWITCH);
+
+    await sendText('Courts are wet');
+
     expect(screen.getByRole('switch', { name: ANNOUNCE_SWITCH })).not.toBeChecked();
   });
 

@@ -1,12 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  buildList,
   buildNotification,
   buildSession,
   buildSessionMessage,
   getButton,
   getRequests,
   GROUP_LINK,
+  LAUNCH_TIME,
   launchApp,
   launchOnSession,
   MESSAGES_LINK,
@@ -93,4 +95,17 @@ test('shows a banner for a message on a cancelled session', async () => {
   await app.receivePush(buildThreadPush('Pub instead?'));
 
   expect(screen.getByText('Pub instead?')).toBeOnTheScreen();
+});
+
+test('shows a thread as new when later notifications have displaced it from the latest ones', async () => {
+  const laterNotifications = buildList(6, number =>
+    buildNotification({ id: `later${number}`, createdAt: LAUNCH_TIME }),
+  );
+
+  await launchOnSession(
+    {},
+    { ...UNREAD_THREAD, notifications: [THREAD_NOTIFICATION, ...laterNotifications] },
+  );
+
+  expect(getButton(/^Messages, new/)).toBeVisible();
 });

@@ -76,7 +76,7 @@ describe('blocking', () => {
 });
 
 describe('reporting', () => {
-  test('sends a message with the reason', async () => {
+  test('reports a message with the reason', async () => {
     const { api } = await launchApp(THREAD_OPTIONS);
     await pressButtons('Ben Okafor: Buy my paddles', 'Report message');
     await enterText("What's wrong? (optional)", 'Spam');
@@ -88,7 +88,7 @@ describe('reporting', () => {
     ]);
   });
 
-  test('sends a session from its menu', async () => {
+  test('reports a session from its menu', async () => {
     const { api } = await launchOnSession({ proposerId: 'ben' });
 
     await pressButtons('Session options', 'Report session', 'Send report');
@@ -96,7 +96,7 @@ describe('reporting', () => {
     expect(getRequests(api.reportContent)).toMatchObject([{ targetType: 'session', targetId: 'session1' }]);
   });
 
-  test('sends a person from their player sheet', async () => {
+  test('reports a person from their player sheet', async () => {
     const { api } = await launchOnSession({ confirmedUserIds: ['ben'] });
 
     await pressButtons('Ben Okafor', 'Report this person', 'Send report');

@@ -1,5 +1,7 @@
+import { THREAD_TYPES } from '@courtfolk/functions/domain';
+
 import { parseSessionId } from '../links/openLink';
-import { MEMBERSHIP_END_TYPES, THREAD_TYPES } from './notificationsSlice';
+import { MEMBERSHIP_END_TYPES } from './notificationsSlice';
 
 const TYPES_AFTER_CANCELLATION = ['sessionCancelled', ...THREAD_TYPES];
 

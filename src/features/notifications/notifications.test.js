@@ -109,6 +109,16 @@ describe('list', () => {
     expect(getTexts(/^(New|Earlier)$/)).toEqual(['Earlier']);
   });
 
+  test('says offline that earlier notifications need a connection', async () => {
+    const notifications = buildList(6, number => buildNotification({ id: `notification${number}` }));
+    const app = await launchApp({ documents: { notifications } });
+    await app.restartApp({ isOffline: true });
+
+    await pressTab(/^Notifications/);
+
+    expect(screen.getByText('Earlier notifications need a connection.')).toBeOnTheScreen();
+  });
+
   test('loads a second page at the end of the first', async () => {
     await openNotifications(
       buildList(31, number =>

@@ -119,7 +119,7 @@ describe('push', () => {
   });
 });
 
-describe('a waiting push', () => {
+describe('a queued push', () => {
   test('keeps its order when the check of an earlier push is slow', async () => {
     const app = await launchApp();
     const slowResponse = deferNextResponse(app.api.fetchSession);
@@ -170,7 +170,7 @@ describe('a waiting push', () => {
 describe('behind the Terms screen', () => {
   const documents = { terms: [buildTerms({ version: 2 })] };
 
-  test('a banner waits until the terms are accepted', async () => {
+  test('a banner is deferred until the terms are accepted', async () => {
     const app = await launchApp({ documents });
     await app.receivePush(PUSH_PAYLOAD);
     expect(screen.queryByText(NOTIFICATION_TITLE)).not.toBeOnTheScreen();

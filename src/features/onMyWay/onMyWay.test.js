@@ -14,6 +14,7 @@ import {
   pressButton,
   queryButton,
 } from '../../../test/support/app';
+import { buildOnMyWay } from '../../../test/support/documentBuilders.mjs';
 
 const SAFETY_NOTICE = 'Never use the app while driving.';
 
@@ -30,17 +31,6 @@ async function openSheet() {
   const app = await openSessionAt('12:30');
   await pressButton('On my way');
   return app;
-}
-
-function buildOnMyWayRecord(userId, lateMinutes) {
-  return {
-    id: `session1_${userId}`,
-    groupId: 'group1',
-    sessionId: 'session1',
-    userId,
-    lateMinutes,
-    sentAt: LAUNCH_TIME,
-  };
 }
 
 describe('button', () => {
@@ -132,7 +122,7 @@ describe('sheet', () => {
     expect(screen.getByText("The group knows you're on your way.")).toBeOnTheScreen();
   });
 
-  test('explains an interval that still runs after Out and In again', async () => {
+  test('shows the error message for on-my-way-cooldown', async () => {
     const { api } = await openSheet();
     api.sendOnMyWay.mockRejectedValueOnce(buildRejection('on-my-way-cooldown'));
 
@@ -157,7 +147,7 @@ describe('sheet', () => {
 describe('after sending', () => {
   async function openSentState() {
     const app = await openSessionAt('12:30');
-    await app.addDocument('onMyWay', buildOnMyWayRecord('maya', 10));
+    await app.addDocument('onMyWay', buildOnMyWay({ userId: 'maya', lateMinutes: 10 }));
     return app;
   }
 
@@ -190,7 +180,7 @@ describe('after sending', () => {
   test("the attendee list shows each player's lateness", async () => {
     const app = await openSentState();
 
-    await app.addDocument('onMyWay', buildOnMyWayRecord('ben', 0));
+    await app.addDocument('onMyWay', buildOnMyWay({ userId: 'ben', lateMinutes: 0 }));
 
     expect(getButton('Maya Chen (you), 10 min late')).toHaveTextContent(/\+10 min/);
     expect(getButton('Ben Okafor, On time')).toHaveTextContent(/On time/);

@@ -1,6 +1,4 @@
-import { getRsvp, isAllocationPending } from '@courtfolk/functions/domain';
-
-export const RSVP_LABELS = { in: "I'm In", maybe: 'Maybe', out: 'Out' };
+import { getRsvp, isAllocationPending, RSVP_LABELS } from '@courtfolk/functions/domain';
 
 export function formatRsvpPrompt({ rejectedStatus, storedStatus }) {
   const result =

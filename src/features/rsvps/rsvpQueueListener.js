@@ -1,7 +1,7 @@
 import isUndefined from 'lodash/isUndefined';
 import omitBy from 'lodash/omitBy';
 
-import { isAllocationPending } from '@courtfolk/functions/domain';
+import { isAllocationPending, RSVP_LABELS } from '@courtfolk/functions/domain';
 
 import { getErrorMessage } from '../../api/errorMessages';
 import { getErrorCode, isRetryableError, logUnexpectedError } from '../../api/errors';
@@ -15,7 +15,6 @@ import {
 import { getRetryDelay } from '../../utils/timing';
 import { formatAbsoluteStart } from '../sessions/sessionFormats';
 import { selectSession } from '../sessions/sessionsSlice';
-import { RSVP_LABELS } from './rsvpFormats';
 import { rsvpPromptAdded } from './rsvpPromptsSlice';
 import {
   rsvpConfirmed,

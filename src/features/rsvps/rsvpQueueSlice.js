@@ -1,7 +1,7 @@
 import { createSlice, isAnyOf, nanoid } from '@reduxjs/toolkit';
 
 import { accountChanged, membershipEnded } from '../../sharedActions';
-import { nextSessionsReceived, sessionsReceived, upcomingSessionsReceived } from '../sessions/sessionsSlice';
+import { nextSessionsReceived, sessionsReceived, closedSessionsReceived } from '../sessions/sessionsSlice';
 
 // An entry is `{ sessionId, groupId, status, baseRevision, sequenceNumber, revision }`, one per session.
 // `baseRevision` is the session's revision at the tap. An entry stored by an earlier release has none.
@@ -52,7 +52,7 @@ const rsvpQueueSlice = createSlice({
         state.entries = state.entries.filter(entry => entry.groupId !== groupId || entry.revision === null);
       })
       .addMatcher(
-        isAnyOf(sessionsReceived, nextSessionsReceived, upcomingSessionsReceived),
+        isAnyOf(sessionsReceived, nextSessionsReceived, closedSessionsReceived),
         removeSyncedEntries,
       );
   },

@@ -43,6 +43,11 @@ describe('before the opening', () => {
 
     expect(getTexts(/^(I'm In|Maybe|Out)$/)).toEqual(['Out']);
     expect(queryButton('Take an open spot')).toBeNull();
+  });
+
+  test('shows the opening time', async () => {
+    await launchOnSession(UNOPENED, AS_MEMBER);
+
     expect(getTexts(/^Sign-ups open/)).toEqual(['Sign-ups open Sat at 6:30 PM.']);
   });
 
@@ -69,7 +74,7 @@ describe('before the opening', () => {
     expect(queryButton('Remind them')).toBeNull();
   });
 
-  test('the screen opens at rsvpOpensAt', async () => {
+  test('"I\'m In" appears at rsvpOpensAt', async () => {
     await launchOnSession(
       { localStartDateTime: '2027-01-13T12:01', rsvpOpenDaysBefore: 1, rsvpOpensAt: LAUNCH_TIME + MINUTE_MS },
       AS_MEMBER,

@@ -178,10 +178,10 @@ describe('unanswered count', () => {
   });
 });
 
-test('a weekly group reads only its next 5 sessions', async () => {
+test('a weekly group reads only its next 10 sessions', async () => {
   const { api } = await launchApp();
 
-  expect(getRequests(api.subscribeToNextSessions)).toEqual([{ groupId: 'group1', limitCount: 5 }]);
+  expect(getRequests(api.subscribeToNextSessions)).toEqual([{ groupId: 'group1', limitCount: 10 }]);
 });
 
 test('groups of the same sport show their initials', async () => {

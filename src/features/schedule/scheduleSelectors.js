@@ -8,13 +8,14 @@ import {
   isSessionUpcoming,
 } from '@courtfolk/functions/domain';
 
-import { NEXT_SESSION_COUNT } from '../../api/queries';
+import { MAX_LISTED_UPCOMING_SESSIONS, NEXT_SESSION_COUNT } from '../../api/queries';
 import { convertToPhoneDateTime } from '../../utils/phoneTime';
 import { selectUserId } from '../auth/authSlice';
 import { selectAreGroupsLoaded, selectMemberships } from '../groups/groupsSlice';
 import { selectOpenPolls } from '../polls/pollsSlice';
 import { selectRsvpPrompt } from '../rsvps/rsvpPromptsSlice';
 import { selectQueuedRsvp } from '../rsvps/rsvpQueueSlice';
+import { selectIsGroupExpanded } from '../sessions/expandedGroupsSlice';
 import {
   selectAllNextSessions,
   selectAreNextSessionsLoaded,
@@ -35,6 +36,9 @@ export function filterWithinDays(sessions, dayCount, currentTime) {
  * so the listed days are complete, and the result shows whether later sessions exist.
  */
 export function selectNextSessionLimit(state, groupId, currentTime) {
+  if (selectIsGroupExpanded(state, groupId)) {
+    return MAX_LISTED_UPCOMING_SESSIONS;
+  }
   const listedSessions = filterWithinDays(
     selectNextSessions(state, groupId),
     selectScheduleDayCount(state),

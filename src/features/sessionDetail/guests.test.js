@@ -127,7 +127,7 @@ describe('removing', () => {
 });
 
 describe('answering Out', () => {
-  test('warns a host that their guest goes', async () => {
+  test('warns a host that their guest is removed too', async () => {
     await launchAsMember({ confirmedGuests: [OWN_GUEST] });
 
     await pressButton('Out');
@@ -135,7 +135,7 @@ describe('answering Out', () => {
     expect(screen.getByText(/Your guest Alex Kim will be taken off too\./)).toBeOnTheScreen();
   });
 
-  test('warns that a waitlisted guest gets the spot', async () => {
+  test('requires confirmation while a guest is waitlisted', async () => {
     await launchAsMember({ capacity: 2, waitlistedGuests: [BEN_GUEST] });
 
     await pressButton('Out');

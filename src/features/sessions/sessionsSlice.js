@@ -1,16 +1,28 @@
-import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice, original } from '@reduxjs/toolkit';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { shallowEqual } from 'react-redux';
 
+import { NEXT_SESSION_COUNT } from '../../api/queries';
 import { membershipEnded } from '../../sharedActions';
+import { selectIsGroupExpanded } from './expandedGroupsSlice';
 
 const RECENT_SESSION_COUNT = 20;
 
-/** Keeps the stored object unless `revision` is newer, so that unchanged cards do not re-render. */
+/** Keeps the stored object unless `revision` is newer, and then its unchanged fields, so that memos stay valid. */
 function storeSessions(state, sessions) {
   for (const session of sessions) {
-    const storedSession = state.sessionsById[session.id];
+    const storedSession = original(state).sessionsById[session.id];
     if (!storedSession || storedSession.revision < session.revision) {
-      state.sessionsById[session.id] = session;
+      state.sessionsById[session.id] = replaceEqualDeep(storedSession, session);
     }
+  }
+}
+
+/** Keeps an equal list, so that the screens that select it do not render again. */
+function storeIds(idsByGroupId, groupId, sessions) {
+  const ids = sessions.map(session => session.id);
+  if (!shallowEqual(original(idsByGroupId)[groupId], ids)) {
+    idsByGroupId[groupId] = ids;
   }
 }
 
@@ -21,6 +33,7 @@ function purgeGroup(state, { payload: { groupId } }) {
     delete state.onMyWayBySessionId[id];
   }
   delete state.nextIdsByGroupId[groupId];
+  delete state.isPartialByGroupId[groupId];
   delete state.upcomingIdsByGroupId[groupId];
   state.recentSessionIds = state.recentSessionIds.filter(id => id in state.sessionsById);
 }
@@ -30,6 +43,9 @@ const sessionsSlice = createSlice({
   initialState: {
     sessionsById: {},
     nextIdsByGroupId: {},
+    // Whether a group can have more scheduled sessions than its next ones.
+    isPartialByGroupId: {},
+    // The other sessions of a group's list.
     upcomingIdsByGroupId: {},
     onMyWayBySessionId: {},
     recentSessionIds: [],
@@ -38,13 +54,20 @@ const sessionsSlice = createSlice({
     sessionsReceived(state, { payload: { sessions } }) {
       storeSessions(state, sessions);
     },
-    nextSessionsReceived(state, { payload: { groupId, sessions } }) {
+    nextSessionsReceived(state, { payload: { groupId, sessions, isPartial } }) {
+      state.isPartialByGroupId[groupId] = isPartial;
       storeSessions(state, sessions);
-      state.nextIdsByGroupId[groupId] = sessions.map(session => session.id);
+      storeIds(state.nextIdsByGroupId, groupId, sessions);
     },
-    upcomingSessionsReceived(state, { payload: { groupId, sessions } }) {
+    closedSessionsReceived(state, { payload: { groupId, sessions } }) {
       storeSessions(state, sessions);
-      state.upcomingIdsByGroupId[groupId] = sessions.map(session => session.id);
+      storeIds(state.upcomingIdsByGroupId, groupId, sessions);
+    },
+    /** Keeps a session that has left the next ones in its group's list, also while that list is not open. */
+    sessionCancellationFound(state, { payload: { groupId, id } }) {
+      state.upcomingIdsByGroupId[groupId] = [
+        ...new Set([...(state.upcomingIdsByGroupId[groupId] ?? []), id]),
+      ];
     },
     onMyWayReceived(state, { payload: { sessionId, records } }) {
       state.onMyWayBySessionId[sessionId] = Object.fromEntries(
@@ -66,7 +89,8 @@ const sessionsSlice = createSlice({
 export const {
   sessionsReceived,
   nextSessionsReceived,
-  upcomingSessionsReceived,
+  closedSessionsReceived,
+  sessionCancellationFound,
   onMyWayReceived,
   sessionOpened,
 } = sessionsSlice.actions;
@@ -77,7 +101,7 @@ export const selectSession = (state, sessionId) => state.cache.sessions.sessions
 export const selectAreNextSessionsLoaded = (state, groupId) =>
   groupId in state.cache.sessions.nextIdsByGroupId;
 
-export const selectAreUpcomingSessionsLoaded = (state, groupId) =>
+export const selectAreClosedSessionsLoaded = (state, groupId) =>
   groupId in state.cache.sessions.upcomingIdsByGroupId;
 
 /** Returns `{ lateMinutes, sentAt }`, or undefined if the user has not sent "On my way". */
@@ -101,14 +125,20 @@ const selectUpcomingIds = (state, groupId) => state.cache.sessions.upcomingIdsBy
 /** The result of the group's subscribeToNextSessions. */
 export const selectNextSessions = createSelector([selectSessionsById, selectNextIds], listSessions);
 
-/**
- * The result of the group's subscribeToUpcomingSessions, which keeps a session that ends while it runs.
- * That listener runs only while the group is open, so offline the next sessions can be newer and are added.
- */
+/** The results of the group's subscribeToNextSessions and subscribeToClosedSessions. */
 export const selectGroupSessions = createSelector(
   [selectSessionsById, selectUpcomingIds, selectNextIds],
   (sessionsById, upcomingIds = [], nextIds = []) => listSessions(sessionsById, [...upcomingIds, ...nextIds]),
 );
+
+/** True if selectGroupSessions can lack later sessions. */
+export function selectHasUnloadedSessions(state, groupId) {
+  const isClosedPageFull = selectUpcomingIds(state, groupId)?.length >= NEXT_SESSION_COUNT;
+  return (
+    Boolean(state.cache.sessions.isPartialByGroupId[groupId]) ||
+    (isClosedPageFull && !selectIsGroupExpanded(state, groupId))
+  );
+}
 
 export const selectAllNextSessions = createSelector(
   [selectSessionsById, state => state.cache.sessions.nextIdsByGroupId],

@@ -8,11 +8,11 @@ import {
   getRequests,
   GROUP_LINK,
   launchApp,
+  launchOnSession,
   pressButton,
   pressButtons,
   pressControl,
   runAndFlush,
-  SESSION_LINK,
 } from '../../../test/support/app';
 
 const RULES_ROW = /^Sign-up rules/;
@@ -79,10 +79,7 @@ describe('in Propose', () => {
 
 describe('in Edit', () => {
   async function requireFourPlayers() {
-    const app = await launchApp({
-      link: SESSION_LINK,
-      documents: { sessions: [buildSession({ capacity: 8 })] },
-    });
+    const app = await launchOnSession({ capacity: 8 });
     await pressButtons('Edit session', RULES_ROW);
     await chooseChip('Players needed', '4');
     await pressButton('Done');

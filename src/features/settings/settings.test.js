@@ -105,6 +105,7 @@ describe('Settings', () => {
     const { api } = await openSettings();
     api.updateNotificationSetting.mockRejectedValueOnce(buildNetworkError());
     await pressControl('switch', 'Reminders');
+    expect(getButton('Retry')).toBeOnTheScreen();
 
     await pressControl('switch', 'Reminders');
 

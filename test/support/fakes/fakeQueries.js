@@ -1,15 +1,15 @@
 // Runs the reads of src/api/queries.js on arrays of documents by collection.
 
+import filter from 'lodash/filter';
 import mapValues from 'lodash/mapValues';
 import orderBy from 'lodash/orderBy';
 
-import { applyDocumentDefaults } from '@courtfolk/functions/domain';
+import { applyDocumentDefaults, buildRosterDocument } from '@courtfolk/functions/domain';
 
 import {
   DOCUMENT_ID_FIELD,
   DOCUMENT_SUBSCRIPTIONS,
   FETCH_QUERIES,
-  PAST_SESSION_PAGE_SIZE,
   QUERY_SUBSCRIPTIONS,
 } from '../../../src/api/queries.js';
 
@@ -50,6 +50,11 @@ function runQuery(documents, { collectionPath, filters = [], orders = [], startA
   return results.slice(startIndex).slice(0, limitCount);
 }
 
+/** The server writes a roster together with its memberships, so it is derived from them here. */
+function readRoster(documents, { groupId }) {
+  return buildRosterDocument(groupId, filter(documents.memberships, { groupId, status: 'active' }));
+}
+
 export const FAKE_SUBSCRIPTIONS = {
   ...mapValues(
     DOCUMENT_SUBSCRIPTIONS,
@@ -59,6 +64,7 @@ export const FAKE_SUBSCRIPTIONS = {
     QUERY_SUBSCRIPTIONS,
     describeQuery => (documents, parameters) => runQuery(documents, describeQuery(parameters)),
   ),
+  subscribeToRoster: readRoster,
 };
 
 export const FAKE_FETCHES = {
@@ -72,7 +78,8 @@ export const FAKE_FETCHES = {
   fetchTurnHistory: (documents, parameters) =>
     runQuery(documents, FETCH_QUERIES.fetchTurnHistory(parameters)).reverse(),
   fetchPastSessions(documents, parameters) {
-    const sessions = runQuery(documents, FETCH_QUERIES.fetchPastSessions(parameters));
-    return { sessions, nextCursor: sessions[PAST_SESSION_PAGE_SIZE - 1] ?? null };
+    const description = FETCH_QUERIES.fetchPastSessions(parameters);
+    const sessions = runQuery(documents, description);
+    return { sessions, nextCursor: sessions[description.limitCount - 1] ?? null };
   },
 };

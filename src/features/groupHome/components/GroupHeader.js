@@ -1,7 +1,8 @@
 import { countCharacters, formatCount } from '@courtfolk/functions/domain';
 
 import { IconButton } from '../../../components/IconButton';
-import { HEADER_MAX_FONT_SCALE, SportHeader } from '../../../components/SportHeader';
+import { SportHeader } from '../../../components/SportHeader';
+import { HEADER_MAX_FONT_SCALE } from '../../../components/sportHeaderParts';
 import { Text } from '../../../components/Text';
 import { useIsCompactLayout } from '../../../hooks/accessibilityHooks';
 import { formatGroupSummary } from '../../groups/formatGroupSummary';

@@ -9,8 +9,8 @@ import { InviteSheet } from '../../invites/components/InviteSheet';
 import { useInvites } from '../../invites/hooks/useInvites';
 import { useMembers } from '../../members/hooks/useMembers';
 import { formatRequestCount, selectJoinRequests } from '../../members/joinRequestsSlice';
-import { useUpcomingSessionsSubscription } from '../../sessions/hooks/useUpcomingSessionsSubscription';
-import { useVenues } from '../../venues/hooks/useVenues';
+import { useClosedSessions } from '../../sessions/hooks/groupSessionHooks';
+import { useVenuesPrefetch } from '../../venues/hooks/useVenues';
 import { GroupHeader } from '../components/GroupHeader';
 import { ProposeButton } from '../components/ProposeButton';
 import { MembersTab } from './MembersTab';
@@ -30,13 +30,13 @@ function buildMembersOptions(requestCount) {
   };
 }
 
-/** Group home. It holds all three tabs' listeners, so each tab is cached for offline use without a visit. */
+/** Group home. It loads the data of all three tabs, so each is cached for offline use without a visit. */
 export function GroupHomeScreen({ navigation }) {
   const { group } = useGroup();
   const requestCount = useSelector(state => selectJoinRequests(state, group.id).length);
-  const sessionsSubscription = useUpcomingSessionsSubscription(group.id);
+  useClosedSessions(group.id);
   const membersResult = useMembers(group.id);
-  const venuesResult = useVenues(group.id);
+  useVenuesPrefetch(group.id);
   const invites = useInvites();
 
   function renderTabBar(tabBarProps) {
@@ -49,13 +49,11 @@ export function GroupHomeScreen({ navigation }) {
       <CollapsingHeaderProvider>
         <GroupHeader invites={invites} />
         <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-          <Tabs.Screen name="Sessions">
-            {() => <SessionsTab subscription={sessionsSubscription} invites={invites} />}
-          </Tabs.Screen>
+          <Tabs.Screen name="Sessions">{() => <SessionsTab invites={invites} />}</Tabs.Screen>
           <Tabs.Screen name="Members" options={buildMembersOptions(requestCount)}>
             {() => <MembersTab {...membersResult} invites={invites} />}
           </Tabs.Screen>
-          <Tabs.Screen name="Venues">{() => <VenuesTab {...venuesResult} />}</Tabs.Screen>
+          <Tabs.Screen name="Venues" component={VenuesTab} />
         </Tabs.Navigator>
       </CollapsingHeaderProvider>
       {invites.openedInvite && <InviteSheet key={invites.openedInvite.code} invites={invites} />}

@@ -9,11 +9,13 @@ import { RetryBanner } from '../../../components/Banner';
 import { Button, TextButton } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Note } from '../../../components/Note';
+import { Overline } from '../../../components/Overline';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { selectIsOffline } from '../../../connection/connectionSlice';
 import { LoadingState } from '../../../connection/LoadingState';
+import { useAccountSubscriptions } from '../../../connection/useSubscription';
 import { useCurrentTime } from '../../../hooks/timeHooks';
 import { SPACING } from '../../../theme/metrics';
 import { useGroup } from '../../groups/GroupContext';
@@ -21,8 +23,14 @@ import { OpenPollList } from '../../polls/components/OpenPollList';
 import { selectOpenPolls } from '../../polls/pollsSlice';
 import { SessionCard } from '../../rsvps/components/SessionCard';
 import { SessionRow } from '../../rsvps/components/SessionRow';
+import { useAllUpcomingSessions } from '../../sessions/hooks/groupSessionHooks';
 import { usePastSessions } from '../../sessions/hooks/usePastSessions';
-import { selectAreUpcomingSessionsLoaded, selectGroupSessions } from '../../sessions/sessionsSlice';
+import {
+  selectAreClosedSessionsLoaded,
+  selectAreNextSessionsLoaded,
+  selectHasUnloadedSessions,
+  selectGroupSessions,
+} from '../../sessions/sessionsSlice';
 import { buildAgenda } from '../buildAgenda';
 import { FirstSteps } from '../components/FirstSteps';
 import { TabList } from '../components/TabList';
@@ -64,33 +72,31 @@ function NoUpcomingSessions({ hasHistory, invites }) {
 }
 
 function buildWeekSection({ title, sessions }, renderRow) {
-  const header = (
-    <Text role="heading" variant="pill" color="textMuted" style={styles.weekTitle}>
-      {title}
-    </Text>
-  );
+  const header = <Overline title={title} />;
   return { key: title, itemType: 'session', header, items: sessions, renderItem: renderRow };
 }
 
 /** Returns a section for each visible week of `agenda`. The toggle precedes the later weeks, so it never moves. */
 function buildWeekSections(
   { nearWeeks, laterWeeks, laterCount },
-  { renderRow, isLaterShown, onToggleLater },
+  { renderRow, isPartial, isLaterShown, onToggleLater },
 ) {
+  const hasLater = laterCount > 0 || isPartial;
+  const laterText = isPartial ? 'later sessions' : formatCount(laterCount, 'later session');
   const toggle = (
     <TextButton
-      label={`${isLaterShown ? 'Hide' : 'Show'} ${formatCount(laterCount, 'later session')}`}
+      label={`${isLaterShown ? 'Hide' : 'Show'} ${laterText}`}
       aria-expanded={isLaterShown}
       onPress={onToggleLater}
     />
   );
   const nearSections = nearWeeks.map((week, index) => ({
     ...buildWeekSection(week, renderRow),
-    footer: laterCount > 0 && index === nearWeeks.length - 1 && toggle,
+    footer: hasLater && index === nearWeeks.length - 1 && toggle,
   }));
   return [
     ...nearSections,
-    laterCount > 0 &&
+    hasLater &&
       nearWeeks.length === 0 && {
         ...buildWeekSection({ title: 'Later', sessions: [] }, renderRow),
         footer: toggle,
@@ -99,25 +105,30 @@ function buildWeekSections(
   ];
 }
 
-export function SessionsTab({ subscription, invites }) {
+export function SessionsTab({ invites }) {
   const { group } = useGroup();
   const currentTime = useCurrentTime();
   const sessions = useSelector(state => selectGroupSessions(state, group.id));
-  const isUpcomingLoaded = useSelector(state => selectAreUpcomingSessionsLoaded(state, group.id));
+  const areNextLoaded = useSelector(state => selectAreNextSessionsLoaded(state, group.id));
+  const areClosedLoaded = useSelector(state => selectAreClosedSessionsLoaded(state, group.id));
+  const isPartial = useSelector(state => selectHasUnloadedSessions(state, group.id));
+  const subscription = useAccountSubscriptions().nextSessions;
   const polls = useSelector(state => selectOpenPolls(state, currentTime, group.id), shallowEqual);
   const agenda = buildAgenda(sessions, currentTime);
   const { nextSession } = agenda;
   const [isLaterShown, setIsLaterShown] = useState(false);
+  useAllUpcomingSessions(isLaterShown && isPartial ? group.id : null);
   const isOffline = useSelector(selectIsOffline);
   const past = usePastSessions(group.id, currentTime);
-  const isPastPending = !past.isLoaded && !past.error && !isOffline;
-  // With no session to list, the first past page decides which empty state applies.
-  const isLoading = !isUpcomingLoaded || (sessions.length + past.sessions.length === 0 && isPastPending);
+  const areOthersPending = !isOffline && (!areClosedLoaded || (!past.isLoaded && !past.error));
+  // With no session to list, the cancelled and past ones decide which empty state applies.
+  const isLoading = !areNextLoaded || (sessions.length + past.sessions.length === 0 && areOthersPending);
   const isEmpty = !isLoading && agenda.isEmpty;
 
   const renderRow = session => <SessionRow session={session} currentTime={currentTime} />;
   const weekSections = buildWeekSections(agenda, {
     renderRow,
+    isPartial,
     isLaterShown,
     onToggleLater: () => setIsLaterShown(!isLaterShown),
   });
@@ -143,9 +154,9 @@ export function SessionsTab({ subscription, invites }) {
           header: <SessionCard session={nextSession} currentTime={currentTime} />,
         },
         ...weekSections,
-        isLoading && {
+        (isLoading || (isLaterShown && isPartial)) && {
           key: 'loading',
-          header: <LoadingState subject="sessions" subscription={subscription} />,
+          header: <LoadingState subject={isLoading ? 'sessions' : 'the rest'} subscription={subscription} />,
         },
         past.sessions.length > 0 && {
           key: 'past',
@@ -168,11 +179,5 @@ export function SessionsTab({ subscription, invites }) {
 
 const styles = StyleSheet.create({
   description: { paddingTop: SPACING.md },
-  weekTitle: {
-    paddingTop: SPACING.md,
-    paddingBottom: SPACING.xs,
-    textTransform: 'uppercase',
-    letterSpacing: 0.8,
-  },
   footer: { paddingTop: SPACING.sm },
 });

@@ -11,16 +11,21 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { LoadingState } from '../../../connection/LoadingState';
 import { useCurrentTime } from '../../../hooks/timeHooks';
 import { useGroup } from '../../groups/GroupContext';
-import { selectGroupSessions } from '../../sessions/sessionsSlice';
+import { useAllUpcomingSessions } from '../../sessions/hooks/groupSessionHooks';
+import { selectGroupSessions, selectHasUnloadedSessions } from '../../sessions/sessionsSlice';
 import { VenueCard } from '../../venues/components/VenueCard';
 import { VenueMenu } from '../../venues/components/VenueMenu';
+import { useVenues } from '../../venues/hooks/useVenues';
 import { TabList } from '../components/TabList';
 
-export function VenuesTab({ venues, subscription }) {
+export function VenuesTab() {
   const navigation = useNavigation();
   const { group, membership } = useGroup();
+  const { venues, subscription } = useVenues(group.id);
+  useAllUpcomingSessions(group.id);
   const currentTime = useCurrentTime();
   const sessions = useSelector(state => selectGroupSessions(state, group.id));
+  const isCountPartial = useSelector(state => selectHasUnloadedSessions(state, group.id));
   const [menuVenue, setMenuVenue] = useState(null);
   const addAction = {
     label: 'Add venue',
@@ -37,6 +42,7 @@ export function VenuesTab({ venues, subscription }) {
       <VenueCard
         venue={venue}
         sessionCount={countUpcomingSessions(venue)}
+        isCountPartial={isCountPartial}
         canEdit={canEditVenue(venue, membership)}
         onOpenMenu={() => setMenuVenue(venue)}
       />

@@ -3,9 +3,15 @@ import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Banner } from '../../../components/Banner';
+import { useSubscription } from '../../../connection/useSubscription';
 import { useAnnouncement } from '../../../hooks/accessibilityHooks';
-import { groupNoticeDismissed, selectGroupNotices } from '../../groups/groupNoticesSlice';
-import { selectNotifications } from '../../notifications/notificationsSlice';
+import { useServices } from '../../../services/ServicesContext';
+import { selectUserId } from '../../auth/authSlice';
+import {
+  groupNoticeDismissed,
+  groupNoticeResolved,
+  selectGroupNotices,
+} from '../../groups/groupNoticesSlice';
 import { RsvpPromptCard } from '../../rsvps/components/RsvpPromptCard';
 import { rsvpPromptRemoved, selectRsvpPrompts } from '../../rsvps/rsvpPromptsSlice';
 
@@ -19,11 +25,17 @@ const MESSAGE_FORMATTERS = {
 };
 
 /** Only a notification says why a request closed. A withdrawn request has none, and so no reason. */
-function resolveReason({ groupId, reason, requestedAt }, notifications) {
-  if (reason !== 'requestClosed') {
-    return reason;
-  }
-  return notifications?.find(item => item.groupId === groupId && item.createdAt >= requestedAt)?.type;
+function RequestOutcomeListener({ notice: { groupId, requestedAt } }) {
+  const { api } = useServices();
+  const dispatch = useDispatch();
+  const userId = useSelector(selectUserId);
+  useSubscription(api.subscribeToRequestOutcomes, { userId, groupId }, notifications => {
+    const outcome = notifications.find(({ createdAt }) => createdAt >= requestedAt);
+    if (outcome) {
+      dispatch(groupNoticeResolved({ groupId, reason: outcome.type }));
+    }
+  });
+  return null;
 }
 
 /** Asks again for each RSVP to a changed session, and says why a group is no longer in the list. */
@@ -35,15 +47,19 @@ export function GroupNotices({ currentTime }) {
     [dispatch],
   );
   const prompts = useSelector(selectRsvpPrompts);
-  const notifications = useSelector(selectNotifications);
-  const notices = Object.values(useSelector(selectGroupNotices))
-    .map(notice => ({ ...notice, reason: resolveReason(notice, notifications) }))
+  const storedNotices = Object.values(useSelector(selectGroupNotices));
+  const notices = storedNotices
     .filter(({ reason }) => reason in MESSAGE_FORMATTERS)
     .map(({ groupId, groupName, reason }) => ({ groupId, message: MESSAGE_FORMATTERS[reason](groupName) }));
   useAnnouncement(notices.map(notice => notice.message).join(' '));
 
   return (
     <>
+      {storedNotices
+        .filter(({ reason }) => reason === 'requestClosed')
+        .map(notice => (
+          <RequestOutcomeListener key={notice.groupId} notice={notice} />
+        ))}
       {prompts.map(prompt => (
         <RsvpPromptCard
           key={prompt.sessionId}

@@ -67,6 +67,7 @@ describe('a closed request', () => {
 test('a new request removes the removal notice', async () => {
   const app = await launchApp();
   await app.updateDocument('memberships', 'group1_maya', { status: 'removed', removalReason: 'removed' });
+  expect(getTexts(NOTICE_PATTERN)).toEqual(['An admin removed you from Tuesday Smash.']);
 
   await app.updateDocument('memberships', 'group1_maya', { status: 'pending' });
 

@@ -2,31 +2,19 @@ import { useSelector } from 'react-redux';
 
 import { getInOrMaybeUserIds } from '@courtfolk/functions/domain';
 
-import { selectUserId } from '../../auth/authSlice';
 import { useMembers } from '../../members/hooks/useMembers';
 import { selectMemberNames } from '../../members/membersSlice';
-import { useVenues } from '../../venues/hooks/useVenues';
+import { useVenuesPrefetch } from '../../venues/hooks/useVenues';
 import { selectVenues } from '../../venues/venuesSlice';
-
-const MAX_REFRESHED_MEMBER_COUNT = 100;
 
 function MembersListener({ groupId }) {
   useMembers(groupId);
   return null;
 }
 
-function VenuesListener({ groupId }) {
-  useVenues(groupId);
-  return null;
-}
-
-/** A larger roster than MAX_REFRESHED_MEMBER_COUNT is read only once, and only for a user who may attend. */
 function selectNeedsMembers(state, group, session) {
   const namesByUserId = selectMemberNames(state, group.id);
   const playerIds = getInOrMaybeUserIds(session);
-  if (group.memberCount > MAX_REFRESHED_MEMBER_COUNT) {
-    return !namesByUserId && playerIds.includes(selectUserId(state));
-  }
   return (
     !namesByUserId ||
     Object.keys(namesByUserId).length !== group.memberCount ||
@@ -40,10 +28,6 @@ export function OfflinePrefetch({ group, session }) {
   const hasVenue = useSelector(state =>
     selectVenues(state, group.id)?.some(({ id }) => id === session.venueId),
   );
-  return (
-    <>
-      {needsMembers && <MembersListener groupId={group.id} />}
-      {!hasVenue && <VenuesListener groupId={group.id} />}
-    </>
-  );
+  useVenuesPrefetch(hasVenue ? null : group.id);
+  return needsMembers && <MembersListener groupId={group.id} />;
 }

@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useSubscription } from '../../../connection/useSubscription';
@@ -5,8 +6,9 @@ import { useServices } from '../../../services/ServicesContext';
 import { sortByText } from '../../../utils/text';
 import { membersReceived, selectMembers } from '../membersSlice';
 
-function convertToMember({ userId, displayName, role, joinedAt }) {
-  return { id: userId, displayName, role, joinedAt };
+function listMembers(roster) {
+  const members = Object.entries(roster.members).map(([id, entry]) => ({ id, ...entry }));
+  return sortByText(members, 'displayName');
 }
 
 /** Listens to the group's active `members`, sorted by name. They are undefined until loaded. */
@@ -14,10 +16,12 @@ export function useMembers(groupId) {
   const { api } = useServices();
   const dispatch = useDispatch();
   const members = useSelector(state => selectMembers(state, groupId));
-  const subscription = useSubscription(api.subscribeToMembers, { groupId }, memberships =>
-    dispatch(
-      membersReceived({ groupId, items: sortByText(memberships.map(convertToMember), 'displayName') }),
-    ),
-  );
+  const subscription = useSubscription(api.subscribeToRoster, { groupId }, roster => {
+    const items = listMembers(roster);
+    // Each screen that opens receives the roster again, and a new array would recompute every short name.
+    if (!isEqual(items, members)) {
+      dispatch(membersReceived({ groupId, items }));
+    }
+  });
   return { members, subscription };
 }

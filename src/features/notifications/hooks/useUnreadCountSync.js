@@ -3,26 +3,34 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { HOUR_MS } from '@courtfolk/functions/domain';
 
+import { LATEST_NOTIFICATION_COUNT } from '../../../api/queries';
 import { useFetch, useSubscription } from '../../../connection/useSubscription';
 import { useCurrentTime } from '../../../hooks/timeHooks';
 import { useServices } from '../../../services/ServicesContext';
-import { selectFormerGroupId, unreadCountReceived } from '../notificationsSlice';
+import {
+  selectFormerGroupId,
+  selectNotifications,
+  selectUnreadThreads,
+  unreadCountReceived,
+  unreadThreadsReceived,
+} from '../notificationsSlice';
 
 /**
- * Keeps the unread count current. Firestore cannot listen to a count, so it is fetched again when a notification
- * arrives, when one is read on any phone, when a membership ends, and hourly for those that expire.
+ * Keeps the unread count and threads current. Firestore cannot listen to a count, so it is fetched again when a
+ * notification arrives, when one is read on any phone, when a membership ends, and hourly for those that expire.
  */
 export function useUnreadCountSync(userId) {
   const { api } = useServices();
   const dispatch = useDispatch();
   const hourIndex = Math.floor(useCurrentTime(HOUR_MS) / HOUR_MS);
-  const [newestUnreadIds, setNewestUnreadIds] = useState(null);
+  const latestNotifications = useSelector(selectNotifications)?.slice(0, LATEST_NOTIFICATION_COUNT);
+  const unreadThreads = useSelector(selectUnreadThreads);
   const [lastRead, setLastRead] = useState(null);
   const formerGroupId = useSelector(selectFormerGroupId);
   const [formerGroupUnreadIds, setFormerGroupUnreadIds] = useState(null);
 
-  useSubscription(api.subscribeToNewestUnread, { userId }, notifications =>
-    setNewestUnreadIds(notifications.map(({ id }) => id)),
+  useSubscription(api.subscribeToUnreadThreads, { userId }, notifications =>
+    dispatch(unreadThreadsReceived(notifications)),
   );
   useSubscription(api.subscribeToLastRead, { userId }, setLastRead);
   // The server deletes a group's notifications after the membership ends, so one fetch then would be too early.
@@ -32,10 +40,9 @@ export function useUnreadCountSync(userId) {
     notifications => setFormerGroupUnreadIds(notifications.map(({ id }) => id)),
   );
 
-  const isListening = newestUnreadIds !== null && lastRead !== null;
+  const isListening = latestNotifications !== undefined && lastRead !== null;
   const refreshKey = [
-    newestUnreadIds,
-    lastRead?.map(({ id, readAt }) => [id, readAt]),
+    [latestNotifications, unreadThreads, lastRead].map(items => items?.map(({ id, readAt }) => [id, readAt])),
     formerGroupId,
     formerGroupUnreadIds,
     hourIndex,

@@ -1,17 +1,20 @@
 import { useNavigationState } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { NOTIFICATION_PAGE_SIZE } from '../../../api/queries';
+import { LATEST_NOTIFICATION_COUNT, NOTIFICATION_PAGE_SIZE } from '../../../api/queries';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
+import { Note } from '../../../components/Note';
 import { RootHeader } from '../../../components/RootHeader';
 import { Screen } from '../../../components/Screen';
 import { ScreenBody } from '../../../components/ScreenBody';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SectionList } from '../../../components/SectionList';
+import { selectIsOffline } from '../../../connection/connectionSlice';
 import { LoadingState } from '../../../connection/LoadingState';
 import { OfflineBanner } from '../../../connection/OfflineBanner';
 import { useApiMutation } from '../../../connection/useApiMutation';
@@ -32,7 +35,7 @@ import {
 } from '../notificationsSlice';
 import { selectNotificationRows } from '../selectNotificationRows';
 
-/** Returns a function that loads the next page. Selecting another tab returns the listener to one page. */
+/** Loads the first page, and returns a function that loads the next. Selecting another tab returns the listener to one page. */
 function useNotificationPaging() {
   const dispatch = useDispatch();
   const loadedCount = useSelector(state => selectNotifications(state)?.length);
@@ -40,18 +43,32 @@ function useNotificationPaging() {
   // Unlike focus, this stays true under an opened notification, so the list keeps its scroll position.
   const isTabSelected = useNavigationState(({ routes, index }) => routes[index].name === 'Notifications');
 
-  useEffect(
-    () => () => {
-      dispatch(notificationLimitChanged(NOTIFICATION_PAGE_SIZE));
-    },
-    [isTabSelected, dispatch],
-  );
+  useEffect(() => {
+    dispatch(notificationLimitChanged(NOTIFICATION_PAGE_SIZE));
+  }, [isTabSelected, dispatch]);
 
   return function loadNextPage() {
     if (isTabSelected && loadedCount >= limitCount) {
       dispatch(notificationLimitChanged(limitCount + NOTIFICATION_PAGE_SIZE));
     }
   };
+}
+
+/** Until the list is opened, the phone stores only the latest notifications. */
+function OfflineFooter() {
+  const isOffline = useSelector(selectIsOffline);
+  const isPartial = useSelector(state => selectNotifications(state)?.length >= LATEST_NOTIFICATION_COUNT);
+  return (
+    isOffline &&
+    isPartial && (
+      <Note
+        justify="center"
+        icon="cloud-off-outline"
+        message="Earlier notifications need a connection."
+        style={styles.footer}
+      />
+    )
+  );
 }
 
 function MarkAllReadButton() {
@@ -132,6 +149,7 @@ export function NotificationsScreen({ navigation }) {
       {header}
       <SectionList
         ListHeaderComponent={OfflineBanner}
+        ListFooterComponent={OfflineFooter}
         sections={[buildSection('New', unreadNotifications), buildSection('Earlier', readNotifications)]}
         bottomPadding={SPACING.md}
         onEndReached={loadNextPage}
@@ -139,3 +157,7 @@ export function NotificationsScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { paddingTop: SPACING.md },
+});

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { areSignUpsOpen } from '@courtfolk/functions/domain';
+import { areSignUpsOpen, RSVP_LABELS } from '@courtfolk/functions/domain';
 
 import { ActionSheet } from '../../../components/ActionSheet';
 import { Button } from '../../../components/Button';
@@ -12,7 +12,6 @@ import { useDebouncedValue } from '../../../hooks/timeHooks';
 import { SIZES } from '../../../theme/metrics';
 import { formatAbsoluteStart, formatNonLocalTimeZone, joinDetails } from '../../sessions/sessionFormats';
 import { useRsvpChoice } from '../hooks/useRsvpChoice';
-import { RSVP_LABELS } from '../rsvpFormats';
 import { formatOpeningLabel } from '../signUpFormats';
 import { OwnRsvpPill } from './OwnRsvpPill';
 import { RsvpConfirmDialog } from './RsvpConfirmDialog';

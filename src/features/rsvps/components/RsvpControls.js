@@ -1,12 +1,14 @@
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
+import { RSVP_LABELS } from '@courtfolk/functions/domain';
+
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { useRsvpChoice } from '../hooks/useRsvpChoice';
-import { formatRsvpPrompt, RSVP_LABELS } from '../rsvpFormats';
+import { formatRsvpPrompt } from '../rsvpFormats';
 import { rsvpPromptRemoved } from '../rsvpPromptsSlice';
 import { RsvpConfirmDialog } from './RsvpConfirmDialog';
 import { RsvpNotice } from './RsvpNotice';

@@ -13,6 +13,6 @@ export function useNextSessionsSync(groupId) {
   const currentTime = useCurrentTime();
   const limitCount = useSelector(state => selectNextSessionLimit(state, groupId, currentTime));
   return useSubscription(api.subscribeToNextSessions, groupId && { groupId, limitCount }, sessions =>
-    dispatch(receiveNextSessions(groupId, sessions)),
+    dispatch(receiveNextSessions(groupId, sessions, limitCount)),
   );
 }

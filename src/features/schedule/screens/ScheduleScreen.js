@@ -4,11 +4,11 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { RetryBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Note } from '../../../components/Note';
+import { Overline } from '../../../components/Overline';
 import { Screen } from '../../../components/Screen';
 import { ScreenBody } from '../../../components/ScreenBody';
 import { SectionList } from '../../../components/SectionList';
 import { Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
 import { selectIsOffline } from '../../../connection/connectionSlice';
 import { LoadingState } from '../../../connection/LoadingState';
 import { OfflineBanner } from '../../../connection/OfflineBanner';
@@ -67,11 +67,7 @@ export function ScheduleScreen() {
 
   const sections = days.map(({ localDate, sessions }) => ({
     key: localDate,
-    header: (
-      <Text role="heading" variant="pill" color="textMuted" style={styles.dayHeading}>
-        {formatDayHeading(sessions, currentTime)}
-      </Text>
-    ),
+    header: <Overline title={formatDayHeading(sessions, currentTime)} />,
     items: sessions,
     renderItem: session => (
       <ScheduleRow session={session} attendedSessions={attendedSessions} currentTime={currentTime} />
@@ -123,11 +119,5 @@ export function ScheduleScreen() {
 }
 
 const styles = StyleSheet.create({
-  dayHeading: {
-    paddingTop: SPACING.md,
-    paddingBottom: SPACING.xs,
-    textTransform: 'uppercase',
-    letterSpacing: 0.8,
-  },
   footer: { paddingTop: SPACING.md },
 });

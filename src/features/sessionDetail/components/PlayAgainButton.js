@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
-import { useUpcomingSessionsSubscription } from '../../sessions/hooks/useUpcomingSessionsSubscription';
+import { useAllUpcomingSessions } from '../../sessions/hooks/groupSessionHooks';
 import { formatAbsoluteStart } from '../../sessions/sessionFormats';
 import { findNextSession } from '../../sessions/sessionFormRules';
 import { selectGroupSessions } from '../../sessions/sessionsSlice';
@@ -13,7 +13,7 @@ import { selectGroupSessions } from '../../sessions/sessionsSlice';
 export function PlayAgainButton({ session, currentTime }) {
   const navigation = useNavigation();
   const { groupId } = session;
-  useUpcomingSessionsSubscription(groupId);
+  useAllUpcomingSessions(groupId);
   const sessions = useSelector(state => selectGroupSessions(state, groupId));
   const nextSession = findNextSession(sessions, session, currentTime);
   const [isOfferOpen, setIsOfferOpen] = useState(false);

@@ -2,7 +2,8 @@ import { formatConfirmedCount, formatDuration, SPORTS } from '@courtfolk/functio
 
 import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
-import { HEADER_MAX_FONT_SCALE, SportHeader } from '../../../components/SportHeader';
+import { SportHeader } from '../../../components/SportHeader';
+import { HEADER_MAX_FONT_SCALE } from '../../../components/sportHeaderParts';
 import { Text } from '../../../components/Text';
 import { useIsCompactLayout } from '../../../hooks/accessibilityHooks';
 import { formatLocalDateTime } from '../../../utils/dateFormats';

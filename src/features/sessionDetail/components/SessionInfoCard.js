@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useSelector } from 'react-redux';
 
 import { Avatar } from '../../../components/Avatar';
@@ -8,11 +9,9 @@ import { Text } from '../../../components/Text';
 import { FORMER_MEMBER_NAME, selectMemberNames } from '../../members/membersSlice';
 import { useDirections, VenueRow } from '../../venues/components/VenueRow';
 
-/** The venue, the note and the proposer. */
-export function SessionInfoCard({ session }) {
-  const { venue, note, proposerId } = session;
+function UnmemoizedSessionInfoCard({ groupId, venue, note, proposerId }) {
   const openDirections = useDirections(venue);
-  const memberNames = useSelector(state => selectMemberNames(state, session.groupId));
+  const memberNames = useSelector(state => selectMemberNames(state, groupId));
   const proposerName = memberNames?.[proposerId];
   const proposerText = memberNames && `Proposed by ${proposerName ?? FORMER_MEMBER_NAME}`;
 
@@ -41,3 +40,6 @@ export function SessionInfoCard({ session }) {
     </CardList>
   );
 }
+
+/** A session's venue, note and proposer. */
+export const SessionInfoCard = memo(UnmemoizedSessionInfoCard);

@@ -18,10 +18,13 @@ function buildLatenessBadge({ lateMinutes }) {
 
 /** Returns `getPlayer(playerId)`, which builds the `player` of a PlayerFace for a user id or a guest id. */
 export function usePlayerLookup(session, currentTime) {
-  const { id: sessionId, groupId, confirmedUserIds } = session;
+  const { id: sessionId, groupId, confirmedUserIds, confirmedGuests, waitlistedGuests } = session;
   const currentUserId = useSelector(selectUserId);
   const memberNames = useSelector(state => selectMemberNames(state, groupId));
-  const guests = useMemo(() => getGuests(session), [session]);
+  const guests = useMemo(
+    () => getGuests({ confirmedGuests, waitlistedGuests }),
+    [confirmedGuests, waitlistedGuests],
+  );
   const shortNamesById = useMemo(
     () =>
       buildShortNames([...Object.entries(memberNames ?? {}).map(([id, name]) => ({ id, name })), ...guests]),

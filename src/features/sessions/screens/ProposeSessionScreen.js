@@ -18,10 +18,10 @@ import { SessionFields } from '../components/form/SessionFields';
 import { SignUpRulesCard } from '../components/form/SignUpRulesCard';
 import { useIsVenueDeleted } from '../components/form/VenueField';
 import { WhenField } from '../components/form/WhenField';
+import { useAllUpcomingSessions } from '../hooks/groupSessionHooks';
 import { useLiveSession } from '../hooks/useLiveSession';
 import { usePollRequest } from '../hooks/usePollRequest';
 import { useProposalRequest } from '../hooks/useProposalRequest';
-import { useUpcomingSessionsSubscription } from '../hooks/useUpcomingSessionsSubscription';
 import {
   buildProposal,
   findProposalErrors,
@@ -45,7 +45,7 @@ function getDefaultValues({ sessions, venues, templateSession, lastSession, time
 
 /** Returns the group's sessions, without those that this form creates once `recordSubmit` has been called. */
 function useOtherSessions(groupId) {
-  useUpcomingSessionsSubscription(groupId);
+  useAllUpcomingSessions(groupId);
   const userId = useSelector(selectUserId);
   const sessions = useSelector(state => selectGroupSessions(state, groupId));
   const [idsBeforeSubmit, setIdsBeforeSubmit] = useState(null);
@@ -57,12 +57,13 @@ function useOtherSessions(groupId) {
   };
 }
 
-function ProposerRsvpRow({ control, isPoll }) {
+function ProposerRsvpRow({ control, isPoll, sessionCount }) {
   const { field } = useController({ control, name: 'shouldCreateProposerRsvp' });
+  const sessionHint = sessionCount > 1 ? 'Puts you In for each session' : 'Puts you In';
   return (
     <SwitchRow
       title="I'm playing"
-      subtitle={isPoll ? 'Ticks every day for you' : 'Puts you In for each session'}
+      subtitle={isPoll ? 'Ticks every day for you' : sessionHint}
       isOn={field.value}
       onChange={field.onChange}
     />
@@ -127,7 +128,7 @@ function ProposeSessionForm({ navigation, route, venues, lastSession }) {
           isSeries={proposal.weekCount > 1}
           isPoll={isPoll}
         >
-          <ProposerRsvpRow control={control} isPoll={isPoll} />
+          <ProposerRsvpRow control={control} isPoll={isPoll} sessionCount={starts.length} />
         </SignUpRulesCard>
       </SessionFields>
     </FormScreen>

@@ -11,7 +11,17 @@ import { Text } from '../../../components/Text';
 import { SIZES, SPACING } from '../../../theme/metrics';
 import { useDirections, VenueRow } from './VenueRow';
 
-export function VenueCard({ venue, sessionCount, canEdit, onOpenMenu }) {
+function formatSessionCount(sessionCount, isPartial) {
+  if (isPartial) {
+    return sessionCount === 0
+      ? 'No sessions soon'
+      : `At least ${formatCount(sessionCount, 'upcoming session')}`;
+  }
+  return sessionCount === 0 ? 'No upcoming sessions' : formatCount(sessionCount, 'upcoming session');
+}
+
+/** `isCountPartial` means that `sessionCount` covers only the group's next sessions. */
+export function VenueCard({ venue, sessionCount, isCountPartial, canEdit, onOpenMenu }) {
   const openDirections = useDirections(venue);
   const menuButton = canEdit && (
     <IconButton
@@ -29,7 +39,7 @@ export function VenueCard({ venue, sessionCount, canEdit, onOpenMenu }) {
         <Pill
           tone="neutral"
           icon="calendar-month-outline"
-          label={sessionCount === 0 ? 'No upcoming sessions' : formatCount(sessionCount, 'upcoming session')}
+          label={formatSessionCount(sessionCount, isCountPartial)}
         />
         {venue.address !== '' && (
           <TextButton
