@@ -1,7 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { DEV_PROJECT_ID } from '../devConfig.mjs';
+import { DEV_PROJECT_ID, EMULATOR_PORTS, LOOPBACK_HOST } from '../devConfig.mjs';
 import { requireCommand } from './prerequisites.mjs';
 import { createTemporaryDirectory } from './runScript.mjs';
 import { startServerProcess } from './startServerProcess.mjs';
@@ -23,6 +23,21 @@ async function createOfflineEnvironment(scope) {
     XDG_CONFIG_HOME: configDirectory,
     npm_config_offline: 'true',
   };
+}
+
+/** If its first two WebChannel handshakes overlap, the Firestore emulator can lose one of the two sessions. */
+async function openFirstWebChannel() {
+  const origin = `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.firestore}`;
+  const query = new URLSearchParams({
+    database: `projects/${DEV_PROJECT_ID}/databases/(default)`,
+    VER: 8,
+    RID: 1,
+    CVER: 22,
+  });
+  const response = await fetch(`${origin}/google.firestore.v1.Firestore/Listen/channel?${query}`, {
+    method: 'POST',
+  });
+  await response.text();
 }
 
 /**
@@ -52,4 +67,5 @@ export async function startEmulators(scope, { dataDirectory }) {
     readyPattern: /All emulators ready/,
     logPattern: /Error|Failed/,
   });
+  await openFirstWebChannel();
 }

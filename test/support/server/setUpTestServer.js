@@ -3,6 +3,7 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { createFakeMailer, createFakePushSender } from '../../../dev/fakes/fakeSenders.mjs';
 import { getEmulatorFirestore } from '../../../dev/fakes/getEmulatorFirestore.mjs';
+import { LOCAL_SETTINGS } from '../../../dev/functions/localSettings.mjs';
 import { createFunctions } from '../../../functions/src/createFunctions.js';
 import { parseSnapshot } from '../../../functions/src/database/reads.js';
 
@@ -61,17 +62,10 @@ export function setUpTestServer() {
         pushSender: server.pushSender,
         logger: server.logger,
         getCurrentTime: server.getCurrentTime,
-        getMaxEmailInvitesPerDay: () => 2000,
+        ...LOCAL_SETTINGS,
         ...LINK_SETTINGS,
-        getOperatorName: () => 'Example Operator',
-        getStoreUrls: () => ({
-          appStoreUrl: 'https://app-store.example',
-          playStoreUrl: 'https://play-store.example',
-        }),
-        getSupportEmailAddress: () => 'support@courtfolk.example',
+        // The released documents hold sign-in code hashes that were made with this secret.
         getSignInCodeSecret: () => 'test-secret',
-        getMaxSignInCodesPerHour: () => 2000,
-        getMaxSignInCodesPerIpPerHour: () => 200,
         ...dependencies,
       });
     },
