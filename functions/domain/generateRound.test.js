@@ -10,7 +10,7 @@ function buildPlayerIds(count) {
 }
 
 /** Returns one round for each list of present players. */
-function playRounds(playerIdLists, options) {
+function generateRounds(playerIdLists, options) {
   const rounds = [];
   for (const playerIds of playerIdLists) {
     rounds.push(
@@ -26,32 +26,36 @@ function playRounds(playerIdLists, options) {
 }
 
 /** Generates the rounds of 3 to 64 players, of whom up to a quarter arrive late or leave early. */
-const evening = fc
+const roundSequence = fc
   .record({
     playerCount: fc.integer({ min: 3, max: 64 }),
     courtCount: fc.integer({ min: 1, max: 16 }),
     isDoubles: fc.boolean(),
-    stays: fc.array(fc.tuple(fc.nat(5), fc.integer({ min: 1, max: 10 })), { maxLength: 16 }),
+    presenceIntervals: fc.array(fc.tuple(fc.nat(5), fc.integer({ min: 1, max: 10 })), { maxLength: 16 }),
     seed: fc.nat(),
   })
-  .map(({ playerCount, courtCount, isDoubles, stays, seed }) => {
+  .map(({ playerCount, courtCount, isDoubles, presenceIntervals, seed }) => {
     const playerIds = buildPlayerIds(playerCount);
-    const visitorStays = stays.slice(0, Math.floor(playerCount / 4));
-    const constantIds = playerIds.slice(visitorStays.length);
+    const partialIntervals = presenceIntervals.slice(0, Math.floor(playerCount / 4));
+    const constantIds = playerIds.slice(partialIntervals.length);
     const playerIdLists = Array.from({ length: 10 }, (value, roundIndex) =>
       playerIds.filter((id, index) => {
-        const [firstRoundIndex, roundCount] = visitorStays[index] ?? [0, Infinity];
+        const [firstRoundIndex, roundCount] = partialIntervals[index] ?? [0, Infinity];
         return roundIndex >= firstRoundIndex && roundIndex < firstRoundIndex + roundCount;
       }),
     );
     const teamSize = isDoubles && constantIds.length >= 4 ? 2 : 1;
-    return { constantIds, playerIdLists, rounds: playRounds(playerIdLists, { courtCount, teamSize, seed }) };
+    return {
+      constantIds,
+      playerIdLists,
+      rounds: generateRounds(playerIdLists, { courtCount, teamSize, seed }),
+    };
   });
 
 /** Calls `checkRound` with each round after the first, and who sat out or arrived before it. */
 function assertEachRound(checkRound) {
   fc.assert(
-    fc.property(evening, ({ rounds, playerIdLists }) => {
+    fc.property(roundSequence, ({ rounds, playerIdLists }) => {
       for (let index = 1; index < rounds.length; index++) {
         checkRound({
           playingIds: rounds[index].courts.flatMap(getCourtPlayerIds),
@@ -70,7 +74,7 @@ function countCommonIds(firstIds, secondIds) {
 
 test('every present player is in the round exactly once', () => {
   fc.assert(
-    fc.property(evening, ({ rounds, playerIdLists }) => {
+    fc.property(roundSequence, ({ rounds, playerIdLists }) => {
       expect(rounds.map(round => getRoundPlayerIds(round).sort())).toEqual(
         playerIdLists.map(ids => [...ids].sort()),
       );
@@ -81,7 +85,7 @@ test('every present player is in the round exactly once', () => {
 
 test('byes differ by at most one among the players who are present throughout', () => {
   fc.assert(
-    fc.property(evening, ({ rounds, constantIds }) => {
+    fc.property(roundSequence, ({ rounds, constantIds }) => {
       const byeCounts = constantIds.map(() => 0);
       for (const { byePlayerIds } of rounds) {
         constantIds.forEach((id, index) => (byeCounts[index] += Number(byePlayerIds.includes(id))));
@@ -92,7 +96,7 @@ test('byes differ by at most one among the players who are present throughout', 
   );
 });
 
-test('nobody sits out twice running while there is a spot for them', () => {
+test('nobody has two consecutive byes while there is a spot for them', () => {
   assertEachRound(({ playingIds, lastByeIds }) => {
     expect(countCommonIds(lastByeIds, playingIds)).toBe(Math.min(lastByeIds.length, playingIds.length));
   });
@@ -105,11 +109,11 @@ test("a late arrival plays next, after last round's byes", () => {
   });
 });
 
-test('a late arrival is not owed the byes that they missed', () => {
+test('a late arrival gets no extra byes for the rounds that they missed', () => {
   const playerIds = buildPlayerIds(6);
   const playerIdLists = [...Array(15).fill(playerIds.slice(1)), ...Array(6).fill(playerIds)];
 
-  const rounds = playRounds(playerIdLists, { courtCount: 1, teamSize: 2, seed: 1 });
+  const rounds = generateRounds(playerIdLists, { courtCount: 1, teamSize: 2, seed: 1 });
 
   expect(rounds.filter(({ byePlayerIds }) => byePlayerIds.includes('player0'))).toHaveLength(2);
 });
@@ -121,7 +125,7 @@ test.each([
   [14, 3, 8],
   [24, 6, 8],
 ])('%i players on %i courts repeat no partner in %i rounds', (playerCount, courtCount, roundCount) => {
-  const rounds = playRounds(Array(roundCount).fill(buildPlayerIds(playerCount)), {
+  const rounds = generateRounds(Array(roundCount).fill(buildPlayerIds(playerCount)), {
     courtCount,
     teamSize: 2,
     seed: 1,

@@ -8,7 +8,7 @@ const POLL = {
   voterIds: ['user1', 'user2'],
 };
 
-test('a day that stays ticked keeps its position, and a new one goes last', () => {
+test('a voter keeps their index in a retained day and is appended to an added day', () => {
   const { days } = applyPollVote(POLL, 'user1', ['2027-01-19', '2027-01-20']);
 
   expect(days.map(({ userIds }) => userIds)).toEqual([
@@ -17,6 +17,9 @@ test('a day that stays ticked keeps its position, and a new one goes last', () =
   ]);
 });
 
-test.each([[[]], [['2027-01-20']], [null]])('a vote of %j reads back the same', localDates => {
-  expect(getPollVote(applyPollVote(POLL, 'user1', localDates), 'user1')).toEqual(localDates);
-});
+test.each([[[]], [['2027-01-20']], [null]])(
+  'a vote of %j is returned unchanged by getPollVote',
+  localDates => {
+    expect(getPollVote(applyPollVote(POLL, 'user1', localDates), 'user1')).toEqual(localDates);
+  },
+);

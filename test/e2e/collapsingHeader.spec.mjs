@@ -9,7 +9,7 @@ test.beforeEach(async ({ openPhone }) => {
   const group = await createTestGroup();
   await createTestSession(group, { weekCount: 12 });
   phone = await openPhone({ user: group.admin, link: group.link });
-  await phone.tapButton('Show 10 later sessions');
+  await phone.tapButton('Show later sessions');
   await phone.page.mouse.wheel(0, 300);
   await expect(getCompactTitle()).toHaveCSS('opacity', '1');
 });

@@ -3,7 +3,7 @@ import { expect, test } from '../support/e2e/fixtures.mjs';
 import { createTestGroup, createTestSession } from '../support/e2e/testData.mjs';
 
 /** Starts the first round of five players, and opens it on a member's phone. */
-async function startMixing(openPhone) {
+async function startFirstRound(openPhone) {
   const group = await createTestGroup({
     memberNames: ['Ben Okafor', 'Lena Fischer', 'Omar Haddad', 'Priya Nair'],
   });
@@ -22,15 +22,15 @@ async function startMixing(openPhone) {
 }
 
 test("the next round appears on a member's phone", async ({ openPhone }) => {
-  const { adminPhone, memberPhone } = await startMixing(openPhone);
+  const { adminPhone, memberPhone } = await startFirstRound(openPhone);
 
   await adminPhone.tapButton('Next round');
 
   await expect(memberPhone.getHeading('Round 2')).toBeVisible();
 });
 
-test("an undone round goes from a member's phone", async ({ openPhone }) => {
-  const { adminPhone, memberPhone } = await startMixing(openPhone);
+test("an undone round is removed from a member's phone", async ({ openPhone }) => {
+  const { adminPhone, memberPhone } = await startFirstRound(openPhone);
 
   await adminPhone.tapButton('Undo the latest round');
   await adminPhone.tapButton('Undo round');

@@ -20,6 +20,13 @@ test.beforeEach(async () => {
   session = await createTestSession(group, { rsvps: { in: [ben] } });
 });
 
+async function saveStartTime(phone, localTime) {
+  await phone.tapButton(/^Start time/);
+  await phone.fillField('Start time', localTime);
+  await phone.tapButton('Done');
+  await phone.tapButton('Save changes');
+}
+
 test('an edited start time is delivered to a confirmed player', async ({ openPhone }) => {
   const adminPhone = await openPhone({ user: group.admin, link: session.link });
   const playerPhone = await openPhone({ user: ben, link: session.link });
@@ -27,10 +34,7 @@ test('an edited start time is delivered to a confirmed player', async ({ openPho
   await expect(playerPhone.getHeading(/7:00\sPM/)).toBeVisible();
 
   await adminPhone.tapButton('Edit session');
-  await adminPhone.tapButton(/^Start time/);
-  await adminPhone.fillField('Start time', '20:15');
-  await adminPhone.tapButton('Done');
-  await adminPhone.tapButton('Save changes');
+  await saveStartTime(adminPhone, '20:15');
 
   await expect(playerPhone.getToast(/Changed: .+ 8:15\sPM at Riverside Courts/)).toBeVisible();
   await expect(playerPhone.getHeading(/8:15\sPM/)).toBeVisible();
@@ -38,13 +42,6 @@ test('an edited start time is delivered to a confirmed player', async ({ openPho
 
 test.describe('in the Edit form', () => {
   let phone;
-
-  async function saveStartTime(localTime) {
-    await phone.tapButton(/^Start time/);
-    await phone.fillField('Start time', localTime);
-    await phone.tapButton('Done');
-    await phone.tapButton('Save changes');
-  }
 
   test.beforeEach(async ({ openPhone }) => {
     phone = await openPhone({ user: group.admin, link: session.link });
@@ -66,10 +63,10 @@ test.describe('in the Edit form', () => {
 
   test('a time restored after a lost response is saved', async () => {
     await dropNextResponse(phone, 'updateSession');
-    await saveStartTime('20:00');
+    await saveStartTime(phone, '20:00');
     await expect(phone.getButton('Retry')).toBeVisible();
 
-    await saveStartTime('19:00');
+    await saveStartTime(phone, '19:00');
 
     await expect(phone.getToast('Session saved.')).toBeVisible();
     await expect(phone.getHeading(/7:00\sPM/)).toBeVisible();

@@ -39,7 +39,7 @@ test.describe('the invitation to a full week of a series', () => {
     await expect(mailPhone.getText("You're number 1 on the waitlist, Doris.")).toBeVisible();
   });
 
-  test('is followed by an email that gives the freed spot, and can give it up', async ({ mailPhone }) => {
+  test('lets the player give up their spot from the promotion email', async ({ mailPhone }) => {
     await adminPhone.tapButton('Out');
     await adminPhone.tapDialogButton('Give up your spot?', 'Give up my spot');
 

@@ -21,6 +21,9 @@ test('dragging the handle down closes a sheet', async ({ openPhone }) => {
   const page = await openSessionMenu(openPhone);
   const handle = page.getByTestId('sheetHandle');
 
+  // The pointer would miss a handle that is still sliding in.
+  await expect(handle).toBeInViewport({ ratio: 1 });
+  await page.waitForFunction(() => document.getAnimations().length === 0);
   await handle.hover();
   const { x, y } = await handle.boundingBox();
   await page.mouse.down();

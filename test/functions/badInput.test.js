@@ -40,19 +40,19 @@ const malformedId = fc.constantFrom(
 
 const server = setUpTestServer();
 let validRequests;
-let foreignIdByField;
+let otherGroupIdsByField;
 
 beforeEach(async () => {
   await seedGroups(server);
-  const foreignRequest = buildSessionRequest({ groupId: 'otherGroup', venueId: 'otherVenue' });
-  const { sessionId } = await server.call('createSession', 'nonMember', foreignRequest);
-  foreignIdByField = { groupId: 'otherGroup', venueId: 'otherVenue', userId: 'nonMember', sessionId };
+  const otherGroupRequest = buildSessionRequest({ groupId: 'otherGroup', venueId: 'otherVenue' });
+  const { sessionId } = await server.call('createSession', 'nonMember', otherGroupRequest);
+  otherGroupIdsByField = { groupId: 'otherGroup', venueId: 'otherVenue', userId: 'nonMember', sessionId };
   validRequests = buildValidRequests(await createTestSession(server));
 });
 
 function generateBadValue(fieldName) {
-  const foreignId = foreignIdByField[fieldName];
-  const badIds = foreignId ? [malformedId, fc.constantFrom(foreignId, 'missing')] : [];
+  const idInOtherGroup = otherGroupIdsByField[fieldName];
+  const badIds = idInOtherGroup ? [malformedId, fc.constantFrom(idInOtherGroup, 'missing')] : [];
   return fc.oneof(wrongTypeValue, oversizedString, ...badIds);
 }
 

@@ -255,7 +255,7 @@ describe('cleanup', () => {
     expect(await findOccurrences(server, EMAIL)).toEqual([]);
   });
 
-  test("deleting the invitee's account leaves no trace of it", async () => {
+  test("deleting the invitee's account deletes every reference to its id", async () => {
     await acceptInvite();
     const { id: userId } = await findUser();
 

@@ -59,6 +59,9 @@ describe('createGroup', () => {
     const [firstResponse, secondResponse] = await Promise.all([createGroup(), createGroup()]);
 
     expect(secondResponse).toEqual(firstResponse);
+    expect(
+      (await server.listDocuments('groups')).filter(({ createdBy }) => createdBy === 'member1'),
+    ).toHaveLength(1);
   });
 
   test("two users' equal request ids create two groups", async () => {

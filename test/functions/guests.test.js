@@ -89,7 +89,7 @@ test('concurrent guests and RSVPs fill exactly the capacity', async () => {
   expect(confirmedUserIds.length + confirmedGuests.length).toBe(3);
 });
 
-test("a host's guests go when the host leaves the group", async () => {
+test("a host's guests are removed when the host leaves the group", async () => {
   await addGuest('member2');
 
   await server.call('leaveGroup', 'member2', { groupId: 'group1' });
@@ -98,7 +98,7 @@ test("a host's guests go when the host leaves the group", async () => {
   expect(await readSession(server, sessionId)).toMatchObject({ confirmedGuests: [], counts: { in: 1 } });
 });
 
-test("the host hears of a guest's promotion", async () => {
+test("the host is notified of a guest's promotion", async () => {
   const { guestId } = await addGuest('member3');
   await addGuest('member2', { name: 'Alex' });
 
@@ -115,7 +115,7 @@ describe('the answer page of a host', () => {
 
   test.each([
     ['marks the guest', '', 'Sam (guest)'],
-    ['says that the guest goes with them', '?status=out', 'Your guest Sam will be taken off too.'],
+    ['warns that Out removes the guest too', '?status=out', 'Your guest Sam will be taken off too.'],
   ])('%s', async (description, query, expectedText) => {
     const { text } = await requestPage(`${createAnswerLink(LINK_SETTINGS, 'member2', sessionId)}${query}`);
 

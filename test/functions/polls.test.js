@@ -71,7 +71,7 @@ test('a poll counts as a proposal', async () => {
   await expectRejection(createPoll(), 'schedule-change-limit');
 });
 
-test('the proposer is told only when a day first has the players needed', async () => {
+test('the proposer is notified only when a day first has the players needed', async () => {
   await sendVotes(['member2', 'member3']);
   await sendVotes(['member3'], []);
   await sendVotes(['member4']);
@@ -95,7 +95,7 @@ describe('picking a day', () => {
     });
   });
 
-  test('tells everyone once', async () => {
+  test('emails each other member once', async () => {
     await sendVotes(['member2', 'member3', 'member4']);
     await server.clearOutbox();
     server.mailer.emails.length = 0;
@@ -106,7 +106,7 @@ describe('picking a day', () => {
     expect(listEmailedUserIds(server)).toEqual(['admin1', 'member2', 'member3', 'member4']);
   });
 
-  test('twice at the same moment makes one session', async () => {
+  test('in two concurrent requests creates one session', async () => {
     expect(await settleCalls([closePoll(TUESDAY), closePoll(WEDNESDAY, 'admin1')])).toEqual([
       'poll-closed',
       'success',
@@ -124,20 +124,20 @@ describe('picking a day', () => {
   });
 });
 
-test('a cancelled poll takes no vote', async () => {
+test('a cancelled poll rejects a vote', async () => {
   await closePoll(null);
 
   await expectRejection(sendVotes(['member2']), 'poll-closed');
 });
 
-test('its venue cannot be deleted while it is open', async () => {
+test('the venue of an open poll cannot be deleted', async () => {
   await expectRejection(server.call('deleteVenue', 'admin1', { venueId: 'venue1' }), 'venue-in-poll');
 });
 
 test.each([
   ['leaveGroup', { groupId: 'group1' }],
   ['deleteAccount', {}],
-])('a vote goes after %s', async (name, request) => {
+])('a vote is deleted after %s', async (name, request) => {
   await sendVotes(['member2']);
 
   await server.call(name, 'member2', request);
@@ -185,7 +185,7 @@ describe("the invitation email's page", () => {
     expectNoGroupData(await requestPage(getPollUrl()), 403);
   });
 
-  test('leads to the answer page once a day is picked', async () => {
+  test('redirects to the answer page once a day is picked', async () => {
     await closePoll(TUESDAY);
 
     expect((await requestPage(getPollUrl())).headers.get('location')).toContain('/rsvp/');

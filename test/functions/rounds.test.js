@@ -48,10 +48,11 @@ test.each([
   await expectRejection(createRound(fields), errorCode);
 });
 
-test('two organizers who tap at once get one round', async () => {
+test('concurrent requests of two organisers create one round', async () => {
   const [firstResponse, secondResponse] = await Promise.all([createRound(), createRound({}, 'admin1')]);
 
   expect(secondResponse).toEqual(firstResponse);
+  expect(await server.listDocuments('rounds')).toHaveLength(1);
 });
 
 test('the player with a bye plays the next round', async () => {

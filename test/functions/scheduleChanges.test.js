@@ -34,7 +34,7 @@ async function deliverBodies(userId) {
   return (await listNotifications(server, userId)).map(({ body }) => body);
 }
 
-describe('who is told', () => {
+describe('recipients', () => {
   test('a new address is announced as a change of venue', async () => {
     await updateVenue({ address: '2 Elm Road' });
 
@@ -73,7 +73,7 @@ describe('who is told', () => {
     ]);
   });
 
-  test('deleting the group deletes its waiting pushes', async () => {
+  test('deleting the group deletes its queued pushes', async () => {
     await seedDocuments(server, {
       'devices/phone/messages/event1': { groupId: 'group1', userId: 'member2' },
     });
@@ -101,7 +101,7 @@ describe('after a move to 6:00 PM that is not yet delivered', () => {
     expect(await deliverBodies('member2')).toEqual([body]);
   });
 
-  test('an edit between a failed push and its retry still pushes the first time', async () => {
+  test('an edit between a failed push and its retry still pushes the original start', async () => {
     jest.spyOn(server.pushSender, 'send').mockRejectedValueOnce(new Error('push failed'));
     await expect(server.drainOutbox()).rejects.toThrow('push failed');
     await updateSession({ venueId: 'venue2' });
@@ -125,19 +125,19 @@ describe('after 20 proposals and schedule edits of a member', () => {
   test.each([
     [
       'a proposal',
-      () => server.call('createSession', 'member1', buildSessionRequest()),
       'schedule-change-limit',
+      () => server.call('createSession', 'member1', buildSessionRequest()),
     ],
-    ['a new venue', () => updateSession({ venueId: 'venue2' }), 'schedule-change-limit'],
-    ['a new address', () => updateVenue({ address: '2 Elm Road' }), 'schedule-change-limit'],
-    ['a new note', () => updateSession({ note: 'Bring balls' }), 'success'],
-    ['a cancellation', () => server.call('cancelSession', 'member1', { sessionId }), 'success'],
+    ['a new venue', 'schedule-change-limit', () => updateSession({ venueId: 'venue2' })],
+    ['a new address', 'schedule-change-limit', () => updateVenue({ address: '2 Elm Road' })],
+    ['a new note', 'success', () => updateSession({ note: 'Bring balls' })],
+    ['a cancellation', 'success', () => server.call('cancelSession', 'member1', { sessionId })],
     [
       "another member's proposal",
-      () => server.call('createSession', 'member2', buildSessionRequest()),
       'success',
+      () => server.call('createSession', 'member2', buildSessionRequest()),
     ],
-  ])('%s has its outcome', async (description, sendRequest, expectedOutcome) => {
+  ])('%s: %s', async (description, expectedOutcome, sendRequest) => {
     expect(await settleCalls([sendRequest()])).toEqual([expectedOutcome]);
   });
 

@@ -33,7 +33,7 @@ test('a new series sends one email to each other member', async () => {
   expect(listEmailedUserIds(server)).toEqual(['admin1', 'member2', 'member3', 'member4']);
 });
 
-test('goes to those without an answer, 6 days before at the same court time', async () => {
+test('the invitation is sent to non-respondents 6 days before at the same court time', async () => {
   expect(await deliverInvitationsAt('2027-03-10T23:59:59Z')).toEqual([]);
   expect(await deliverInvitationsAt('2027-03-11T00:00:00Z')).toEqual(['member4']);
 });
@@ -44,14 +44,14 @@ test('overlapping and later runs send one invitation', async () => {
   expect(await deliverInvitationsAt('2027-03-11T00:01:00Z')).toEqual(['member4']);
 });
 
-test('moves with its week', async () => {
+test('the invitation moves with its week', async () => {
   await server.call('updateSession', 'member1', { sessionId, localStartDateTime: '2027-03-18T19:00' });
 
   expect(await deliverInvitationsAt('2027-03-12T23:59:59Z')).toEqual([]);
   expect(await deliverInvitationsAt('2027-03-13T00:00:00Z')).toEqual(['member4']);
 });
 
-test('is sent an hour later if daylight saving skips its time', async () => {
+test('the invitation is sent an hour later if daylight saving skips its time', async () => {
   await server.call('updateSession', 'member1', { sessionId, localStartDateTime: '2027-03-20T02:30' });
 
   expect(await deliverInvitationsAt('2027-03-14T07:29:59Z')).toEqual([]);

@@ -38,10 +38,15 @@ function sendAnnouncement() {
 }
 
 describe('a message', () => {
-  test('is pushed to those In or Maybe and the proposer, and not emailed', async () => {
+  test('is pushed to those In or Maybe and the proposer', async () => {
     await sendMessage('admin1');
 
     expect(listPushedUserIds(server)).toEqual(['member1', 'member2', 'member3']);
+  });
+
+  test('is not emailed', async () => {
+    await sendMessage('admin1');
+
     expect(listEmailedUserIds(server)).toEqual([]);
   });
 

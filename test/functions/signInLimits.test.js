@@ -63,7 +63,7 @@ describe('with a limit of one code per IP address', () => {
   });
 });
 
-test('failed sends do not use up the total limit', async () => {
+test('failed sends do not count toward the total limit', async () => {
   server.startInstance({ getMaxSignInCodesPerHour: () => 1 });
   failSends();
   await settleCalls([requestCode()]);
@@ -76,7 +76,7 @@ test.each([
   [{ command: 'RCPT TO', responseCode: 550 }, true],
   [{ command: 'AUTH PLAIN', responseCode: 535 }, false],
   [{ code: 'ETIMEDOUT' }, false],
-])('the SMTP failure %j blames the address: %s', async (failure, isAddressRefused) => {
+])('the SMTP failure %j has isAddressRefused %s', async (failure, isAddressRefused) => {
   failSends(failure);
 
   await expectRejection(requestCode(), 'email-send-failed', { isAddressRefused });

@@ -64,7 +64,7 @@ describe('several weekdays', () => {
     ]);
   });
 
-  test("tell every member of a correction to the second weekday's series", async () => {
+  test("notify a member without an RSVP of a correction to the second weekday's series", async () => {
     const { sessionIds } = await createSession({ ...fields, requestId: 'proposal1' });
     await server.clearOutbox();
 
@@ -96,7 +96,7 @@ describe('several weekdays', () => {
     expect(await server.listDocuments('sessions')).toEqual([]);
   });
 
-  test('ask their proposer once, two weeks before the last session', async () => {
+  test('notify their proposer once, two weeks before the last session', async () => {
     await createTestSeries(server, fields);
 
     await deliverTimersAt(server, '2027-03-09T00:00:00Z');
@@ -220,7 +220,7 @@ describe('24 hours before a session', () => {
   test.each([
     ['nobody waiting', {}, ['member1']],
     ['a replacement', { admin1: 'in' }, []],
-  ])('a drop-out with %s is told to %j', async (description, extraRsvps, expectedUserIds) => {
+  ])('a drop-out with %s notifies %j', async (description, extraRsvps, expectedUserIds) => {
     const sessionId = await createTestSession(server, { capacity: 2, rsvps: { ...rsvps, ...extraRsvps } });
     server.setTime(CHASE_TIME);
 

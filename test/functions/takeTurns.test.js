@@ -24,7 +24,7 @@ const server = setUpTestServer();
 
 beforeEach(() => seedGroups(server));
 
-test('spots are given out halfway to a start that is under 48 hours away', async () => {
+test('spots are allocated halfway to a start that is under 48 hours away', async () => {
   const sessionId = await createTestSession(server, { allocationMode: 'roundRobin', capacity: 2 });
 
   expect(await readSession(server, sessionId)).toMatchObject({
@@ -60,7 +60,7 @@ describe('with three requests for two spots in week 1', () => {
     return readSession(server, sessionIds[1]);
   }
 
-  test('everyone who asked is told the result', async () => {
+  test('every requester is emailed the result', async () => {
     await deliverTimersAt(server, FIRST_ALLOCATION);
 
     const results = server.mailer.emails
@@ -84,7 +84,7 @@ describe('with three requests for two spots in week 1', () => {
     });
   });
 
-  test('a higher capacity gives out no spot early', async () => {
+  test('a higher capacity allocates no spot early', async () => {
     await server.call('updateSession', 'member1', { sessionId: sessionIds[0], capacity: 4 });
 
     expect(await readSession(server, sessionIds[0])).toMatchObject({ confirmedUserIds: [] });
@@ -106,14 +106,14 @@ describe('with three requests for two spots in week 1', () => {
     });
   });
 
-  test('a cancelled week costs no turn', async () => {
+  test('a cancelled week is excluded from the turn history', async () => {
     await deliverTimersAt(server, FIRST_ALLOCATION);
     await server.call('cancelSession', 'member1', { sessionId: sessionIds[0] });
 
     expect(await allocateWeek2()).toMatchObject({ confirmedUserIds: ['member2', 'member3'] });
   });
 
-  test('a move after the allocation takes no spot away', async () => {
+  test('a move after the allocation retains the confirmed players', async () => {
     await deliverTimersAt(server, FIRST_ALLOCATION);
 
     await server.call('updateSession', 'member1', {

@@ -7,6 +7,7 @@ export function createScreenQueries(page) {
     getField: label => getByRole('textbox', label),
     getHeading: name => getByRole('heading', name),
     getRadio: name => getByRole('radio', name),
+    getTab: name => getByRole('tab', name),
     // Screens lower in the navigation stack stay mounted.
     getText: text => page.getByText(text, { exact: true }).filter({ visible: true }),
     getToast: text => page.getByRole('alert').filter({ hasText: text }),
