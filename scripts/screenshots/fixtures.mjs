@@ -1,6 +1,7 @@
 // Fixtures with new users and groups, which a flow is free to change.
 import { SAMPLE_USER_NAMES } from '../../dev/sampleData/sampleUsers.mjs';
 import { MAX_MEMBERS_PER_GROUP, MINUTE_MS } from '../../functions/domain/index.js';
+import { rebuildRoster } from '../../functions/src/migrations/migrateDocuments.js';
 import {
   backend,
   createTestGroup,
@@ -79,6 +80,7 @@ async function fillRoster(group) {
   }
   batch.update(firestore.doc(`groups/${group.id}`), { memberCount: MAX_MEMBERS_PER_GROUP });
   await batch.commit();
+  await rebuildRoster({ firestore, getCurrentTime: Date.now }, group.id);
 }
 
 /** The admin of a group at the member limit, with a session that has 9 of 24 spots taken. */

@@ -10,7 +10,7 @@ import { GROUPS_SHEET } from './sheets/groupsSheet.mjs';
 import { GUESTS_SHEET } from './sheets/guestsSheet.mjs';
 import { LINE_UP_SHEETS } from './sheets/lineUpSheets.mjs';
 import { LIST_STATES_SHEET } from './sheets/listStatesSheet.mjs';
-import { LONG_CONTENT_SHEETS } from './sheets/longContentSheets.mjs';
+import { LONG_CONTENT_SHEETS, NARROW_VIEWPORT } from './sheets/longContentSheets.mjs';
 import { MEMBERS_SHEET } from './sheets/membersSheet.mjs';
 import { MESSAGES_SHEET } from './sheets/messagesSheet.mjs';
 import { NETWORK_STATES_SHEET } from './sheets/networkStatesSheet.mjs';
@@ -29,7 +29,7 @@ import { SPORTS_SHEET } from './sheets/sportsSheet.mjs';
 import { VENUES_SHEET } from './sheets/venuesSheet.mjs';
 
 /**
- * A sheet is `{ name, colorSchemes, viewport, flows }`. The default `viewport` is 390 points wide.
+ * A sheet is `{ name, colorSchemes, viewport, flows }`. The defaults are light and dark, 390 points wide.
  * A flow is `{ createFixture, scenes }` and runs on its own phone. `createFixture(sampleData)` returns the
  * optional `user`, `link` and `timeZone` of that phone, and any other data that the steps need.
  * A scene is `{ name, steps }`. It starts where the previous scene ended, and is captured after its last step.
@@ -62,8 +62,13 @@ const SHEETS = [
   EMAIL_SHEET,
   ...PAGE_SHEETS,
   ...LONG_CONTENT_SHEETS,
+  ...[POLLS_SHEET, ROUNDS_SHEET, PROPOSAL_SHEET].map(sheet => ({
+    ...sheet,
+    name: `${sheet.name}-320`,
+    viewport: NARROW_VIEWPORT,
+  })),
   README_SHEET,
-];
+].map(sheet => ({ colorSchemes: ['light', 'dark'], ...sheet }));
 
 /** Returns the sheets whose name contains one of `nameFilters`, or all sheets if there is no filter. */
 export function selectSheets(nameFilters) {

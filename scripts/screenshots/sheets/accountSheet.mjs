@@ -9,7 +9,6 @@ function suspendFirestoreCommits({ page }) {
 
 export const ACCOUNT_SHEET = {
   name: 'account',
-  colorSchemes: ['light', 'dark'],
   flows: [
     {
       createFixture: selectSampleUser('maya'),

@@ -12,13 +12,12 @@ const SESSION_SCENES = [
 export const AGENDA_SHEETS = [
   {
     name: 'agenda',
-    colorSchemes: ['light', 'dark'],
     flows: [
       {
         createFixture: createClubFixture,
         scenes: [
           ...SESSION_SCENES,
-          { name: 'Later sessions', steps: [tapButton(/^Show \d+ later/), scrollToText(/^Hide \d+ later/)] },
+          { name: 'Later sessions', steps: [tapButton(/^Show .*later/), scrollToText(/^Hide \d+ later/)] },
           { name: 'Venues, unscrolled', steps: [selectTab('Venues'), waitForText('Add venue')] },
           { name: 'Members, scrolled', steps: [selectTab('Members'), scrollToText(/^Members · /)] },
         ],
@@ -27,7 +26,6 @@ export const AGENDA_SHEETS = [
   },
   {
     name: 'agenda-320',
-    colorSchemes: ['light'],
     viewport: NARROW_VIEWPORT,
     flows: [{ createFixture: createClubFixture, scenes: SESSION_SCENES }],
   },

@@ -38,7 +38,6 @@ function revokeInvite(phone, { user, code }) {
 
 export const CONFLICT_STATES_SHEET = {
   name: 'states-conflicts',
-  colorSchemes: ['light', 'dark'],
   flows: [
     {
       createFixture: createUnansweredSessionFixture,

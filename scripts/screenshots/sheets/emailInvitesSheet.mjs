@@ -12,7 +12,6 @@ async function createAdminFixture() {
 
 export const EMAIL_INVITES_SHEET = {
   name: 'email-invites',
-  colorSchemes: ['light', 'dark'],
   flows: [
     {
       createFixture: createAdminFixture,

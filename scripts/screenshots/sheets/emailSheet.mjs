@@ -51,7 +51,6 @@ async function createGroupLifecycleFixture() {
 /** The email that confirms leaving a group is in the sheet `pages-unsubscribe`. */
 export const EMAIL_SHEET = {
   name: 'emails',
-  colorSchemes: ['light', 'dark'],
   flows: [
     {
       createFixture: createSessionLifecycleFixture,

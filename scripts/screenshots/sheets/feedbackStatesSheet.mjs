@@ -15,7 +15,6 @@ function removeUserAsAdmin(phone, { user, group }) {
 
 export const FEEDBACK_STATES_SHEET = {
   name: 'states-feedback',
-  colorSchemes: ['light', 'dark'],
   flows: [
     {
       createFixture: createSignedOutFixture,

@@ -19,7 +19,6 @@ const DATE_CHIP_PATTERN = /\w{3}, \w{3} \d+/;
 
 export const FORM_STATES_SHEET = {
   name: 'states-forms',
-  colorSchemes: ['light'],
   flows: [
     {
       createFixture: createSignedOutFixture,

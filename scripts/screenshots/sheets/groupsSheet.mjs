@@ -4,7 +4,6 @@ import { fillField, launchApp, tapButton, waitForText } from '../steps.mjs';
 
 export const GROUPS_SHEET = {
   name: 'groups',
-  colorSchemes: ['light', 'dark'],
   flows: [
     {
       createFixture: selectSampleUser('maya'),

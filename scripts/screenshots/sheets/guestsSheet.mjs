@@ -28,7 +28,6 @@ const openSession = () => [launchApp(), waitForText('Proposed by')];
 
 export const GUESTS_SHEET = {
   name: 'guests',
-  colorSchemes: ['light', 'dark'],
   flows: [
     {
       createFixture: createFullSession,

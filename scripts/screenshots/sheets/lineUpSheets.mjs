@@ -34,7 +34,6 @@ const CLUB_FLOW = {
 export const LINE_UP_SHEETS = [
   {
     name: 'line-up-390',
-    colorSchemes: ['light', 'dark'],
     flows: [
       {
         createFixture: selectSampleSession('oneSpotLeft', 'maya'),
@@ -54,7 +53,6 @@ export const LINE_UP_SHEETS = [
   {
     name: 'line-up-320',
     viewport: NARROW_VIEWPORT,
-    colorSchemes: ['light'],
     flows: [
       buildSportFlow('Table tennis, 4 spots', 'tableTennis', 4),
       buildSportFlow('Table tennis, 8 spots', 'tableTennis', 8),

@@ -18,7 +18,6 @@ function openMissingGroup(phone) {
 
 export const LIST_STATES_SHEET = {
   name: 'states-lists',
-  colorSchemes: ['light'],
   flows: [
     {
       createFixture: createMemberFixture,

@@ -157,14 +157,13 @@ function buildFlow(texts, scenes) {
 }
 
 function buildScreenSheet(name, viewport, texts) {
-  return { name, viewport, colorSchemes: ['light'], flows: [buildFlow(texts, SCREEN_SCENES)] };
+  return { name, viewport, flows: [buildFlow(texts, SCREEN_SCENES)] };
 }
 
 export const LONG_CONTENT_SHEETS = [
   {
     name: 'long-320-forms',
     viewport: NARROW_VIEWPORT,
-    colorSchemes: ['light'],
     flows: [buildFlow(LONG_TEXTS, FORM_AND_DIALOG_SCENES), ...ONBOARDING_FLOWS],
   },
   buildScreenSheet('long-320-words', NARROW_VIEWPORT, LONG_TEXTS),

@@ -20,7 +20,6 @@ async function createSecondAdminFixture() {
 
 export const MEMBERS_SHEET = {
   name: 'members',
-  colorSchemes: ['light', 'dark'],
   flows: [
     {
       createFixture: selectSampleGroup('dinkDynasty', 'maya'),

@@ -41,7 +41,6 @@ function selectEmptyThread(sessionDetails) {
 
 export const MESSAGES_SHEET = {
   name: 'messages',
-  colorSchemes: ['light', 'dark'],
   flows: [
     {
       createFixture: createThreadFixture,

@@ -3,9 +3,9 @@ import { allowConsoleMessage, disconnectNetwork, failQueries, suspendReads } fro
 import { createEmptyGroupFixture, createMemberFixture, createUserFixture } from '../fixtures.mjs';
 import { selectSampleSession, selectSampleUser } from '../sampleFixtures.mjs';
 import {
+  waitForBusyButton,
   fillField,
   launchApp,
-  scrollToEnd,
   selectTab,
   tapButton,
   waitForSkeleton,
@@ -19,7 +19,6 @@ function corruptGroup(phone, { group }) {
 
 export const NETWORK_STATES_SHEET = {
   name: 'states-network',
-  colorSchemes: ['light'],
   flows: [
     {
       createFixture: createUserFixture,
@@ -35,8 +34,7 @@ export const NETWORK_STATES_SHEET = {
             waitForText(' to answer'),
             suspendReads(),
             tapButton(/^Tuesday Smash/),
-            waitForSkeleton(),
-            scrollToEnd(),
+            waitForBusyButton(),
           ],
         },
         { name: 'Loading, members', steps: [selectTab('Members'), waitForSkeleton()] },

@@ -6,7 +6,6 @@ import { fillField, launchApp, selectChip, tapButton, waitForText } from '../ste
 
 export const ONBOARDING_SHEET = {
   name: 'onboarding',
-  colorSchemes: ['light', 'dark'],
   flows: [
     {
       createFixture: createSignedOutFixture,

@@ -14,7 +14,6 @@ import { fillField, tapButton, tapLink, waitForText } from '../steps.mjs';
 import { buildWebScene, createEmailFixture, openEmail, scrollPageToEnd } from '../webScenes.mjs';
 import { NARROW_VIEWPORT } from './longContentSheets.mjs';
 
-const COLOR_SCHEMES = ['light', 'dark'];
 const NAME_LABEL = /^Your name/;
 const SILENT_LOGGER = { error() {} };
 
@@ -207,15 +206,14 @@ function buildLongTextFlow([label, texts]) {
 }
 
 export const PAGE_SHEETS = [
-  { name: 'pages-answer', colorSchemes: COLOR_SCHEMES, flows: ANSWER_FLOWS },
-  { name: 'pages-join', colorSchemes: COLOR_SCHEMES, flows: JOIN_FLOWS },
-  { name: 'pages-unsubscribe', colorSchemes: COLOR_SCHEMES, flows: [UNSUBSCRIBE_FLOW] },
-  { name: 'pages-messages', colorSchemes: COLOR_SCHEMES, flows: [MESSAGE_FLOW] },
-  { name: 'pages-policies', colorSchemes: COLOR_SCHEMES, flows: [POLICY_FLOW] },
+  { name: 'pages-answer', flows: ANSWER_FLOWS },
+  { name: 'pages-join', flows: JOIN_FLOWS },
+  { name: 'pages-unsubscribe', flows: [UNSUBSCRIBE_FLOW] },
+  { name: 'pages-messages', flows: [MESSAGE_FLOW] },
+  { name: 'pages-policies', flows: [POLICY_FLOW] },
   {
     name: 'pages-long-320',
     viewport: NARROW_VIEWPORT,
-    colorSchemes: ['light'],
     flows: Object.entries({ words: LONG_TEXTS, unbroken: UNBROKEN_TEXTS, 'non-Latin': NON_LATIN_TEXTS }).map(
       buildLongTextFlow,
     ),

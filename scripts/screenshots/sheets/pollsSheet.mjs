@@ -11,7 +11,6 @@ async function createPollFixture() {
 
 export const POLLS_SHEET = {
   name: 'polls',
-  colorSchemes: ['light', 'dark'],
   flows: [
     {
       createFixture: selectSampleGroup('sundayDoubles', 'ben'),

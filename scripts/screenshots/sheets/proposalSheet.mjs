@@ -9,7 +9,6 @@ async function createFixture() {
 
 export const PROPOSAL_SHEET = {
   name: 'proposal',
-  colorSchemes: ['light', 'dark'],
   flows: [
     {
       createFixture,

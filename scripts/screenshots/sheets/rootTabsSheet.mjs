@@ -27,7 +27,6 @@ async function createOverlapFixture() {
 
 export const ROOT_TABS_SHEET = {
   name: 'root-tabs',
-  colorSchemes: ['light', 'dark'],
   flows: [
     {
       createFixture: selectSampleUser('maya'),

@@ -20,7 +20,6 @@ function selectGameDay(sport) {
 
 export const ROUNDS_SHEET = {
   name: 'rounds',
-  colorSchemes: ['light', 'dark'],
   flows: [
     {
       createFixture: selectGameDay('pickleball'),

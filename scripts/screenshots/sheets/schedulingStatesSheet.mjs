@@ -17,7 +17,6 @@ function editOnAnotherPhone(fields) {
 
 export const SCHEDULING_STATES_SHEET = {
   name: 'states-scheduling',
-  colorSchemes: ['light', 'dark'],
   flows: [
     {
       createFixture: () => createSeriesFixture(),

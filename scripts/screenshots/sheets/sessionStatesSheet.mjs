@@ -24,7 +24,6 @@ function openMissingSession(phone, { group }) {
 
 export const SESSION_STATES_SHEET = {
   name: 'states-rsvp',
-  colorSchemes: ['light'],
   flows: [
     {
       createFixture: selectSampleSession('playing', 'kenji'),

@@ -13,7 +13,6 @@ import {
 
 export const SESSIONS_SHEET = {
   name: 'sessions',
-  colorSchemes: ['light', 'dark'],
   flows: [
     {
       createFixture: selectSampleGroup('dinkDynasty', 'maya'),

@@ -25,7 +25,6 @@ function fireAllocationTimer(phone, { session }) {
 
 export const SIGN_UPS_SHEET = {
   name: 'sign-ups',
-  colorSchemes: ['light', 'dark'],
   flows: [
     {
       createFixture: selectSampleSession('takeTurns', 'maya'),

@@ -27,7 +27,6 @@ function buildGroupHomeFlow([groupKey, { details, admin }]) {
 
 export const SPORTS_SHEET = {
   name: 'sports',
-  colorSchemes: ['light', 'dark'],
   flows: [
     {
       createFixture: createUserFixture,

@@ -4,7 +4,6 @@ import { fillField, launchApp, selectTab, tapButton, waitForText } from '../step
 
 export const VENUES_SHEET = {
   name: 'venues',
-  colorSchemes: ['light', 'dark'],
   flows: [
     {
       createFixture: selectSampleGroup('dinkDynasty', 'maya'),
